@@ -1,0 +1,48 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier/flat';
+import globals from 'globals';
+
+const screens = ['./app/components', './app/navigation'];
+const services = ['./app/api', './app/caching', './app/device', './app/sync'];
+
+const importDirections = [
+  { target: './rules', from: ['./app', './server'] },
+  { target: './server', from: './app' },
+  { target: './app', from: './server' },
+  { target: screens, from: services, message: 'Screens go through stores/.' },
+  { target: ['./app/stores', './app/utils'], from: screens },
+  { target: [...services, './app/utils'], from: [...screens, './app/stores'] },
+];
+
+export default defineConfig([
+  globalIgnores(['app/dist', 'app/ios', 'app/android', '**/.expo', '.data', 'test-results']),
+  expo,
+  prettier,
+  {
+    settings: { react: { version: '19.2' } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importDirections },
+      ],
+      // These parse every imported package, which takes most of the lint's time.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'max-lines': ['error', { max: 260, skipBlankLines: true, skipComments: true }],
+    },
+  },
+  {
+    files: ['*.js', '{server,e2e,bench,scripts}/**', 'app/*.config.*', 'app/**/*.test.js'],
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    // The resolver does not read package `exports`; Node itself fails on a bad import here.
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
+    files: ['app/**/*.test.jsx', 'app/testing/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+]);
