@@ -1,0 +1,41 @@
+import { NEARBY_KM } from './limits.js';
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS = Math.PI / 180;
+
+export const venueOf = (meetup) => ({ lat: meetup.placeLat, lng: meetup.placeLng });
+
+export const centerOf = (neighborhood) => ({
+  lat: neighborhood.centerLat,
+  lng: neighborhood.centerLng,
+});
+
+export function distanceKm(from, to) {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}
+
+export const isNearby = (from, to) => distanceKm(from, to) <= NEARBY_KM;
+
+/** The only distance that is ever shown: up to the next half kilometre. */
+export const roundedKm = (km) => Math.max(0.5, Math.ceil(km * 2) / 2);
+
+/** A box that holds every point within 3 km of any point in `bounds`. */
+export function reachOf({ minLat, minLng, maxLat, maxLng }) {
+  const latMargin = NEARBY_KM / EARTH_RADIUS_KM / RADIANS;
+  // A degree of longitude is shortest at the northern edge.
+  const lngMargin = latMargin / Math.cos((maxLat + latMargin) * RADIANS);
+  return {
+    minLat: minLat - latMargin,
+    minLng: minLng - lngMargin,
+    maxLat: maxLat + latMargin,
+    maxLng: maxLng + lngMargin,
+  };
+}
+
+export const boxContains = (box, { lat, lng }) =>
+  lat >= box.minLat && lat <= box.maxLat && lng >= box.minLng && lng <= box.maxLng;

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { cleanText, textFault } from '../text.js';
+
+// An issue's message is a code, which the app words in the user's language.
+const CODES = { too_small: 'too_small', too_big: 'too_large' };
+z.config({
+  customError: (issue) => (issue.input == null ? 'required' : (CODES[issue.code] ?? 'invalid')),
+});
+
+/** Typed text, cleaned, of `length` characters as a person counts them. */
+export const text = (length) =>
+  z
+    .string()
+    .overwrite(cleanText)
+    .check(({ value, issues }) => {
+      const fault = textFault(value, length);
+      if (fault) issues.push({ code: 'custom', message: fault, input: value });
+    })
+    .describe(`${length.min} to ${length.max} characters, after NFC and trimming`);
+
+export const wholeNumber = ({ min, max }) => z.int().min(min).max(max);
+
+export const id = z.guid().toLowerCase();
+export const instant = z.iso.datetime({ offset: true });
+export const dongCode = z.string().regex(/^\d{10}$/);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);

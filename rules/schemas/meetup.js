@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import {
+  AGE_CONDITION,
+  CATEGORIES,
+  DURATION_MIN,
+  GENDER_LIMITS,
+  PARTICIPANTS,
+  TEXT_LENGTH,
+} from '../limits.js';
+import { instant, latitude, longitude, text, wholeNumber } from './fields.js';
+
+export const venueFields = {
+  placeName: text(TEXT_LENGTH.placeName),
+  placeAddress: text(TEXT_LENGTH.placeAddress).optional(),
+  placeLat: latitude,
+  placeLng: longitude,
+};
+
+const meetupFields = z.object({
+  title: text(TEXT_LENGTH.title),
+  description: text(TEXT_LENGTH.description).optional(),
+  category: z.enum(CATEGORIES),
+  startAt: instant,
+  durationMin: wholeNumber(DURATION_MIN),
+  ...venueFields,
+  maxParticipants: wholeNumber(PARTICIPANTS),
+  minAge: wholeNumber(AGE_CONDITION).nullish(),
+  maxAge: wholeNumber(AGE_CONDITION).nullish(),
+  genderLimit: z.enum(GENDER_LIMITS).optional(),
+  approvalRequired: z.boolean().optional(),
+});
+
+const agesInOrder = [
+  ({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity),
+  { path: ['maxAge'], error: 'ages_reversed' },
+];
+
+export const newMeetupSchema = meetupFields.refine(...agesInOrder);
+
+export const meetupEditSchema = meetupFields
+  .extend({ note: text(TEXT_LENGTH.hostNote) })
+  .partial()
+  .refine(...agesInOrder);
