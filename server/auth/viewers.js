@@ -1,0 +1,35 @@
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
+import { requireAccess, requireUnexpired } from './access.js';
+
+/** SQL for the ids of everyone who blocks, or is blocked by, the user in `column`. */
+export const estrangedFrom = (column) => sql`array(
+  select blocked_id from blocks where blocker_id = ${sql.ref(column)}
+  union all
+  select blocker_id from blocks where blocked_id = ${sql.ref(column)})`;
+
+async function readViewers(db, ids) {
+  const { rows } = await sql`
+    select id, role, status, suspended_until, ${estrangedFrom('users.id')} as estranged_ids
+    from users where id = any(${ids})`.execute(db);
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.map((id) => byId.get(id));
+}
+
+/**
+ * `authorize(claims, level)` returns `{ id, role, status, suspendedUntil, estrangedIds }`, read
+ * from the database on every call, so a sanction or a block holds on the very next request.
+ * Calls that arrive together share one query; nothing is cached.
+ */
+export function createAuthorizer({ db, clock }) {
+  const viewers = new DataLoader((ids) => readViewers(db, ids), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async (claims, level) => {
+    requireUnexpired(claims, clock.now());
+    const viewer = await viewers.load(claims.sub);
+    requireAccess(level, viewer, clock.now());
+    return viewer;
+  };
+}

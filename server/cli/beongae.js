@@ -1,0 +1,29 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { OperatorError } from '../runtime/OperatorError.js';
+
+// A command's code loads only when it runs, which keeps the others quick.
+const run =
+  (file, name) =>
+  async (...args) =>
+    (await import(file))[name](...args);
+
+const program = new Command('beongae').description(
+  'Neighborhood meetups with a live chat. Settings come from the environment.'
+);
+
+program
+  .command('demo')
+  .description('run the whole app on an embedded database, with the sign-in code 000000')
+  .option('--empty', 'add no sample neighbors, places or meetups')
+  .action(run('./demo.js', 'demo'));
+
+program.command('serve').description('run the real service').action(run('./serve.js', 'serve'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error (a port in use, a refused connection) says enough in its message.
+  console.error(error instanceof OperatorError || error.syscall ? error.message : error);
+  process.exit(1);
+}

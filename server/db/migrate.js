@@ -1,0 +1,25 @@
+import { readdir } from 'node:fs/promises';
+import { Migrator, sql } from 'kysely';
+
+export const MIGRATIONS_FOLDER = new URL('./migrations/', import.meta.url);
+
+/** A migration file default-exports its SQL statements. */
+async function loadMigration(file) {
+  const { default: statements } = await import(new URL(file, MIGRATIONS_FOLDER));
+  const up = async (db) => {
+    for (const statement of statements) await sql.raw(statement).execute(db);
+  };
+  return [file.replace(/\.js$/, ''), { up }];
+}
+
+async function getMigrations() {
+  const files = await readdir(MIGRATIONS_FOLDER);
+  return Object.fromEntries(await Promise.all(files.map(loadMigration)));
+}
+
+/** Runs in one transaction under an advisory lock, so nodes may start together. */
+export async function migrate(db) {
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,71 @@
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sendError } from './errors.js';
+import { guardRoutes } from './guard.js';
+import { secureApi } from './securityHeaders.js';
+import { webApp } from './webApp.js';
+
+const { version } = createRequire(import.meta.url)('../../package.json');
+
+const REFERENCE = {
+  openapi: '3.1.0',
+  info: { title: 'Beongae', version },
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+// Many clients label a bodiless POST as JSON, which Fastify would refuse.
+function acceptEmptyJson(api) {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, next) =>
+    body === '' ? next(null, undefined) : parseJson(request, body, next)
+  );
+}
+
+/** Every `*.routes.js`, `*.events.js` and `*.jobs.js` under `server/` is a Fastify plugin. */
+async function features(api) {
+  secureApi(api, api.services.settings);
+  guardRoutes(api);
+  await api.register(autoload, {
+    dir: fileURLToPath(new URL('..', import.meta.url)),
+    matchFilter: /\.(routes|events|jobs)\.js$/,
+    dirNameRoutePrefix: false,
+  });
+}
+
+export async function createHttpServer(services) {
+  const { settings, log } = services;
+  const http = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: 1_000_000,
+    requestTimeout: 60_000,
+    frameworkErrors: sendError,
+  });
+  const routes = [];
+  http.decorate('services', services);
+  http.decorate('apiRoutes', routes);
+  http.addHook('onRoute', ({ method, url }) => {
+    if (url.startsWith('/api/') && method !== 'HEAD') routes.push(`${method} ${url}`);
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError);
+  acceptEmptyJson(http);
+
+  // Expo's development server is another origin.
+  if (settings.demo) await http.register(cors, { methods: '*', exposedHeaders: ['date'] });
+  await http.register(swagger, { openapi: REFERENCE, transform: jsonSchemaTransform });
+  await http.register(features);
+  await http.register(webApp);
+  return http;
+}

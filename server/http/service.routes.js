@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { readFact } from '../db/facts.js';
+import { Refusal } from '../runtime/Refusal.js';
+import { timestamp } from './schemas.js';
+
+const config = { access: 'public' };
+
+const configSchema = z.object({
+  demo: z.boolean(),
+  sampleMap: z.boolean(),
+  boundariesEdition: z.string().nullable(),
+  operatorContact: z.string().nullable(),
+  mapTileUrl: z.string().nullable(),
+  publicUrl: z.string().nullable(),
+  now: timestamp,
+});
+
+export default async function serviceRoutes(api) {
+  const { db, settings, clock } = api.services;
+
+  api.get(
+    '/api/health',
+    {
+      config,
+      schema: {
+        summary: '200 while the database answers',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await sql`select 1`.execute(db).catch(() => {
+        throw new Refusal(503, 'server_error', 'The database does not answer.');
+      });
+      return { status: 'ok' };
+    }
+  );
+
+  api.get(
+    '/api/config',
+    { config, schema: { summary: 'What the app needs to know', response: { 200: configSchema } } },
+    async () => {
+      const edition = await readFact(db, 'boundariesEdition');
+      return {
+        demo: settings.demo,
+        sampleMap: edition?.startsWith('sample') ?? false,
+        boundariesEdition: edition ?? null,
+        operatorContact: settings.operatorContact ?? null,
+        mapTileUrl: settings.mapTileUrl ?? null,
+        publicUrl: settings.publicUrl ?? null,
+        now: new Date(clock.now()),
+      };
+    }
+  );
+
+  api.get('/api/openapi.json', { config, schema: { summary: 'This reference' } }, async () =>
+    api.swagger()
+  );
+}

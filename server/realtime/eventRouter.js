@@ -1,0 +1,44 @@
+import { requireUnexpired } from '../auth/access.js';
+import { asRefusal, invalidInput, Refusal } from '../runtime/Refusal.js';
+
+const DEFAULT_LIMIT = { count: 600, perSeconds: 60 };
+
+/**
+ * `on(event, { schema, access, limit }, handler)` gives a socket event what a route has: a schema,
+ * a rate limit, an access level and the one error shape. The handler gets
+ * `(payload, { socket, userId, viewer })`, and what it returns is the acknowledgement.
+ * With `access: 'inHandler'`, the handler's own SQL must check the account.
+ */
+export function createEventRouter({ authorize, defineLimit, clock, log }) {
+  const events = new Map();
+
+  async function answer(socket, event, payload) {
+    const route = events.get(event);
+    if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
+    const { claims } = socket.data;
+    await route.spend(claims.sub);
+    let viewer;
+    if (route.access === 'inHandler') requireUnexpired(claims, clock.now());
+    else viewer = await authorize(claims, route.access);
+    const { data, error } = route.schema.safeParse(payload);
+    if (error) throw invalidInput(error.issues);
+    return route.handler(data, { socket, userId: claims.sub, viewer });
+  }
+
+  return {
+    events,
+    on(event, { schema, access = 'member', limit = DEFAULT_LIMIT }, handler) {
+      events.set(event, { schema, access, handler, spend: defineLimit(event, limit) });
+    },
+    async dispatch(socket, event, args) {
+      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      let reply;
+      try {
+        reply = (await answer(socket, event, args[0])) ?? {};
+      } catch (error) {
+        reply = asRefusal(error, log).toJSON();
+      }
+      acknowledge?.(reply);
+    },
+  };
+}

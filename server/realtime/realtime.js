@@ -1,0 +1,71 @@
+import { createAdapter } from '@socket.io/redis-adapter';
+import { Server } from 'socket.io';
+import { asRefusal } from '../runtime/Refusal.js';
+import { createBus } from './bus.js';
+import { createEventRouter } from './eventRouter.js';
+
+const RESYNC_DELAY_MS = 2500;
+
+export const userRoom = (userId) => `user:${userId}`;
+
+function shareThroughRedis(io, bus, redis, subscriber) {
+  io.adapter(createAdapter(redis, subscriber));
+  // Redis keeps nothing for a subscriber that was away, so this node's phones must catch up.
+  // The second call comes once the other nodes are back too and have sent what they held.
+  const resync = () => {
+    bus.publishLocally('resync');
+    io.local.emit('resync');
+  };
+  subscriber.once('ready', () =>
+    subscriber.on('ready', () => {
+      resync();
+      setTimeout(resync, RESYNC_DELAY_MS).unref();
+    })
+  );
+}
+
+/**
+ * Each socket sits in its user's room. Whoever announces something names the recipients, from
+ * the transaction that made it, so there is no room membership that could go stale.
+ */
+export function createRealtime(services, subscriber) {
+  const { settings, tokens, authorize, redis, log } = services;
+  const io = new Server({ serveClient: false, cors: settings.demo ? { origin: true } : undefined });
+  const bus = createBus(io, Boolean(redis));
+  const router = createEventRouter(services);
+  if (redis) shareThroughRedis(io, bus, redis, subscriber);
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data.claims = tokens.read(socket.handshake.auth.token);
+      await authorize(socket.data.claims, 'member');
+      next();
+    } catch (error) {
+      const { code, message } = asRefusal(error, log);
+      next(Object.assign(new Error(message), { data: { code, message } }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    socket.join(userRoom(socket.data.claims.sub));
+    socket.onAny((event, ...args) => router.dispatch(socket, event, args));
+  });
+
+  function emitTo(userIds, event, payload) {
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
+  }
+
+  const realtime = {
+    io,
+    events: router.events,
+    on: router.on,
+    emitTo,
+    /** Signs out every device of a banned or deleted user, on every node. */
+    endSessions(userId, code) {
+      emitTo([userId], 'session:ended', { code });
+      io.in(userRoom(userId)).disconnectSockets();
+    },
+  };
+  return { realtime, bus };
+}

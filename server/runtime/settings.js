@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { OperatorError } from './OperatorError.js';
+
+const port = z.coerce.number().int().min(0).max(65535);
+const url = (protocol) => z.url({ protocol }).optional();
+
+// Each setting's name in code, its variable, what it must be, and its schema.
+const SETTINGS = {
+  port: ['PORT', 'a port number', port.default(3000)],
+  host: ['HOST', 'an address', z.string().default('127.0.0.1')],
+  dataDir: ['DATA_DIR', 'a folder', z.string().default('.data')],
+  databaseUrl: [
+    'DATABASE_URL',
+    'a postgres:// URL',
+    z
+      .string()
+      .regex(/^postgres(ql)?:/)
+      .optional(),
+  ],
+  redisUrl: ['REDIS_URL', 'a redis:// URL', url(/^rediss?$/)],
+  boundaries: ['BOUNDARIES', 'a file or folder', z.string().optional()],
+  rateLimitScale: [
+    'RATE_LIMIT_SCALE',
+    'a positive number',
+    z.coerce.number().positive().default(1),
+  ],
+  secret: ['SECRET', 'at least 32 characters', z.string().min(32).optional()],
+  smsGatewayUrl: ['SMS_GATEWAY_URL', 'an http(s) URL', url(/^https?$/)],
+  smsGatewayToken: ['SMS_GATEWAY_TOKEN', 'text', z.string().optional()],
+  operatorContact: ['OPERATOR_CONTACT', 'text', z.string().optional()],
+  publicUrl: ['PUBLIC_URL', 'an http(s) URL', url(/^https?$/)],
+  mapTileUrl: [
+    'MAP_TILE_URL',
+    'an http(s) URL template',
+    z
+      .string()
+      .regex(/^https?:\/\//)
+      .optional(),
+  ],
+  trustProxy: ['TRUST_PROXY', 'addresses or ranges, with commas', z.string().optional()],
+  metricsPort: ['METRICS_PORT', 'a port number', port.optional()],
+  metricsHost: ['METRICS_HOST', 'an address', z.string().default('127.0.0.1')],
+  logLevel: [
+    'LOG_LEVEL',
+    'debug, info, warn, error or silent',
+    z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ],
+};
+
+export function readSettings(env = process.env) {
+  const settings = {};
+  const faults = [];
+  for (const [name, [variable, expected, schema]] of Object.entries(SETTINGS)) {
+    const { success, data } = schema.safeParse(env[variable]?.trim() || undefined);
+    if (success) settings[name] = data;
+    else faults.push(`${variable} must be ${expected}.`);
+  }
+  if (faults.length > 0) throw new OperatorError(faults.join('\n'));
+  return settings;
+}

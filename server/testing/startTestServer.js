@@ -1,0 +1,66 @@
+import { openDatabase } from '../db/database.js';
+import { createLog } from '../runtime/log.js';
+import { readSettings } from '../runtime/settings.js';
+import { startServer } from '../startServer.js';
+import { createCaller } from './caller.js';
+import { addPerson } from './people.js';
+import { openTestDatabase } from './testDatabase.js';
+
+/** A clock that runs, and that a test can move. */
+export function createTestClock() {
+  let offsetMs = 0;
+  return {
+    now: () => Date.now() + offsetMs,
+    advance: (ms) => (offsetMs += ms),
+    set: (instant) => (offsetMs = new Date(instant).getTime() - Date.now()),
+  };
+}
+
+/**
+ * The real server on a free loopback port, as the demo without samples, with loose rate limits.
+ * `env` holds settings; without `DATABASE_URL` there, the database is in memory.
+ * `prepare(db)` runs before the server starts.
+ */
+export async function startTestServer({ env, demo = true, prepare } = {}) {
+  const settings = { ...readSettings({ PORT: '0', RATE_LIMIT_SCALE: '1000', ...env }), demo };
+  const clock = createTestClock();
+  const logLines = [];
+  const log = createLog('debug', {
+    write(line) {
+      logLines.push(line);
+      if (JSON.parse(line).level >= 50) process.stderr.write(line);
+    },
+  });
+  const db = settings.databaseUrl ? await openDatabase(settings, log) : await openTestDatabase();
+  await prepare?.(db);
+
+  let node = await startServer({ settings, db, clock, log });
+  const { url } = node;
+  settings.port = Number(new URL(url).port);
+
+  return {
+    url,
+    db,
+    clock,
+    logLines,
+    get services() {
+      return node.services;
+    },
+    get http() {
+      return node.http;
+    },
+    caller: (token) => createCaller(url, token),
+    person: (options) => addPerson({ url, ...node.services }, options),
+    runJobs: () => node.services.jobs.runAll(),
+    /** A new node on the same port and database. `whileDown` runs in between. */
+    async restart(whileDown) {
+      await node.close();
+      await whileDown?.();
+      node = await startServer({ settings, db, clock, log });
+    },
+    async close() {
+      await node.close();
+      await db.destroy();
+    },
+  };
+}
