@@ -1,0 +1,45 @@
+import axios from 'axios';
+import { serverUrl } from './serverUrl';
+
+/** A failed request: the server's refusal, or code `network` when no answer came. */
+export class ApiError extends Error {
+  constructor({ message, ...refusal }, status) {
+    super(message ?? refusal.code);
+    Object.assign(this, refusal, { name: 'ApiError', status });
+  }
+}
+
+let token = null;
+export const getToken = () => token;
+export const setToken = (next) => {
+  token = next;
+};
+
+const observers = { onReachable: () => {}, onUnauthorized: () => {} };
+export const observeClient = (handlers) => Object.assign(observers, handlers);
+
+/** Paths are relative to /api, as in `(await client.get('/me')).data`. Rejects with ApiError. */
+export const client = axios.create({ baseURL: `${serverUrl}/api`, timeout: 15_000 });
+
+client.interceptors.request.use((request) => {
+  if (token) request.headers.Authorization = `Bearer ${token}`;
+  return request;
+});
+
+client.interceptors.response.use(
+  (response) => {
+    observers.onReachable(true);
+    return response;
+  },
+  (error) => {
+    if (axios.isCancel(error)) throw error;
+    const { status, data } = error.response ?? {};
+    // An answer without our error shape came from a proxy or a Wi-Fi portal.
+    const refusal = data?.error?.code ? data.error : { code: 'network' };
+    observers.onReachable(refusal.code !== 'network');
+    // A late 401 for an earlier token must not end the session that replaced it.
+    const sentCurrentToken = error.config?.headers.Authorization === `Bearer ${token}`;
+    if (status === 401 && sentCurrentToken) observers.onUnauthorized(refusal.code);
+    throw new ApiError(refusal, status);
+  }
+);

@@ -1,0 +1,12 @@
+import { client } from './client';
+
+export const requestCode = async (phone) => (await client.post('/auth/code', { phone })).data;
+
+export const createSession = async (phone, code) =>
+  (await client.post('/auth/session', { phone, code })).data;
+
+export const renewToken = async () => (await client.post('/auth/renew')).data.token;
+
+export const fetchMe = async () => (await client.get('/me')).data;
+
+export const createProfile = async (profile) => (await client.put('/me/profile', profile)).data;

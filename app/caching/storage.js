@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const prefixOf = (owner) => `beongae:${owner}:`;
+
+// Work that was under way at sign-out must not write the account's data back afterwards.
+const erasedAccounts = new Set();
+
+function storageOf(owner) {
+  const prefix = prefixOf(owner);
+  return {
+    /** Resolves to null when the key is absent or its value is damaged. */
+    async get(key) {
+      const text = await AsyncStorage.getItem(prefix + key);
+      try {
+        return JSON.parse(text);
+      } catch {
+        return null;
+      }
+    },
+    async set(key, value) {
+      if (!erasedAccounts.has(owner))
+        await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
+    },
+    remove: (key) => AsyncStorage.removeItem(prefix + key),
+    async keys() {
+      const all = await AsyncStorage.getAllKeys();
+      return all.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    },
+  };
+}
+
+/** JSON storage (`get`, `set`, `remove`, `keys`) whose keys carry the account's id. */
+export const accountStorage = (accountId) => storageOf(accountId);
+
+/** For what says nothing about any user, such as the server's settings. */
+export const publicStorage = storageOf('public');
+
+export async function eraseAccountStorage(accountId) {
+  erasedAccounts.add(accountId);
+  const keys = await storageOf(accountId).keys();
+  await AsyncStorage.multiRemove(keys.map((key) => prefixOf(accountId) + key));
+}
+
+export const reopenAccountStorage = (accountId) => erasedAccounts.delete(accountId);

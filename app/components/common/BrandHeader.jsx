@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useMe } from '../../stores/session';
+import { pressedStyle, sizes, spacing } from '../../theme';
+import Avatar from './Avatar';
+import Wordmark from './Wordmark';
+
+/** The tabs' header: the wordmark, and the member's avatar, which leads to My page. */
+export default function BrandHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+
+  return (
+    <View style={styles.header}>
+      <Wordmark />
+      <Pressable
+        role="button"
+        aria-label={t('common.myProfile')}
+        onPress={() => navigation.navigate('MyPage')}
+        style={({ pressed }) => pressed && pressedStyle}>
+        <Avatar user={me} size={sizes.touch} />
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+});

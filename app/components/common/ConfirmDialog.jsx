@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { colors, radius, spacing } from '../../theme';
+import Button from './Button';
+import Text from './Text';
+
+/** A question with two answers. The caller hides it, so it can stay up while `loading`. */
+export default function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  loading,
+  onConfirm,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  if (!visible) return null;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.dialog}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Text variant="heading">{title}</Text>
+          {message ? <Text color="textSoft">{message}</Text> : null}
+          <View style={styles.answers}>
+            <Button
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onClose}
+              style={styles.answer}
+            />
+            <Button
+              variant={danger ? 'danger' : 'primary'}
+              label={confirmLabel ?? t('common.confirm')}
+              loading={loading}
+              onPress={onConfirm}
+              style={styles.answer}
+            />
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm, padding: spacing.page },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  answer: { flexGrow: 1 },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../theme';
+import Text from './Text';
+
+/** The round indigo count of unread things. Draws nothing for zero. */
+export default function CountBadge({ count, style, ...view }) {
+  if (!count) return null;
+  return (
+    <View style={[styles.badge, style]} {...view}>
+      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,34 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { colors, pressedStyle, radius, sizes } from '../../theme';
+import Icon from './Icon';
+
+/** A 44 px round target. `label` is what a screen reader says; `filled` makes it indigo. */
+export default function IconButton({ icon, label, size, color, filled, style, ...pressable }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        filled && styles.filled,
+        pressed && pressedStyle,
+        pressable.disabled && styles.disabled,
+        style,
+      ]}
+      {...pressable}>
+      <Icon name={icon} size={size} color={color ?? (filled ? 'onPrimary' : 'text')} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  filled: { backgroundColor: colors.primary },
+  disabled: { opacity: 0.35 },
+});

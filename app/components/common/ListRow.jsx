@@ -1,0 +1,55 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { pressedStyle, sizes, spacing } from '../../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+/**
+ * `icon` or `left`, a title over a subtitle, then `right`. With `onPress` it is a button, and
+ * `right` defaults to a chevron. It has no side padding of its own.
+ */
+export default function ListRow({ title, subtitle, icon, left, right, danger, style, ...row }) {
+  const content = (
+    <>
+      {left}
+      {icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'primary'} />}
+      <View style={styles.texts}>
+        <Text variant="subheading" color={danger ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {right === undefined && row.onPress ? <Icon name="chevron-right" color="muted" /> : right}
+    </>
+  );
+
+  if (!row.onPress) {
+    return (
+      <View style={[styles.row, style]} {...row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.row, style, (pressed || row.disabled) && pressedStyle]}
+      {...row}>
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

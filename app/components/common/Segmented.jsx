@@ -1,0 +1,39 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, pressedStyle, radius, shadows, sizes, spacing } from '../../theme';
+import Text from './Text';
+
+/** One of a few `options`, each `{ value, label }`. `label` names the group for screen readers. */
+export default function Segmented({ options, value, onChange, label, disabled, style }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.target, (pressed || disabled) && pressedStyle]}>
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              <Text
+                variant={chosen ? 'label' : 'small'}
+                color={chosen ? 'text' : 'muted'}
+                align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.fill },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: spacing.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 9 },
+  chosen: { backgroundColor: colors.card, ...shadows.card },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, spacing } from '../../theme';
+import IconButton from './IconButton';
+import KeyboardSafe from './KeyboardSafe';
+import Text from './Text';
+
+/**
+ * A bottom sheet that stays above the keyboard. `tall` gives it the full height; turn `scroll` off
+ * when it holds a list or a map of its own.
+ */
+export default function Sheet({ visible, onClose, title, footer, tall, scroll = true, children }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.modal}
+        contentContainerStyle={styles.frame}>
+        <KeyboardSafe style={styles.dock}>
+          <View
+            role="dialog"
+            aria-label={title ?? t('common.more')}
+            style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
+            <View style={styles.header}>
+              <Text variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fitted]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </KeyboardSafe>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginTop: 0, marginBottom: 0 },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  dock: { justifyContent: 'flex-end', paddingTop: 64, pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  tall: { flexGrow: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.page,
+  },
+  title: { flex: 1 },
+  body: { gap: spacing.md, paddingHorizontal: spacing.page },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md },
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { countCharacters } from '../../../rules/text.js';
+import { colors, fonts, radius, sizes, spacing } from '../../theme';
+import Field from './Field';
+import Icon from './Icon';
+import Text from './Text';
+
+function Counter({ text, max }) {
+  const count = countCharacters(text);
+  return <Text variant="tiny" color={count > max ? 'danger' : 'muted'}>{`${count}/${max}`}</Text>;
+}
+
+/**
+ * A labelled TextInput. `maxLength` only shows a counter, and the schema refuses the excess: the
+ * native limit would cut a Hangul syllable while it is being composed.
+ */
+export default function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  right,
+  maxLength,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}) {
+  const [focused, setFocused] = useState(false);
+  const counter = maxLength ? <Counter text={input.value ?? ''} max={maxLength} /> : null;
+
+  return (
+    <Field label={label} aside={counter} hint={hint} error={error} style={style}>
+      <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} size={20} color="muted" style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {right}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  icon: { marginLeft: spacing.md },
+  input: {
+    ...fonts.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    fontSize: 16,
+    color: colors.text,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});

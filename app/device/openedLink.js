@@ -1,0 +1,1 @@
+export { clearInitialURL as forgetOpenedLink } from 'expo-linking';

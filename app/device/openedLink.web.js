@@ -1,0 +1,1 @@
+export const forgetOpenedLink = () => window.history.replaceState(null, '', '/');

@@ -1,0 +1,9 @@
+import account from './account.json';
+import auth from './auth.json';
+import chat from './chat.json';
+import common from './common.json';
+import errors from './errors.json';
+import meetup from './meetup.json';
+import nearby from './nearby.json';
+
+export default { account, auth, chat, common, errors, meetup, nearby };

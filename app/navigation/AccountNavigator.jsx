@@ -1,0 +1,34 @@
+import { useLayoutEffect } from 'react';
+import { startAccountServices } from '../stores/accountServices';
+import { navigationRef } from '../stores/navigation';
+import { useSession } from '../stores/session';
+import { linking } from './linking';
+import { stackScreens } from './screens';
+import StackRoot from './StackRoot';
+import TabNavigator from './TabNavigator';
+
+const memberScreens = { Tabs: () => TabNavigator, ...stackScreens };
+
+// Verification opens over Home, or over the meetup whose link was followed, and goes back to it.
+function verifyAfterSignUp() {
+  if (useSession.getState().justSignedUp) {
+    navigationRef.navigate('VerifyNeighborhood', { onboarding: true });
+  }
+}
+
+function MemberNavigator({ accountId }) {
+  useLayoutEffect(() => startAccountServices(accountId), [accountId]);
+  return (
+    <StackRoot
+      ref={navigationRef}
+      screens={memberScreens}
+      linking={linking}
+      onReady={verifyAfterSignUp}
+    />
+  );
+}
+
+export default function AccountNavigator() {
+  const accountId = useSession((session) => session.me?.id);
+  return accountId ? <MemberNavigator accountId={accountId} /> : null;
+}

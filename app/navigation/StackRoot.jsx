@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Portal } from 'react-native-paper';
+import { navigationTheme } from '../theme';
+
+const Stack = createNativeStackNavigator();
+const documentTitle = { formatter: () => 'Beongae' };
+
+/** A headerless stack of `screens`, which maps a route's name to a function giving its component. */
+export default function StackRoot({ screens, ...container }) {
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={documentTitle} {...container}>
+      {/* Inside the container, so that sheets and dialogs can navigate. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

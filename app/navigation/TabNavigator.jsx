@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CountBadge from '../components/common/CountBadge';
+import Icon from '../components/common/Icon';
+import { colors, sizes, spacing, typography } from '../theme';
+import { tabBadges, tabScreens } from './screens';
+
+const Tab = createBottomTabNavigator();
+
+const ICONS = {
+  Home: { idle: 'home-outline', active: 'home' },
+  Map: { idle: 'map-outline', active: 'map' },
+  Chats: { idle: 'chat-outline', active: 'chat' },
+  MyPage: { idle: 'account-outline', active: 'account' },
+};
+
+const useNoBadge = () => 0;
+
+function TabIcon({ tab, focused, color }) {
+  const useBadge = tabBadges[tab] ?? useNoBadge;
+  return (
+    <View>
+      <Icon name={ICONS[tab][focused ? 'active' : 'idle']} size={28} color={color} />
+      <CountBadge count={useBadge()} style={styles.badge} />
+    </View>
+  );
+}
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: (icon) => <TabIcon tab={route.name} {...icon} />,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.tabIdle,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
+      })}>
+      {Object.entries(tabScreens).map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.xs, borderTopWidth: 0, elevation: 0 },
+  label: { ...typography.tiny, marginTop: 2 },
+  badge: { position: 'absolute', top: -4, left: 18 },
+});

@@ -1,0 +1,28 @@
+// nearby
+
+// meetups
+
+// chat
+
+// account
+
+import { startSocketSession } from './socketSession';
+
+/** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
+const services = [
+  // nearby
+
+  // meetups
+
+  // chat
+
+  // account
+
+  // Last, so that the others are listening before the socket connects.
+  startSocketSession,
+];
+
+export function startAccountServices(accountId) {
+  const stops = services.map((start) => start(accountId));
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,21 @@
+import Toast from 'react-native-toast-message';
+import { errorText } from '../utils/errors';
+
+export const showToast = (text) => Toast.show({ type: 'success', text1: text });
+
+/** Takes whatever `errorText` does. */
+export const showError = (error) => Toast.show({ type: 'error', text1: errorText(error) });
+
+/** A banner that can be tapped, for a notification or a message in another room. */
+export function showBanner({ title, text, icon = 'bell-outline', onPress }) {
+  Toast.show({
+    type: 'banner',
+    text1: title,
+    text2: text,
+    props: { icon },
+    onPress: () => {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}

@@ -1,0 +1,19 @@
+import i18next from 'i18next';
+
+/**
+ * Words a refusal in the user's language. Takes a code, or anything with a `code`: an ApiError or
+ * the `error` of a socket acknowledgement. `values` fill the wording's placeholders.
+ */
+export function errorText(error, values) {
+  const code = typeof error === 'string' ? error : error?.code;
+  return i18next.t([`errors.${code}`, 'errors.unknown'], { replace: values });
+}
+
+/** Puts a refusal's `fields` on a react-hook-form form. Returns whether it had any. */
+export function applyFieldErrors(error, setError) {
+  const fields = Object.entries(error?.fields ?? {});
+  fields.forEach(([name, code], index) =>
+    setError(name, { type: 'server', message: code }, { shouldFocus: index === 0 })
+  );
+  return fields.length > 0;
+}
