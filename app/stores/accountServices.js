@@ -5,6 +5,7 @@
 // chat
 
 // account
+import { startBlocks } from './blocks';
 
 import { startSocketSession } from './socketSession';
 
@@ -17,6 +18,7 @@ const services = [
   // chat
 
   // account
+  startBlocks,
 
   // Last, so that the others are listening before the socket connects.
   startSocketSession,

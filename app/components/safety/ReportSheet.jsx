@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { REPORT_REASONS, TEXT_LENGTH } from '../../../rules/limits.js';
+import { cleanText, textFault } from '../../../rules/text.js';
+import { useSendReport } from '../../stores/reports';
+import { showToast } from '../../stores/toast';
+import { sizes } from '../../theme';
+import { errorText } from '../../utils/errors';
+import Button from '../common/Button';
+import ConfirmDialog from '../common/ConfirmDialog';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+import Notice from '../common/Notice';
+import Sheet from '../common/Sheet';
+import TextField from '../common/TextField';
+
+function Reasons({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('account.report.reason')}>
+      {REPORT_REASONS.map((reason) => {
+        const chosen = reason === value;
+        return (
+          <ListRow
+            key={reason}
+            role="radio"
+            aria-checked={chosen}
+            title={t(`account.reasons.${reason}`)}
+            right={
+              <Icon
+                name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+                color={chosen ? 'primary' : 'muted'}
+              />
+            }
+            onPress={() => onChange(reason)}
+            style={styles.reason}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+function ReportForm({ target: { targetType, targetId }, onClose }) {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState(null);
+  const [note, setNote] = useState('');
+  const [leaving, setLeaving] = useState(false);
+  const report = useSendReport();
+  const noteFault = textFault(cleanText(note), TEXT_LENGTH.reportNote);
+
+  const onSuccess = () => {
+    showToast(t('account.report.sent'));
+    onClose();
+  };
+  const footer = (
+    <>
+      {report.error && <Notice role="alert" tone="danger" text={errorText(report.error)} />}
+      <Button
+        label={t('account.report.send')}
+        disabled={!reason || Boolean(noteFault)}
+        loading={report.isPending}
+        onPress={() => report.mutate({ targetType, targetId, reason, note }, { onSuccess })}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet
+        visible
+        title={t(`account.report.title.${targetType}`)}
+        footer={footer}
+        onClose={note.trim() ? () => setLeaving(true) : onClose}>
+        <Reasons value={reason} onChange={setReason} />
+        <TextField
+          multiline
+          label={t('common.optional', { label: t('account.report.note') })}
+          hint={t('account.report.private')}
+          maxLength={TEXT_LENGTH.reportNote.max}
+          value={note}
+          onChangeText={setNote}
+          error={noteFault && errorText(noteFault, TEXT_LENGTH.reportNote)}
+        />
+      </Sheet>
+      <ConfirmDialog
+        danger
+        visible={leaving}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    </>
+  );
+}
+
+/** Shows while `target`, a `{ targetType, targetId }`, is set. */
+export default function ReportSheet({ target, onClose }) {
+  return target ? <ReportForm key={target.targetId} target={target} onClose={onClose} /> : null;
+}
+
+const styles = StyleSheet.create({ reason: { minHeight: sizes.touch } });
