@@ -16,7 +16,7 @@ const importDirections = [
 ];
 
 export default defineConfig([
-  globalIgnores(['app/dist', 'app/ios', 'app/android', '**/.expo', '.data', 'test-results']),
+  globalIgnores(['app/{dist,generated,ios,android}', '**/.expo', '.data', 'test-results']),
   expo,
   prettier,
   {

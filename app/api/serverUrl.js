@@ -1,4 +1,8 @@
 import Constants from 'expo-constants';
 
-/** The server's origin: `API_URL` at build time, or the demo's address under `npm run phone`. */
-export const serverUrl = Constants.expoConfig?.extra?.apiUrl;
+const { extra, hostUri } = Constants.expoConfig;
+
+// Under `npm run phone`, the demo is on the computer from which Expo Go loaded the app.
+const demoUrl = () => `http://${hostUri?.split(':')[0]}:${extra.demoPort}`;
+
+export const serverUrl = extra.apiUrl ?? demoUrl();

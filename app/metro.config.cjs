@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// `npm run build:web` sets this to a folder with only the icons that the app uses.
+const { WEB_ICONS } = process.env;
+
+config.resolver.resolveRequest = (context, request, platform) => {
+  const isIconFile = WEB_ICONS && /\/MaterialDesignIcons\.(ttf|json)$/.test(request);
+  const target = isIconFile ? path.join(WEB_ICONS, path.basename(request)) : request;
+  return context.resolveRequest(context, target, platform);
+};
+
+module.exports = config;

@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../../server/testing/startTestServer.js';
+import { openPhone } from './browser.js';
+
+export { expect };
+export { PHONE, SMALL_PHONE, setFix } from './browser.js';
+
+export const test = base.extend({
+  /** `startTestServer`'s options: `test.use({ serverOptions: { env, prepare } })`. */
+  serverOptions: [{}, { option: true }],
+
+  /** A real server with an empty database, for this test alone. */
+  server: async ({ serverOptions }, provide) => {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.close();
+  },
+
+  /** `await openApp({ as, fix, language, path })`, as `openPhone`. An uncaught error fails the test. */
+  openApp: async ({ browser, server }, provide) => {
+    const pages = [];
+    const uncaught = [];
+    await provide((options = {}) =>
+      openPhone(browser, server.url, {
+        ...options,
+        beforeLoad: (page) => {
+          pages.push(page);
+          page.on('pageerror', (error) => uncaught.push(error.stack));
+          return options.beforeLoad?.(page);
+        },
+      })
+    );
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(uncaught).toEqual([]);
+  },
+});
+
+/** Fails on what axe rates serious or critical. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const faults = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, where: nodes.map((node) => node.html) }));
+  expect(faults).toEqual([]);
+}

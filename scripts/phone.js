@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { BEONGAE, say, startExpo, startNode } from './lib/run.js';
+
+// Shared links and a phone's browser open the web build.
+await import('./buildWeb.js');
+
+const { PORT = '3000', HOST = '0.0.0.0' } = process.env;
+
+say(`
+The demo is open to the local network: anyone on it can sign in, as any account, with the
+code 000000. Scan the QR code below with Expo Go, from a phone on the same network.
+`);
+
+const children = [
+  startNode([BEONGAE, 'demo'], { env: { PORT, HOST }, stdio: ['ignore', 'inherit', 'inherit'] }),
+  // The app calls this port on whichever address it was loaded from.
+  startExpo(['start', '--go', ...process.argv.slice(2)], { env: { DEMO_PORT: PORT } }),
+];
+
+const stopBoth = () => children.forEach((child) => child.kill());
+process.on('SIGINT', stopBoth).on('SIGTERM', stopBoth);
+const [code] = await Promise.race(children.map((child) => once(child, 'exit')));
+process.exitCode = code ?? 0;
+stopBoth();

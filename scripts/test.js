@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { ensureInstalled } from './lib/install.js';
+import { APP, say, startNode, tool } from './lib/run.js';
+
+await ensureInstalled();
+// Imported only now, because they need the packages.
+const { nodeTestArgs } = await import('./lib/nodeTests.js');
+const { prepareDatabaseCopy } = await import('../server/testing/testDatabase.js');
+
+const NODE_TESTS = ['{rules,server,app/sync,app/utils,e2e/simulation}/**/*.test.js'];
+const CACHE = ['--cache', '--cache-location'];
+const halfTheCores = Math.max(2, Math.floor(availableParallelism() / 2));
+const failures = [];
+
+/** Runs one check. Its output is held until it ends, so that checks do not print over each other. */
+async function check(name, args, options) {
+  const startedAt = Date.now();
+  const child = startNode(args, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+  const output = [];
+  child.stdout.on('data', (chunk) => output.push(chunk));
+  child.stderr.on('data', (chunk) => output.push(chunk));
+  const [code] = await once(child, 'close');
+  process.stdout.write(Buffer.concat(output));
+  if (code !== 0) failures.push(name);
+  say(`${code === 0 ? '✔' : '✖'} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
+}
+
+async function checkLintThenScreens() {
+  await check('Prettier', tool('prettier/bin/prettier.cjs', '--check', '--cache', '.'));
+  await check('ESLint', tool('eslint/bin/eslint.js', ...CACHE, 'node_modules/.cache/eslint/'));
+  const jest = tool('jest/bin/jest.js', `--maxWorkers=${halfTheCores}`);
+  await check('Screens, on the iOS and Android presets', jest, { cwd: APP });
+}
+
+async function checkRulesAndServer() {
+  // Made once here, or the first test files would each make their own.
+  await prepareDatabaseCopy();
+  await check('Rules, server and chat sync', await nodeTestArgs(NODE_TESTS, halfTheCores));
+}
+
+say('Running lint and tests…');
+await Promise.all([checkLintThenScreens(), checkRulesAndServer()]);
+say(failures.length > 0 ? `\nFailed: ${failures.join('; ')}` : '\nAll checks passed.');
+process.exit(failures.length > 0 ? 1 : 0);
