@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createTokens } from '../auth/tokens.js';
 import { createAuthorizer } from '../auth/viewers.js';
+import { createAtlas } from '../boundaries/atlas.js';
 import { keepFirstFact } from '../db/facts.js';
 import { createTransactionRunner } from '../db/transactions.js';
 import { createRealtime } from '../realtime/realtime.js';
@@ -21,6 +22,7 @@ export async function createServices({ settings, db, clock, log }) {
   services.authorize = createAuthorizer(services);
   services.defineLimit = createLimitDefiner(settings, redis);
   services.jobs = createJobs(services);
+  services.atlas = await createAtlas(services);
   services.inTransaction = createTransactionRunner(services);
   Object.assign(services, createRealtime(services, subscriber));
 

@@ -1,15 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { NEIGHBORHOOD_LIFETIME_MS } from '../../rules/limits.js';
 import { HOUR_MS } from '../../rules/time.js';
+import { sampleDongs } from '../boundaries/sampleMap.js';
 import { createCaller } from './caller.js';
 
 /** On the sample map and on the real one, this code and point are 망원1동's. */
-export const MANGWON = {
-  code: '1144069000',
-  name: '망원1동',
-  centerLat: 37.5543,
-  centerLng: 126.9025,
-};
+export const MANGWON = sampleDongs()['망원1동'];
 
 export const meetupInput = (now, overrides) => ({
   title: '퇴근하고 커피 한잔',

@@ -1,3 +1,5 @@
+import { importBoundaries } from '../boundaries/importBoundaries.js';
+import { storeSampleMap } from '../boundaries/sampleMap.js';
 import { openDatabase } from '../db/database.js';
 import { createLog } from '../runtime/log.js';
 import { readSettings } from '../runtime/settings.js';
@@ -19,7 +21,7 @@ export function createTestClock() {
 /**
  * The real server on a free loopback port, as the demo without samples, with loose rate limits.
  * `env` holds settings; without `DATABASE_URL` there, the database is in memory.
- * `prepare(db)` runs before the server starts.
+ * The map is `env.BOUNDARIES`, or else the sample. `prepare(db)` runs before the server starts.
  */
 export async function startTestServer({ env, demo = true, prepare } = {}) {
   const settings = { ...readSettings({ PORT: '0', RATE_LIMIT_SCALE: '1000', ...env }), demo };
@@ -32,6 +34,7 @@ export async function startTestServer({ env, demo = true, prepare } = {}) {
     },
   });
   const db = settings.databaseUrl ? await openDatabase(settings, log) : await openTestDatabase();
+  await (settings.boundaries ? importBoundaries(db, [settings.boundaries]) : storeSampleMap(db));
   await prepare?.(db);
 
   let node = await startServer({ settings, db, clock, log });

@@ -1,0 +1,64 @@
+import { boxContains, reachOf } from '../../rules/distance.js';
+import { geometryContains } from '../../rules/tiles.js';
+import { readEdition } from './editions.js';
+
+const CHECK_EVERY_MS = 5000;
+
+// Outlines stay JSON text: that takes a third of the memory, and a tile is joined from it.
+function indexDongs(edition, rows) {
+  const byCode = new Map();
+  const byTile = new Map();
+  const outlines = [];
+  for (const { bounds, tiles, geometry, ...properties } of rows) {
+    const dong = { ...properties, reach: reachOf(bounds), retired: geometry === null };
+    byCode.set(dong.code, dong);
+    if (dong.retired) continue;
+    const outline = { dong, properties, bounds, geometry };
+    outlines.push(outline);
+    for (const tile of tiles) byTile.set(tile, [...(byTile.get(tile) ?? []), outline]);
+  }
+  return { edition, byCode, byTile, outlines, dongs: [...byCode.values()] };
+}
+
+const loadDongs = (db) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (snapshot) =>
+      indexDongs(
+        await readEdition(snapshot),
+        await snapshot.selectFrom('dongs').selectAll().orderBy('code').execute()
+      )
+    );
+
+const featureJson = ({ properties, geometry }) =>
+  `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":${geometry}}`;
+
+/**
+ * The dongs, in memory. A dong is `{ code, name, district, centerLat, centerLng, reach, retired }`.
+ * A retired one has no outline, and is still found by its code and its reach.
+ */
+export async function createAtlas({ db, jobs }) {
+  let index = await loadDongs(db);
+
+  async function refresh() {
+    if ((await readEdition(db)) !== index.edition) index = await loadDongs(db);
+  }
+  jobs.add('load a new boundary edition', CHECK_EVERY_MS, refresh);
+
+  return {
+    refresh,
+    edition: () => index.edition,
+    dongByCode: (code) => index.byCode.get(code),
+    dongAt: (point) =>
+      index.outlines.find(
+        ({ bounds, geometry }) =>
+          boxContains(bounds, point) && geometryContains(JSON.parse(geometry), point)
+      )?.dong,
+    dongsReaching: (point) => index.dongs.filter(({ reach }) => boxContains(reach, point)),
+    tileJson(tile) {
+      const features = (index.byTile.get(tile) ?? []).map(featureJson);
+      return `{"type":"FeatureCollection","features":[${features.join(',')}]}`;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { dongCode } from '../../rules/schemas/fields.js';
+import { done } from '../http/schemas.js';
+import { neighborhoodSchema } from './shapes.js';
+import { removeNeighborhood, verifyNeighborhood } from './verify.js';
+
+export default async function neighborhoodRoutes(api) {
+  const { inTransaction } = api.services;
+
+  api.post(
+    '/api/me/neighborhoods',
+    {
+      schema: {
+        summary: 'Verify the dong that the phone found itself in, or renew it',
+        body: z.object({
+          code: dongCode,
+          accuracyM: z.number().min(0).describe('Of the fix, in metres. Checked, and not stored.'),
+          replace: dongCode.nullish().describe('The neighborhood to drop for a new one'),
+        }),
+        response: { 200: neighborhoodSchema },
+      },
+    },
+    ({ viewer, body }) => inTransaction((work) => verifyNeighborhood(work, viewer.id, body))
+  );
+
+  api.delete(
+    '/api/me/neighborhoods/:code',
+    {
+      schema: {
+        summary: 'Give up a neighborhood',
+        params: z.object({ code: dongCode }),
+        response: { 200: done },
+      },
+    },
+    async ({ viewer, params }) => {
+      await inTransaction((work) => removeNeighborhood(work, viewer.id, params.code));
+      return {};
+    }
+  );
+}

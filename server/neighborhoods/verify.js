@@ -1,0 +1,79 @@
+import {
+  MAX_ACCURACY_M,
+  MAX_NEIGHBORHOODS,
+  NEIGHBORHOOD_LIFETIME_MS,
+  NEW_NEIGHBORHOODS_PER_DAY,
+} from '../../rules/limits.js';
+import { DAY_MS } from '../../rules/time.js';
+import { requireAccess } from '../auth/access.js';
+import { lockRows } from '../db/transactions.js';
+import { defineRefusals } from '../runtime/Refusal.js';
+
+const refuse = defineRefusals({
+  accuracy_too_low: [422, `The position must be accurate to ${MAX_ACCURACY_M} m or better.`],
+  dong_not_found: [404, 'The current boundaries have no dong with this code.'],
+  neighborhood_limit: [409, 'Two neighborhoods are verified. Name the one to replace.'],
+  neighborhood_daily_limit: [429, 'Too many new neighborhoods were verified today.'],
+});
+
+const announce = (work, userId) =>
+  work.afterCommit(() => work.realtime.emitTo([userId], 'account:changed', {}));
+
+const dropNeighborhood = (db, userId, code) =>
+  db.deleteFrom('neighborhoods').where('userId', '=', userId).where('code', '=', code).execute();
+
+/** The server never sees the fix, so it cannot prove presence. It can make roaming slow. */
+async function countNewDong({ db, now, settings }, user) {
+  const times = user.newNeighborhoodTimes.filter((time) => time > now - DAY_MS);
+  if (times.length >= NEW_NEIGHBORHOODS_PER_DAY * settings.rateLimitScale) {
+    const retryAfterS = Math.ceil((times[0] + DAY_MS - now) / 1000);
+    throw refuse('neighborhood_daily_limit', { retryAfterS });
+  }
+  await db
+    .updateTable('users')
+    .set({ newNeighborhoodTimes: JSON.stringify([...times, now]) })
+    .where('id', '=', user.id)
+    .execute();
+}
+
+/** Adds a dong to the user's neighborhoods, in place of `replace` if given, or renews it. */
+export async function verifyNeighborhood(work, userId, { code, accuracyM, replace }) {
+  const { db, now, atlas } = work;
+  if (accuracyM > MAX_ACCURACY_M) throw refuse('accuracy_too_low');
+  const dong = atlas.dongByCode(code);
+  if (!dong || dong.retired) throw refuse('dong_not_found');
+
+  const [user] = await lockRows(db, 'users', [userId]);
+  requireAccess('member', user, now);
+  const held = await db
+    .selectFrom('neighborhoods')
+    .select('code')
+    .where('userId', '=', userId)
+    .execute();
+  if (!held.some((one) => one.code === code)) {
+    const kept = held.filter((one) => one.code !== replace);
+    if (kept.length >= MAX_NEIGHBORHOODS) throw refuse('neighborhood_limit');
+    await countNewDong(work, user);
+    if (replace) await dropNeighborhood(db, userId, replace);
+  }
+
+  const verified = {
+    name: dong.name,
+    centerLat: dong.centerLat,
+    centerLng: dong.centerLng,
+    verifiedAt: new Date(now),
+    expiresAt: new Date(now + NEIGHBORHOOD_LIFETIME_MS),
+  };
+  announce(work, userId);
+  return db
+    .insertInto('neighborhoods')
+    .values({ userId, code, ...verified })
+    .onConflict((conflict) => conflict.columns(['userId', 'code']).doUpdateSet(verified))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function removeNeighborhood(work, userId, code) {
+  await dropNeighborhood(work.db, userId, code);
+  announce(work, userId);
+}
