@@ -1,0 +1,56 @@
+import { isAdult } from '../../rules/age.js';
+import { refuseAccess } from '../auth/access.js';
+import { forgetCodes, retireSignUpId } from '../auth/codes.js';
+import { hashPhone, unsealPhone } from '../auth/phoneSecrets.js';
+import { sanctionedStanding } from '../moderation/sanctions.js';
+import { refuseAccount } from './refusals.js';
+import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './users.js';
+
+export async function editProfile(work, userId, edit) {
+  const user = await lockOwnAccount(work, userId);
+  const { nickname, bio, birthDate = user.birthDate, gender = user.gender } = edit;
+  // Meetups admit people by age and gender, so neither can be changed to get in.
+  if (birthDate !== user.birthDate) throw refuseAccount('birth_date_fixed');
+  if (gender !== user.gender && user.gender !== 'none') throw refuseAccount('gender_fixed');
+  const notificationSettings = { ...user.notificationSettings, ...edit.notificationSettings };
+  await updateUser(work.db, userId, { nickname, bio, gender, notificationSettings });
+  announceAccountChange(work, userId);
+}
+
+async function insertAccount(work, userId, phone, { nickname, birthDate, gender, bio }) {
+  const phoneHash = hashPhone(work.secret, phone);
+  const standing = await sanctionedStanding(work.db, { phoneHash }, work.now);
+  if (standing.status === 'banned') throw refuseAccess('banned');
+  const createdAt = new Date(work.now);
+  const created = await work.db
+    .insertInto('users')
+    .values({
+      id: userId,
+      phone,
+      phoneHash,
+      nickname,
+      birthDate,
+      gender,
+      bio,
+      ...standing,
+      createdAt,
+      policyAcceptedAt: createdAt,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (created) await retireSignUpId(work, phone);
+  // The number has an account under another id, which a new sign-in leads to.
+  else if (!(await findUser(work.db, userId))) throw refuseAccess('signed_out');
+}
+
+/** Makes the account that a first token stands for. Nothing is kept of someone under 18. */
+export async function signUp(services, { sub, sealedPhone }, profile) {
+  if (!sealedPhone) throw refuseAccess('signed_out');
+  const phone = unsealPhone(services.secret, sealedPhone);
+  if (!isAdult(profile.birthDate, services.clock.now())) {
+    await forgetCodes(services, phone);
+    throw refuseAccount('underage');
+  }
+  await services.inTransaction((work) => insertAccount(work, sub, phone, profile));
+}

@@ -1,0 +1,27 @@
+import { requireAccess } from '../auth/access.js';
+import { lockRows } from '../db/transactions.js';
+
+export const findByPhone = (db, phone) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
+
+export const findUser = (db, userId) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+
+export const updateUser = (db, userId, columns) =>
+  db.updateTable('users').set(columns).where('id', '=', userId).execute();
+
+/** Locks the caller's row, and checks it again: a ban or deletion may have come since the guard. */
+export async function lockOwnAccount(work, userId) {
+  const [user] = await lockRows(work.db, 'users', [userId]);
+  requireAccess('member', user, work.now);
+  return user;
+}
+
+/** Has the user's open apps fetch /api/me again. */
+export const announceAccountChange = (work, userId) =>
+  work.afterCommit(() => work.realtime.emitTo([userId], 'account:changed', {}));

@@ -1,0 +1,13 @@
+import { HOUR_MS } from '../../rules/time.js';
+
+export default async function signInJobs(api) {
+  const { db, clock, jobs } = api.services;
+
+  // A spent row stays for an hour, so a second device that signs up gets the same account id.
+  jobs.add('forget old sign-in codes', HOUR_MS / 4, () =>
+    db
+      .deleteFrom('signInCodes')
+      .where('resendAt', '<', new Date(clock.now() - HOUR_MS))
+      .execute()
+  );
+}
