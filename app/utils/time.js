@@ -24,9 +24,9 @@ export const formatLongDay = (at) => format(at, 'longDay');
 export const formatDate = (at) => format(at, 'date');
 
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9" */
-export function formatDay(at, now) {
+export function formatDay(at, now, dayFormat = 'day') {
   const nearDay = NEAR_DAYS[inSeoul(at).startOf('day').diff(inSeoul(now).startOf('day'), 'days')];
-  return nearDay ? word(nearDay) : format(at, 'day');
+  return nearDay ? word(nearDay) : format(at, dayFormat);
 }
 
 /** "Today, 7:00 PM" */

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { centerOf, distanceKm, roundedKm } from '../../../../rules/distance.js';
+import { usePlaceSearch } from '../../../stores/placeSearch';
+import Badge from '../../common/Badge';
+import EmptyState from '../../common/EmptyState';
+import ErrorState from '../../common/ErrorState';
+import ListRow from '../../common/ListRow';
+import LoadingState from '../../common/LoadingState';
+import Text from '../../common/Text';
+import TextField from '../../common/TextField';
+
+function PlaceRow({ place, area, outOfRange, onPick }) {
+  const { t } = useTranslation();
+  const { name, address, lat, lng } = place;
+  const distance = (
+    <Text variant="caption" color="muted">
+      {`~${roundedKm(distanceKm(centerOf(area), place)).toFixed(1)} km`}
+    </Text>
+  );
+  return (
+    <ListRow
+      icon={outOfRange ? 'map-marker-off-outline' : 'map-marker-outline'}
+      title={name}
+      subtitle={address}
+      right={outOfRange ? <Badge tone="warning" label={t('meetup.venue.outOfRange')} /> : distance}
+      onPress={() =>
+        onPick({ placeName: name, placeAddress: address ?? '', placeLat: lat, placeLng: lng })
+      }
+    />
+  );
+}
+
+function Results({ typed, area, refusalAt, onPick, onUsePin }) {
+  const { t } = useTranslation();
+  const { data: places, error, refetch } = usePlaceSearch(typed, area.code);
+  const pinInstead = { label: t('meetup.venue.usePin'), variant: 'secondary', onPress: onUsePin };
+
+  if (typed.trim() === '') {
+    return (
+      <EmptyState title={t('meetup.venue.searchTitle')} message={t('meetup.venue.searchHint')} />
+    );
+  }
+  if (error && !places) return <ErrorState error={error} onRetry={refetch} />;
+  if (!places) return <LoadingState />;
+  if (places.length === 0) {
+    return (
+      <EmptyState
+        title={t('meetup.venue.noResults')}
+        message={t('meetup.venue.noResultsHint')}
+        action={onUsePin && pinInstead}
+      />
+    );
+  }
+  return places.map((place) => (
+    <PlaceRow
+      key={`${place.name} ${place.lat} ${place.lng}`}
+      place={place}
+      area={area}
+      outOfRange={Boolean(refusalAt(place))}
+      onPick={onPick}
+    />
+  ));
+}
+
+export default function PlaceSearch({ onType, ...results }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        icon="magnify"
+        aria-label={t('meetup.venue.searchLabel')}
+        placeholder={t('meetup.venue.searchPlaceholder')}
+        value={results.typed}
+        onChangeText={onType}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Results {...results} />
+      </ScrollView>
+    </>
+  );
+}

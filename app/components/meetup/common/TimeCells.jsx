@@ -1,0 +1,53 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, pressedStyle, radius, sizes } from '../../../theme';
+import Field from '../../common/Field';
+import Text from '../../common/Text';
+
+/** One row of `startGrid`, as radio buttons in `columns`. */
+export default function TimeCells({ label, unlabelled, cells, columns, wording, onPick }) {
+  return (
+    <Field label={unlabelled ? null : label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {cells.map(({ from, at, selected, disabled }) => (
+          <Pressable
+            key={from}
+            role="radio"
+            aria-checked={selected}
+            disabled={disabled}
+            onPress={() => onPick(at)}
+            style={({ pressed }) => [
+              styles.target,
+              { width: `${Math.floor(10_000 / columns) / 100}%` },
+              pressed && pressedStyle,
+              disabled && styles.disabled,
+            ]}>
+            <View style={[styles.cell, selected && styles.selected]}>
+              <Text
+                variant={selected ? 'label' : 'small'}
+                color={selected ? 'onPrimary' : 'textSoft'}
+                align="center"
+                maxFontSizeMultiplier={1.5}>
+                {wording(from)}
+              </Text>
+            </View>
+          </Pressable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const GUTTER = 2;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
+  target: { minHeight: sizes.touch, padding: GUTTER },
+  cell: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
+  selected: { backgroundColor: colors.primary },
+  disabled: { opacity: 0.3 },
+});
