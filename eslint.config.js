@@ -38,7 +38,7 @@ export default defineConfig([
     files: ['*.js', '{server,e2e,bench,scripts}/**', 'app/*.config.*', 'app/**/*.test.js'],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     // The resolver does not read package `exports`; Node itself fails on a bad import here.
-    rules: { 'import/no-unresolved': 'off' },
+    rules: { 'import/no-unresolved': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['app/**/*.test.jsx', 'app/testing/**'],
