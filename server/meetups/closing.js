@@ -1,0 +1,29 @@
+import { postSystemLine } from '../chat/systemLines.js';
+import { notify } from '../notifications/notify.js';
+import { announceAccounts, updateMeetup } from './changes.js';
+import { lockHostedMeetup, lockMeetup } from './locks.js';
+import { refuse } from './refusals.js';
+import { rejectPendingRequests } from './seats.js';
+
+export async function cancelLockedMeetup(work, meetup) {
+  const cancelled = await updateMeetup(work, meetup, { cancelledAt: new Date(work.now) });
+  await postSystemLine(work, meetup.id, { event: 'cancelled' });
+  const requesters = await rejectPendingRequests(work, meetup);
+  const guests = meetup.memberIds.filter((id) => id !== meetup.hostId);
+  await notify(work, [...guests, ...requesters], { kind: 'meetup_cancelled', meetupId: meetup.id });
+  announceAccounts(work, meetup.memberIds);
+  return cancelled;
+}
+
+export async function cancelMeetup(work, meetupId, hostId) {
+  const meetup = await lockHostedMeetup(work, meetupId, hostId);
+  if (meetup.status === 'ended') throw refuse('meetup_ended');
+  if (meetup.status !== 'cancelled') await cancelLockedMeetup(work, meetup);
+}
+
+/** A moderator's action, and its undoing. */
+export async function setMeetupHidden(work, meetupId, hidden) {
+  const meetup = await lockMeetup(work, meetupId);
+  await updateMeetup(work, meetup, { hiddenAt: hidden ? new Date(work.now) : null });
+  announceAccounts(work, meetup.memberIds);
+}

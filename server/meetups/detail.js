@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import { venueOf } from '../../rules/distance.js';
+import { joinRefusal } from '../../rules/joining.js';
+import { neighborhoodCovering } from '../../rules/neighborhood.js';
+import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
+import { readEligibility, readNeighborhoods } from './eligibility.js';
+import { refuse } from './refusals.js';
+import { toMeetup } from './shapes.js';
+
+/** Members keep a meetup that has started, since losing it would tell them of the block. */
+const isVisibleTo = (viewer, row) =>
+  !row.hiddenAt && (row.memberIds.includes(viewer.id) || !viewer.estrangedIds.includes(row.hostId));
+
+export async function readVisibleMeetup(db, meetupId, viewer) {
+  const row = await db
+    .selectFrom('meetups')
+    .selectAll()
+    .select([
+      sql`(select state from participations
+           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('viewerState'),
+      sql`(select count(*) from participations
+           where meetup_id = meetups.id and state = 'pending')`.as('pendingCount'),
+      sql`array(select blocked_id from blocks
+           where blocker_id = ${viewer.id} and blocked_id = any(member_ids))`.as(
+        'blockedMemberIds'
+      ),
+    ])
+    .where('id', '=', meetupId)
+    .executeTakeFirst();
+  if (!row || !isVisibleTo(viewer, row)) throw refuse('meetup_unavailable');
+  return row;
+}
+
+export async function readMeetupDetail(db, meetupId, viewer, now) {
+  const meetup = toMeetup(await readVisibleMeetup(db, meetupId, viewer), now);
+  const [users, hostNeighborhoods] = await Promise.all([
+    db
+      .selectFrom('users')
+      .select([...PERSON_COLUMNS, 'birthDate', 'gender', 'suspendedUntil'])
+      .where('id', 'in', [meetup.hostId, viewer.id, ...meetup.memberIds])
+      .execute(),
+    readNeighborhoods(db, meetup.hostId),
+  ]);
+  const userById = (id) => users.find((user) => user.id === id);
+  const host = toPerson(userById(meetup.hostId));
+  const hostNeighborhood =
+    neighborhoodCovering(hostNeighborhoods, venueOf(meetup), now) ?? hostNeighborhoods[0];
+  const isMember = meetup.memberIds.includes(viewer.id);
+
+  return {
+    ...meetup,
+    note: isMember ? meetup.note : '',
+    host: { ...host, neighborhoodName: host.deleted ? null : (hostNeighborhood?.name ?? null) },
+    participants: meetup.memberIds.map((id) => toPerson(userById(id))),
+    pendingCount: meetup.hostId === viewer.id ? meetup.pendingCount : 0,
+    viewer: {
+      state: meetup.viewerState,
+      joinRefusal: isMember
+        ? 'already_joined'
+        : joinRefusal(meetup, await readEligibility(db, userById(viewer.id), now), now),
+      blockedMemberIds: meetup.blockedMemberIds,
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { conditionRefusal } from '../../rules/joining.js';
+import { changesIn, editRefusal } from '../../rules/planning.js';
+import { postSystemLine } from '../chat/systemLines.js';
+import { updateMeetup } from './changes.js';
+import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
+import { ageAndGender, readNeighborhoods } from './eligibility.js';
+import { lockHostedMeetup } from './locks.js';
+import { enforce, refuse } from './refusals.js';
+
+async function requireConditionsFitMembers({ db, now }, edited) {
+  if ((edited.minAge ?? 0) > (edited.maxAge ?? Infinity)) throw refuse('ages_reversed');
+  const members = await db
+    .selectFrom('users')
+    .select(['id', 'birthDate', 'gender'])
+    .where('id', 'in', edited.memberIds)
+    .execute();
+  const excluded = members.filter((member) => conditionRefusal(edited, ageAndGender(member, now)));
+  if (excluded.some(({ id }) => id === edited.hostId)) throw refuse('conditions_exclude_host');
+  if (excluded.length > 0) throw refuse('conditions_exclude_member');
+}
+
+/** The note is a line in the chat too, which is how it can be reported and hidden. */
+async function postNote(work, { id, hostId, note }) {
+  const line = await postSystemLine(
+    work,
+    id,
+    { event: 'note_changed' },
+    { senderId: hostId, text: note }
+  );
+  await work.db
+    .updateTable('meetups')
+    .set({ noteMessageId: line.id })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** `edit` has passed `meetupEditSchema`. */
+export async function editMeetup(work, meetupId, hostId, edit) {
+  const meetup = await lockHostedMeetup(work, meetupId, hostId);
+  const changes = changesIn(edit, meetup);
+  const changed = (...fields) => fields.some((field) => field in changes);
+  if (Object.keys(changes).length === 0) return meetup;
+
+  const neighborhoods = await readNeighborhoods(work.db, hostId);
+  enforce(editRefusal(meetup, changes, neighborhoods, work.now));
+  const edited = { ...meetup, ...changes };
+  if (changed('minAge', 'maxAge', 'genderLimit')) await requireConditionsFitMembers(work, edited);
+
+  const saved = await updateMeetup(work, meetup, {
+    ...changes,
+    ...(changed('startAt', 'durationMin') && timeColumns(edited, work.now)),
+    ...(changed('placeLat', 'placeLng') && {
+      ...neighborhoodColumns(work, edited, neighborhoods),
+      // The old address would lead people to the old place.
+      placeAddress: edit.placeAddress ?? '',
+    }),
+  });
+  if (changed('startAt')) {
+    await postSystemLine(work, meetupId, { event: 'time_changed', startAt: saved.startAt });
+  }
+  if (changed('placeName', 'placeLat', 'placeLng')) {
+    await postSystemLine(work, meetupId, { event: 'place_changed', placeName: saved.placeName });
+  }
+  if (changed('note')) await postNote(work, saved);
+  return saved;
+}

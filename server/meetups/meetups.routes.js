@@ -1,0 +1,72 @@
+import { meetupEditSchema, newMeetupSchema } from '../../rules/schemas/meetup.js';
+import { done, idParams } from '../http/schemas.js';
+import { cancelMeetup } from './closing.js';
+import { createMeetup } from './create.js';
+import { readMeetupDetail } from './detail.js';
+import { editMeetup } from './edit.js';
+import { joinMeetup, leaveMeetup } from './join.js';
+import { meetupDetailSchema } from './shapes.js';
+
+const response = { 200: meetupDetailSchema };
+
+const ACTIONS = [
+  ['POST', '/join', 'active', 'Take a seat, or ask the host for one', joinMeetup],
+  ['POST', '/cancel', 'member', 'Cancel a meetup that you host', cancelMeetup],
+  ['PATCH', '', 'active', 'Edit a meetup that you host', editMeetup, meetupEditSchema],
+];
+
+export default async function meetupRoutes(api) {
+  const { db, clock, inTransaction, defineLimit } = api.services;
+  const spendCreate = defineLimit('meetup-create', { count: 30, perSeconds: 3600 });
+  const spendAction = defineLimit('meetup-action', { count: 100, perSeconds: 600 });
+  const detailFor = (viewer, meetupId) => readMeetupDetail(db, meetupId, viewer, clock.now());
+
+  api.post(
+    '/api/meetups',
+    {
+      config: { access: 'active' },
+      schema: { summary: 'Host a meetup', body: newMeetupSchema, response },
+    },
+    async ({ viewer, body }) => {
+      await spendCreate(viewer.id);
+      const { id } = await inTransaction((work) => createMeetup(work, viewer.id, body));
+      return detailFor(viewer, id);
+    }
+  );
+
+  api.get(
+    '/api/meetups/:id',
+    { schema: { summary: 'A meetup, and what the caller can do', params: idParams, response } },
+    ({ viewer, params }) => detailFor(viewer, params.id)
+  );
+
+  // Returns no meetup: after leaving a hidden or blocked one, there is none to show.
+  api.post(
+    '/api/meetups/:id/leave',
+    {
+      schema: {
+        summary: 'Give up a seat, or withdraw a request',
+        params: idParams,
+        response: { 200: done },
+      },
+    },
+    async ({ viewer, params }) => {
+      await inTransaction((work) => leaveMeetup(work, params.id, viewer.id));
+      return {};
+    }
+  );
+
+  for (const [method, suffix, access, summary, act, bodySchema] of ACTIONS) {
+    api.route({
+      method,
+      url: `/api/meetups/:id${suffix}`,
+      config: { access },
+      schema: { summary, params: idParams, ...(bodySchema && { body: bodySchema }), response },
+      async handler({ viewer, params, body }) {
+        await spendAction(viewer.id);
+        await inTransaction((work) => act(work, params.id, viewer.id, body));
+        return detailFor(viewer, params.id);
+      },
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import { postSystemLine } from '../chat/systemLines.js';
+import { announceAccounts, announceTouched, updateMeetup } from './changes.js';
+
+// These keep `participations` and `meetups.member_ids` in step. The meetup is locked.
+
+export async function readState(db, meetupId, userId) {
+  const participation = await db
+    .selectFrom('participations')
+    .select('state')
+    .where('meetupId', '=', meetupId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return participation?.state ?? null;
+}
+
+async function writeParticipation(work, meetupId, userId, columns) {
+  const values = { ...columns, updatedAt: new Date(work.now) };
+  await work.db
+    .insertInto('participations')
+    .values({ meetupId, userId, ...values })
+    .onConflict((conflict) => conflict.columns(['meetupId', 'userId']).doUpdateSet(values))
+    .execute();
+  announceAccounts(work, [userId]);
+}
+
+/** For a state that holds no seat, before or after. */
+export async function setRequestState(work, meetup, userId, state) {
+  await writeParticipation(work, meetup.id, userId, { state });
+  announceTouched(work, meetup);
+}
+
+/** The line that announces a member is the first that they may read. */
+export async function admitToChat(work, meetupId, userId, event) {
+  const { seq } = await postSystemLine(work, meetupId, { event, userId });
+  await writeParticipation(work, meetupId, userId, {
+    state: 'joined',
+    joinedSeq: seq,
+    readSeq: seq,
+  });
+}
+
+export async function takeSeat(work, meetup, userId) {
+  await updateMeetup(work, meetup, { memberIds: [...meetup.memberIds, userId] });
+  await admitToChat(work, meetup.id, userId, 'joined');
+}
+
+/** Ends a seat or a request. In the chat, a removal reads as leaving. */
+export async function endParticipation(work, meetup, userId, state) {
+  if (!meetup.memberIds.includes(userId)) return setRequestState(work, meetup, userId, state);
+  await updateMeetup(work, meetup, { memberIds: meetup.memberIds.filter((id) => id !== userId) });
+  await writeParticipation(work, meetup.id, userId, { state });
+  await postSystemLine(work, meetup.id, { event: 'left', userId });
+  work.afterCommit(() => work.realtime.emitTo([userId], 'room:left', { meetupId: meetup.id }));
+}
+
+/** Rejects whatever is still pending, and returns who had asked. */
+export async function rejectPendingRequests(work, meetup) {
+  const requests = await work.db
+    .updateTable('participations')
+    .set({ state: 'rejected', updatedAt: new Date(work.now) })
+    .where('meetupId', '=', meetup.id)
+    .where('state', '=', 'pending')
+    .returning('userId')
+    .execute();
+  const userIds = requests.map(({ userId }) => userId);
+  announceAccounts(work, userIds);
+  return userIds;
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { CATEGORIES, GENDER_LIMITS } from '../../rules/limits.js';
+import { MEETUP_STATUSES, statusOf } from '../../rules/meetupStatus.js';
+import { id } from '../../rules/schemas/fields.js';
+import { personSchema } from '../accounts/publicProfile.js';
+import { timestamp } from '../http/schemas.js';
+
+/** The same for every viewer, so that one cached page serves a whole dong. */
+export const meetupItemSchema = z.object({
+  id,
+  hostId: id,
+  neighborhoodCode: z.string(),
+  neighborhoodName: z.string(),
+  title: z.string(),
+  category: z.enum(CATEGORIES),
+  startAt: timestamp,
+  durationMin: z.int(),
+  placeName: z.string(),
+  placeLat: z.number(),
+  placeLng: z.number(),
+  maxParticipants: z.int(),
+  minAge: z.int().nullable(),
+  maxAge: z.int().nullable(),
+  genderLimit: z.enum(GENDER_LIMITS),
+  approvalRequired: z.boolean(),
+  createdAt: timestamp,
+  version: z.int().describe('Grows with each change: of two copies, the higher one is newer'),
+  participantCount: z.int(),
+  status: z.enum(MEETUP_STATUSES),
+});
+
+export const meetupDetailSchema = meetupItemSchema.extend({
+  description: z.string(),
+  placeAddress: z.string(),
+  note: z.string().describe('How to find the group. Empty for anyone but members'),
+  host: personSchema.extend({ neighborhoodName: z.string().nullable() }),
+  participants: z.array(personSchema),
+  pendingCount: z.int().describe('0 for anyone but the host'),
+  viewer: z.object({
+    state: z.enum(['pending', 'joined', 'rejected', 'left', 'removed']).nullable(),
+    joinRefusal: z.string().nullable(),
+    blockedMemberIds: z.array(id),
+  }),
+});
+
+const STORED_ITEM_FIELDS = Object.keys(meetupItemSchema.shape).filter(
+  (field) => !['participantCount', 'status'].includes(field)
+);
+
+/** The columns that `toMeetupItem` reads. */
+export const ITEM_COLUMNS = [...STORED_ITEM_FIELDS, 'memberIds', 'cancelledAt', 'hiddenAt'];
+
+export function toMeetupItem(row, now) {
+  const item = {};
+  for (const field of STORED_ITEM_FIELDS) item[field] = row[field];
+  item.participantCount = row.memberIds.length;
+  item.status = (row.hiddenAt && 'hidden') || (row.cancelledAt && 'cancelled');
+  item.status = statusOf(item, now);
+  return item;
+}
+
+/** A whole row, with the derived fields that `rules/` reads. */
+export const toMeetup = (row, now) => ({ ...row, ...toMeetupItem(row, now) });

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { id } from '../../rules/schemas/fields.js';
+import { watchOnly } from '../realtime/watchOnly.js';
+import { meetupRoom } from './changes.js';
+import { readVisibleMeetup } from './detail.js';
+
+export default async function watchEvents(api) {
+  const { db, realtime } = api.services;
+
+  realtime.on(
+    'watch_meetup',
+    { schema: z.object({ meetupId: id.nullable() }) },
+    async ({ meetupId }, { socket, viewer }) => {
+      if (meetupId) await readVisibleMeetup(db, meetupId, viewer);
+      watchOnly(socket, meetupRoom, meetupId ? [meetupId] : []);
+    }
+  );
+}

@@ -1,0 +1,65 @@
+import { constants, gzipSync } from 'node:zlib';
+import { toMs } from '../../rules/time.js';
+import { meetsCriteria } from './nearbyQuery.js';
+
+const OPENING = Buffer.from('{"items":[');
+
+const sortsAfter = ([start, id], [otherStart, otherId]) =>
+  start > otherStart || (start === otherStart && id > otherId);
+
+/** A meetup as a page holds it: its JSON is made once, however many pages and replies use it. */
+export const toEntry = (item) => ({
+  id: item.id,
+  hostId: item.hostId,
+  version: item.version,
+  position: [toMs(item.startAt), item.id],
+  json: Buffer.from(`,${JSON.stringify(item)}`),
+});
+
+/** One page of a nearby list, ready to send. */
+export class NearbyPage {
+  #plain;
+  #gzipped;
+
+  constructor(criteria, { items, next }) {
+    this.criteria = criteria;
+    this.entries = items.map(toEntry);
+    this.next = next;
+  }
+
+  get plain() {
+    return (this.#plain ??= Buffer.concat([
+      OPENING,
+      // Each entry begins with a comma, which the first does not need.
+      ...this.entries.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
+      Buffer.from(`],"next":${JSON.stringify(this.next)}}`),
+    ]));
+  }
+
+  get gzipped() {
+    return (this.#gzipped ??= gzipSync(this.plain, { level: constants.Z_BEST_SPEED }));
+  }
+
+  showsAnyOf(hostIds) {
+    return hostIds.length > 0 && this.entries.some(({ hostId }) => hostIds.includes(hostId));
+  }
+
+  #spans(position) {
+    const { cursor } = this.criteria;
+    if (cursor && !sortsAfter(position, cursor)) return false;
+    return this.next === null || !sortsAfter(position, this.entries.at(-1).position);
+  }
+
+  /** Takes in a changed meetup. False when it enters, leaves or moves: then read the page again. */
+  absorb(item, entry, now) {
+    const index = this.entries.findIndex(({ id }) => id === item.id);
+    const belongs = this.#spans(entry.position) && meetsCriteria(item, this.criteria, now);
+    if (index === -1) return !belongs;
+    const held = this.entries[index];
+    if (held.version >= entry.version) return true;
+    if (!belongs || held.position[0] !== entry.position[0]) return false;
+    this.entries[index] = entry;
+    this.#plain = this.#gzipped = undefined;
+    return true;
+  }
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { venueOf } from '../../rules/distance.js';
+import { dongCode } from '../../rules/schemas/fields.js';
+import { userRoom } from '../realtime/realtime.js';
+import { watchOnly } from '../realtime/watchOnly.js';
+
+// The current dong, two verified ones, and one to spare while switching.
+const MAX_WATCHED_AREAS = 4;
+
+const areaRoom = (code) => `area:${code}`;
+
+/** Brings each change of a meetup to this node's cached pages, then to its watching phones. */
+export function keepListsLive({ atlas, bus, realtime }, pages) {
+  realtime.on(
+    'watch_areas',
+    { schema: z.object({ areas: z.array(dongCode).max(MAX_WATCHED_AREAS) }) },
+    ({ areas }, { socket }) => watchOnly(socket, areaRoom, areas)
+  );
+
+  bus.subscribe('meetup', ({ item, formerVenue, estrangedIds }) => {
+    const venues = formerVenue ? [venueOf(item), formerVenue] : [venueOf(item)];
+    const areas = new Set(
+      venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code)
+    );
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (areas.size === 0) return;
+    pages.follow(item, areas);
+    const { id, version, status } = item;
+    realtime.io.local
+      .to([...areas].map(areaRoom))
+      .except(estrangedIds.map(userRoom))
+      .emit('meetup:changed', status === 'hidden' ? { id, version, status } : item);
+  });
+
+  bus.subscribe('resync', pages.clear);
+}

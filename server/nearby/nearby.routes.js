@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { CATEGORIES } from '../../rules/limits.js';
+import { dongCode } from '../../rules/schemas/fields.js';
+import { listOf } from '../http/schemas.js';
+import { meetupCursor } from '../meetups/paging.js';
+import { meetupItemSchema } from '../meetups/shapes.js';
+import { Refusal } from '../runtime/Refusal.js';
+import { keepListsLive } from './liveList.js';
+import { createPageCache } from './pageCache.js';
+
+const schema = {
+  summary: "Live meetups within 3 km of a dong's bounds, by start time",
+  querystring: z.object({
+    area: dongCode,
+    category: z.enum(CATEGORIES).optional(),
+    when: z.enum(['today', 'upcoming']).optional(),
+    cursor: meetupCursor,
+  }),
+  response: { 200: listOf(meetupItemSchema) },
+};
+
+export default async function nearbyRoutes(api) {
+  const { atlas } = api.services;
+  const pages = createPageCache(api.services);
+  keepListsLive(api.services, pages);
+
+  api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
+    const dong = atlas.dongByCode(query.area);
+    if (!dong) throw new Refusal(404, 'unknown_dong', 'There is no neighborhood with this code.');
+    const page = await pages.pageFor(viewer, dong, query);
+    reply.type('application/json; charset=utf-8');
+    if (!headers['accept-encoding']?.includes('gzip')) return page.plain;
+    reply.header('content-encoding', 'gzip');
+    return page.gzipped;
+  });
+}
