@@ -1,6 +1,8 @@
+import './pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import en from './en';
 import ko from './ko';
 
@@ -15,5 +17,7 @@ i18next.use(initReactI18next).init({
   // React draws strings as text, so escaping would show "&amp;" to the user.
   interpolation: { escapeValue: false },
 });
+
+if (Platform.OS === 'web') document.documentElement.lang = i18next.language;
 
 export default i18next;

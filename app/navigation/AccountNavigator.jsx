@@ -7,6 +7,10 @@ import { stackScreens } from './screens';
 import StackRoot from './StackRoot';
 import TabNavigator from './TabNavigator';
 
+const signUpScreens = {
+  ProfileSetup: () => require('../components/auth/ProfileSetupScreen').default,
+  Policy: stackScreens.Policy,
+};
 const memberScreens = { Tabs: () => TabNavigator, ...stackScreens };
 
 // Verification opens over Home, or over the meetup whose link was followed, and goes back to it.
@@ -30,5 +34,9 @@ function MemberNavigator({ accountId }) {
 
 export default function AccountNavigator() {
   const accountId = useSession((session) => session.me?.id);
-  return accountId ? <MemberNavigator accountId={accountId} /> : null;
+  return accountId ? (
+    <MemberNavigator accountId={accountId} />
+  ) : (
+    <StackRoot screens={signUpScreens} />
+  );
 }

@@ -18,4 +18,5 @@ export const stackScreens = {
   // chat
   // account
   // sign-up
+  Policy: () => require('../components/auth/PolicyScreen').default,
 };

@@ -3,21 +3,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from './ConfirmDialog';
 
+export function DiscardDialog(dialog) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      danger
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      {...dialog}
+    />
+  );
+}
+
 /** Asks before a screen with `unsaved` input is left, by any way back. */
 export default function DiscardGuard({ unsaved }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setHeldAction(data.action));
 
   return (
-    <ConfirmDialog
-      danger
+    <DiscardDialog
       visible={Boolean(heldAction)}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => navigation.dispatch(heldAction)}
       onClose={() => setHeldAction(null)}
     />

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { uploadPhoto } from '../../stores/photo';
+import { completeProfile, signOut } from '../../stores/session';
+import { showError } from '../../stores/toast';
+import { applyFieldErrors, errorText } from '../../utils/errors';
+import PhotoPicker from '../account/common/PhotoPicker';
+import Button from '../common/Button';
+import Checkbox from '../common/Checkbox';
+import { DiscardDialog } from '../common/DiscardGuard';
+import FormScreen from '../common/FormScreen';
+import ScreenHeader from '../common/ScreenHeader';
+import BirthDateField from './common/BirthDateField';
+import { BioField, GenderField, NicknameField } from './common/ProfileFields';
+import { signUpSchema } from './common/signUpSchema';
+
+const BLANK = { nickname: '', birthDate: '', gender: 'none', bio: '', adultConfirmed: false };
+
+export default function ProfileSetupScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [photo, setPhoto] = useState(null);
+  const [leaving, setLeaving] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: BLANK,
+    mode: 'onTouched',
+  });
+  const { isDirty, isSubmitting } = formState;
+  const nickname = useWatch({ control, name: 'nickname' });
+
+  const save = handleSubmit(async (profile) => {
+    // A photo that fails must not hold up the sign-up: it can be added from My page.
+    const addPhoto = () => photo && uploadPhoto(photo).catch(() => showError('photo_not_saved'));
+    try {
+      await completeProfile(profile, addPhoto);
+    } catch (error) {
+      if (!applyFieldErrors(error, setError)) showError(error);
+    }
+  });
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={t('auth.profile.title')}
+          onBack={isDirty ? () => setLeaving(true) : signOut}
+        />
+      }
+      footer={
+        <>
+          <Controller
+            control={control}
+            name="adultConfirmed"
+            render={({ field, fieldState: { error } }) => (
+              <Checkbox
+                label={t('auth.profile.confirm')}
+                checked={field.value}
+                onChange={field.onChange}
+                error={error && errorText(error.message)}
+              />
+            )}
+          />
+          <Button label={t('auth.profile.continue')} loading={isSubmitting} onPress={save} />
+        </>
+      }>
+      <PhotoPicker value={photo} onChange={setPhoto} nickname={nickname.trim()} />
+      <NicknameField control={control} />
+      <BirthDateField control={control} />
+      <GenderField control={control} />
+      <BioField control={control} />
+      <Button
+        small
+        variant="text"
+        label={t('auth.policy.title')}
+        onPress={() => navigation.navigate('Policy')}
+      />
+      <DiscardDialog visible={leaving} onConfirm={signOut} onClose={() => setLeaving(false)} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { ageOn, isAdult } from '../../../../rules/age.js';
+import { profileSchema } from '../../../../rules/schemas/profile.js';
+import { inSeoul } from '../../../../rules/seoulTime.js';
+import { serverNow } from '../../../stores/clock';
+import { parseBirthDate } from '../../../utils/birthDate';
+
+const isPastDate = (date) =>
+  profileSchema.shape.birthDate.safeParse(date).success && ageOn(date, serverNow()) >= 0;
+
+export const typedBirthDate = z
+  .string()
+  .trim()
+  .min(1, 'required')
+  .transform((typed) => parseBirthDate(typed, inSeoul(serverNow()).year()))
+  .refine(isPastDate, { error: 'invalid_birth_date', abort: true })
+  .refine((date) => isAdult(date, serverNow()), 'underage');
+
+/** The server's profile schema, with the birth date as it is typed. */
+export const signUpSchema = profileSchema.extend({ birthDate: typedBirthDate });

@@ -1,0 +1,1 @@
+// Browsers have Intl.PluralRules, so the polyfill stays out of the web bundle.
