@@ -1,14 +1,15 @@
 import { isAdult } from '../../rules/age.js';
-import { refuseAccess } from '../auth/access.js';
+import { refuseAccess, requireAccess } from '../auth/access.js';
 import { forgetCodes, retireSignUpId } from '../auth/codes.js';
 import { hashPhone, unsealPhone } from '../auth/phoneSecrets.js';
-import { sanctionedStanding } from '../moderation/sanctions.js';
+import { lockPhoneHash, sanctionedStanding } from '../moderation/sanctions.js';
 import { refuseAccount } from './refusals.js';
 import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './users.js';
 
 export async function editProfile(work, userId, edit) {
   const user = await lockOwnAccount(work, userId);
-  const { nickname, bio, birthDate = user.birthDate, gender = user.gender } = edit;
+  const { nickname, bio, birthDate, gender } = { ...user, ...edit };
+  if (nickname !== user.nickname || bio !== user.bio) requireAccess('active', user, work.now);
   // Meetups admit people by age and gender, so neither can be changed to get in.
   if (birthDate !== user.birthDate) throw refuseAccount('birth_date_fixed');
   if (gender !== user.gender && user.gender !== 'none') throw refuseAccount('gender_fixed');
@@ -19,6 +20,7 @@ export async function editProfile(work, userId, edit) {
 
 async function insertAccount(work, userId, phone, { nickname, birthDate, gender, bio }) {
   const phoneHash = hashPhone(work.secret, phone);
+  await lockPhoneHash(work.db, phoneHash);
   const standing = await sanctionedStanding(work.db, { phoneHash }, work.now);
   if (standing.status === 'banned') throw refuseAccess('banned');
   const createdAt = new Date(work.now);

@@ -20,14 +20,27 @@ export const personSchema = z.object({
   isSample: z.boolean(),
 });
 
+export const photoUrlOf = (photoId) => (photoId ? `/api/photos/${photoId}` : null);
+
 export function toPerson(user) {
   const deleted = user.status === 'deleted';
   return {
     id: user.id,
     nickname: deleted ? 'Deleted user' : user.nickname,
-    photoUrl: user.photoId && !deleted ? `/api/photos/${user.photoId}` : null,
+    photoUrl: deleted ? null : photoUrlOf(user.photoId),
     mannerScore: user.mannerScore,
     deleted,
     isSample: user.isSample,
   };
+}
+
+/** Resolves to a function from an id to its person, or to null for no id. */
+export async function readPeople(db, ids) {
+  const users = await db
+    .selectFrom('users')
+    .select(PERSON_COLUMNS)
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids.filter(Boolean)))))
+    .execute();
+  const people = new Map(users.map((user) => [user.id, toPerson(user)]));
+  return (userId) => people.get(userId) ?? null;
 }

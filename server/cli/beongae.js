@@ -20,6 +20,16 @@ program
 
 program.command('serve').description('run the real service').action(run('./serve.js', 'serve'));
 
+const moderator = program.command('moderator').description('say who may review reports');
+moderator
+  .command('grant <phone>')
+  .description("make this number's account a moderator")
+  .action(run('./moderator.js', 'grant'));
+moderator
+  .command('revoke <phone>')
+  .description("make this number's account a member again")
+  .action(run('./moderator.js', 'revoke'));
+
 try {
   await program.parseAsync();
 } catch (error) {

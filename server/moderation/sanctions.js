@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import * as z from 'zod';
 import { REPORT_REASONS } from '../../rules/limits.js';
+import { SANCTION_TYPES } from '../../rules/moderation.js';
 import { id } from '../../rules/schemas/fields.js';
 import { DAY_MS } from '../../rules/time.js';
 import { timestamp } from '../http/schemas.js';
 
-export const SANCTION_TYPES = ['warn', 'suspend', 'ban'];
 const WARNING_SHOWN_MS = 30 * DAY_MS;
 
 /** What its subject is told: never who reported, or who ruled. */
@@ -15,6 +16,10 @@ export const sanctionSchema = z.object({
   until: timestamp.nullable(),
   createdAt: timestamp,
 });
+
+/** Keeps a sign-up and a ruling on the number's earlier account from missing each other. */
+export const lockPhoneHash = (db, phoneHash) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${phoneHash}, 0))`.execute(db);
 
 /** Picks every account that the person's number has had, deleted ones included. */
 export const isSamePerson = (user) => (eb) =>

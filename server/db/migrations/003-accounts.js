@@ -11,7 +11,7 @@ export default [
   `create table reports (
     id uuid primary key default gen_random_uuid(),
     reporter_id uuid not null references users,
-    subject_id uuid not null references users,
+    subject_id uuid references users,
     target_type text not null,
     target_id uuid not null,
     reason text not null,
@@ -32,7 +32,7 @@ export default [
   `create table moderation_actions (
     id uuid primary key default gen_random_uuid(),
     report_id uuid not null references reports,
-    user_id uuid not null references users,
+    user_id uuid references users,
     moderator_id uuid not null references users,
     type text not null,
     until timestamptz,

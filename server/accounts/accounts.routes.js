@@ -1,0 +1,49 @@
+import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
+import { meSchema, notificationSettingsSchema, readMe } from './me.js';
+import { editProfile, signUp } from './profile.js';
+
+const response = { 200: meSchema };
+
+export default async function accountRoutes(api) {
+  const { services } = api;
+  const { inTransaction } = services;
+
+  api.put(
+    '/api/me/profile',
+    {
+      config: { access: 'signedIn' },
+      schema: {
+        summary: 'Finish signing up, and accept the policy. A repeat edits the profile',
+        body: profileSchema,
+        response,
+      },
+    },
+    async ({ viewer, claims, body }) => {
+      if (viewer) await inTransaction((work) => editProfile(work, viewer.id, body));
+      else await signUp(services, claims, body);
+      return readMe(services, claims.sub);
+    }
+  );
+
+  api.get('/api/me', { schema: { summary: 'The signed-in user', response } }, ({ viewer }) =>
+    readMe(services, viewer.id)
+  );
+
+  api.patch(
+    '/api/me',
+    {
+      schema: {
+        summary: 'Edit the profile or the notification settings',
+        body: profileEditSchema.extend({
+          birthDate: profileSchema.shape.birthDate.optional().describe('Refused if it differs'),
+          notificationSettings: notificationSettingsSchema.partial().optional(),
+        }),
+        response,
+      },
+    },
+    async ({ viewer, body }) => {
+      await inTransaction((work) => editProfile(work, viewer.id, body));
+      return readMe(services, viewer.id);
+    }
+  );
+}

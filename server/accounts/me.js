@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { GENDERS } from '../../rules/limits.js';
+import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
+import { dongCode, id } from '../../rules/schemas/fields.js';
+import { requireAccess } from '../auth/access.js';
+import { timestamp } from '../http/schemas.js';
+import { readEligibility } from '../meetups/eligibility.js';
+import { readSanctions, sanctionSchema } from '../moderation/sanctions.js';
+import { personSchema, toPerson } from './publicProfile.js';
+import { findUser } from './users.js';
+
+const everySetting = (value) => Object.fromEntries(NOTIFICATION_SETTINGS.map((on) => [on, value]));
+
+export const notificationSettingsSchema = z.strictObject(everySetting(z.boolean()));
+
+const neighborhoodSchema = z.object({
+  id,
+  code: dongCode,
+  name: z.string(),
+  centerLat: z.number(),
+  centerLng: z.number(),
+  verifiedAt: timestamp,
+  expiresAt: timestamp,
+});
+
+export const meSchema = personSchema.extend({
+  birthDate: z.iso.date(),
+  age: z.int(),
+  gender: z.enum(GENDERS),
+  bio: z.string(),
+  role: z.enum(['member', 'moderator']),
+  status: z.enum(['active', 'suspended']),
+  suspendedUntil: timestamp.nullable(),
+  sanctions: z.array(sanctionSchema),
+  neighborhoods: z.array(neighborhoodSchema),
+  notificationSettings: notificationSettingsSchema,
+  activeMeetupIds: z.array(id),
+  pendingMeetupIds: z.array(id),
+  barredMeetupIds: z.array(id),
+  policyAcceptedAt: timestamp.nullable(),
+  createdAt: timestamp,
+});
+
+export async function readMe({ db, clock }, userId) {
+  const now = clock.now();
+  const user = await findUser(db, userId);
+  requireAccess('member', user, now);
+  const [eligibility, sanctions] = await Promise.all([
+    readEligibility(db, user, now),
+    readSanctions(db, user, now),
+  ]);
+  return {
+    ...user,
+    ...toPerson(user),
+    ...eligibility,
+    sanctions,
+    suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,
+    notificationSettings: { ...everySetting(true), ...user.notificationSettings },
+  };
+}
