@@ -9,6 +9,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { serveMetrics } from '../runtime/metrics.js';
 import { sendError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { secureApi } from './securityHeaders.js';
@@ -61,6 +62,7 @@ export async function createHttpServer(services) {
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError);
   acceptEmptyJson(http);
+  if (settings.metricsPort) await serveMetrics(http, services);
 
   // Expo's development server is another origin.
   if (settings.demo) await http.register(cors, { methods: '*', exposedHeaders: ['date'] });

@@ -1,5 +1,7 @@
 import { constants, gzipSync } from 'node:zlib';
+import { PAGE_SIZE } from '../../rules/limits.js';
 import { toMs } from '../../rules/time.js';
+import { toCursor } from '../http/schemas.js';
 import { meetsCriteria } from './nearbyQuery.js';
 
 const OPENING = Buffer.from('{"items":[');
@@ -50,15 +52,27 @@ export class NearbyPage {
     return this.next === null || !sortsAfter(position, this.entries.at(-1).position);
   }
 
-  /** Takes in a changed meetup. False when it enters, leaves or moves: then read the page again. */
+  #insert(entry) {
+    const successor = this.entries.findIndex(({ position }) => sortsAfter(position, entry.position));
+    this.entries.splice(successor === -1 ? this.entries.length : successor, 0, entry);
+    if (this.entries.length <= PAGE_SIZE) return;
+    this.entries.pop();
+    this.next = toCursor(...this.entries.at(-1).position);
+  }
+
+  /** Takes in a changed meetup. False when it leaves or moves: then the page must be read again. */
   absorb(item, entry, now) {
     const index = this.entries.findIndex(({ id }) => id === item.id);
     const belongs = this.#spans(entry.position) && meetsCriteria(item, this.criteria, now);
-    if (index === -1) return !belongs;
-    const held = this.entries[index];
-    if (held.version >= entry.version) return true;
-    if (!belongs || held.position[0] !== entry.position[0]) return false;
-    this.entries[index] = entry;
+    if (index === -1) {
+      if (!belongs) return true;
+      this.#insert(entry);
+    } else {
+      const held = this.entries[index];
+      if (held.version >= entry.version) return true;
+      if (!belongs || held.position[0] !== entry.position[0]) return false;
+      this.entries[index] = entry;
+    }
     this.#plain = this.#gzipped = undefined;
     return true;
   }

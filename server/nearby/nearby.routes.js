@@ -26,7 +26,7 @@ export default async function nearbyRoutes(api) {
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
     const dong = atlas.dongByCode(query.area);
-    if (!dong) throw new Refusal(404, 'unknown_dong', 'There is no neighborhood with this code.');
+    if (!dong) throw new Refusal(404, 'dong_not_found', 'There is no dong with this code.');
     const page = await pages.pageFor(viewer, dong, query);
     reply.type('application/json; charset=utf-8');
     if (!headers['accept-encoding']?.includes('gzip')) return page.plain;

@@ -114,7 +114,7 @@ test('after any change, the cached pages equal a fresh read', async () => {
 
 test('a bad area or cursor is refused, and no area is logged', async () => {
   const viewer = await server.person();
-  assert.equal(await viewer.refusalOf('GET', '/api/meetups?area=9999999999'), 'unknown_dong');
+  assert.equal(await viewer.refusalOf('GET', '/api/meetups?area=9999999999'), 'dong_not_found');
   assert.equal(await viewer.refusalOf('GET', `${LIST}&cursor=1e99_x`), 'invalid_input');
   assert.doesNotMatch(server.logLines.join(), new RegExp(MANGWON.code));
 });

@@ -11,6 +11,7 @@ const DEFAULT_LIMIT = { count: 600, perSeconds: 60 };
  */
 export function createEventRouter({ authorize, defineLimit, clock, log }) {
   const events = new Map();
+  let observer;
 
   async function answer(socket, event, payload) {
     const route = events.get(event);
@@ -27,11 +28,13 @@ export function createEventRouter({ authorize, defineLimit, clock, log }) {
 
   return {
     events,
+    observe: (listener) => (observer = listener),
     on(event, { schema, access = 'member', limit = DEFAULT_LIMIT }, handler) {
       events.set(event, { schema, access, handler, spend: defineLimit(event, limit) });
     },
     async dispatch(socket, event, args) {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      const startedAt = performance.now();
       let reply;
       try {
         reply = (await answer(socket, event, args[0])) ?? {};
@@ -39,6 +42,9 @@ export function createEventRouter({ authorize, defineLimit, clock, log }) {
         reply = asRefusal(error, log).toJSON();
       }
       acknowledge?.(reply);
+      if (events.has(event)) {
+        observer?.(event, reply.error?.code ?? 'ok', performance.now() - startedAt);
+      }
     },
   };
 }

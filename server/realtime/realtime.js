@@ -60,6 +60,7 @@ export function createRealtime(services, subscriber) {
     io,
     events: router.events,
     on: router.on,
+    observe: router.observe,
     emitTo,
     /** Signs out every device of a banned or deleted user, on every node. */
     endSessions(userId, code) {

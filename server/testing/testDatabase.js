@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, openAsBlob } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { migratedDatabase } from '../db/database.js';
@@ -30,5 +30,7 @@ export async function prepareDatabaseCopy() {
   return file;
 }
 
-export const openTestDatabase = async () =>
-  migratedDatabase(await openMemoryPool(await openAsBlob(await prepareDatabaseCopy())));
+export async function openTestDatabase() {
+  const copy = await readFile(await prepareDatabaseCopy());
+  return migratedDatabase(await openMemoryPool(new Blob([copy])));
+}
