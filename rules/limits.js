@@ -26,6 +26,8 @@ export const TEXT_LENGTH = {
   reportNote: { min: 0, max: 300 },
 };
 
+export const CODE_LENGTH = 6;
+
 export const ADULT_AGE = 18;
 export const DRINKING_AGE = 19;
 export const AGE_CONDITION = { min: ADULT_AGE, max: 120 };

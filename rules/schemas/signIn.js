@@ -1,6 +1,5 @@
 import * as z from 'zod';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH } from '../limits.js';
 
 // Full-width digits, any dash, and the invisible marks that a number copied from contacts carries.
 const withoutSeparators = (typed) => typed.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}.()−]/gu, '');

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { CODE_LENGTH } from '../../rules/schemas/signIn.js';
+import { CODE_LENGTH } from '../../rules/limits.js';
 import { MINUTE_MS } from '../../rules/time.js';
 import { tooManyRequests } from '../runtime/rateLimits.js';
 import { hashCode, hashPhone } from './phoneSecrets.js';

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
+import { CODE_LENGTH } from '../../../../rules/limits.js';
 import { useClock } from '../../../stores/clock';
 import { useDemo } from '../../../stores/serverConfig';
 import { signIn } from '../../../stores/session';
@@ -14,10 +15,8 @@ import ScreenHeader from '../../common/ScreenHeader';
 import Text from '../../common/Text';
 import TextField from '../../common/TextField';
 
-const CODE_DIGITS = 6;
-
 // A pasted code can bring spaces, or the whole text message, with it.
-const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_DIGITS);
+const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 
 function useAndroidBack(onBack) {
   useFocusEffect(
@@ -41,7 +40,7 @@ export default function CodeStep({ phone, resendAt, sending, onBack }) {
   useAndroidBack(onBack);
 
   const error = entering.error ?? sending.error;
-  const ready = code.length === CODE_DIGITS;
+  const ready = code.length === CODE_LENGTH;
   const submit = () => entering.mutate();
   const retype = (text) => {
     setCode(digitsOf(text));

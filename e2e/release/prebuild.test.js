@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { APP, ROOT, tool } from '../../scripts/lib/run.js';
+
+// On a copy, since prebuild rewrites package.json and would replace a developer's own projects.
+const project = mkdtempSync(path.join(tmpdir(), 'beongae-prebuild-'));
+const COPIED = ['package.json', 'app.config.js', 'prebuildPlugin.cjs', 'assets/icons', 'locales'];
+const SETTINGS = {
+  API_URL: 'https://beongae.example.org',
+  APP_ID: 'org.example.neighbors',
+  ANDROID_MAPS_KEY: 'test-maps-key',
+};
+
+const prebuild = (settings) =>
+  spawnSync(process.execPath, tool('expo/bin/cli', 'prebuild', '--no-install'), {
+    cwd: project,
+    encoding: 'utf8',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+  });
+
+const read = (file) => readFileSync(path.join(project, file), 'utf8');
+const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+const infoPlist = () => read('ios/Beongae/Info.plist');
+
+before(() => {
+  for (const file of COPIED) {
+    cpSync(path.join(APP, file), path.join(project, file), { recursive: true });
+  }
+  symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'));
+  const { status, stderr } = prebuild(SETTINGS);
+  assert.equal(status, 0, stderr);
+});
+after(() => rmSync(project, { recursive: true }));
+
+test('Android asks only for the network, foreground location and vibration', () => {
+  const asked = [...manifest().matchAll(/<uses-permission [^>]*?permission\.(\w+)"[^>]*>/g)]
+    .filter(([tag]) => !tag.includes('tools:node="remove"'))
+    .map(([, name]) => name);
+  assert.deepEqual(asked.sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'VIBRATE',
+  ]);
+  assert.match(manifest(), /permission\.CAMERA" tools:node="remove"/);
+});
+
+test('iOS asks only for foreground location and photos, in both languages', () => {
+  const asked = infoPlist().match(/NS\w+UsageDescription/g);
+  assert.deepEqual(asked.sort(), [
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  const texts = (language) => read(`ios/Beongae/Supporting/${language}.lproj/InfoPlist.strings`);
+  for (const key of asked) {
+    assert.match(texts('en'), new RegExp(`${key}"? = "Beongae uses`));
+    assert.match(texts('ko'), new RegExp(`${key}"? = "[가-힣]`));
+  }
+  assert.doesNotMatch(infoPlist(), /UIBackgroundModes/);
+  assert.doesNotMatch(read('ios/Beongae/Beongae.entitlements'), /aps-environment/);
+});
+
+test('neither app speaks plain HTTP to the internet', () => {
+  assert.match(manifest(), /usesCleartextTraffic="false"/);
+  assert.match(infoPlist(), /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+});
+
+test('both have the name, id, link scheme, icon and splash; Android the maps key', () => {
+  assert.match(read('android/app/build.gradle'), /applicationId 'org\.example\.neighbors'/);
+  assert.match(read('android/app/src/main/res/values-b+ko/strings.xml'), /app_name">"?번개/);
+  assert.match(manifest(), /android:scheme="beongae"/);
+  assert.match(manifest(), /geo\.API_KEY" android:value="test-maps-key"/);
+  assert.ok(read('android/app/src/main/res/mipmap-xxhdpi/ic_launcher_foreground.webp'));
+  assert.ok(read('android/app/src/main/res/drawable-xxhdpi/splashscreen_logo.png'));
+
+  assert.match(read('ios/Beongae.xcodeproj/project.pbxproj'), /org\.example\.neighbors/);
+  assert.match(infoPlist(), /<string>beongae<\/string>/);
+  assert.match(read('ios/Beongae/Images.xcassets/AppIcon.appiconset/Contents.json'), /\.png/);
+  assert.match(read('ios/Beongae/SplashScreen.storyboard'), /SplashScreenLogo/);
+});
+
+test('without an https:// server address, prebuild stops and names the setting', () => {
+  for (const API_URL of ['', 'http://beongae.example.org']) {
+    const { status, stderr } = prebuild({ ...SETTINGS, API_URL });
+    assert.notEqual(status, 0);
+    assert.match(stderr, /Set API_URL/);
+  }
+});
