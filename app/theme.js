@@ -30,6 +30,10 @@ export const colors = {
   bubbleOther: '#E2E2E2',
   datePill: '#EFEAE5',
   composer: '#E5E5EC',
+
+  mapBorder: 'rgba(106, 105, 128, 0.35)',
+  mapHighlight: 'rgba(79, 70, 229, 0.18)',
+  mapCircle: 'rgba(79, 70, 229, 0.05)',
 };
 
 /** Text and ground for badges, notices and the like. Each pair passes WCAG AA. */

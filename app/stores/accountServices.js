@@ -1,4 +1,7 @@
 // nearby
+import { startAreaLists } from './areaLists';
+import { startBrowsing } from './browsing';
+import { startLocation } from './location';
 
 // meetups
 
@@ -12,6 +15,9 @@ import { startSocketSession } from './socketSession';
 /** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
 const services = [
   // nearby
+  startLocation,
+  startAreaLists,
+  startBrowsing,
 
   // meetups
 

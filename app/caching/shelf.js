@@ -1,0 +1,34 @@
+import { accountStorage } from './storage';
+
+// One write at a time, or two would each undo the other's entry in a shelf's index.
+let writing = Promise.resolve();
+
+/**
+ * A cache in the account's storage that holds at most `maxChars` of JSON and drops what was
+ * written longest ago. The whole store is about 5 MB, and drafts and the outbox must always fit.
+ */
+export function openShelf(accountId, name, maxChars) {
+  const storage = accountStorage(accountId);
+  const keyOf = (key) => `${name}:${key}`;
+
+  async function write(key, value) {
+    const size = JSON.stringify(value).length;
+    if (size > maxChars) return storage.remove(keyOf(key));
+    const others = ((await storage.get(name)) ?? []).filter((entry) => entry.key !== key);
+    const entries = [...others, { key, size }];
+    while (entries.reduce((sum, entry) => sum + entry.size, 0) > maxChars) {
+      await storage.remove(keyOf(entries.shift().key));
+    }
+    await storage.set(name, entries);
+    await storage.set(keyOf(key), value);
+  }
+
+  // Storage that is full or unreadable costs only a later download.
+  return {
+    get: (key) => storage.get(keyOf(key)).catch(() => null),
+    set(key, value) {
+      writing = writing.then(() => write(key, value)).catch(() => {});
+      return writing;
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { categoryLooks, colors, pressedStyle, radius, shadows, sizes } from '../../../theme';
+import Icon from '../../common/Icon';
+import Text from '../../common/Text';
+
+/** A pin or a count, in the middle of a 44 px target. */
+export function MapMarker({ marker: { ids, category, label }, onPress }) {
+  const { icon = 'map-marker', color = colors.primary } = categoryLooks[category] ?? {};
+  const face = (
+    <View style={[styles.disc, { backgroundColor: color }]}>
+      {ids.length > 1 ? (
+        <Text variant="label" color="onPrimary" allowFontScaling={false}>
+          {ids.length}
+        </Text>
+      ) : (
+        <Icon name={icon} size={18} color="onPrimary" />
+      )}
+    </View>
+  );
+  if (!onPress) return <View style={[styles.target, styles.inert]}>{face}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(ids)}
+      style={({ pressed }) => [styles.target, pressed && pressedStyle]}>
+      {face}
+    </Pressable>
+  );
+}
+
+export function UserDot({ label }) {
+  return (
+    <View role="img" aria-label={label} style={[styles.target, styles.inert]}>
+      <View style={styles.halo} />
+      <View style={styles.dot} />
+    </View>
+  );
+}
+
+const round = { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' };
+const ringed = { ...round, borderColor: colors.card, ...shadows.floating };
+
+const styles = StyleSheet.create({
+  target: { ...round, width: sizes.touch, height: sizes.touch },
+  inert: { pointerEvents: 'none' },
+  disc: { ...ringed, minWidth: 34, height: 34, paddingHorizontal: 3, borderWidth: 2 },
+  halo: { ...StyleSheet.absoluteFill, ...round, backgroundColor: colors.mapHighlight },
+  dot: { ...ringed, width: 20, height: 20, borderWidth: 3, backgroundColor: colors.primary },
+});
