@@ -14,6 +14,13 @@ export const editionOf = (files) =>
 
 export const readEdition = (db) => readFact(db, EDITION_FACT);
 
+export const isSampleEdition = (edition) => edition?.startsWith('sample') ?? false;
+
+export async function hasRealBoundaries(db) {
+  const edition = await readEdition(db);
+  return edition !== undefined && !isSampleEdition(edition);
+}
+
 async function replaceDongs(db, dongs) {
   const codes = dongs.map(({ code }) => code);
   await db

@@ -6,8 +6,6 @@ const files = [
   { name: 'the sample map', bytes: readFileSync(new URL('./sampleMap.geojson', import.meta.url)) },
 ];
 
-export const isSampleEdition = (edition) => edition?.startsWith('sample') ?? false;
-
 export const storeSampleMap = (db) => storeEdition(db, files, `sample-${editionOf(files)}`);
 
 /** The sample map's dongs by name, each `{ code, name, centerLat, centerLng }`. */

@@ -30,6 +30,20 @@ moderator
   .description("make this number's account a member again")
   .action(run('./moderator.js', 'revoke'));
 
+const importing = program.command('import').description('load public data');
+
+importing
+  .command('boundaries')
+  .description('replace the dong boundaries, all or nothing')
+  .argument('[PATH...]', 'GeoJSON files or folders; with none, download the nationwide edition')
+  .action(run('./importBoundaries.js', 'importBoundariesCommand'));
+
+importing
+  .command('places')
+  .description('add places to the venue search')
+  .argument('<FILE...>', 'CSV files of shops, parks, stations, libraries or public facilities')
+  .action(run('./importPlaces.js', 'importPlacesCommand'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { readFact } from '../db/facts.js';
+import { isSampleEdition, readEdition } from '../boundaries/editions.js';
 import { Refusal } from '../runtime/Refusal.js';
 import { timestamp } from './schemas.js';
 
@@ -40,10 +40,10 @@ export default async function serviceRoutes(api) {
     '/api/config',
     { config, schema: { summary: 'What the app needs to know', response: { 200: configSchema } } },
     async () => {
-      const edition = await readFact(db, 'boundariesEdition');
+      const edition = await readEdition(db);
       return {
         demo: settings.demo,
-        sampleMap: edition?.startsWith('sample') ?? false,
+        sampleMap: isSampleEdition(edition),
         boundariesEdition: edition ?? null,
         operatorContact: settings.operatorContact ?? null,
         mapTileUrl: settings.mapTileUrl ?? null,

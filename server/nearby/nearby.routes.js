@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../../rules/limits.js';
 import { dongCode } from '../../rules/schemas/fields.js';
+import { requireDong } from '../boundaries/requireDong.js';
 import { listOf } from '../http/schemas.js';
 import { meetupCursor } from '../meetups/paging.js';
 import { meetupItemSchema } from '../meetups/shapes.js';
-import { Refusal } from '../runtime/Refusal.js';
 import { keepListsLive } from './liveList.js';
 import { createPageCache } from './pageCache.js';
 
@@ -25,8 +25,7 @@ export default async function nearbyRoutes(api) {
   keepListsLive(api.services, pages);
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
-    const dong = atlas.dongByCode(query.area);
-    if (!dong) throw new Refusal(404, 'dong_not_found', 'There is no dong with this code.');
+    const dong = requireDong(atlas, query.area);
     const page = await pages.pageFor(viewer, dong, query);
     reply.type('application/json; charset=utf-8');
     if (!headers['accept-encoding']?.includes('gzip')) return page.plain;

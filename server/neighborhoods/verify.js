@@ -6,12 +6,12 @@ import {
 } from '../../rules/limits.js';
 import { DAY_MS } from '../../rules/time.js';
 import { requireAccess } from '../auth/access.js';
+import { requireDong } from '../boundaries/requireDong.js';
 import { lockRows } from '../db/transactions.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 
 const refuse = defineRefusals({
   accuracy_too_low: [422, `The position must be accurate to ${MAX_ACCURACY_M} m or better.`],
-  dong_not_found: [404, 'The current boundaries have no dong with this code.'],
   neighborhood_limit: [409, 'Two neighborhoods are verified. Name the one to replace.'],
   neighborhood_daily_limit: [429, 'Too many new neighborhoods were verified today.'],
 });
@@ -40,8 +40,7 @@ async function countNewDong({ db, now, settings }, user) {
 export async function verifyNeighborhood(work, userId, { code, accuracyM, replace }) {
   const { db, now, atlas } = work;
   if (accuracyM > MAX_ACCURACY_M) throw refuse('accuracy_too_low');
-  const dong = atlas.dongByCode(code);
-  if (!dong || dong.retired) throw refuse('dong_not_found');
+  const dong = requireDong(atlas, code, { allowRetired: false });
 
   const [user] = await lockRows(db, 'users', [userId]);
   requireAccess('member', user, now);

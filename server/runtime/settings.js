@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { OperatorError } from './OperatorError.js';
 
+const BOUNDARIES_URL =
+  'https://raw.githubusercontent.com/vuski/admdongkor/3bc00489b76696db864bdbea4b19985cdfa8b403/ver20261001/HangJeongDong_ver20261001.geojson';
+
 const port = z.coerce.number().int().min(0).max(65535);
 const url = (protocol) => z.url({ protocol }).optional();
 
@@ -19,6 +22,7 @@ const SETTINGS = {
   ],
   redisUrl: ['REDIS_URL', 'a redis:// URL', url(/^rediss?$/)],
   boundaries: ['BOUNDARIES', 'a file or folder', z.string().optional()],
+  boundariesUrl: ['BOUNDARIES_URL', 'an http(s) URL', url(/^https?$/).default(BOUNDARIES_URL)],
   rateLimitScale: [
     'RATE_LIMIT_SCALE',
     'a positive number',

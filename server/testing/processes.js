@@ -6,6 +6,9 @@ import { eventually } from './caller.js';
 
 export const BEONGAE = fileURLToPath(new URL('../cli/beongae.js', import.meta.url));
 
+// No test reaches the internet: a download that nobody pointed elsewhere fails at once.
+const OFFLINE = { BOUNDARIES_URL: 'http://127.0.0.1:1/' };
+
 export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -44,7 +47,7 @@ export function launch(command, args, options) {
 
 /** Runs a `beongae` command to its end. */
 export async function runBeongae(args, env) {
-  const child = launch(process.execPath, [BEONGAE, ...args], { env });
+  const child = launch(process.execPath, [BEONGAE, ...args], { env: { ...OFFLINE, ...env } });
   const [code] = await child.exited;
   return { code, output: child.output() };
 }
@@ -53,7 +56,7 @@ export async function runBeongae(args, env) {
 export async function launchServer(args, env) {
   const PORT = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
-  const child = launch(process.execPath, args, { env: { ...env, PORT } });
+  const child = launch(process.execPath, args, { env: { ...OFFLINE, ...env, PORT } });
   const isHealthy = () =>
     fetch(`${url}/api/health`).then(
       ({ ok }) => ok,

@@ -1,0 +1,76 @@
+import { kindOfTrade } from './kinds.js';
+
+// The headings that the publishers use for each field, the preferred one first.
+const HEADINGS = {
+  station: ['역사명', '역명'],
+  park: ['공원명'],
+  library: ['도서관명'],
+  shop: ['상호명'],
+  other: ['개방시설명', '시설명', '장소명', '명칭', '이름', 'name'],
+  lat: ['위도', '역위도', 'lat', 'latitude', 'y좌표', '좌표y', 'y'],
+  lng: ['경도', '역경도', 'lng', 'lon', 'longitude', 'x좌표', '좌표x', 'x'],
+  roadAddress: ['도로명주소', '소재지도로명주소', '역사도로명주소', '주소', 'address'],
+  lotAddress: ['지번주소', '소재지지번주소'],
+  branch: ['지점명'],
+  parkType: ['공원구분'],
+  sector: ['상권업종대분류명'],
+  trade: ['상권업종중분류명'],
+  speciality: ['상권업종소분류명'],
+};
+
+/** Lists spell one station as 서면, 서 면, 서면역 and 서면역(2호선). */
+function stationName(listed) {
+  const name = listed.replaceAll(' ', '');
+  const [bracket = ''] = name.match(/\(.*\)/) ?? [];
+  const base = name.replace(bracket, '').replace(/역$/, '');
+  return `${base}역${/선\)$/.test(bracket) ? '' : bracket}`;
+}
+
+// For each name column: the row's `{ name, kind }`. No kind means that people do not meet there.
+const LAYOUTS = {
+  station: (name) => ({ name: stationName(name), kind: 'station' }),
+  park(name, field) {
+    const type = field('parkType');
+    const lacksType = !name.includes('공원') && type.endsWith('공원');
+    return {
+      name: lacksType ? `${name} ${type}` : name,
+      kind: type === '묘지공원' ? null : 'park',
+    };
+  },
+  library: (name) => ({ name, kind: 'library' }),
+  shop(name, field) {
+    const branch = field('branch');
+    const trade = ['sector', 'trade', 'speciality'].map(field).filter(Boolean).join(' > ');
+    return {
+      name: name.includes(branch) ? name : `${name} ${branch}`,
+      kind: trade ? kindOfTrade(trade) : 'other',
+    };
+  },
+  other: (name) => ({ name, kind: 'other' }),
+};
+
+const plainHeading = (heading) =>
+  heading
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\(wgs ?84\)|[^\p{L}\p{N}]/gu, '');
+
+/**
+ * What a header row offers: `columns` (field to index), `nameField`, `describe`, and the
+ * `missing` columns, with which it cannot be used.
+ */
+export function layoutOf(header) {
+  const headings = header.map(plainHeading);
+  const columns = {};
+  for (const [field, known] of Object.entries(HEADINGS)) {
+    columns[field] = known.map((one) => headings.indexOf(one)).find((index) => index >= 0);
+  }
+  const nameField = Object.keys(LAYOUTS).find((field) => columns[field] !== undefined);
+  const missing = [
+    !nameField && 'name (상호명, 공원명, 역사명, 도서관명, 개방시설명 or name)',
+    columns.lat === undefined && 'latitude (위도 or lat)',
+    columns.lng === undefined && 'longitude (경도 or lng)',
+  ].filter(Boolean);
+  const width = header.findLastIndex((heading) => heading.trim() !== '') + 1;
+  return { columns, nameField, describe: LAYOUTS[nameField], missing, width };
+}
