@@ -1,0 +1,41 @@
+import { readEdition } from '../boundaries/editions.js';
+import { importBoundaries } from '../boundaries/importBoundaries.js';
+import { readFact, writeFact } from '../db/facts.js';
+import { OperatorError } from '../runtime/OperatorError.js';
+import { readSettings } from '../runtime/settings.js';
+import { startServer } from '../startServer.js';
+import { closeOnSignal, openEnvironment } from './environment.js';
+
+const NO_DATABASE = 'PostgreSQL is missing: set DATABASE_URL.';
+const NO_GATEWAY = 'An SMS gateway is missing: set SMS_GATEWAY_URL.';
+const NO_BOUNDARIES = 'Boundaries are missing: run `beongae import boundaries`, or set BOUNDARIES.';
+const USED_BY_DEMO =
+  'A demo has used this database, so anyone could have signed in as anyone. Use a new database.';
+
+/** Finds everything that is missing, so that an operator need not start it again for each. */
+async function inspect(settings) {
+  const faults = settings.smsGatewayUrl ? [] : [NO_GATEWAY];
+  let environment;
+  if (!settings.databaseUrl) faults.push(NO_DATABASE);
+  else {
+    environment = await openEnvironment(settings).catch((error) => {
+      faults.push(`PostgreSQL at DATABASE_URL cannot be used: ${error.message || error.code}.`);
+    });
+  }
+  const db = environment?.db;
+  if (db && (await readFact(db, 'usedBy')) === 'demo') faults.push(USED_BY_DEMO);
+  if (!settings.boundaries && !(db && (await readEdition(db)))) faults.push(NO_BOUNDARIES);
+  return { environment, faults };
+}
+
+export async function serve() {
+  const settings = { ...readSettings(), demo: false };
+  const { environment, faults } = await inspect(settings);
+  if (faults.length > 0) {
+    throw new OperatorError(['beongae serve cannot start.', ...faults].join('\n- '));
+  }
+  const { db } = environment;
+  if (settings.boundaries) await importBoundaries(db, [settings.boundaries]);
+  await writeFact(db, 'usedBy', 'serve');
+  closeOnSignal(await startServer(environment), environment);
+}
