@@ -15,6 +15,9 @@ export const tabBadges = {};
 export const stackScreens = {
   // nearby
   // meetups
+  MeetupForm: () => require('../components/meetup/MeetupFormScreen').default,
+  MeetupDetail: () => require('../components/meetup/MeetupDetailScreen').default,
+  JoinRequests: () => require('../components/meetup/JoinRequestsScreen').default,
   // chat
   // account
   // sign-up

@@ -4,6 +4,7 @@ import { startBrowsing } from './browsing';
 import { startLocation } from './location';
 
 // meetups
+import { startMeetupDetails } from './meetupDetail';
 
 // chat
 
@@ -20,6 +21,7 @@ const services = [
   startBrowsing,
 
   // meetups
+  startMeetupDetails,
 
   // chat
 

@@ -1,0 +1,29 @@
+import { client } from './client';
+
+// An id can come from a link, so it must not be able to name another path.
+const pathOf = (meetupId) => `/meetups/${encodeURIComponent(meetupId)}`;
+
+export const createMeetup = async (input) => (await client.post('/meetups', input)).data;
+
+export const fetchMeetup = async (meetupId) => (await client.get(pathOf(meetupId))).data;
+
+export const editMeetup = async (meetupId, edit) =>
+  (await client.patch(pathOf(meetupId), edit)).data;
+
+export const joinMeetup = async (meetupId) => (await client.post(`${pathOf(meetupId)}/join`)).data;
+
+export const leaveMeetup = async (meetupId) =>
+  (await client.post(`${pathOf(meetupId)}/leave`)).data;
+
+export const cancelMeetup = async (meetupId) =>
+  (await client.post(`${pathOf(meetupId)}/cancel`)).data;
+
+export const fetchJoinRequests = async (meetupId) =>
+  (await client.get(`${pathOf(meetupId)}/requests`)).data.items;
+
+/** `answer` is approve or reject. */
+export const answerJoinRequest = (meetupId, userId, answer) =>
+  client.post(`${pathOf(meetupId)}/requests/${userId}/${answer}`);
+
+export const removeParticipant = (meetupId, userId) =>
+  client.delete(`${pathOf(meetupId)}/participants/${userId}`);

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isUpcoming } from '../../../rules/meetupStatus.js';
+import { useNow } from '../../stores/clock';
+import { useMeetup } from '../../stores/meetupDetail';
+import { useMe } from '../../stores/session';
+import { spacing } from '../../theme';
+import { isUnavailable } from '../../utils/meetupViewer';
+import Notice from '../common/Notice';
+import OfflineBanner from '../common/OfflineBanner';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import MeetupPlaceholder from './common/MeetupPlaceholder';
+import FactsCard from './detail/FactsCard';
+import Headline from './detail/Headline';
+import MainAction from './detail/MainAction';
+import MeetupMenu from './detail/MeetupMenu';
+import PeopleCard from './detail/PeopleCard';
+import RequestsLink from './detail/RequestsLink';
+
+export default function MeetupDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const query = useMeetup(route.params.meetupId);
+  const meetup = query.data;
+  const title = t('meetup.detail.title');
+
+  if (!meetup || isUnavailable(query.error)) {
+    return <MeetupPlaceholder header={<ScreenHeader title={title} />} query={query} />;
+  }
+
+  const answersRequests =
+    meetup.hostId === me.id &&
+    isUpcoming(meetup, now) &&
+    (meetup.approvalRequired || meetup.pendingCount > 0);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} right={<MeetupMenu meetup={meetup} now={now} />} />}
+      footer={<MainAction meetup={meetup} now={now} />}>
+      <OfflineBanner />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Headline meetup={meetup} now={now} />
+        {meetup.viewer?.blockedMemberIds.length > 0 && (
+          <Notice tone="warning" icon="alert-outline" text={t('meetup.detail.blockedMember')} />
+        )}
+        {meetup.note ? (
+          <Notice icon="pin-outline" text={t('meetup.detail.note', { note: meetup.note })} />
+        ) : null}
+        {answersRequests && <RequestsLink meetup={meetup} />}
+        <FactsCard meetup={meetup} now={now} />
+        <PeopleCard meetup={meetup} now={now} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../stores/clock';
+import { useMeetup } from '../../stores/meetupDetail';
+import { refreshMe, useMe } from '../../stores/session';
+import { errorText } from '../../utils/errors';
+import { editingRefusal, hostingRefusal, remedyFor } from '../../utils/meetupViewer';
+import EmptyState from '../common/EmptyState';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import MeetupPlaceholder from './common/MeetupPlaceholder';
+import MeetupForm from './form/MeetupForm';
+
+/** Says why not, before anything is typed. Once the form has shown, it stays whatever happens. */
+function FormUnlessRefused({ refusal, title, navigation, ...form }) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState(false);
+  if (!refusal && !opened) setOpened(true);
+  if (opened) return <MeetupForm {...form} />;
+
+  const remedy = remedyFor(refusal);
+  return (
+    <Screen header={form.header}>
+      <EmptyState
+        icon="calendar-remove-outline"
+        title={title}
+        message={errorText(refusal)}
+        action={
+          remedy && {
+            label: t(`meetup.remedies.${remedy}`),
+            onPress: () => navigation.navigate(remedy),
+          }
+        }
+      />
+    </Screen>
+  );
+}
+
+function CreateMeetup({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  // A meetup that ended by the clock tells nobody that it no longer counts toward the limit.
+  useEffect(() => void refreshMe(), []);
+
+  return (
+    <FormUnlessRefused
+      header={<ScreenHeader title={t('meetup.form.createTitle')} />}
+      title={t('meetup.form.cannotCreate')}
+      refusal={hostingRefusal(me, now)}
+      navigation={navigation}
+    />
+  );
+}
+
+function EditMeetup({ meetupId, navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const query = useMeetup(meetupId);
+  const header = <ScreenHeader title={t('meetup.form.editTitle')} />;
+
+  if (!query.data?.viewer) return <MeetupPlaceholder header={header} query={query} />;
+  return (
+    <FormUnlessRefused
+      header={header}
+      title={t('meetup.form.cannotEdit')}
+      refusal={editingRefusal(query.data, me, now)}
+      meetup={query.data}
+      navigation={navigation}
+    />
+  );
+}
+
+export default function MeetupFormScreen({ route, navigation }) {
+  const meetupId = route.params?.meetupId;
+  if (!meetupId) return <CreateMeetup navigation={navigation} />;
+  return <EditMeetup key={meetupId} meetupId={meetupId} navigation={navigation} />;
+}

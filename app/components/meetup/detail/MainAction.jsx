@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../stores/session';
+import { mainActionOf } from '../../../utils/meetupViewer';
+import Button from '../../common/Button';
+import JoinButton from './JoinButton';
+import JoinRefusal from './JoinRefusal';
+import PendingRequest from './PendingRequest';
+
+/** The foot of the detail screen: the one thing that the member can do, or why they cannot. */
+export default function MainAction({ meetup, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { action, refusal } = mainActionOf(meetup, useMe(), now);
+  const label = t([`meetup.actions.${action}`, `meetup.statuses.${action}`]);
+
+  if (refusal) return <JoinRefusal meetup={meetup} refusal={refusal} label={label} />;
+  if (action === 'pending') return <PendingRequest meetup={meetup} />;
+  if (action !== 'openChat') return <JoinButton meetup={meetup} label={label} />;
+
+  // Back to the chat if that is where the member came from, so the two never pile up.
+  const openChat = () => navigation.navigate('MeetupChat', { meetupId: meetup.id }, { pop: true });
+  return <Button label={label} onPress={openChat} />;
+}

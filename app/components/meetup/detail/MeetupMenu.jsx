@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLive } from '../../../../rules/meetupStatus.js';
+import { useOnline } from '../../../stores/connection';
+import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetupActions';
+import { shareMeetup } from '../../../stores/meetupSharing';
+import { useMe } from '../../../stores/session';
+import { editingRefusal, participationOf } from '../../../utils/meetupViewer';
+import ActionSheet from '../../common/ActionSheet';
+import IconButton from '../../common/IconButton';
+import ReportSheet from '../../safety/ReportSheet';
+import ConfirmAction from '../common/ConfirmAction';
+import GuestsSheet from './GuestsSheet';
+
+/** The overflow button, its menu, and whatever the menu opens. */
+export default function MeetupMenu({ meetup, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const online = useOnline();
+  const [shown, setShown] = useState(null);
+  const [unwanted, setUnwanted] = useState(null);
+  const mutations = { leave: useLeave(meetup.id), cancel: useCancel(meetup.id) };
+  const remove = useRemoveMember(meetup.id);
+  const close = () => setShown(null);
+
+  const hosting = meetup.hostId === me.id;
+  const guests = meetup.participants?.filter(({ id }) => id !== meetup.hostId) ?? [];
+  const opening = (what, icon, label, danger) => ({
+    icon,
+    label: t(label),
+    danger,
+    disabled: !online,
+    onPress: () => setShown(what),
+  });
+  const actions = [
+    {
+      icon: 'share-variant-outline',
+      label: t('meetup.detail.share'),
+      onPress: () => shareMeetup(meetup),
+    },
+    !editingRefusal(meetup, me, now) && {
+      icon: 'pencil-outline',
+      label: t('meetup.detail.edit'),
+      onPress: () => navigation.navigate('MeetupForm', { meetupId: meetup.id }),
+    },
+    hosting &&
+      guests.length > 0 &&
+      opening('guests', 'account-remove-outline', 'meetup.detail.removeMember'),
+    !hosting && opening('report', 'flag-outline', 'meetup.detail.report'),
+    hosting &&
+      isLive(meetup, now) &&
+      opening('cancel', 'calendar-remove-outline', 'meetup.confirm.cancel.action', true),
+    !hosting &&
+      participationOf(meetup, me) === 'joined' &&
+      opening('leave', 'exit-to-app', 'meetup.confirm.leave.action', true),
+  ];
+
+  function askToRemove(guest) {
+    close();
+    setUnwanted(guest);
+  }
+
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => setShown('menu')} />
+      <ActionSheet
+        visible={shown === 'menu'}
+        title={meetup.title}
+        actions={actions}
+        onClose={close}
+      />
+      <ReportSheet
+        target={shown === 'report' ? { targetType: 'meetup', targetId: meetup.id } : null}
+        onClose={close}
+      />
+      {shown === 'guests' && <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />}
+      {shown in mutations && (
+        <ConfirmAction kind={shown} mutation={mutations[shown]} onClose={close} />
+      )}
+      {unwanted && (
+        <ConfirmAction
+          kind="remove"
+          name={unwanted.nickname}
+          mutation={remove}
+          argument={unwanted.id}
+          onClose={() => setUnwanted(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TEXT_LENGTH } from '../../../../rules/limits.js';
+import { isUpcoming } from '../../../../rules/meetupStatus.js';
+import { serverNow } from '../../../stores/clock';
+import { useOnline } from '../../../stores/connection';
+import { spacing } from '../../../theme';
+import { errorText } from '../../../utils/errors';
+import Button from '../../common/Button';
+import DiscardGuard from '../../common/DiscardGuard';
+import FormScreen from '../../common/FormScreen';
+import FormTextField from '../../common/FormTextField';
+import Notice from '../../common/Notice';
+import OfflineBanner from '../../common/OfflineBanner';
+import ConditionFields from './ConditionFields';
+import { StartField, VenueField } from './PlanFields';
+import SizeFields from './SizeFields';
+import TopicFields from './TopicFields';
+import { ScrollToField } from './useFormField';
+import { useMeetupForm } from './useMeetupForm';
+
+function OptionalText({ name, length, ...input }) {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      name={name}
+      label={t('common.optional', { label: t(`meetup.form.${name}`) })}
+      placeholder={t(`meetup.form.${name}Placeholder`)}
+      maxLength={length.max}
+      errorValues={length}
+      {...input}
+    />
+  );
+}
+
+function Fields({ meetup }) {
+  const { t } = useTranslation();
+  // Decided once: fields that hold typing must not vanish when the meetup starts.
+  const [started] = useState(() => Boolean(meetup) && !isUpcoming(meetup, serverNow()));
+  const note = meetup && <OptionalText name="note" length={TEXT_LENGTH.hostNote} />;
+
+  if (started) {
+    return (
+      <>
+        <Notice icon="information-outline" text={t('meetup.form.startedNotice')} />
+        <VenueField />
+        {note}
+      </>
+    );
+  }
+  return (
+    <>
+      <TopicFields />
+      <StartField current={meetup?.startAt} />
+      <VenueField />
+      <SizeFields members={meetup?.participantCount} />
+      <OptionalText multiline name="description" length={TEXT_LENGTH.description} />
+      {note}
+      <ConditionFields />
+    </>
+  );
+}
+
+/** Edits `meetup`, or creates one without it. */
+export default function MeetupForm({ meetup, header }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { form, submit, refusal, saving, unsaved } = useMeetupForm(meetup);
+
+  const scroller = useRef(null);
+  const fields = useRef(null);
+  const scrollTo = (view) =>
+    view?.measureLayout(fields.current, (x, y) => scroller.current.scrollTo({ y }));
+
+  const footer = (
+    <>
+      <OfflineBanner detail={t('meetup.form.offline')} style={styles.banner} />
+      {refusal && online ? <Notice role="alert" tone="danger" text={errorText(refusal)} /> : null}
+      <Button
+        label={t(meetup ? 'common.save' : 'meetup.form.create')}
+        disabled={!online}
+        loading={saving}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer} scrollRef={scroller}>
+      <FormProvider {...form}>
+        <ScrollToField value={scrollTo}>
+          <View ref={fields} collapsable={false} style={styles.fields}>
+            <Fields meetup={meetup} />
+          </View>
+        </ScrollToField>
+      </FormProvider>
+      <DiscardGuard unsaved={unsaved} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  banner: { marginHorizontal: 0, marginBottom: 0 },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes } from '../../../theme';
+import Field from '../../common/Field';
+import IconButton from '../../common/IconButton';
+import Text from '../../common/Text';
+
+/** A number between `min` and `max`, shown as `text`. `less` and `more` name its buttons. */
+export default function Stepper({ value, text, onChange, min, max, step, less, more, ...field }) {
+  return (
+    <Field {...field}>
+      <View style={styles.box}>
+        <IconButton
+          icon="minus"
+          size={20}
+          color="primary"
+          label={less}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Text aria-live="polite" variant="label" align="center" style={styles.value}>
+          {text}
+        </Text>
+        <IconButton
+          icon="plus"
+          size={20}
+          color="primary"
+          label={more}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  value: { flex: 1 },
+});

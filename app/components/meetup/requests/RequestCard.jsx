@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../../stores/connection';
+import { useAnswerRequest } from '../../../stores/meetupActions';
+import { showToast } from '../../../stores/toast';
+import { spacing } from '../../../theme';
+import { formatAgo } from '../../../utils/time';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import Text from '../../common/Text';
+import ConfirmAction from '../common/ConfirmAction';
+import PersonRow from '../common/PersonRow';
+
+export default function RequestCard({ meetupId, request, seatFree, now }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const answer = useAnswerRequest(meetupId, request.id);
+  const [rejecting, setRejecting] = useState(false);
+  const name = request.nickname;
+
+  const approve = () =>
+    answer.mutateAsync('approve').then(
+      () => showToast(t('meetup.requests.approved', { name })),
+      () => {}
+    );
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <PersonRow person={request} subtitle={formatAgo(request.requestedAt, now)} />
+      {request.bio ? (
+        <Text variant="small" color="textSoft">
+          {request.bio}
+        </Text>
+      ) : null}
+      <View style={styles.answers}>
+        <Button
+          small
+          variant="outline"
+          label={t('meetup.requests.reject')}
+          disabled={!online || answer.isPending}
+          onPress={() => setRejecting(true)}
+          style={styles.answer}
+        />
+        <Button
+          small
+          label={t('meetup.requests.approve')}
+          disabled={!online || !seatFree}
+          loading={answer.isPending && !rejecting}
+          onPress={approve}
+          style={styles.answer}
+        />
+      </View>
+      {rejecting && (
+        <ConfirmAction
+          kind="reject"
+          name={name}
+          mutation={answer}
+          argument="reject"
+          onClose={() => setRejecting(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  answers: { flexDirection: 'row', gap: spacing.sm },
+  answer: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+// A browser has no maps app of its own.
+export const mapsUrl = ({ lat, lng }) =>
+  `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
+
+export const canShare = () => 'share' in navigator;
+
+export const shareLink = (content) =>
+  navigator.share(content).catch((error) => {
+    // That is how a browser reports that the user closed the sheet.
+    if (error.name !== 'AbortError') throw error;
+  });

@@ -1,0 +1,58 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { fetchJoinRequests, fetchMeetup } from '../api/meetups';
+import { listenToSocket, socket } from '../api/socket';
+import { queryClient } from './queryClient';
+
+const keyOf = (meetupId) => ['meetup', meetupId];
+
+/** Fetches a meetup and its requests again. A fetch under way may be too early, so it is dropped. */
+export async function refreshMeetup(meetupId) {
+  const filter = { queryKey: keyOf(meetupId) };
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}
+
+export const rememberMeetup = (meetup) => queryClient.setQueryData(keyOf(meetup.id), meetup);
+
+// A socket watches one meetup: that of the screen on top.
+let watched = null;
+
+function sendWatch() {
+  const meetupId = watched?.meetupId ?? null;
+  if (!socket.connected) return;
+  socket.emit('watch_meetup', { meetupId }, () => meetupId && refreshMeetup(meetupId));
+}
+
+function watch(meetupId) {
+  const mine = { meetupId };
+  watched = mine;
+  sendWatch();
+  return () => {
+    if (watched !== mine) return;
+    watched = null;
+    sendWatch();
+  };
+}
+
+export const startMeetupDetails = () =>
+  listenToSocket({
+    connect: sendWatch,
+    resync: sendWatch,
+    'account:changed': () => watched && refreshMeetup(watched.meetupId),
+    'meetup:touched': ({ meetupId }) => refreshMeetup(meetupId),
+  });
+
+/** A query of the meetup's detail, kept live while the screen is on top. */
+export function useMeetup(meetupId) {
+  useFocusEffect(useCallback(() => watch(meetupId), [meetupId]));
+  return useQuery({ queryKey: keyOf(meetupId), queryFn: () => fetchMeetup(meetupId) });
+}
+
+/** Live on a screen that also has `useMeetup`. */
+export const useJoinRequests = (meetupId) =>
+  useQuery({
+    queryKey: [...keyOf(meetupId), 'requests'],
+    queryFn: () => fetchJoinRequests(meetupId),
+  });
