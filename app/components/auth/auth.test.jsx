@@ -1,0 +1,82 @@
+import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import App from '../../App';
+import en from '../../locales/en';
+import ko from '../../locales/ko';
+import { useServerConfig } from '../../stores/serverConfig';
+import { useSession } from '../../stores/session';
+import { fakeApi, refusal } from '../../testing/fakeApi';
+import { renderScreen, sampleMe } from '../../testing/renderScreen';
+import PolicyScreen from './PolicyScreen';
+import ProfileSetupScreen from './ProfileSetupScreen';
+import SignInScreen from './SignInScreen';
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('../../assets/useAppFonts', () => ({ useAppFonts: () => true }));
+
+const token = `header.${btoa(JSON.stringify({ sub: 'me', role: 'member', exp: 4e9 }))}.signature`;
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('with no stored token, the app opens on the Welcome screen', async () => {
+  fakeApi({ 'GET /config': { demo: false, now: new Date().toISOString() } });
+  await renderAsync(<App />);
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  expect(screen.queryByText('This is a demo')).toBeNull();
+});
+
+test('signing in waits before a resend, words a wrong code and keeps the token', async () => {
+  const api = {
+    'POST /auth/code': { resendAfterS: 30 },
+    'POST /auth/session': ({ body }) =>
+      body.code === '246810' ? { token, needsProfile: false } : refusal(400, 'wrong_code'),
+    'GET /me': sampleMe,
+  };
+  await renderScreen(SignInScreen, { me: null, api });
+  type('Phone number', '010-2345-6789');
+  press('Send code');
+  expect(await screen.findByRole('button', { name: /new code in \d+ s/ })).toBeDisabled();
+
+  type('Code', '111111');
+  press('Sign in');
+  expect(await screen.findByText(en.errors.wrong_code)).toBeOnTheScreen();
+
+  type('Code', '246 810');
+  press('Sign in');
+  await waitFor(() => expect(useSession.getState().phase).toBe('member'));
+  expect(await require('expo-secure-store').getItemAsync('beongae.token')).toBe(token);
+});
+
+test('profile setup sends nothing for a minor, and never cuts the nickname', async () => {
+  const { requests } = await renderScreen(ProfileSetupScreen, { me: null });
+  type('Nickname', '하늘');
+  type('Birth date', `${new Date().getFullYear() - 16}0101`);
+  fireEvent.press(screen.getByRole('checkbox'));
+  press('Continue');
+
+  expect(await screen.findByText('This service is for adults 18+')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+  expect(screen.getByLabelText('Nickname').props.maxLength).toBeUndefined();
+});
+
+test("the policy gives the operator's contact and the data credits", async () => {
+  useServerConfig.setState({ operatorContact: 'help@example.org' });
+  await renderScreen(PolicyScreen);
+  expect(screen.getByText('help@example.org')).toBeOnTheScreen();
+  expect(screen.getByText(/Statistics Korea/)).toBeOnTheScreen();
+});
+
+test('English and Korean word the same things', () => {
+  const keysOf = (node, prefix = '') =>
+    typeof node === 'string'
+      ? [prefix.replace(/_(one|other)$/, '')]
+      : Object.entries(node).flatMap(([key, child]) => keysOf(child, `${prefix}.${key}`));
+  expect(new Set(keysOf(ko))).toEqual(new Set(keysOf(en)));
+});

@@ -1,0 +1,21 @@
+// Each takes a page of the English app, and does what a person does on those screens.
+
+export async function signInByCode(page, phone, code = '000000') {
+  await page.getByLabel('Phone number').fill(phone);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export async function submitProfile(page, { nickname, birthDate = '19950302' }) {
+  await page.getByLabel('Nickname').fill(nickname);
+  await page.getByLabel('Birth date').fill(birthDate);
+  await page.getByRole('checkbox', { name: /18 or older/ }).check();
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+/** From the Welcome screen to Neighborhood verification. */
+export async function signUp(page, { phone, ...profile }) {
+  await signInByCode(page, phone);
+  await submitProfile(page, profile);
+}
