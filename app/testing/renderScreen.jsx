@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import ToastHost from '../components/common/ToastHost';
-import { linking } from '../navigation/linking';
+import { routePaths } from '../navigation/routePaths';
 import { useConnection } from '../stores/connection';
 import { navigationRef } from '../stores/navigation';
 import { queryClient } from '../stores/queryClient';
@@ -33,8 +33,8 @@ export const sampleMe = {
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
-const tabs = Object.keys(linking.config.screens.Tabs.screens);
-const otherRoutes = [...Object.keys(linking.config.screens), ...tabs];
+const tabs = Object.keys(routePaths.Tabs.screens);
+const otherRoutes = [...Object.keys(routePaths), ...tabs];
 
 // Without this, the cache's clean-up timers keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -97,8 +97,9 @@ test('use renews the token, and an expired one signs out but keeps the cache', a
   await expect(homeTab(page)).toBeVisible();
   await expect.poll(token).not.toBe(person.token);
 
+  await page.goto('/api/health');
   server.clock.advance(31 * DAY_MS);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
   await expect(page.getByLabel('Phone number')).toBeVisible();
   expect(await token()).toBeNull();
