@@ -1,15 +1,6 @@
 import { client } from './client';
 
-export async function fetchBlockedUsers() {
-  const people = [];
-  let cursor;
-  do {
-    const { items, next } = (await client.get('/blocks', { params: { cursor } })).data;
-    people.push(...items);
-    cursor = next;
-  } while (cursor);
-  return people;
-}
+export const fetchBlockedUsers = async () => (await client.get('/blocks')).data.items;
 
 export const blockUser = (userId) => client.put(`/blocks/${userId}`);
 

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
 import { navigationRef } from '../stores/navigation';
 import { useSession } from '../stores/session';
@@ -23,12 +24,15 @@ function verifyAfterSignUp() {
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
   return (
-    <StackRoot
-      ref={navigationRef}
-      screens={memberScreens}
-      linking={linking}
-      onReady={verifyAfterSignUp}
-    />
+    <>
+      <StackRoot
+        ref={navigationRef}
+        screens={memberScreens}
+        linking={linking}
+        onReady={verifyAfterSignUp}
+      />
+      <SanctionDialog />
+    </>
   );
 }
 

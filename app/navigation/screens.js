@@ -6,7 +6,7 @@ export const tabScreens = {
   // chat
   Chats: () => require('../components/auth/StartingScreen').default,
   // account
-  MyPage: () => require('../components/auth/StartingScreen').default,
+  MyPage: () => require('../components/account/MyPageScreen').default,
 };
 
 /** Hooks that give the number on a tab's badge. */
@@ -20,6 +20,11 @@ export const stackScreens = {
   JoinRequests: () => require('../components/meetup/JoinRequestsScreen').default,
   // chat
   // account
+  UserProfile: () => require('../components/account/UserProfileScreen').default,
+  EditProfile: () => require('../components/account/EditProfileScreen').default,
+  MyMeetups: () => require('../components/account/MyMeetupsScreen').default,
+  BlockedUsers: () => require('../components/account/BlockedUsersScreen').default,
+  NotificationSettings: () => require('../components/account/NotificationSettingsScreen').default,
   // sign-up
   Policy: () => require('../components/auth/PolicyScreen').default,
 };

@@ -23,6 +23,7 @@ export const sampleMe = {
   role: 'member',
   status: 'active',
   suspendedUntil: null,
+  sanctions: [],
   mannerScore: 50,
   neighborhoods: [],
   notificationSettings: {},

@@ -8,7 +8,7 @@ import { showToast } from '../../stores/toast';
 import { sizes } from '../../theme';
 import { errorText } from '../../utils/errors';
 import Button from '../common/Button';
-import ConfirmDialog from '../common/ConfirmDialog';
+import { DiscardDialog } from '../common/DiscardGuard';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -84,16 +84,7 @@ function ReportForm({ target: { targetType, targetId }, onClose }) {
           error={noteFault && errorText(noteFault, TEXT_LENGTH.reportNote)}
         />
       </Sheet>
-      <ConfirmDialog
-        danger
-        visible={leaving}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
+      <DiscardDialog visible={leaving} onConfirm={onClose} onClose={() => setLeaving(false)} />
     </>
   );
 }

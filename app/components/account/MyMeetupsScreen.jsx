@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMyMeetups } from '../../stores/profile';
+import { openTab } from '../../stores/navigation';
+import { spacing } from '../../theme';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import Segmented from '../common/Segmented';
+import MyMeetupCard from './common/MyMeetupCard';
+import QueryList from './common/QueryList';
+
+const ROLES = ['joined', 'hosted'];
+
+export default function MyMeetupsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [role, setRole] = useState(ROLES[0]);
+  const meetups = useMyMeetups(role);
+  const title = t('account.screens.MyMeetups');
+
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <Segmented
+        label={title}
+        options={ROLES.map((value) => ({ value, label: t(`account.meetups.${value}.tab`) }))}
+        value={role}
+        onChange={setRole}
+        style={styles.roles}
+      />
+      <QueryList
+        key={role}
+        query={meetups}
+        renderItem={(meetup) => (
+          <MyMeetupCard
+            meetup={meetup}
+            onPress={() => navigation.navigate('MeetupDetail', { meetupId: meetup.id })}
+          />
+        )}
+        empty={{
+          icon: 'calendar-blank-outline',
+          title: t(`account.meetups.${role}.empty`),
+          action: {
+            label: t(`account.meetups.${role}.start`),
+            onPress: () =>
+              role === 'hosted' ? navigation.navigate('MeetupForm') : openTab('Home'),
+          },
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  roles: { marginHorizontal: spacing.page, marginBottom: spacing.xs },
+});

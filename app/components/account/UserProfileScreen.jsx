@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBlockedIds } from '../../stores/blocks';
+import { useUserProfile } from '../../stores/profile';
+import { useMe } from '../../stores/session';
+import { spacing } from '../../theme';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import ListRow from '../common/ListRow';
+import LoadingState from '../common/LoadingState';
+import Notice from '../common/Notice';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import BlockButton from '../safety/BlockButton';
+import ReportSheet from '../safety/ReportSheet';
+import ProfileSummary from './common/ProfileSummary';
+import RowGroup from './common/RowGroup';
+import ScrollPage from './common/ScrollPage';
+
+function SafetyActions({ user }) {
+  const { t } = useTranslation();
+  const [target, setTarget] = useState(null);
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="outline"
+        label={t('account.report.action')}
+        onPress={() => setTarget({ targetType: 'user', targetId: user.id })}
+        style={styles.action}
+      />
+      <BlockButton user={user} style={styles.action} />
+      <ReportSheet target={target} onClose={() => setTarget(null)} />
+    </View>
+  );
+}
+
+function Profile({ userId }) {
+  const { t } = useTranslation();
+  const { data: user, error, refetch } = useUserProfile(userId);
+  const isMe = useMe().id === userId;
+  const blocked = useBlockedIds().has(userId);
+
+  if (user?.deleted) {
+    return <EmptyState icon="account-off-outline" title={t('common.deletedUser')} />;
+  }
+  if (!user) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  return (
+    <ScrollPage>
+      {blocked && (
+        <Notice tone="neutral" icon="account-cancel-outline" text={t('account.block.done')} />
+      )}
+      <ProfileSummary user={user} />
+      <RowGroup>
+        <ListRow
+          icon="map-marker-outline"
+          title={user.neighborhoodName ?? t('account.noNeighborhood')}
+        />
+        <ListRow
+          icon="calendar-check-outline"
+          title={t('account.meetups.joinedCount', { count: user.meetupCount })}
+        />
+      </RowGroup>
+      {!isMe && <SafetyActions user={user} />}
+    </ScrollPage>
+  );
+}
+
+export default function UserProfileScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('account.screens.UserProfile')} />}>
+      <Profile userId={route.params.userId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteAccount } from '../../../stores/profile';
+import { signOut } from '../../../stores/session';
+import ConfirmDialog from '../../common/ConfirmDialog';
+import ListRow from '../../common/ListRow';
+import RowGroup from './RowGroup';
+
+/** Sign out and Delete account, each behind a question. */
+export default function ExitRows() {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(null);
+  const deletion = useDeleteAccount();
+  const question = (name) => ({
+    visible: asking === name,
+    title: t(`account.${name}.title`),
+    message: t(`account.${name}.message`),
+    confirmLabel: t(`account.${name}.confirm`),
+    onClose: () => setAsking(null),
+  });
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="logout"
+        title={t('account.signOut.confirm')}
+        right={null}
+        onPress={() => setAsking('signOut')}
+      />
+      <ListRow
+        danger
+        icon="account-remove-outline"
+        title={t('account.delete.action')}
+        right={null}
+        onPress={() => setAsking('delete')}
+      />
+      <ConfirmDialog {...question('signOut')} onConfirm={() => signOut()} />
+      <ConfirmDialog
+        {...question('delete')}
+        danger
+        loading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+      />
+    </RowGroup>
+  );
+}

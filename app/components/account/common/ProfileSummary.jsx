@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import Avatar from '../../common/Avatar';
+import Badge from '../../common/Badge';
+import Card from '../../common/Card';
+import Text from '../../common/Text';
+
+/** A person's photo, name, manner score and bio, then `children`. */
+export default function ProfileSummary({ user, children }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar user={user} size={72} />
+        <View style={styles.names}>
+          <Text variant="title">{user.nickname}</Text>
+          <View style={styles.badges}>
+            <Badge tone="primary" label={t('account.manner', { score: user.mannerScore })} />
+            {user.isSample ? <Badge label={t('account.sample')} /> : null}
+          </View>
+        </View>
+      </View>
+      {user.bio ? <Text color="textSoft">{user.bio}</Text> : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, gap: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlockedIds, useSetBlocked } from '../../stores/blocks';
+import Button from '../common/Button';
+import ConfirmDialog from '../common/ConfirmDialog';
+
+/** Block, after a question that says what follows from it; or Unblock. Takes Button's props. */
+export default function BlockButton({ user, ...button }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const blocked = useBlockedIds().has(user.id);
+  const change = useSetBlocked();
+  const close = () => setAsking(false);
+  const toggle = () => change.mutate({ userId: user.id, blocked: !blocked }, { onSuccess: close });
+
+  return (
+    <>
+      <Button
+        variant={blocked ? 'secondary' : 'outline'}
+        label={t(blocked ? 'account.block.unblock' : 'account.block.action')}
+        loading={blocked && change.isPending}
+        onPress={blocked ? toggle : () => setAsking(true)}
+        {...button}
+      />
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t('account.block.title', { name: user.nickname })}
+        message={t('account.block.message')}
+        confirmLabel={t('account.block.action')}
+        loading={change.isPending}
+        onConfirm={toggle}
+        onClose={close}
+      />
+    </>
+  );
+}

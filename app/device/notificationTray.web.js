@@ -1,0 +1,13 @@
+const nothing = async () => {};
+const unavailable = async () => 'unavailable';
+
+/** The web build has no tray, so every notice becomes a banner in the app. */
+export const notificationTray = {
+  prepare: nothing,
+  permission: unavailable,
+  askPermission: unavailable,
+  dismiss: nothing,
+  schedule: nothing,
+  clear: nothing,
+  onTap: () => nothing,
+};

@@ -1,0 +1,40 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as profileApi from '../api/profile';
+import { usePagedQuery } from './pagedQuery';
+import { queryClient } from './queryClient';
+import { endSession, refreshMe } from './session';
+import { showError } from './toast';
+
+export const useUserProfile = (userId) =>
+  useQuery({ queryKey: ['user', userId], queryFn: () => profileApi.fetchUser(userId) });
+
+/** `role` is hosted or joined. */
+export const useMyMeetups = (role) =>
+  usePagedQuery(['myMeetups', role], (cursor) => profileApi.fetchMyMeetups(role, cursor));
+
+/** `photo` is a picked photo, null to remove it, or undefined to keep it. */
+export async function saveProfile(changes, photo) {
+  try {
+    await profileApi.updateMe(changes);
+    if (photo) await profileApi.uploadPhoto(photo);
+    if (photo === null) await profileApi.removePhoto();
+  } finally {
+    await refreshMe();
+    queryClient.invalidateQueries();
+  }
+}
+
+/** A mutation that takes the settings to change, such as `{ reminders: false }`. */
+export const useSaveNotificationSettings = () =>
+  useMutation({
+    mutationFn: (notificationSettings) => profileApi.updateMe({ notificationSettings }),
+    onSuccess: () => refreshMe(),
+    onError: showError,
+  });
+
+export const useDeleteAccount = () =>
+  useMutation({
+    mutationFn: profileApi.deleteAccount,
+    onSuccess: () => endSession('account_deleted'),
+    onError: showError,
+  });
