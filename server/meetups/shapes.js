@@ -47,9 +47,6 @@ const STORED_ITEM_FIELDS = Object.keys(meetupItemSchema.shape).filter(
   (field) => !['participantCount', 'status'].includes(field)
 );
 
-/** The columns that `toMeetupItem` reads. */
-export const ITEM_COLUMNS = [...STORED_ITEM_FIELDS, 'memberIds', 'cancelledAt', 'hiddenAt'];
-
 export function toMeetupItem(row, now) {
   const item = {};
   for (const field of STORED_ITEM_FIELDS) item[field] = row[field];

@@ -1,6 +1,5 @@
 import { constants, gzipSync } from 'node:zlib';
 import { PAGE_SIZE } from '../../rules/limits.js';
-import { toMs } from '../../rules/time.js';
 import { toCursor } from '../http/schemas.js';
 import { meetsCriteria } from './nearbyQuery.js';
 
@@ -9,30 +8,20 @@ const OPENING = Buffer.from('{"items":[');
 const sortsAfter = ([start, id], [otherStart, otherId]) =>
   start > otherStart || (start === otherStart && id > otherId);
 
-/** A meetup as a page holds it: its JSON is made once, however many pages and replies use it. */
-export const toEntry = (item) => ({
-  id: item.id,
-  hostId: item.hostId,
-  version: item.version,
-  position: [toMs(item.startAt), item.id],
-  json: Buffer.from(`,${JSON.stringify(item)}`),
-});
-
 /** One page of a nearby list, ready to send. */
 export class NearbyPage {
   #plain;
   #gzipped;
 
-  constructor(criteria, { items, next }) {
+  constructor(criteria, entries, next) {
     this.criteria = criteria;
-    this.entries = items.map(toEntry);
+    this.entries = entries;
     this.next = next;
   }
 
   get plain() {
     return (this.#plain ??= Buffer.concat([
       OPENING,
-      // Each entry begins with a comma, which the first does not need.
       ...this.entries.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
       Buffer.from(`],"next":${JSON.stringify(this.next)}}`),
     ]));
@@ -53,7 +42,9 @@ export class NearbyPage {
   }
 
   #insert(entry) {
-    const successor = this.entries.findIndex(({ position }) => sortsAfter(position, entry.position));
+    const successor = this.entries.findIndex(({ position }) =>
+      sortsAfter(position, entry.position)
+    );
     this.entries.splice(successor === -1 ? this.entries.length : successor, 0, entry);
     if (this.entries.length <= PAGE_SIZE) return;
     this.entries.pop();

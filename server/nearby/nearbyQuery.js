@@ -4,7 +4,6 @@ import { isLive } from '../../rules/meetupStatus.js';
 import { nextSeoulMidnight } from '../../rules/seoulTime.js';
 import { MINUTE_MS, toMs } from '../../rules/time.js';
 import { readMeetupPage } from '../meetups/paging.js';
-import { ITEM_COLUMNS, toMeetupItem } from '../meetups/shapes.js';
 
 /** What a request asks for, as bounds on the venue and on the start. */
 export function toCriteria(dong, { category, when, cursor }, now) {
@@ -20,11 +19,12 @@ export function toCriteria(dong, { category, when, cursor }, now) {
   };
 }
 
-export async function readNearby(db, criteria, now, hiddenHostIds = []) {
+/** Which meetups a page holds, as `{ rows, next }`. */
+export function readNearby(db, criteria, now, hiddenHostIds = []) {
   const { box, category, cursor, startsFrom, startsBefore } = criteria;
   const nearby = db
     .selectFrom('meetups')
-    .select(ITEM_COLUMNS)
+    .select(['id', 'version', 'startAt'])
     .where('cancelledAt', 'is', null)
     .where('hiddenAt', 'is', null)
     .where('startAt', '>=', new Date(startsFrom))
@@ -34,8 +34,7 @@ export async function readNearby(db, criteria, now, hiddenHostIds = []) {
     .$if(Boolean(startsBefore), (query) => query.where('startAt', '<', new Date(startsBefore)))
     .$if(Boolean(category), (query) => query.where('category', '=', category))
     .$if(hiddenHostIds.length > 0, (query) => query.where('hostId', 'not in', hiddenHostIds));
-  const { rows, next } = await readMeetupPage(nearby, cursor);
-  return { items: rows.map((row) => toMeetupItem(row, now)), next };
+  return readMeetupPage(nearby, cursor);
 }
 
 /** Whether `readNearby` would find this meetup on some page. */

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { NearbyPage, toEntry } from './NearbyPage.js';
+import { createEntries } from './entries.js';
+import { NearbyPage } from './NearbyPage.js';
 import { readNearby, toCriteria } from './nearbyQuery.js';
 
 // Pages follow every change as it is announced. The lifetime covers what is never announced:
@@ -9,12 +10,14 @@ const MAX_PAGES = 2000;
 
 /** Everyone in a dong gets the same page, unless it shows a host whom they must not see. */
 export function createPageCache({ db, clock }) {
+  const { remember, entriesFor } = createEntries(db);
   const slots = new LRUCache({ max: MAX_PAGES, ttl: LIFETIME_MS, ttlResolution: 0, perf: clock });
 
   async function readPage(dong, query, hiddenHostIds) {
     const now = clock.now();
     const criteria = toCriteria(dong, query, now);
-    return new NearbyPage(criteria, await readNearby(db, criteria, now, hiddenHostIds));
+    const { rows, next } = await readNearby(db, criteria, now, hiddenHostIds);
+    return new NearbyPage(criteria, await entriesFor(rows, now), next);
   }
 
   function sharedPage(dong, query) {
@@ -41,7 +44,7 @@ export function createPageCache({ db, clock }) {
 
     /** A page that is still loading may have missed the change, so it is dropped. */
     follow(item, areas) {
-      const entry = toEntry(item);
+      const entry = remember(item);
       const outdated = [];
       slots.forEach(({ area, page }, key) => {
         if (areas.has(area) && !page?.absorb(item, entry, clock.now())) outdated.push(key);
