@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchJoinRequests, fetchMeetup } from '../api/meetups';
 import { listenToSocket, socket } from '../api/socket';
+import { useAreaLists } from './areaLists';
 import { queryClient } from './queryClient';
 
 const keyOf = (meetupId) => ['meetup', meetupId];
@@ -44,10 +45,23 @@ export const startMeetupDetails = () =>
     'meetup:touched': ({ meetupId }) => refreshMeetup(meetupId),
   });
 
-/** A query of the meetup's detail, kept live while the screen is on top. */
+const listedIn = (lists, meetupId) =>
+  Object.values(lists)
+    .map((list) => list.items[meetupId])
+    .find((item) => item && item.status !== 'hidden');
+
+/**
+ * The meetup's `{ data, error, refetch }`, kept live while the screen is on top. Until the detail
+ * comes, and offline, `data` is the list item that the phone already has: that has no `viewer`.
+ */
 export function useMeetup(meetupId) {
   useFocusEffect(useCallback(() => watch(meetupId), [meetupId]));
-  return useQuery({ queryKey: keyOf(meetupId), queryFn: () => fetchMeetup(meetupId) });
+  const listed = useAreaLists((lists) => listedIn(lists, meetupId));
+  const { data, error, refetch } = useQuery({
+    queryKey: keyOf(meetupId),
+    queryFn: () => fetchMeetup(meetupId),
+  });
+  return { data: data ?? listed, error, refetch };
 }
 
 /** Live on a screen that also has `useMeetup`. */

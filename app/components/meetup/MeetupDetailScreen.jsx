@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { isUpcoming } from '../../../rules/meetupStatus.js';
 import { useNow } from '../../stores/clock';
+import { useOnline } from '../../stores/connection';
 import { useMeetup } from '../../stores/meetupDetail';
 import { useMe } from '../../stores/session';
 import { spacing } from '../../theme';
+import { errorText } from '../../utils/errors';
 import { isUnavailable } from '../../utils/meetupViewer';
+import Button from '../common/Button';
 import Notice from '../common/Notice';
 import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
@@ -21,6 +24,7 @@ import RequestsLink from './detail/RequestsLink';
 export default function MeetupDetailScreen({ route }) {
   const { t } = useTranslation();
   const me = useMe();
+  const online = useOnline();
   const now = useNow();
   const query = useMeetup(route.params.meetupId);
   const meetup = query.data;
@@ -41,6 +45,20 @@ export default function MeetupDetailScreen({ route }) {
       footer={<MainAction meetup={meetup} now={now} />}>
       <OfflineBanner />
       <ScrollView contentContainerStyle={styles.content}>
+        {query.error && online ? (
+          <Notice
+            tone="warning"
+            text={errorText(query.error)}
+            right={
+              <Button
+                small
+                variant="text"
+                label={t('common.retry')}
+                onPress={() => query.refetch()}
+              />
+            }
+          />
+        ) : null}
         <Headline meetup={meetup} now={now} />
         {meetup.viewer?.blockedMemberIds.length > 0 && (
           <Notice tone="warning" icon="alert-outline" text={t('meetup.detail.blockedMember')} />

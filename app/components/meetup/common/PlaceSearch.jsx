@@ -10,22 +10,33 @@ import LoadingState from '../../common/LoadingState';
 import Text from '../../common/Text';
 import TextField from '../../common/TextField';
 
+const KIND_ICONS = {
+  station: 'subway-variant',
+  park: 'tree-outline',
+  library: 'bookshelf',
+  cafe: 'coffee-outline',
+  restaurant: 'silverware-fork-knife',
+  bar: 'glass-mug-variant',
+  study: 'book-open-page-variant-outline',
+  sport: 'run',
+};
+
 function PlaceRow({ place, area, outOfRange, onPick }) {
   const { t } = useTranslation();
   const { name, address, lat, lng } = place;
   const distance = (
     <Text variant="caption" color="muted">
-      {`~${roundedKm(distanceKm(centerOf(area), place)).toFixed(1)} km`}
+      {t('nearby.distance', { km: roundedKm(distanceKm(centerOf(area), place)).toFixed(1) })}
     </Text>
   );
   return (
     <ListRow
-      icon={outOfRange ? 'map-marker-off-outline' : 'map-marker-outline'}
+      icon={KIND_ICONS[place.kind] ?? 'map-marker-outline'}
       title={name}
       subtitle={address}
       right={outOfRange ? <Badge tone="warning" label={t('meetup.venue.outOfRange')} /> : distance}
       onPress={() =>
-        onPick({ placeName: name, placeAddress: address ?? '', placeLat: lat, placeLng: lng })
+        onPick({ placeName: name, placeAddress: address, placeLat: lat, placeLng: lng })
       }
     />
   );
@@ -48,13 +59,13 @@ function Results({ typed, area, refusalAt, onPick, onUsePin }) {
       <EmptyState
         title={t('meetup.venue.noResults')}
         message={t('meetup.venue.noResultsHint')}
-        action={onUsePin && pinInstead}
+        action={pinInstead}
       />
     );
   }
   return places.map((place) => (
     <PlaceRow
-      key={`${place.name} ${place.lat} ${place.lng}`}
+      key={place.id}
       place={place}
       area={area}
       outOfRange={Boolean(refusalAt(place))}

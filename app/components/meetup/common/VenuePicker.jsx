@@ -64,14 +64,14 @@ export default function VenuePicker({ value, onChange, ranged = true, label, err
           />
         </Field>
       )}
-      {picking && (
-        <VenueSheet
-          neighborhoods={me.neighborhoods}
-          refusalAt={refusalAt}
-          onPick={pick}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      <VenueSheet
+        visible={picking}
+        neighborhoods={me.neighborhoods}
+        ranged={ranged}
+        refusalAt={refusalAt}
+        onPick={pick}
+        onClose={() => setPicking(false)}
+      />
     </View>
   );
 }

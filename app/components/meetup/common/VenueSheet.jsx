@@ -4,40 +4,64 @@ import { isExpired } from '../../../../rules/neighborhood.js';
 import { serverNow } from '../../../stores/clock';
 import Chip from '../../common/Chip';
 import EmptyState from '../../common/EmptyState';
+import Segmented from '../../common/Segmented';
 import Sheet from '../../common/Sheet';
 import ChipRow from './ChipRow';
+import PinPlacer from './PinPlacer';
 import PlaceSearch from './PlaceSearch';
 
-export default function VenueSheet({ neighborhoods, refusalAt, onPick, onClose }) {
+const WAYS = ['search', 'pin'];
+
+/** It stays mounted while closed, so a stray tap outside loses nothing that was typed. */
+export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, ...sheet }) {
   const { t } = useTranslation();
-  const unexpired = neighborhoods.filter((one) => !isExpired(one, serverNow()));
-  const [area, setArea] = useState(unexpired[0] ?? neighborhoods[0]);
+  const [way, setWay] = useState('search');
+  const [areaCode, setAreaCode] = useState(null);
   const [typed, setTyped] = useState('');
+  const [pin, setPin] = useState({ point: null, name: '', isPublic: false });
+
+  const unexpired = neighborhoods.filter((one) => !isExpired(one, serverNow()));
+  const area = unexpired.find(({ code }) => code === areaCode) ?? unexpired[0] ?? neighborhoods[0];
+  const shared = { area, refusalAt, onPick };
+  const frame = { ...sheet, tall: true, scroll: false, title: t('meetup.venue.choose') };
+
+  if (!area) {
+    return (
+      <Sheet {...frame}>
+        <EmptyState icon="map-marker-check-outline" title={t('meetup.form.verifyFirst')} />
+      </Sheet>
+    );
+  }
+
+  function chooseArea({ code }) {
+    setAreaCode(code);
+    setPin({ ...pin, point: null });
+  }
 
   return (
-    <Sheet visible tall scroll={false} title={t('meetup.venue.choose')} onClose={onClose}>
+    <Sheet {...frame}>
+      <Segmented
+        label={t('meetup.venue.way')}
+        options={WAYS.map((value) => ({ value, label: t(`meetup.venue.${value}`) }))}
+        value={way}
+        onChange={setWay}
+      />
       {unexpired.length > 1 && (
         <ChipRow>
           {unexpired.map((one) => (
             <Chip
               key={one.code}
               label={t('meetup.venue.near', { name: one.name })}
-              selected={one.code === area.code}
-              onPress={() => setArea(one)}
+              selected={one === area}
+              onPress={() => chooseArea(one)}
             />
           ))}
         </ChipRow>
       )}
-      {area ? (
-        <PlaceSearch
-          area={area}
-          typed={typed}
-          onType={setTyped}
-          refusalAt={refusalAt}
-          onPick={onPick}
-        />
+      {way === 'search' ? (
+        <PlaceSearch {...shared} typed={typed} onType={setTyped} onUsePin={() => setWay('pin')} />
       ) : (
-        <EmptyState icon="map-marker-check-outline" title={t('meetup.form.verifyFirst')} />
+        <PinPlacer {...shared} allowed={ranged ? unexpired : []} pin={pin} onChange={setPin} />
       )}
     </Sheet>
   );

@@ -1,16 +1,38 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { roundedKm, venueOf } from '../../../../rules/distance.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
+import { useDistanceKm } from '../../../stores/browsing';
 import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
-import { spacing } from '../../../theme';
+import { radius, spacing } from '../../../theme';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
+import AreaMap from '../../map/AreaMap';
+
+function VenueMap({ meetup: { id, placeLat: lat, placeLng: lng, ...meetup } }) {
+  const { t } = useTranslation();
+  const pins = useMemo(() => [{ id, lat, lng }], [id, lat, lng]);
+  return (
+    <AreaMap
+      label={t('meetup.detail.map', { name: meetup.placeName })}
+      center={{ lat, lng }}
+      spanKm={0.9}
+      highlightCodes={[meetup.neighborhoodCode]}
+      pins={pins}
+      style={styles.map}
+    />
+  );
+}
 
 /** When, who may come, and where. */
 export default function FactsCard({ meetup, now }) {
   const { t } = useTranslation();
+  const km = useDistanceKm(venueOf(meetup));
+  const distance = km !== null && t('nearby.distance', { km: roundedKm(km).toFixed(1) });
+  const whereabouts = [meetup.neighborhoodName, distance].filter(Boolean).join(' · ');
   const span = { start: formatDayAndTime(meetup.startAt, now), end: formatTime(endOf(meetup)) };
 
   return (
@@ -23,8 +45,9 @@ export default function FactsCard({ meetup, now }) {
       <ListRow
         icon="map-marker-outline"
         title={meetup.placeName}
-        subtitle={[meetup.neighborhoodName, meetup.placeAddress].filter(Boolean).join('\n')}
+        subtitle={[whereabouts, meetup.placeAddress].filter(Boolean).join('\n')}
       />
+      <VenueMap meetup={meetup} />
       <View style={styles.links}>
         <Button
           small
@@ -47,6 +70,7 @@ export default function FactsCard({ meetup, now }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  map: { height: 116, marginTop: spacing.xs, borderRadius: radius.control },
   links: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.xs },
   link: { flexGrow: 1 },
 });

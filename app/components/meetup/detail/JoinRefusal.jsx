@@ -1,25 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { centerOf, isNearby, venueOf } from '../../../../rules/distance.js';
+import { useLocation } from '../../../stores/location';
 import { useMe } from '../../../stores/session';
 import { errorText } from '../../../utils/errors';
 import { remedyFor } from '../../../utils/meetupViewer';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 
-/** The reason's key in `meetup.detail`, where this screen knows more than the refusal's code says. */
-function closerReason(refusal, meetup, me) {
-  if (refusal === 'not_readmitted') return meetup.viewer?.state;
-  if (refusal === 'gender_condition' && me.gender === 'none') return 'genderUnstated';
-  return refusal === 'venue_too_far' || refusal === 'neighborhood_required' ? 'tooFar' : null;
+/**
+ * `reason` is a key of `meetup.detail`, set where this screen knows more than the refusal says.
+ * `route` is the screen with the way out, and `offer` words the button that leads there.
+ */
+function advise(refusal, meetup, me, dong) {
+  const route = remedyFor(refusal);
+  if (refusal === 'not_readmitted') return { reason: meetup.viewer?.state };
+  if (refusal === 'gender_condition' && me.gender === 'none') {
+    return { reason: 'genderUnstated', route: 'EditProfile' };
+  }
+  if (route !== 'VerifyNeighborhood') return { route };
+  if (dong && isNearby(centerOf(dong), venueOf(meetup))) {
+    return { reason: 'verifyHere', route, offer: 'verifyNamed' };
+  }
+  // Verifying from a dong that is known to be too far would spend a neighborhood for nothing.
+  return { reason: refusal === 'neighborhood_expired' ? null : 'tooFar', route: !dong && route };
 }
 
 /** Why the member cannot join, and the way out if there is one. Else `label`, disabled. */
 export default function JoinRefusal({ meetup, refusal, label }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const me = useMe();
-  const reason = closerReason(refusal, meetup, me);
-  const remedy = reason === 'genderUnstated' ? 'EditProfile' : remedyFor(refusal);
+  const dong = useLocation((location) => location.dong);
+  const { reason, route, offer = route } = advise(refusal, meetup, useMe(), dong);
+  const here = { name: dong?.name };
 
   return (
     <>
@@ -27,12 +40,12 @@ export default function JoinRefusal({ meetup, refusal, label }) {
         role="status"
         tone="neutral"
         icon="information-outline"
-        text={reason ? t(`meetup.detail.${reason}`) : errorText(refusal)}
+        text={reason ? t(`meetup.detail.${reason}`, here) : errorText(refusal)}
       />
-      {remedy ? (
+      {route ? (
         <Button
-          label={t(`meetup.remedies.${remedy}`)}
-          onPress={() => navigation.navigate(remedy)}
+          label={t(`meetup.remedies.${offer}`, here)}
+          onPress={() => navigation.navigate(route)}
         />
       ) : (
         <Button disabled label={label} />

@@ -1,0 +1,85 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { centerOf } from '../../../../rules/distance.js';
+import { NEARBY_KM, TEXT_LENGTH } from '../../../../rules/limits.js';
+import { venueFields } from '../../../../rules/schemas/meetup.js';
+import { colors, radius, spacing } from '../../../theme';
+import { errorText } from '../../../utils/errors';
+import Button from '../../common/Button';
+import Checkbox from '../../common/Checkbox';
+import Field from '../../common/Field';
+import TextField from '../../common/TextField';
+import AreaMap from '../../map/AreaMap';
+
+// The whole allowed circle, with a margin.
+const SPAN_KM = NEARBY_KM * 2.2;
+
+/**
+ * `pin` is `{ point, name, isPublic }`. Until it is moved, the point is the centre of `area` and
+ * never the user's own position, which is often their home.
+ */
+export default function PinPlacer({ area, allowed, pin, onChange, refusalAt, onPick }) {
+  const { t } = useTranslation();
+  const [tried, setTried] = useState(false);
+  const { lat, lng } = pin.point ?? centerOf(area);
+  const pins = useMemo(() => [{ id: 'venue', lat, lng }], [lat, lng]);
+  const refusal = refusalAt({ lat, lng });
+  const name = venueFields.placeName.safeParse(pin.name);
+
+  function confirm() {
+    setTried(true);
+    if (!name.success || !pin.isPublic) return;
+    onPick({ placeName: name.data, placeAddress: '', placeLat: lat, placeLng: lng });
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Field
+        hint={t(allowed.length > 0 ? 'meetup.venue.pinHintRanged' : 'meetup.venue.pinHint')}
+        error={refusal && errorText(refusal)}
+        style={styles.mapField}>
+        <AreaMap
+          interactive
+          label={t('meetup.venue.pinMap')}
+          center={centerOf(area)}
+          around={[centerOf(area)]}
+          spanKm={SPAN_KM}
+          highlightCodes={[area.code]}
+          circles={allowed.map((one) => ({ ...centerOf(one), radiusKm: NEARBY_KM }))}
+          pins={pins}
+          // What was confirmed as public is the point, so another point is asked about again.
+          onPress={(point) => onChange({ ...pin, point, isPublic: false })}
+          style={styles.map}
+        />
+      </Field>
+      <TextField
+        label={t('meetup.venue.pinName')}
+        placeholder={t('meetup.venue.pinNamePlaceholder')}
+        maxLength={TEXT_LENGTH.placeName.max}
+        value={pin.name}
+        onChangeText={(typed) => onChange({ ...pin, name: typed })}
+        error={tried && name.error && errorText(name.error.issues[0].message)}
+      />
+      <Checkbox
+        label={t('meetup.venue.publicPlace')}
+        checked={pin.isPublic}
+        onChange={(isPublic) => onChange({ ...pin, isPublic })}
+        error={tried && !pin.isPublic && t('meetup.venue.publicPlaceRequired')}
+      />
+      <Button label={t('meetup.venue.confirmPin')} onPress={confirm} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  mapField: { flexGrow: 1 },
+  map: {
+    flexGrow: 1,
+    minHeight: 200,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+});
