@@ -1,8 +1,8 @@
 // Each route names a function that gives its screen, so a screen's code runs when it first opens.
 
 export const tabScreens = {
-  Home: () => require('../components/auth/StartingScreen').default,
-  Map: () => require('../components/auth/StartingScreen').default,
+  Home: () => require('../components/nearby/NearbyScreen').default,
+  Map: () => require('../components/nearby/NearbyMapScreen').default,
   // chat
   Chats: () => require('../components/auth/StartingScreen').default,
   // account
@@ -14,6 +14,8 @@ export const tabBadges = {};
 
 export const stackScreens = {
   // nearby
+  VerifyNeighborhood: () => require('../components/neighborhood/VerifyNeighborhoodScreen').default,
+  Neighborhoods: () => require('../components/neighborhood/NeighborhoodsScreen').default,
   // meetups
   MeetupForm: () => require('../components/meetup/MeetupFormScreen').default,
   MeetupDetail: () => require('../components/meetup/MeetupDetailScreen').default,

@@ -28,7 +28,7 @@ async function watchThenLoad(codes) {
 }
 
 export const refreshAreaLists = () => watchThenLoad([...feeds.keys()]);
-export const loadMore = (codes) => codes.forEach((code) => feeds.get(code)?.loadMore());
+export const loadMore = (areas) => areas.forEach(({ code }) => feeds.get(code)?.loadMore());
 
 function dropFeed(code) {
   feeds.get(code).stop();

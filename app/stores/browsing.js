@@ -63,7 +63,10 @@ export function useNearby() {
 
   return useMemo(() => {
     const viewer = { me, blockedIds, now };
-    const rows = filterRows(inRange, filters, viewer);
+    const rows = filterRows(inRange, filters, viewer).map((row) => ({
+      ...row,
+      running: row.startsAt <= now,
+    }));
     const [, until] = windowOf(filters, now);
     const unfinished = lists.filter((list) => !(list?.knownUntil >= until));
     const loadTimes = shown.map((list) => list.loadedAt).filter(Boolean);
@@ -71,11 +74,10 @@ export function useNearby() {
       scope,
       filters,
       rows,
-      now,
       wider: rows.length === 0 ? widerFilters(inRange, filters, viewer) : null,
       loading: unfinished.some((list) => list?.loading ?? true),
       hasMore: unfinished.some((list) => list?.next),
-      incomplete: unfinished.length > 0,
+      failed: unfinished.some((list) => list?.error),
       error: lists.find((list) => list?.error)?.error ?? null,
       loadedAt: loadTimes.length > 0 ? Math.min(...loadTimes) : null,
     };

@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 import { onAppResume } from '../device/appState';
 import { openLocationSettings, readFix } from '../device/location';
+import { isFresh } from '../utils/verification';
 import { findBoundary } from './boundaries';
+import { serverNow } from './clock';
 import { onBackOnline } from './connection';
 import { useServerConfig } from './serverConfig';
 
@@ -21,6 +23,8 @@ export const useLocation = create(() => initial);
 
 const { getState, setState } = useLocation;
 
+export const isCurrent = (fix) => isFresh(fix, [Date.now(), serverNow()]);
+
 async function findPlace(ask) {
   const { demoSpot: spot } = getState();
   const { fix, failure } = spot
@@ -28,11 +32,14 @@ async function findPlace(ask) {
     : await readFix({ ask }).catch(() => ({ failure: 'timeout' }));
   if (!fix) return { failure };
 
-  return findBoundary(fix).then(
-    (boundary) =>
-      boundary ? { fix, boundary, dong: boundary.properties } : { failure: 'outside' },
-    () => ({ failure: 'offline' })
-  );
+  const stale = !isCurrent(fix);
+  try {
+    const boundary = await findBoundary(fix);
+    if (!boundary) return { failure: 'outside' };
+    return { fix: { ...fix, stale }, boundary, dong: boundary.properties };
+  } catch {
+    return { failure: 'offline' };
+  }
 }
 
 let search = null;

@@ -1,7 +1,9 @@
+import { NEARBY_KM } from '../../rules/limits.js';
 import { polygonsOf } from '../../rules/tiles.js';
 
 const KM_PER_DEGREE = 111.195;
 const WORLD_PX = 256;
+const VIEW_MARGIN = 1.08;
 
 export const latDegrees = (km) => km / KM_PER_DEGREE;
 export const lngDegrees = (km, lat) => latDegrees(km) / Math.cos((lat * Math.PI) / 180);
@@ -34,6 +36,18 @@ export const outlinesOf = ({ geometry }) =>
   polygonsOf(geometry).map((rings) =>
     rings.map((ring) => ring.map(([lng, lat]) => ({ lat, lng })))
   );
+
+/**
+ * The `center` and `spanKm` that show 3 km around each of `centers`, and all of `boundary`: in a
+ * rural dong the user can be further than that from its centre.
+ */
+export function viewOfAreas(centers, boundary) {
+  const mean = (axis) => centers.reduce((sum, point) => sum + point[axis], 0) / centers.length;
+  const center = { lat: mean('lat'), lng: mean('lng') };
+  const aroundCenters = spanToHold(center, centers) + 2 * NEARBY_KM;
+  const wholeDong = boundary ? spanToHold(center, outlinesOf(boundary).flat(2)) : 0;
+  return { center, spanKm: Math.max(aroundCenters, wholeDong) * VIEW_MARGIN };
+}
 
 /** Maps between points and pixels for a flat drawing whose shorter side covers `spanKm`. */
 export function flatProjection(center, spanKm, { width, height }) {

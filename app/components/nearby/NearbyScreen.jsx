@@ -1,0 +1,16 @@
+import { useNearby } from '../../stores/browsing';
+import BrowseFrame from './common/BrowseFrame';
+import CreateButton from './common/CreateButton';
+import MeetupList from './common/MeetupList';
+import Nudge from './common/Nudge';
+
+export default function NearbyScreen() {
+  const nearby = useNearby();
+  return (
+    <BrowseFrame nearby={nearby}>
+      <MeetupList nearby={nearby} header={<Nudge />} />
+      {/* The empty state has a Create button of its own. */}
+      {nearby.rows.length > 0 && <CreateButton />}
+    </BrowseFrame>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '../../../../rules/limits.js';
+import { setFilters } from '../../../stores/browsing';
+import { useLocation } from '../../../stores/location';
+import { spacing } from '../../../theme';
+import Chip from '../../common/Chip';
+import Segmented from '../../common/Segmented';
+import Text from '../../common/Text';
+import ScopeSwitcher from './ScopeSwitcher';
+
+const DAYS = ['today', 'upcoming'];
+
+function originText({ id, areas }, demoSpot, t) {
+  if (id === 'here')
+    return t(demoSpot ? 'nearby.scope.fromSpot' : 'nearby.scope.fromHere', {
+      name: demoSpot?.name,
+    });
+  if (areas.length === 1) return t('nearby.scope.fromCenter', { name: areas[0].name });
+  return areas.length > 1 ? t('nearby.scope.fromCenters') : '';
+}
+
+/** Where, when and what to look for. Home and the map share it, and its state. */
+export default function FilterBar({ scope, filters }) {
+  const { t } = useTranslation();
+  const demoSpot = useLocation((location) => location.demoSpot);
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <ScopeSwitcher scope={scope} />
+        <Segmented
+          label={t('nearby.filters.day')}
+          options={DAYS.map((value) => ({ value, label: t(`nearby.filters.${value}`) }))}
+          value={filters.soon ? null : filters.day}
+          onChange={(day) => setFilters({ day, soon: false })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.categories}>
+        {[null, ...CATEGORIES].map((category) => (
+          <Chip
+            key={category ?? 'all'}
+            label={t(`common.categories.${category ?? 'all'}`)}
+            selected={category === filters.category}
+            onPress={() => setFilters({ category })}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.line}>
+        <Text variant="caption" color="muted" style={styles.origin}>
+          {originText(scope, demoSpot, t)}
+        </Text>
+        {['canJoin', 'soon'].map((name) => (
+          <Chip
+            key={name}
+            small
+            label={t(`nearby.filters.${name}`)}
+            selected={filters[name]}
+            onPress={() => setFilters({ [name]: !filters[name] })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+    paddingHorizontal: spacing.page,
+  },
+  categories: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  origin: { flex: 1, minWidth: 110 },
+});

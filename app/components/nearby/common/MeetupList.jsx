@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { refreshAreaLists } from '../../../stores/areaLists';
+import { useBrowsing } from '../../../stores/browsing';
+import { locate } from '../../../stores/location';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import Icon from '../../common/Icon';
+import ListRow from '../../common/ListRow';
+import ListEnd from './ListEnd';
+import MeetupCard from './MeetupCard';
+import PullToRefresh from './PullToRefresh';
+import { useSteadyRows } from './useSteadyRows';
+
+const CARDS_PER_SCREEN = 6;
+// Once the list is scrolled, a card that arrives above must not push the visible ones down.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: spacing.lg };
+
+const renderRow = ({ item: { meetup, km, gone } }) => (
+  <View style={styles.row}>
+    <MeetupCard meetup={meetup} km={km} gone={gone} />
+  </View>
+);
+
+/** The cards of `nearby` (from `useNearby`). Running meetups cannot be joined, so they fold. */
+function SteadyList({ nearby, header }) {
+  const { t } = useTranslation();
+  const [rows, touchHandlers] = useSteadyRows(nearby.rows);
+  const [unfolded, setUnfolded] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
+  const coming = rows.filter((row) => !row.running);
+  const runningCount = rows.length - coming.length;
+
+  async function refresh() {
+    setRefreshing(true);
+    locate();
+    await refreshAreaLists();
+    setRefreshing(false);
+  }
+
+  const fold = runningCount > 0 && (
+    <ListRow
+      icon="progress-clock"
+      title={t('nearby.list.running', { count: runningCount })}
+      right={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} color="muted" />}
+      aria-expanded={unfolded}
+      onPress={() => setUnfolded(!unfolded)}
+      style={styles.fold}
+    />
+  );
+
+  return (
+    <FlatList
+      testID="meetup-list"
+      data={unfolded ? rows : coming}
+      renderItem={renderRow}
+      initialNumToRender={CARDS_PER_SCREEN}
+      maxToRenderPerBatch={CARDS_PER_SCREEN}
+      windowSize={7}
+      maintainVisibleContentPosition={KEEP_PLACE}
+      ListHeaderComponent={
+        <>
+          {header}
+          {fold}
+        </>
+      }
+      ListFooterComponent={<ListEnd nearby={nearby} isEmpty={rows.length === 0} />}
+      ListFooterComponentStyle={styles.end}
+      refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
+      contentContainerStyle={styles.content}
+      {...touchHandlers}
+    />
+  );
+}
+
+/** A new question gets a new list, which starts at its top. */
+export default function MeetupList(props) {
+  const question = useBrowsing((browsing) => JSON.stringify(browsing));
+  return <SteadyList key={question} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingTop: 2 },
+  fold: {
+    minHeight: sizes.touch,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
+  row: { paddingBottom: spacing.md },
+  // Clear of the Create button.
+  end: { flexGrow: 1, paddingBottom: sizes.button + spacing.xl },
+});
