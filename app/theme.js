@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
-import { MD3LightTheme, configureFonts } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// By its path: Paper's Babel plugin does not know this name, and would bundle all of Paper.
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const colors = {
   primary: '#4F46E5',

@@ -44,7 +44,7 @@ test('a new user is told what is wrong, then signs up and goes on to verify', as
   await submitProfile(page, { nickname: '가'.repeat(13), birthDate: '19950230' });
   await expect(page.getByRole('alert')).toHaveText([/too long/, /real date/]);
 
-  await page.getByRole('button', { name: 'Operating and privacy policy' }).click();
+  await page.getByRole('button', { name: 'Policy', exact: true }).click();
   await expect(page.getByText(/vuski\/admdongkor/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();

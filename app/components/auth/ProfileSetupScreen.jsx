@@ -1,24 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { uploadPhoto } from '../../stores/photo';
 import { completeProfile, signOut } from '../../stores/session';
 import { showError } from '../../stores/toast';
-import { applyFieldErrors, errorText } from '../../utils/errors';
+import { applyFieldErrors } from '../../utils/errors';
 import PhotoPicker from '../account/common/PhotoPicker';
 import Button from '../common/Button';
-import Checkbox from '../common/Checkbox';
 import { DiscardDialog } from '../common/DiscardGuard';
 import FormScreen from '../common/FormScreen';
 import ScreenHeader from '../common/ScreenHeader';
 import BirthDateField from './common/BirthDateField';
+import Consent from './common/Consent';
 import { BioField, GenderField, NicknameField } from './common/ProfileFields';
 import { signUpSchema } from './common/signUpSchema';
 
 const BLANK = { nickname: '', birthDate: '', gender: 'none', bio: '', adultConfirmed: false };
 
-export default function ProfileSetupScreen({ navigation }) {
+export default function ProfileSetupScreen() {
   const { t } = useTranslation();
   const [photo, setPhoto] = useState(null);
   const [leaving, setLeaving] = useState(false);
@@ -50,18 +50,7 @@ export default function ProfileSetupScreen({ navigation }) {
       }
       footer={
         <>
-          <Controller
-            control={control}
-            name="adultConfirmed"
-            render={({ field, fieldState: { error } }) => (
-              <Checkbox
-                label={t('auth.profile.confirm')}
-                checked={field.value}
-                onChange={field.onChange}
-                error={error && errorText(error.message)}
-              />
-            )}
-          />
+          <Consent control={control} />
           <Button label={t('auth.profile.continue')} loading={isSubmitting} onPress={save} />
         </>
       }>
@@ -70,12 +59,6 @@ export default function ProfileSetupScreen({ navigation }) {
       <BirthDateField control={control} />
       <GenderField control={control} />
       <BioField control={control} />
-      <Button
-        small
-        variant="text"
-        label={t('auth.policy.title')}
-        onPress={() => navigation.navigate('Policy')}
-      />
       <DiscardDialog visible={leaving} onConfirm={signOut} onClose={() => setLeaving(false)} />
     </FormScreen>
   );

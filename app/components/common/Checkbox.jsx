@@ -4,9 +4,9 @@ import Field from './Field';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Checkbox({ label, checked, onChange, error }) {
+export default function Checkbox({ label, checked, onChange, error, style }) {
   return (
-    <Field error={error}>
+    <Field error={error} style={style}>
       <Pressable
         role="checkbox"
         aria-checked={checked}
@@ -16,7 +16,9 @@ export default function Checkbox({ label, checked, onChange, error }) {
           name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           color={checked ? 'primary' : 'muted'}
         />
-        <Text style={styles.label}>{label}</Text>
+        <Text variant="small" style={styles.label}>
+          {label}
+        </Text>
       </Pressable>
     </Field>
   );

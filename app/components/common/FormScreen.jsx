@@ -1,21 +1,32 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
-import KeyboardSafe from './KeyboardSafe';
-import Screen from './Screen';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import Screen, { ScreenFooter } from './Screen';
 
-/** A padded page that scrolls, with `footer` kept above the keyboard. */
-export default function FormScreen({ scrollRef, contentStyle, children, ...screen }) {
+/** A padded page that scrolls. The `footer` rides on the keyboard, and the focused field above it. */
+export default function FormScreen({ scrollRef, contentStyle, footer, children, ...screen }) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
   return (
-    <KeyboardSafe>
-      <Screen {...screen}>
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}>
-          {children}
-        </ScrollView>
-      </Screen>
-    </KeyboardSafe>
+    <Screen {...screen}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentStyle]}>
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </Screen>
   );
 }
 

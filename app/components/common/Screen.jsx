@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 
+export const ScreenFooter = (view) => <View style={styles.footer} {...view} />;
+
 /** A page clear of the system's bars. `inTab` leaves the bottom edge to the tab bar. */
 export default function Screen({ header, footer, inTab = false, style, children }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -9,7 +11,7 @@ export default function Screen({ header, footer, inTab = false, style, children 
     <View style={[styles.page, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}>
       {header}
       <View style={[styles.body, style]}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
 }
@@ -22,5 +24,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    backgroundColor: colors.page,
   },
 });
