@@ -1,29 +1,24 @@
-import { sql } from 'kysely';
+import { appendMessage } from './messages.js';
+import { updateSeat } from './membership.js';
+
+const PLAN_CHANGES = ['time_changed', 'place_changed'];
+
+// "Arrived" was said of the old plan.
+const clearArrivals = (db, meetupId) =>
+  db
+    .updateTable('participations')
+    .set({ arrival: null })
+    .where('meetupId', '=', meetupId)
+    .where('arrival', 'is not', null)
+    .execute();
 
 /**
  * Adds a line such as `{ event: 'joined', userId }` to a meetup's chat, and returns the message.
  * The phone words it. `written` is `{ senderId, text }` for a line that carries someone's words.
  */
 export async function postSystemLine(work, meetupId, data, written = {}) {
-  const { headSeq, memberIds } = await work.db
-    .updateTable('meetups')
-    .set({ headSeq: sql`head_seq + 1` })
-    .where('id', '=', meetupId)
-    .returning(['headSeq', 'memberIds'])
-    .executeTakeFirstOrThrow();
-  const message = await work.db
-    .insertInto('messages')
-    .values({
-      meetupId,
-      seq: headSeq,
-      changeSeq: headSeq,
-      kind: 'system',
-      data,
-      sentAt: new Date(work.now),
-      ...written,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  work.afterCommit(() => work.realtime.emitTo(memberIds, 'system', message));
-  return message;
+  const line = await appendMessage(work, 'system', { meetupId, kind: 'system', data, ...written });
+  if (PLAN_CHANGES.includes(data.event)) await clearArrivals(work.db, meetupId);
+  if (data.event === 'left') await updateSeat(work.db, meetupId, data.userId, { arrival: null });
+  return line;
 }

@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import { ARRIVALS, isArrivalOpen } from '../../rules/chat.js';
+import { PAGE_SIZE } from '../../rules/limits.js';
+import { id } from '../../rules/schemas/fields.js';
+import { cursorOf, idParams, listOf } from '../http/schemas.js';
+import { toMeetupItem } from '../meetups/shapes.js';
+import { listChats, readChat } from './chatList.js';
+import { readHistory } from './history.js';
+import { refuseChat } from './refusals.js';
+import { lockSeat, requireSeat, updateSeat } from './membership.js';
+import { chatSchema, messageSchema } from './shapes.js';
+
+const ARRIVAL_LIMIT = { count: 30, perSeconds: 60 };
+
+const wholeUpTo = (max) => z.coerce.number().int().min(0).max(max);
+const seq = wholeUpTo(2_000_000_000);
+
+const historyQuery = z
+  .object({
+    after: id.optional().describe('A message id: those created after it'),
+    before: id.optional().describe('A message id: older ones'),
+    since: seq.optional().describe('A sequence number: all created or changed since'),
+    latest: z.stringbool().optional().describe('The newest ones'),
+    limit: wholeUpTo(200).min(1).default(PAGE_SIZE),
+    cursor: seq.optional(),
+  })
+  .refine(
+    ({ after, before, since, latest }) =>
+      [after, before, since, latest].filter((value) => value !== undefined).length <= 1,
+    { error: 'at_most_one_of_after_before_since_latest' }
+  );
+
+export default async function chatRoutes(api) {
+  const { services } = api;
+  const { db, inTransaction, realtime, defineLimit } = services;
+  const spendArrival = defineLimit('arrival', ARRIVAL_LIMIT);
+  const oneChat = { params: idParams, response: { 200: chatSchema } };
+
+  api.get('/api/chats', {
+    schema: {
+      summary: 'List my chats, current meetups first',
+      querystring: z.object({
+        current: z.stringbool().optional().describe('Only rooms that can still be written in'),
+        cursor: cursorOf(z.tuple([wholeUpTo(1e14), id])),
+      }),
+      response: { 200: listOf(chatSchema) },
+    },
+    handler: ({ viewer, query }) => listChats(services, viewer.id, query),
+  });
+
+  api.get('/api/chats/:id', {
+    schema: { summary: "Read a chat's plan, members and open proposals", ...oneChat },
+    handler: ({ viewer, params }) => readChat(services, params.id, viewer.id),
+  });
+
+  api.patch('/api/chats/:id', {
+    schema: {
+      summary: 'Mute or unmute a chat',
+      body: z.object({ muted: z.boolean() }),
+      ...oneChat,
+    },
+    async handler({ viewer, params, body }) {
+      await requireSeat(db, params.id, viewer.id);
+      await updateSeat(db, params.id, viewer.id, body);
+      realtime.emitTo([viewer.id], 'meetup:touched', { meetupId: params.id });
+      return readChat(services, params.id, viewer.id);
+    },
+  });
+
+  api.put('/api/chats/:id/arrival', {
+    config: { access: 'active' },
+    schema: {
+      summary: 'Set or clear my one-tap status',
+      body: z.object({ arrival: z.enum(ARRIVALS).nullable() }),
+      ...oneChat,
+    },
+    async handler({ viewer, params, body }) {
+      await spendArrival(viewer.id);
+      const memberIds = await inTransaction(async (work) => {
+        const seat = await lockSeat(work, params.id, viewer.id);
+        if (!isArrivalOpen(toMeetupItem(seat, work.now), work.now)) {
+          throw refuseChat('arrival_not_open');
+        }
+        await updateSeat(work.db, params.id, viewer.id, body);
+        return seat.memberIds;
+      });
+      realtime.emitTo(memberIds, 'meetup:touched', { meetupId: params.id });
+      return readChat(services, params.id, viewer.id);
+    },
+  });
+
+  api.get('/api/meetups/:id/messages', {
+    schema: {
+      summary: "Read a chat's messages, oldest first",
+      params: idParams,
+      querystring: historyQuery,
+      response: { 200: listOf(messageSchema).extend({ headSeq: z.int() }) },
+    },
+    handler: ({ viewer, params, query }) => readHistory(db, params.id, viewer.id, query),
+  });
+}
