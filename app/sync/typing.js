@@ -1,0 +1,35 @@
+import { roomMap } from './state.js';
+
+const TELL_EVERY_MS = 3000;
+const SHOWN_FOR_MS = 5000;
+
+/** Keeps `state.typing`. Nobody says that they stopped: it ends by time, or with their message. */
+export function createTyping({ store, socket, timers, isBlocked }) {
+  const typing = roomMap(store, 'typing');
+
+  function stop(meetupId, userId) {
+    if (!typing.get(meetupId)?.includes(userId)) return;
+    const others = typing.get(meetupId).filter((id) => id !== userId);
+    typing.set(meetupId, others.length > 0 ? others : undefined);
+  }
+
+  return {
+    stop,
+
+    hear({ meetupId, userId }) {
+      if (isBlocked(userId)) return;
+      const typists = typing.get(meetupId) ?? [];
+      if (!typists.includes(userId)) typing.set(meetupId, [...typists, userId]);
+      timers.set(`typing ${meetupId} ${userId}`, SHOWN_FOR_MS, () => stop(meetupId, userId));
+    },
+
+    tell(meetupId) {
+      if (!socket.connected || timers.has(`told ${meetupId}`)) return;
+      timers.set(`told ${meetupId}`, TELL_EVERY_MS, () => {});
+      socket.emit('typing', { meetupId });
+    },
+
+    /** After a send, the next keystroke is news again. */
+    sent: (meetupId) => timers.clear(`told ${meetupId}`),
+  };
+}
