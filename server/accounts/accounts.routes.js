@@ -1,4 +1,6 @@
 import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
+import { done } from '../http/schemas.js';
+import { deleteAccount } from './deletion.js';
 import { meSchema, notificationSettingsSchema, readMe } from './me.js';
 import { editProfile, signUp } from './profile.js';
 
@@ -44,6 +46,15 @@ export default async function accountRoutes(api) {
     async ({ viewer, body }) => {
       await inTransaction((work) => editProfile(work, viewer.id, body));
       return readMe(services, viewer.id);
+    }
+  );
+
+  api.delete(
+    '/api/me',
+    { schema: { summary: 'Delete the account, and sign out everywhere', response: { 200: done } } },
+    async ({ viewer }) => {
+      await inTransaction((work) => deleteAccount(work, viewer.id));
+      return {};
     }
   );
 }

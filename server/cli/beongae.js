@@ -24,11 +24,16 @@ const moderator = program.command('moderator').description('say who may review r
 moderator
   .command('grant <phone>')
   .description("make this number's account a moderator")
-  .action(run('./moderator.js', 'grant'));
+  .action(run('./accounts.js', 'grant'));
 moderator
   .command('revoke <phone>')
   .description("make this number's account a member again")
-  .action(run('./moderator.js', 'revoke'));
+  .action(run('./accounts.js', 'revoke'));
+
+program
+  .command('erase <phone>')
+  .description('delete a banned account, whose user cannot sign in to do so')
+  .action(run('./accounts.js', 'erase'));
 
 const importing = program.command('import').description('load public data');
 

@@ -1,0 +1,94 @@
+import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.js';
+import { findUser, updateUser } from '../accounts/users.js';
+import { lockRows } from '../db/transactions.js';
+import { defineRefusals } from '../runtime/Refusal.js';
+import { applyRecord } from './effects.js';
+import { actionsOpenOn, readActions } from './queue.js';
+import { isSamePerson, lockPhoneHash } from './sanctions.js';
+
+const refuseRuling = defineRefusals({
+  not_found: [404, 'There is no such report.'],
+  own_report: [403, 'Another moderator must rule on a report about you.'],
+  action_unavailable: [409, 'This action is not open on this report.'],
+});
+
+async function lockAccountsOf(db, userId) {
+  const user = await findUser(db, userId);
+  if (user.phoneHash) await lockPhoneHash(db, user.phoneHash);
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(isSamePerson(user))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** `subject` is the reported account; `account` is the one that the same person has now. */
+async function lockCase({ db }, moderatorId, reportId) {
+  const filed = await db
+    .selectFrom('reports')
+    .select('subjectId')
+    .where('id', '=', reportId)
+    .executeTakeFirst();
+  if (!filed) throw refuseRuling('not_found');
+  const accounts = filed.subjectId ? await lockAccountsOf(db, filed.subjectId) : [];
+  if (accounts.some(({ id }) => id === moderatorId)) throw refuseRuling('own_report');
+  const [report] = await lockRows(db, 'reports', [reportId]);
+  return {
+    report,
+    actions: (await readActions(db, [reportId])).filter(({ undoneAt }) => !undoneAt),
+    subject: accounts.find(({ id }) => id === filed.subjectId),
+    account: accounts.find(({ status }) => status !== 'deleted'),
+  };
+}
+
+/** The report remembers what it took from the manner score, so that an undo gives back just that. */
+async function setStatus(work, { report, subject }, status) {
+  let pointsTaken = 0;
+  if (subject) {
+    const fullScore = subject.mannerScore + report.pointsTaken;
+    if (status === 'actioned') pointsTaken = Math.min(POINTS_PER_UPHELD_REPORT, fullScore);
+    await updateUser(work.db, subject.id, { mannerScore: fullScore - pointsTaken });
+  }
+  await work.db
+    .updateTable('reports')
+    .set({ status, pointsTaken, decidedAt: status === 'open' ? null : new Date(work.now) })
+    .where('id', '=', report.id)
+    .execute();
+}
+
+/** Repeating an action that stands changes nothing. */
+export async function takeAction(work, moderatorId, reportId, type) {
+  const locked = await lockCase(work, moderatorId, reportId);
+  const { report, actions, account } = locked;
+  if (actions.some((action) => action.type === type)) return;
+  if (!actionsOpenOn(report, actions).includes(type)) throw refuseRuling('action_unavailable');
+  await work.db
+    .insertInto('moderationActions')
+    .values({
+      reportId,
+      userId: report.subjectId,
+      moderatorId,
+      type,
+      until: type === 'suspend' ? new Date(work.now + SUSPENSION_MS) : null,
+      createdAt: new Date(work.now),
+    })
+    .execute();
+  await setStatus(work, locked, type === 'dismiss' ? 'dismissed' : 'actioned');
+  await applyRecord(work, report, account, [type]);
+}
+
+/** Reopens the report. Its actions stay on record, and meetups that a ban cancelled stay so. */
+export async function undoActions(work, moderatorId, reportId) {
+  const locked = await lockCase(work, moderatorId, reportId);
+  await work.db
+    .updateTable('moderationActions')
+    .set({ undoneAt: new Date(work.now), undoneBy: moderatorId })
+    .where('reportId', '=', reportId)
+    .where('undoneAt', 'is', null)
+    .execute();
+  await setStatus(work, locked, 'open');
+  const types = locked.actions.map(({ type }) => type);
+  await applyRecord(work, locked.report, locked.account, types);
+}

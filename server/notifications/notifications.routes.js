@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { id } from '../../rules/schemas/fields.js';
+import { lockOwnAccount } from '../accounts/users.js';
+import { cursorOf, done, listOf, timestamp } from '../http/schemas.js';
+import { forgetDevices, registerDevice } from './devices.js';
+import { listNotifications, markSeen } from './inbox.js';
+import { notificationSchema } from './shapes.js';
+
+const deviceToken = z.string().regex(/^[!-~]{1,1024}$/);
+
+export default async function notificationRoutes(api) {
+  const { services } = api;
+
+  api.get(
+    '/api/notifications',
+    {
+      schema: {
+        summary: "The last week's notifications, newest first. Reading removes none",
+        querystring: z.object({
+          unseen: z.stringbool().optional(),
+          cursor: cursorOf(z.tuple([timestamp, id])),
+        }),
+        response: { 200: listOf(notificationSchema) },
+      },
+    },
+    ({ viewer, query }) => listNotifications(services, viewer.id, query)
+  );
+
+  /** Declares a route that does `change(work, userId, input)` with the caller's row locked. */
+  function action(method, url, schema, change) {
+    api.route({
+      method,
+      url,
+      schema: { ...schema, response: { 200: done } },
+      async handler({ viewer, body, query }) {
+        await services.inTransaction(async (work) => {
+          await lockOwnAccount(work, viewer.id);
+          await change(work, viewer.id, schema.body ? body : query);
+        });
+        return {};
+      },
+    });
+  }
+
+  action(
+    'POST',
+    '/api/notifications/seen',
+    { summary: 'Mark notifications as shown', body: z.object({ ids: z.array(id).max(500) }) },
+    ({ db }, userId, { ids }) => markSeen(db, userId, ids)
+  );
+
+  action(
+    'PUT',
+    '/api/me/devices',
+    {
+      summary: "Register this device's token",
+      body: z.object({ token: deviceToken, platform: z.enum(['ios', 'android']) }),
+    },
+    registerDevice
+  );
+
+  action(
+    'DELETE',
+    '/api/me/devices',
+    { summary: "Forget a device's token", querystring: z.object({ token: deviceToken }) },
+    ({ db }, userId, { token }) => forgetDevices(db, userId, token)
+  );
+}

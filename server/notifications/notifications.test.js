@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { NOTIFICATION_SETTINGS, SETTING_OF_KIND } from '../../rules/notifications.js';
+import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { sendAs } from '../testing/accounts.js';
+import { startTestServer } from '../testing/startTestServer.js';
+import { NOTIFICATION_LIFETIME_MS } from './inbox.js';
+import { notify } from './notify.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const inboxOf = async (person, query = '') =>
+  (await person.get(`/api/notifications${query}`)).items;
+const kindsOf = async (person, query) => (await inboxOf(person, query)).map(({ kind }) => kind);
+
+async function roomOfThree() {
+  const [host, reader, other] = [
+    await server.person(),
+    await server.person(),
+    await server.person(),
+  ];
+  const meetup = await host.host();
+  await other.join(meetup);
+  await reader.join(meetup);
+  return { host, reader, other, meetup, path: `/api/meetups/${meetup.id}` };
+}
+
+async function causeEveryKind(person) {
+  const other = await server.person();
+  const own = await person.host({ approvalRequired: true });
+  await other.join(own);
+  await person.post(`/api/meetups/${own.id}/requests/${other.id}/approve`);
+  await sendAs(other, own, '안녕하세요');
+  const theirs = await other.host({ approvalRequired: true });
+  await person.join(theirs);
+  await other.post(`/api/meetups/${theirs.id}/requests/${person.id}/approve`);
+  const asker = await server.person();
+  await asker.join(theirs);
+  await other.post(`/api/meetups/${theirs.id}/requests/${asker.id}/approve`);
+  await other.post(`/api/meetups/${theirs.id}/cancel`);
+  const strict = await other.host({ approvalRequired: true });
+  await person.join(strict);
+  await other.post(`/api/meetups/${strict.id}/requests/${person.id}/reject`);
+  server.clock.advance(31 * MINUTE_MS);
+  await server.runJobs();
+  await server.runJobs();
+}
+
+for (const off of [null, ...NOTIFICATION_SETTINGS]) {
+  test(`each kind comes once, with ${off ?? 'no setting'} off`, async () => {
+    const person = await server.person();
+    if (off) await person.patch('/api/me', { notificationSettings: { [off]: false } });
+    await causeEveryKind(person);
+    const wanted = Object.keys(SETTING_OF_KIND).filter((kind) => SETTING_OF_KIND[kind] !== off);
+    assert.deepEqual((await kindsOf(person)).sort(), wanted.sort());
+  });
+}
+
+test('changing one setting keeps the others', async () => {
+  const person = await server.person();
+  await person.patch('/api/me', { notificationSettings: { messages: false } });
+  const me = await person.patch('/api/me', { notificationSettings: { reminders: false } });
+  const off = NOTIFICATION_SETTINGS.filter((setting) => !me.notificationSettings[setting]);
+  assert.deepEqual(off, ['messages', 'reminders']);
+});
+
+test('an open app hears what the list holds, and only its owner marks it seen', async (t) => {
+  const [host, guest] = [await server.person(), await server.person()];
+  const device = await host.connect();
+  t.after(() => device.close());
+  await guest.join(await host.host());
+  const heard = await device.hears('notification');
+  assert.equal(heard.actor.nickname, guest.nickname);
+  await guest.post('/api/notifications/seen', { ids: [heard.id] });
+  assert.deepEqual(await inboxOf(host, '?unseen=true'), [heard]);
+  await host.post('/api/notifications/seen', { ids: [heard.id] });
+  assert.deepEqual(await inboxOf(host, '?unseen=true'), []);
+  assert.deepEqual(await inboxOf(host), [{ ...heard, seen: true }]);
+});
+
+test('an unread room is one notification, shown once for each latest message', async () => {
+  const { host, reader, meetup } = await roomOfThree();
+  await sendAs(host, meetup, '하나');
+  const { id } = await sendAs(host, meetup, '둘');
+  assert.deepEqual(
+    (await inboxOf(reader)).map((one) => [one.id, one.text]),
+    [[id, '둘']]
+  );
+  assert.ok(!(await kindsOf(host)).includes('chat_message'));
+  await reader.post('/api/notifications/seen', { ids: [id] });
+  assert.deepEqual(await inboxOf(reader, '?unseen=true'), []);
+  await sendAs(host, meetup, '셋');
+  assert.equal((await inboxOf(reader, '?unseen=true'))[0].text, '셋');
+});
+
+test('a room that was read, muted or left is silent', async () => {
+  const { host, reader, meetup, path } = await roomOfThree();
+  const setSeat = (columns) =>
+    server.db.updateTable('participations').set(columns).where('userId', '=', reader.id).execute();
+  const { seq } = await sendAs(host, meetup, '하나');
+  await setSeat({ readSeq: seq });
+  assert.deepEqual(await inboxOf(reader), []);
+  await sendAs(host, meetup, '둘');
+  await setSeat({ muted: true });
+  assert.deepEqual(await inboxOf(reader), []);
+  await setSeat({ muted: false });
+  assert.deepEqual(await kindsOf(reader), ['chat_message']);
+  await reader.post(`${path}/leave`);
+  assert.deepEqual(await inboxOf(reader), []);
+});
+
+test('a block silences for the blocker alone', async () => {
+  const { reader, other, meetup } = await roomOfThree();
+  await sendAs(reader, meetup, '저 왔어요');
+  assert.deepEqual(await kindsOf(other), ['chat_message', 'participant_joined']);
+  await other.put(`/api/blocks/${reader.id}`);
+  await sendAs(other, meetup, '안녕하세요');
+  assert.deepEqual(await kindsOf(other), []);
+  assert.deepEqual(await kindsOf(reader), ['chat_message']);
+});
+
+test('a reminder is void after leaving, or a move to a later time', async () => {
+  const { host, reader, other, path } = await roomOfThree();
+  const isReminded = async (person) => (await kindsOf(person)).includes('meetup_reminder');
+  server.clock.advance(31 * MINUTE_MS);
+  await server.runJobs();
+  await other.post(`${path}/leave`);
+  assert.deepEqual([await isReminded(reader), await isReminded(other)], [true, false]);
+  await host.patch(path, { startAt: new Date(server.clock.now() + HOUR_MS).toISOString() });
+  assert.equal(await isReminded(reader), false);
+  server.clock.advance(31 * MINUTE_MS);
+  await server.runJobs();
+  assert.deepEqual(await kindsOf(reader), ['meetup_reminder']);
+});
+
+test('pages break inside a tie, and a week later nothing is kept', async () => {
+  const person = await server.person();
+  const event = { kind: 'request_approved', meetupId: (await person.host()).id };
+  await server.services.inTransaction(async (work) => {
+    for (let count = 0; count < 60; count++) await notify(work, [person.id], event);
+  });
+  const first = await person.get('/api/notifications');
+  const second = await person.get(`/api/notifications?cursor=${first.next}`);
+  assert.equal(new Set([...first.items, ...second.items].map(({ id }) => id)).size, 60);
+  assert.equal(second.next, null);
+  server.clock.advance(NOTIFICATION_LIFETIME_MS + 1);
+  await server.runJobs();
+  assert.deepEqual(await inboxOf(person), []);
+});
+
+test('a device token belongs to its latest user, who keeps at most ten', async () => {
+  const [first, second] = [await server.person(), await server.person()];
+  const tokensOf = ({ id }) =>
+    server.db.selectFrom('deviceTokens').select('token').where('userId', '=', id).execute();
+  const register = (person, token) => person.put('/api/me/devices', { token, platform: 'android' });
+  await register(first, 'shared');
+  await register(second, 'shared');
+  await first.delete('/api/me/devices?token=shared');
+  assert.deepEqual([await tokensOf(first), await tokensOf(second)], [[], [{ token: 'shared' }]]);
+  await second.delete('/api/me/devices?token=shared');
+  assert.deepEqual(await tokensOf(second), []);
+  for (let count = 0; count < 12; count++) await register(first, `device-${count}`);
+  assert.equal((await tokensOf(first)).length, 10);
+});
