@@ -32,6 +32,7 @@ export const colors = {
   bubbleOther: '#E2E2E2',
   datePill: '#EFEAE5',
   composer: '#E5E5EC',
+  placeholderOnFill: '#5F5F66',
 
   mapBorder: 'rgba(106, 105, 128, 0.35)',
   mapHighlight: 'rgba(79, 70, 229, 0.18)',

@@ -7,6 +7,7 @@ import { startLocation } from './location';
 import { startMeetupDetails } from './meetupDetail';
 
 // chat
+import { startChat } from './chat';
 
 // account
 import { startBlocks } from './blocks';
@@ -24,6 +25,7 @@ const services = [
   startMeetupDetails,
 
   // chat
+  startChat,
 
   // account
   startBlocks,

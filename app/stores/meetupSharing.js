@@ -6,7 +6,7 @@ import { formatLongDay, formatTime } from '../utils/time';
 import { absoluteUrl, useServerConfig } from './serverConfig';
 import { showError, showToast } from './toast';
 
-async function copy(text, confirmation) {
+export async function copyText(text, confirmation) {
   const copied = await setStringAsync(text).catch(() => false);
   if (copied) showToast(i18next.t(confirmation));
   else showError('copy_failed');
@@ -14,7 +14,7 @@ async function copy(text, confirmation) {
 
 /** A pin has no address, so its coordinates stand in: every maps app can search for those. */
 export const copyAddress = ({ placeAddress, placeLat, placeLng }) =>
-  copy(
+  copyText(
     placeAddress || `${placeLat.toFixed(6)}, ${placeLng.toFixed(6)}`,
     'meetup.detail.addressCopied'
   );
@@ -28,7 +28,7 @@ export function shareMeetup({ id, title, startAt, placeName }) {
   const path = `/m/${id}`;
   const { publicUrl } = useServerConfig.getState();
   const url = publicUrl ? publicUrl.replace(/\/$/, '') + path : absoluteUrl(path);
-  if (!canShare()) return copy(url, 'meetup.detail.linkCopied');
+  if (!canShare()) return copyText(url, 'meetup.detail.linkCopied');
   // "Today" would be wrong for someone who reads it tomorrow.
   const text = `${title}\n${formatLongDay(startAt)} ${formatTime(startAt)} · ${placeName}`;
   return shareLink({ text, url }).catch(showError);

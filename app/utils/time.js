@@ -20,6 +20,9 @@ export const formatTime = (at) => format(at, 'time');
 /** "Wednesday, January 6" */
 export const formatLongDay = (at) => format(at, 'longDay');
 
+/** "Sat, Jan 9" */
+export const formatShortDay = (at) => format(at, 'day');
+
 /** "Jan 6, 2027" */
 export const formatDate = (at) => format(at, 'date');
 

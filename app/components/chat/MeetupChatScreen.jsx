@@ -1,0 +1,88 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChat, useChats, useChatSync } from '../../stores/chat';
+import { useRoomPresence } from '../../stores/chatRoom';
+import { useOnline } from '../../stores/connection';
+import { openTab } from '../../stores/navigation';
+import { titleOf } from '../../utils/chatWording';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import IconButton from '../common/IconButton';
+import KeyboardSafe from '../common/KeyboardSafe';
+import LoadingState from '../common/LoadingState';
+import OfflineBanner from '../common/OfflineBanner';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import PlanCard from './common/PlanCard';
+import RoomFooter from './common/RoomFooter';
+import RoomSheets from './common/RoomSheets';
+import Timeline from './common/Timeline';
+
+function Room({ chat, navigation }) {
+  const { t } = useTranslation();
+  const { meetupId, meetup, members } = chat;
+  const [sheet, setSheet] = useState(null);
+  const openMessageMenu = useCallback((message) => setSheet({ name: 'message', message }), []);
+
+  const header = (
+    <ScreenHeader
+      title={titleOf(meetup)}
+      subtitle={t('chat.people', { count: members.length })}
+      onTitlePress={() => navigation.navigate('MeetupDetail', { meetupId }, { pop: true })}
+      right={
+        <IconButton
+          icon="dots-vertical"
+          label={t('chat.members.open')}
+          onPress={() => setSheet({ name: 'members' })}
+        />
+      }
+    />
+  );
+
+  return (
+    <KeyboardSafe>
+      <Screen header={header}>
+        <PlanCard chat={chat} onPress={() => setSheet({ name: 'plan' })} />
+        <OfflineBanner />
+        <Timeline chat={chat} onMenu={openMessageMenu} />
+        <RoomFooter chat={chat} onMore={() => setSheet({ name: 'planning' })} />
+      </Screen>
+      <RoomSheets chat={chat} sheet={sheet} onChange={setSheet} />
+    </KeyboardSafe>
+  );
+}
+
+function NoRoom({ meetupId }) {
+  const { t } = useTranslation();
+  const sync = useChatSync();
+  const online = useOnline();
+  const gone = useChats((state) => state.gone[meetupId]);
+  const failed = useChats((state) => state.histories[meetupId]?.status === 'error');
+
+  if (gone) {
+    return (
+      <EmptyState
+        icon="chat-remove-outline"
+        title={t('chat.gone.title')}
+        message={t('chat.gone.message')}
+        action={{ label: t('chat.gone.back'), onPress: () => openTab('Chats') }}
+      />
+    );
+  }
+  if (failed || !online) return <ErrorState error="network" onRetry={() => sync.refresh()} />;
+  return <LoadingState />;
+}
+
+export default function MeetupChatScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { meetupId } = route.params;
+  const chat = useChat(meetupId);
+  useRoomPresence(meetupId);
+
+  if (chat) return <Room key={meetupId} chat={chat} navigation={navigation} />;
+  return (
+    <Screen header={<ScreenHeader title={t('chat.title')} />}>
+      <NoRoom meetupId={meetupId} />
+    </Screen>
+  );
+}

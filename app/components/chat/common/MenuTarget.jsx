@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { pressedStyle } from '../../../theme';
+
+/** Calls `onMenu` on a long press, a right click, the menu key or a screen reader's action. */
+export default function MenuTarget({ onMenu, style, ...pressable }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      onLongPress={onMenu}
+      onContextMenu={(event) => {
+        event.preventDefault();
+        onMenu();
+      }}
+      accessibilityActions={[{ name: 'longpress', label: t('common.more') }]}
+      onAccessibilityAction={onMenu}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...pressable}
+    />
+  );
+}

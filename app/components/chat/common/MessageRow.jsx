@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { pressedStyle, sizes, spacing } from '../../../theme';
+import { isPresent, nameOf } from '../../../utils/chatWording';
+import Avatar from '../../common/Avatar';
+import Text from '../../common/Text';
+import { TextBubble, WithheldBubble } from './Bubbles';
+import { DeliveryMark, FailedActions } from './Delivery';
+import ProposalCard from './ProposalCard';
+
+const AVATAR_SIZE = 34;
+
+function SenderAvatar({ person }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!isPresent(person)) return <Avatar size={AVATAR_SIZE} />;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('chat.profileOf', { name: person.nickname })}
+      onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
+      style={({ pressed }) => [styles.avatarTarget, pressed && pressedStyle]}>
+      <Avatar user={person} size={AVATAR_SIZE} />
+    </Pressable>
+  );
+}
+
+export default function MessageRow({ message, person, mine, blocked, startsRun, onMenu, ...mark }) {
+  const { t } = useTranslation();
+  const [revealed, setRevealed] = useState(false);
+  const collapsed = blocked && !revealed;
+  const isCard = message.kind === 'proposal' && !message.hidden && !collapsed;
+  const openMenu = () => onMenu(message);
+
+  function renderContent() {
+    if (message.hidden) return <WithheldBubble icon="eye-off-outline" text={t('chat.hidden')} />;
+    if (collapsed) {
+      return (
+        <WithheldBubble icon="cancel" text={t('chat.blocked')} onShow={() => setRevealed(true)} />
+      );
+    }
+    if (isCard) return <ProposalCard message={message} onMenu={openMenu} style={styles.card} />;
+    return <TextBubble text={message.text} mine={mine} onMenu={openMenu} />;
+  }
+
+  return (
+    <View testID="message" style={[styles.row, startsRun && styles.firstOfRun]}>
+      {!mine && <View style={styles.gutter}>{startsRun && <SenderAvatar person={person} />}</View>}
+      <View style={styles.body}>
+        {startsRun && !mine && (
+          <Text variant="tiny" color="muted" numberOfLines={1}>
+            {nameOf(person)}
+          </Text>
+        )}
+        <View style={[styles.line, mine && styles.myLine]}>
+          {renderContent()}
+          {!isCard && <DeliveryMark message={message} mine={mine} {...mark} />}
+        </View>
+        {message.delivery === 'failed' && <FailedActions message={message} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingTop: spacing.xs },
+  firstOfRun: { paddingTop: 10 },
+  gutter: { width: sizes.touch },
+  avatarTarget: { width: sizes.touch, height: sizes.touch },
+  body: { flex: 1, gap: 3 },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  myLine: { flexDirection: 'row-reverse', paddingLeft: spacing.xl },
+  card: { flex: 1, maxWidth: 280 },
+});

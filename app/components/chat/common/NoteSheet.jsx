@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TEXT_LENGTH } from '../../../../rules/limits.js';
+import { meetupEditSchema } from '../../../../rules/schemas/meetup.js';
+import { useSaveMeetup } from '../../../stores/meetupActions';
+import Button from '../../common/Button';
+import FormTextField from '../../common/FormTextField';
+import Sheet from '../../common/Sheet';
+
+/** The host's note for finding the group. What was typed stays when the sheet is closed. */
+export default function NoteSheet({ meetup, ...sheet }) {
+  const { t } = useTranslation();
+  const save = useSaveMeetup(meetup.id);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(meetupEditSchema),
+    values: { note: meetup.note ?? '' },
+  });
+
+  const submit = handleSubmit((edit) =>
+    save.mutate(edit, {
+      onSuccess: sheet.onClose,
+      onError: (error) => setError('note', { message: error.fields?.note ?? error.code }),
+    })
+  );
+
+  return (
+    <Sheet
+      {...sheet}
+      title={t('chat.note.title')}
+      footer={<Button label={t('common.save')} loading={save.isPending} onPress={submit} />}>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="note"
+        label={t('chat.note.label')}
+        placeholder={t('chat.note.example')}
+        hint={t('chat.note.hint')}
+        maxLength={TEXT_LENGTH.hostNote.max}
+        errorValues={TEXT_LENGTH.hostNote}
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

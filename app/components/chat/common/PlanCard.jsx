@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { isLive, isUpcoming, statusOf } from '../../../../rules/meetupStatus.js';
+import { useBlockedIds } from '../../../stores/blocks';
+import { useNow } from '../../../stores/clock';
+import { colors, pressedStyle, radius, sizes, spacing } from '../../../theme';
+import { answerableProposals } from '../../../utils/chatTimeline';
+import { arrivalSummaryOf, timeBeside } from '../../../utils/chatWording';
+import Countdown from '../../common/Countdown';
+import Icon from '../../common/Icon';
+import Text from '../../common/Text';
+
+/** Pinned above the messages: when, where, the host's note and who is on the way. */
+export default function PlanCard({ chat, onPress }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const blockedIds = useBlockedIds();
+  const { meetup, members } = chat;
+  const status = statusOf(meetup, now);
+  if (status === 'hidden') return null;
+
+  const live = isLive(meetup, now);
+  const proposalCount = answerableProposals(chat, blockedIds, now).length;
+  const news = [
+    live && arrivalSummaryOf(members),
+    proposalCount > 0 && t('chat.plan.proposals', { count: proposalCount }),
+  ].filter(Boolean);
+
+  return (
+    <Pressable
+      testID="plan"
+      role="button"
+      accessibilityHint={t('chat.plan.open')}
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, !live && styles.over, pressed && pressedStyle]}>
+      <Icon name="pin" size={22} color={live ? 'primary' : 'muted'} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {`${timeBeside(meetup.startAt, now, now)} · ${meetup.placeName}`}
+        </Text>
+        {meetup.note && !blockedIds.has(meetup.hostId) ? (
+          <Text variant="caption" color="textSoft" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {meetup.note}
+          </Text>
+        ) : null}
+        {news.length > 0 && (
+          <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {news.join(' · ')}
+          </Text>
+        )}
+      </View>
+      {isUpcoming(meetup, now) ? (
+        <Countdown to={meetup.startAt} variant="subheading" weight="bold" />
+      ) : (
+        <Text variant="label" color={live ? 'primary' : 'muted'}>
+          {t(`chat.plan.status.${status}`)}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.page,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+  over: { backgroundColor: colors.fill },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { endOf, isLive } from '../../../../rules/meetupStatus.js';
+import { useBlockedIds } from '../../../stores/blocks';
+import { useSilence } from '../../../stores/chatRoom';
+import { serverNow } from '../../../stores/clock';
+import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
+import { useMe } from '../../../stores/session';
+import { colors, spacing } from '../../../theme';
+import { answerableProposals } from '../../../utils/chatTimeline';
+import { nameOf } from '../../../utils/chatWording';
+import { formatDayAndTime, formatTime } from '../../../utils/time';
+import Button from '../../common/Button';
+import IconButton from '../../common/IconButton';
+import ListRow from '../../common/ListRow';
+import Sheet from '../../common/Sheet';
+import Text from '../../common/Text';
+import ProposalCard from './ProposalCard';
+
+function NoteRow({ meetup, onEdit, onReport }) {
+  const { t } = useTranslation();
+  const isHost = useMe()?.id === meetup.hostId;
+  const hostBlocked = useBlockedIds().has(meetup.hostId);
+  const silence = useSilence(meetup);
+  const editable = isHost && !silence && isLive(meetup, serverNow());
+  if (!editable && (!meetup.note || hostBlocked)) return null;
+
+  const reportButton = (
+    <IconButton
+      icon="flag-outline"
+      color="muted"
+      label={t('chat.note.report')}
+      onPress={() => onReport(meetup.noteMessageId)}
+    />
+  );
+  return (
+    <ListRow
+      icon="note-edit-outline"
+      title={meetup.note || t('chat.note.add')}
+      subtitle={t(meetup.note ? 'chat.note.byHost' : 'chat.note.hint')}
+      right={isHost ? undefined : reportButton}
+      onPress={editable ? onEdit : undefined}
+    />
+  );
+}
+
+/** The plan in full, with the proposals that wait for an answer. It needs no connection. */
+export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
+  const { t } = useTranslation();
+  const myId = useMe()?.id;
+  const blockedIds = useBlockedIds();
+  if (!sheet.visible) return null;
+
+  const { meetup, people } = chat;
+  const now = serverNow();
+  return (
+    <Sheet {...sheet} title={t('chat.plan.title')}>
+      <View>
+        <ListRow
+          icon="clock-outline"
+          title={formatDayAndTime(meetup.startAt, now)}
+          subtitle={t('chat.plan.until', { time: formatTime(endOf(meetup)) })}
+        />
+        <ListRow
+          icon="map-marker-outline"
+          title={meetup.placeName}
+          subtitle={meetup.placeAddress}
+        />
+        <NoteRow meetup={meetup} onEdit={onEditNote} onReport={onReport} />
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          small
+          variant="outline"
+          label={t('meetup.detail.openInMaps')}
+          onPress={() => openInMaps(meetup)}
+          style={styles.button}
+        />
+        <Button
+          small
+          variant="outline"
+          label={t('meetup.detail.copyAddress')}
+          onPress={() => copyAddress(meetup)}
+          style={styles.button}
+        />
+      </View>
+      {answerableProposals(chat, blockedIds, now).map((proposal) => (
+        <View key={proposal.id} style={styles.proposal}>
+          <Text variant="caption" color="muted">
+            {nameOf(people[proposal.senderId])}
+          </Text>
+          <ProposalCard
+            message={proposal}
+            onMenu={() => proposal.senderId !== myId && onReport(proposal.id)}
+            style={styles.card}
+          />
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+  proposal: { gap: spacing.xs },
+  card: { borderWidth: 1, borderColor: colors.border },
+});

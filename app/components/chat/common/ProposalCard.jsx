@@ -1,0 +1,161 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { proposalRefusal, tallyOf, VOTES } from '../../../../rules/chat.js';
+import { useChat } from '../../../stores/chat';
+import { useChatAction, useSilence } from '../../../stores/chatRoom';
+import { serverNow, useClock } from '../../../stores/clock';
+import { useOnline } from '../../../stores/connection';
+import { useMe } from '../../../stores/session';
+import { colors, radius, spacing } from '../../../theme';
+import { nameOf, subjectOf, timeBeside } from '../../../utils/chatWording';
+import { errorText } from '../../../utils/errors';
+import Badge from '../../common/Badge';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import Text from '../../common/Text';
+import MenuTarget from './MenuTarget';
+
+function ProposedPlan({ plan, meetup, open }) {
+  const now = serverNow();
+  const from = open && plan.startAt !== meetup.startAt && meetup.startAt;
+  const times = plan.startAt && [from, plan.startAt].filter(Boolean);
+  return (
+    <View>
+      {times && (
+        <Text variant="heading">
+          {times.map((at) => timeBeside(at, meetup.startAt, now)).join(' → ')}
+        </Text>
+      )}
+      {plan.placeName ? <Text variant="heading">{plan.placeName}</Text> : null}
+      {plan.placeAddress ? (
+        <Text variant="caption" color="muted">
+          {plan.placeAddress}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Tally({ tally: { yes, no }, chat: { members, people }, awaitsHost }) {
+  const { t } = useTranslation();
+  const summary = [
+    t('chat.proposal.agree', { count: yes.length, total: members.length }),
+    awaitsHost && t('chat.proposal.hostConfirms'),
+  ];
+  return (
+    <>
+      <View style={styles.track}>
+        <View style={[styles.agreed, { width: `${(100 * yes.length) / members.length}%` }]} />
+      </View>
+      <Text variant="tiny" color="muted">
+        {summary.filter(Boolean).join(' · ')}
+      </Text>
+      {no.length > 0 && (
+        <Text variant="tiny" color="warning">
+          {t('chat.proposal.against', { names: no.map((id) => nameOf(people[id])).join(', ') })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Answers({ message: { meetupId, id }, myVote, isHost }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const vote = useChatAction((sync, answer) => sync.vote(meetupId, id, answer));
+  const confirm = useChatAction((sync) => sync.confirm(meetupId, id), { onError: undefined });
+  const shownVote = vote.isPending ? vote.variables : myVote;
+
+  return (
+    <>
+      <View style={styles.answers}>
+        {VOTES.map((answer) => (
+          <Button
+            key={answer}
+            small
+            variant={answer === shownVote ? 'primary' : 'outline'}
+            label={t(`chat.proposal.${answer}`)}
+            accessibilityLabel={t(`chat.proposal.${answer}${answer === shownVote ? 'Chosen' : ''}`)}
+            disabled={!online}
+            onPress={() => vote.mutate(answer === shownVote ? null : answer)}
+            style={styles.answer}
+          />
+        ))}
+      </View>
+      {isHost && (
+        <Button
+          small
+          variant="secondary"
+          label={t('chat.proposal.confirm')}
+          disabled={!online}
+          loading={confirm.isPending}
+          onPress={() => confirm.mutate()}
+        />
+      )}
+      {confirm.error && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorText(confirm.error)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Proposal({ message, chat, onMenu, style }) {
+  const { t } = useTranslation();
+  const myId = useMe()?.id;
+  const { meetup, members } = chat;
+  const { plan, votes, state } = message.data;
+  const silence = useSilence(meetup);
+  const refusal = useClock((now) => proposalRefusal(message, meetup, now));
+  const isHost = meetup.hostId === myId;
+
+  return (
+    <Card testID="proposal" style={[styles.card, style]}>
+      <MenuTarget onMenu={onMenu} style={styles.summary}>
+        <Text variant="tiny" color="muted">
+          {t(`chat.proposal.heading.${subjectOf(plan)}`)}
+        </Text>
+        <ProposedPlan plan={plan} meetup={meetup} open={!refusal} />
+        <Tally tally={tallyOf(message, members)} chat={chat} awaitsHost={!refusal && !isHost} />
+      </MenuTarget>
+      {state === 'confirmed' && (
+        <Badge
+          tone="success"
+          icon="check"
+          label={t('chat.proposal.confirmed')}
+          style={styles.outcome}
+        />
+      )}
+      {state === 'open' && refusal && (
+        <Badge
+          label={t([`chat.proposal.lapsed.${refusal}`, 'chat.proposal.lapsed.other'])}
+          style={styles.outcome}
+        />
+      )}
+      {!refusal && !silence && <Answers message={message} myVote={votes[myId]} isHost={isHost} />}
+    </Card>
+  );
+}
+
+/** Follows the room by itself, since its tally depends on the members and its fate on the plan. */
+export default function ProposalCard(props) {
+  const chat = useChat(props.message.meetupId);
+  return chat ? <Proposal chat={chat} {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: 14 },
+  summary: { gap: spacing.xs },
+  track: {
+    height: 6,
+    marginVertical: 2,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.composer,
+  },
+  agreed: { flex: 1, backgroundColor: colors.primary },
+  answers: { flexDirection: 'row', gap: spacing.sm },
+  answer: { flex: 1 },
+  outcome: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TEXT_LENGTH } from '../../../../rules/limits.js';
+import { isUpcoming } from '../../../../rules/meetupStatus.js';
+import { cleanText, textFault } from '../../../../rules/text.js';
+import { useChatAction } from '../../../stores/chatRoom';
+import { useClock } from '../../../stores/clock';
+import { useOnline } from '../../../stores/connection';
+import { useMe } from '../../../stores/session';
+import { errorText } from '../../../utils/errors';
+import Button from '../../common/Button';
+import Notice from '../../common/Notice';
+import OfflineBanner from '../../common/OfflineBanner';
+import Segmented from '../../common/Segmented';
+import Sheet from '../../common/Sheet';
+import Text from '../../common/Text';
+import StartTimePicker from '../../meetup/common/StartTimePicker';
+import VenuePicker from '../../meetup/common/VenuePicker';
+
+const SUBJECTS = ['time', 'place', 'both'];
+
+/** Proposes another time, place or both. What was picked stays when the sheet is closed. */
+export default function ProposalSheet({ meetup, subject, onSubjectChange, ...sheet }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const isHost = useMe()?.id === meetup.hostId;
+  const timeCanChange = useClock((now) => isUpcoming(meetup, now));
+  const [picked, setPicked] = useState({});
+
+  const propose = useChatAction((sync, plan) => sync.propose(meetup.id, plan), {
+    onError: undefined,
+    onSuccess() {
+      setPicked({});
+      sheet.onClose();
+    },
+  });
+  function pick(change) {
+    propose.reset();
+    setPicked({ ...picked, ...change });
+  }
+
+  const asksTime = timeCanChange && subject !== 'place';
+  const asksPlace = !timeCanChange || subject !== 'time';
+  const { startAt = null, venue = null } = picked;
+  const nameFault = venue && textFault(cleanText(venue.placeName), TEXT_LENGTH.placeName);
+  const complete = (!asksTime || startAt) && (!asksPlace || (venue && !nameFault));
+  const plan = { ...(asksTime && { startAt }), ...(asksPlace && venue) };
+
+  const footer = (
+    <>
+      {propose.error && <Notice role="alert" tone="danger" text={errorText(propose.error)} />}
+      <OfflineBanner />
+      <Button
+        label={t('chat.proposal.send')}
+        disabled={!complete || !online}
+        loading={propose.isPending}
+        onPress={() => propose.mutate(plan)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet {...sheet} title={t('chat.proposal.title')} footer={footer}>
+      {timeCanChange && (
+        <Segmented
+          label={t('chat.proposal.title')}
+          options={SUBJECTS.map((value) => ({ value, label: t(`chat.proposal.subject.${value}`) }))}
+          value={subject}
+          onChange={onSubjectChange}
+        />
+      )}
+      {asksTime && (
+        <StartTimePicker
+          value={startAt}
+          current={meetup.startAt}
+          onChange={(at) => pick({ startAt: at })}
+        />
+      )}
+      {asksPlace && (
+        <VenuePicker
+          value={venue}
+          ranged={isHost}
+          error={nameFault && errorText(nameFault, TEXT_LENGTH.placeName)}
+          onChange={(next) => pick({ venue: next })}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {t('chat.proposal.explanation')}
+      </Text>
+    </Sheet>
+  );
+}

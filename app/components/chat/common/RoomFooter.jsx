@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ARRIVALS, isArrivalOpen } from '../../../../rules/chat.js';
+import { chatClosesAt, isLive } from '../../../../rules/meetupStatus.js';
+import { useChatAction, useSilence } from '../../../stores/chatRoom';
+import { serverNow, useClock } from '../../../stores/clock';
+import { useOnline } from '../../../stores/connection';
+import { useMe } from '../../../stores/session';
+import { spacing } from '../../../theme';
+import { formatDayAndTime } from '../../../utils/time';
+import Chip from '../../common/Chip';
+import Notice from '../../common/Notice';
+import Composer from './Composer';
+
+function ArrivalChips({ meetupId, mine }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const save = useChatAction((sync, arrival) => sync.setArrival(meetupId, arrival));
+  const shown = save.isPending ? save.variables : mine;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}>
+      {ARRIVALS.map((arrival) => (
+        <Chip
+          key={arrival}
+          label={t(`chat.arrival.${arrival}`)}
+          selected={arrival === shown}
+          disabled={!online}
+          onPress={() => save.mutate(arrival === shown ? null : arrival)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** The composer with what belongs above it, or the reason why the member cannot write. */
+export default function RoomFooter({ chat: { meetupId, meetup, members }, onMore }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const silence = useSilence(meetup);
+  const live = useClock((now) => isLive(meetup, now));
+  const arrivalOpen = useClock((now) => isArrivalOpen(meetup, now));
+  const closesAt = useClock((now) => !live && formatDayAndTime(chatClosesAt(meetup), now));
+
+  if (silence) {
+    const suspended = silence === 'suspended';
+    const until = suspended && formatDayAndTime(me.suspendedUntil, serverNow());
+    return (
+      <Notice
+        tone={suspended ? 'warning' : 'neutral'}
+        icon="lock-outline"
+        text={t(`chat.readOnly.${silence}`, { until })}
+        style={styles.silence}
+      />
+    );
+  }
+
+  const myArrival = members.find(({ id }) => id === me?.id)?.arrival;
+  return (
+    <>
+      {arrivalOpen && <ArrivalChips meetupId={meetupId} mine={myArrival} />}
+      {closesAt && (
+        <Notice
+          tone="neutral"
+          icon="timer-sand"
+          text={t('chat.closesAt', { time: closesAt })}
+          style={styles.closing}
+        />
+      )}
+      <Composer meetupId={meetupId} onMore={live ? onMore : undefined} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: spacing.md },
+  silence: { margin: spacing.md },
+  closing: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+});

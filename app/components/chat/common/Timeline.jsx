@@ -1,0 +1,71 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { useChatSync } from '../../../stores/chat';
+import { useTimeline } from '../../../stores/chatRoom';
+import { spacing } from '../../../theme';
+import ErrorState from '../../common/ErrorState';
+import LoadingState from '../../common/LoadingState';
+import LatestButton from './LatestButton';
+import TimelineRow from './TimelineRow';
+import TypingLine from './TypingLine';
+import { useTimelineScroll } from './useTimelineScroll';
+
+const keyOfRow = (row) => row.key;
+
+// On the web, any scroll counts as a drag, and a new message would take the composer's focus.
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
+
+/** Inverted, so that older pages are added at its far end and nothing on screen moves. */
+export default function Timeline({ chat, onMenu }) {
+  const { t } = useTranslation();
+  const sync = useChatSync();
+  const { rows, status, loadingOlder } = useTimeline(chat);
+  const { listProps, away, newCount, showLatest } = useTimelineScroll(rows);
+
+  const renderRow = useCallback(
+    ({ item: { key, ...row } }) => <TimelineRow {...row} onMenu={onMenu} />,
+    [onMenu]
+  );
+
+  if (rows.length === 0 && status === 'loading') return <LoadingState />;
+  if (rows.length === 0 && status === 'error') {
+    return <ErrorState error="network" onRetry={() => sync.refresh()} style={styles.fill} />;
+  }
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        inverted
+        testID="timeline"
+        role="log"
+        aria-live="off"
+        aria-label={t('chat.messages')}
+        data={rows}
+        keyExtractor={keyOfRow}
+        renderItem={renderRow}
+        initialNumToRender={18}
+        onEndReached={() => sync.loadOlder(chat.meetupId)}
+        onEndReachedThreshold={1.5}
+        ListFooterComponent={loadingOlder ? <LoadingState style={styles.older} /> : null}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        {...listProps}
+      />
+      <TypingLine meetupId={chat.meetupId} people={chat.people} />
+      {away && <LatestButton newCount={newCount} onPress={showLatest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Upside down: a short chat starts at the top, and the padding leaves room for who is typing.
+  rows: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+  },
+  older: { flexGrow: 0, padding: spacing.md },
+});

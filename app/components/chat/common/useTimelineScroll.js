@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+import { countNewSince, UNREAD_DIVIDER } from '../../../utils/chatTimeline';
+
+const NEAR_LATEST_PX = 80;
+const ABOVE_DIVIDER_PX = 48;
+const SEEK_AGAIN_MS = 50;
+// A browser does the same by itself, with scroll anchoring.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST_PX };
+
+/**
+ * Opens the list at the unread divider, keeps the reader's place as messages arrive, and returns
+ * to the latest one when they send. `newCount` is what came since they scrolled `away` from it.
+ */
+export function useTimelineScroll(rows) {
+  const list = useRef(null);
+  const seeking = useRef({ done: false, timer: null });
+  const newestSeq = rows.find((row) => row.message?.seq)?.message.seq ?? 0;
+  const [leftAtSeq, setLeftAtSeq] = useState(null);
+  const away = leftAtSeq !== null;
+
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+
+  function seekDivider() {
+    const index = list.current?.props.data.findIndex(({ key }) => key === UNREAD_DIVIDER);
+    if (!(index >= 0)) return;
+    list.current.scrollToIndex({
+      index,
+      viewPosition: 1,
+      viewOffset: -ABOVE_DIVIDER_PX,
+      animated: false,
+    });
+  }
+
+  function seekSoon() {
+    clearTimeout(seeking.current.timer);
+    seeking.current.timer = setTimeout(seekDivider, SEEK_AGAIN_MS);
+  }
+
+  // The divider may turn up after the first draw, once the phone has caught up.
+  function onContentSizeChange() {
+    if (seeking.current.done || away || !rows.some(({ key }) => key === UNREAD_DIVIDER)) return;
+    seeking.current.done = true;
+    seekSoon();
+  }
+
+  // Rows have no fixed height, so the list can only jump as far as it has drawn.
+  function onScrollToIndexFailed({ index, averageItemLength }) {
+    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    seekSoon();
+  }
+
+  function onScroll({ nativeEvent }) {
+    const isAway = nativeEvent.contentOffset.y > NEAR_LATEST_PX;
+    if (isAway) seeking.current.done = true;
+    if (isAway !== away) setLeftAtSeq(isAway ? newestSeq : null);
+  }
+
+  useEffect(() => () => clearTimeout(seeking.current.timer), []);
+
+  const justSentKey = rows[0]?.message?.delivery === 'sending' ? rows[0].key : null;
+  useEffect(() => {
+    if (justSentKey) showLatest();
+  }, [justSentKey]);
+
+  // Scroll anchoring holds a browser's list still even when it is only a little off the end.
+  useEffect(() => {
+    if (!away) showLatest();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only a new message moves the list
+  }, [newestSeq]);
+
+  return {
+    away,
+    newCount: away ? countNewSince(rows, leftAtSeq) : 0,
+    showLatest,
+    listProps: {
+      ref: list,
+      maintainVisibleContentPosition: KEEP_PLACE,
+      scrollEventThrottle: 32,
+      onScroll,
+      onContentSizeChange,
+      onScrollToIndexFailed,
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { AppState } from 'react-native';
+import uuid from 'react-native-uuid';
+import { create } from 'zustand';
+import { MINUTE_MS } from '../../rules/time.js';
+import { client } from '../api/client';
+import { socket } from '../api/socket';
+import { accountStorage } from '../caching/storage';
+import { createChatSync } from '../sync/chatSync.js';
+import { sortChats, totalUnread } from '../sync/selectors.js';
+import { previewOf, titleOf } from '../utils/chatWording';
+import { onBlocksChanged, useBlocks } from './blocks';
+import { serverNow, useNow } from './clock';
+import { navigationRef } from './navigation';
+import { showBanner } from './toast';
+
+/** The signed-in member's chat `sync`, and a mirror of its state. docs/chat.md describes both. */
+export const useChats = create(() => ({
+  sync: null,
+  listStatus: 'loading',
+  chats: {},
+  gone: {},
+  histories: {},
+  outbox: {},
+  drafts: {},
+  typing: {},
+}));
+
+export const useChatSync = () => useChats((state) => state.sync);
+export const useChat = (meetupId) => useChats((state) => state.chats[meetupId]);
+export const useUnreadTotal = () => useChats((state) => totalUnread(state.chats));
+
+export function useSortedChats() {
+  const chats = useChats((state) => state.chats);
+  return sortChats(chats, useNow(MINUTE_MS));
+}
+
+function raiseBanner({ message, chat, isOpen }) {
+  // The chat list shows the message by itself.
+  const isOnScreen = isOpen || navigationRef.getCurrentRoute()?.name === 'Chats';
+  if (isOnScreen || AppState.currentState === 'background') return;
+  showBanner({
+    icon: 'chat-outline',
+    title: titleOf(chat.meetup),
+    text: previewOf(message, chat.people),
+    onPress: () => navigationRef.navigate('MeetupChat', { meetupId: chat.meetupId }),
+  });
+}
+
+/** Tests pass the stand-in's `dependencies`. */
+export function startChat(accountId, dependencies) {
+  const sync = createChatSync({
+    userId: accountId,
+    socket,
+    http: client,
+    storage: accountStorage(accountId),
+    now: serverNow,
+    newId: () => uuid.v4(),
+    isBlocked: (userId) => useBlocks.getState().ids.has(userId),
+    ...dependencies,
+  });
+  useChats.setState({ ...sync.store.getState(), sync });
+
+  const appState = AppState.addEventListener('change', (state) =>
+    state === 'active' ? sync.refresh() : sync.flush()
+  );
+  const stops = [
+    sync.store.subscribe((state) => useChats.setState(state)),
+    sync.onIncoming(raiseBanner),
+    onBlocksChanged(() => sync.refresh()),
+  ];
+  sync.start();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    appState.remove();
+    sync.stop();
+    useChats.setState(useChats.getInitialState(), true);
+  };
+}

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { readOnlyReason } from '../../rules/meetupStatus.js';
+import { standingOf } from '../../rules/standing.js';
+import { buildTimeline } from '../utils/chatTimeline';
+import { useBlockedIds } from './blocks';
+import { useChats, useChatSync } from './chat';
+import { serverNow, useClock } from './clock';
+import { useMe } from './session';
+import { showError } from './toast';
+
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isInForeground = () => AppState.currentState !== 'background';
+
+/** Keeps the room open while its screen has the focus, and read while someone can see it. */
+export function useRoomPresence(meetupId) {
+  const sync = useChatSync();
+  const focused = useIsFocused();
+  const inForeground = useSyncExternalStore(subscribeToAppState, isInForeground);
+  const hasChat = useChats((state) => meetupId in state.chats);
+  const syncedSeq = useChats((state) => state.histories[meetupId]?.syncedSeq);
+
+  useEffect(() => {
+    if (!sync || !focused) return undefined;
+    sync.openRoom(meetupId);
+    return () => sync.closeRoom(meetupId);
+  }, [sync, focused, meetupId]);
+
+  useEffect(() => {
+    if (focused && inForeground && hasChat && syncedSeq) sync.markRead(meetupId);
+  }, [sync, focused, inForeground, hasChat, syncedSeq, meetupId]);
+}
+
+/** The room's rows, newest first. The unread divider stays where it was when the room opened. */
+export function useTimeline({ meetupId, members, people, proposals, joinedSeq, readSeq, headSeq }) {
+  const myId = useMe()?.id;
+  const blockedIds = useBlockedIds();
+  const history = useChats((state) => state.histories[meetupId]);
+  const unsent = useChats((state) => state.outbox[meetupId]);
+  const [opened] = useState(() => ({ readSeq, headSeq, at: serverNow() }));
+
+  const rows = useMemo(
+    () =>
+      buildTimeline(
+        { history, unsent, members, people, proposals, joinedSeq },
+        { myId, blockedIds, opened }
+      ),
+    [history, unsent, members, people, proposals, joinedSeq, myId, blockedIds, opened]
+  );
+  return { rows, status: history?.status ?? 'loading', loadingOlder: history?.loadingOlder };
+}
+
+/** Why the member cannot write: `hidden`, `cancelled`, `ended` or `suspended`. Otherwise null. */
+export function useSilence(meetup) {
+  const me = useMe();
+  return useClock(
+    (now) =>
+      readOnlyReason(meetup, now) ??
+      (me && standingOf(me, now) === 'suspended' ? 'suspended' : null)
+  );
+}
+
+/** A mutation around `act(sync, input)`. A refusal is shown, unless `options` handles it. */
+export function useChatAction(act, options) {
+  const sync = useChatSync();
+  return useMutation({ mutationFn: (input) => act(sync, input), onError: showError, ...options });
+}
