@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { centerOf, distanceKm, roundedKm } from '../../../../rules/distance.js';
+import { centerOf, distanceKm } from '../../../../rules/distance.js';
 import { usePlaceSearch } from '../../../stores/placeSearch';
+import { formatDistance } from '../../../utils/nearbyLabels';
 import Badge from '../../common/Badge';
 import EmptyState from '../../common/EmptyState';
 import ErrorState from '../../common/ErrorState';
@@ -26,7 +27,7 @@ function PlaceRow({ place, area, outOfRange, onPick }) {
   const { name, address, lat, lng } = place;
   const distance = (
     <Text variant="caption" color="muted">
-      {t('nearby.distance', { km: roundedKm(distanceKm(centerOf(area), place)).toFixed(1) })}
+      {formatDistance(distanceKm(centerOf(area), place))}
     </Text>
   );
   return (

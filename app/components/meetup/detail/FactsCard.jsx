@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { roundedKm, venueOf } from '../../../../rules/distance.js';
+import { venueOf } from '../../../../rules/distance.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
 import { useDistanceKm } from '../../../stores/browsing';
 import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
 import { radius, spacing } from '../../../theme';
+import { conditionLabels, formatDistance } from '../../../utils/nearbyLabels';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -31,8 +32,9 @@ function VenueMap({ meetup: { id, placeLat: lat, placeLng: lng, ...meetup } }) {
 export default function FactsCard({ meetup, now }) {
   const { t } = useTranslation();
   const km = useDistanceKm(venueOf(meetup));
-  const distance = km !== null && t('nearby.distance', { km: roundedKm(km).toFixed(1) });
+  const distance = km !== null && formatDistance(km);
   const whereabouts = [meetup.neighborhoodName, distance].filter(Boolean).join(' · ');
+  const conditions = conditionLabels(meetup).join(' · ');
   const span = { start: formatDayAndTime(meetup.startAt, now), end: formatTime(endOf(meetup)) };
 
   return (
@@ -42,6 +44,7 @@ export default function FactsCard({ meetup, now }) {
         title={t('meetup.time.span', span)}
         subtitle={formatMinutes(meetup.durationMin)}
       />
+      {conditions ? <ListRow icon="account-check-outline" title={conditions} subtitle={t('meetup.conditions.label')} /> : null}
       <ListRow
         icon="map-marker-outline"
         title={meetup.placeName}

@@ -1,0 +1,32 @@
+import { storePlaces } from '../../../server/places/storePlaces.js';
+
+/** Made-up points: two in range of 망원1동's centre, and one 5 km from it. */
+export const PLACES = {
+  station: { name: '망원역', kind: 'station', address: '마포구 월드컵로 77', lat: 37.556, lng: 126.91 },
+  cafe: { name: '합정 골목 커피', kind: 'cafe', address: '마포구 독막로 1', lat: 37.549, lng: 126.914 },
+  far: { name: '멀리 커피', kind: 'cafe', address: '마포구 마포대로 1', lat: 37.553, lng: 126.957 },
+};
+
+export const withPlaces = { prepare: (db) => storePlaces(db, Object.values(PLACES)) };
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Text on the screen that is on top: those below it stay in the page, hidden. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+export const field = (page, name) => page.getByRole('textbox', { name });
+
+export const detailPath = (meetup) => `/m/${meetup.id}`;
+
+export async function chooseFromMenu(page, name) {
+  await button(page, 'More').click();
+  await button(page.getByRole('dialog'), name).click();
+}
+
+export const confirm = (page, name) => button(page.getByRole('alertdialog'), name).click();
+
+export async function pickPlace(page, typed, name) {
+  await page.getByRole('button', { name: /^(Choose a place|Change)$/ }).click();
+  await field(page, 'Search places').fill(typed);
+  await page.getByRole('dialog').getByRole('button', { name }).first().click();
+}
