@@ -1,27 +1,18 @@
 import * as z from 'zod';
 import { GENDERS } from '../../rules/limits.js';
 import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
-import { dongCode, id } from '../../rules/schemas/fields.js';
+import { id } from '../../rules/schemas/fields.js';
 import { requireAccess } from '../auth/access.js';
 import { timestamp } from '../http/schemas.js';
 import { readEligibility } from '../meetups/eligibility.js';
 import { readSanctions, sanctionSchema } from '../moderation/sanctions.js';
+import { neighborhoodSchema } from '../neighborhoods/shapes.js';
 import { personSchema, toPerson } from './publicProfile.js';
 import { findUser } from './users.js';
 
 const everySetting = (value) => Object.fromEntries(NOTIFICATION_SETTINGS.map((on) => [on, value]));
 
 export const notificationSettingsSchema = z.strictObject(everySetting(z.boolean()));
-
-const neighborhoodSchema = z.object({
-  id,
-  code: dongCode,
-  name: z.string(),
-  centerLat: z.number(),
-  centerLng: z.number(),
-  verifiedAt: timestamp,
-  expiresAt: timestamp,
-});
 
 export const meSchema = personSchema.extend({
   birthDate: z.iso.date(),

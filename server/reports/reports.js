@@ -31,7 +31,8 @@ const OBSERVERS = {
   // A message whose author deleted their account has no subject, but can still be hidden.
   async message(db, messageId, reporterId) {
     const message = await readableMessage(db, messageId, reporterId);
-    if (!message?.text || message.hidden) return undefined;
+    const isSomeonesWork = message?.senderId || message?.text;
+    if (!isSomeonesWork || message.hidden) return undefined;
     return { subjectId: message.senderId, snapshot: { text: message.text } };
   },
 };

@@ -22,7 +22,7 @@ export default [
     created_at timestamptz(3) not null,
     decided_at timestamptz(3)
   )`,
-  `create index reports_by_reporter on reports (reporter_id, target_id)`,
+  `create index reports_by_target on reports (target_id, reporter_id)`,
   `create index reports_by_subject on reports (subject_id)`,
   `create index reports_queue on reports ((reason <> 'underage'), created_at, id)
     where status = 'open'`,
