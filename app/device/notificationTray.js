@@ -40,12 +40,12 @@ export const notificationTray = {
   show: (notice) => post(notice),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
 
-  /** Replaces all that is scheduled. Each notice also has `at`, by the phone's clock. */
-  async schedule(notices) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    const type = Notifications.SchedulableTriggerInputTypes.DATE;
-    await Promise.all(notices.map((notice) => post(notice, { type, date: notice.at })));
-  },
+  /** `at` is by the phone's clock. */
+  schedule: (notice, at) =>
+    post(notice, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at }),
+  unschedule: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  scheduledIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map((one) => one.identifier),
 
   clear: () =>
     Promise.all([

@@ -7,7 +7,7 @@ export const notificationTray = {
   permission: unavailable,
   askPermission: unavailable,
   dismiss: nothing,
-  schedule: nothing,
+  scheduledIds: async () => [],
   clear: nothing,
   onTap: () => nothing,
 };

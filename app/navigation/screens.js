@@ -30,6 +30,7 @@ export const stackScreens = {
   MyMeetups: () => require('../components/account/MyMeetupsScreen').default,
   BlockedUsers: () => require('../components/account/BlockedUsersScreen').default,
   NotificationSettings: () => require('../components/account/NotificationSettingsScreen').default,
+  Moderation: () => require('../components/safety/ModerationScreen').default,
   // sign-up
   Policy: () => require('../components/auth/PolicyScreen').default,
 };

@@ -11,6 +11,8 @@ import { startChat } from './chat';
 
 // account
 import { startBlocks } from './blocks';
+import { startNotificationPermission } from './notificationPermission';
+import { startNotifications } from './notifications';
 
 import { startSocketSession } from './socketSession';
 
@@ -29,6 +31,8 @@ const services = [
 
   // account
   startBlocks,
+  startNotificationPermission,
+  startNotifications,
 
   // Last, so that the others are listening before the socket connects.
   startSocketSession,

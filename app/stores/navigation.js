@@ -3,5 +3,22 @@ import { createNavigationContainerRef, StackActions } from '@react-navigation/na
 /** The member's navigator, for code outside a screen, such as a tapped notification. */
 export const navigationRef = createNavigationContainerRef();
 
+/** Opens a screen over the present one, unless it is showing. A launch by a tap waits until ready. */
+export function openRoute({ name, params }) {
+  if (!navigationRef.isReady()) {
+    const stop = navigationRef.addListener('ready', () => {
+      stop();
+      openRoute({ name, params });
+    });
+  } else if (!isShowing({ name, params })) {
+    navigationRef.dispatch(StackActions.push(name, params));
+  }
+}
+
+export function isShowing({ name, params }) {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return route?.name === name && route.params?.meetupId === params?.meetupId;
+}
+
 /** Closes the screens on the stack and shows a tab: Home, Map, Chats or MyPage. */
 export const openTab = (screen) => navigationRef.dispatch(StackActions.popTo('Tabs', { screen }));

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as profileApi from '../api/profile';
+import { unregisterDevice } from './notifications';
 import { usePagedQuery } from './pagedQuery';
 import { queryClient } from './queryClient';
-import { endSession, refreshMe } from './session';
+import { endSession, refreshMe, signOut } from './session';
 import { showError } from './toast';
 
 export const useUserProfile = (userId) =>
@@ -31,6 +32,9 @@ export const useSaveNotificationSettings = () =>
     onSuccess: () => refreshMe(),
     onError: showError,
   });
+
+/** Signs out even when the server cannot be told to forget this device. */
+export const useSignOut = () => useMutation({ mutationFn: unregisterDevice, onSettled: signOut });
 
 export const useDeleteAccount = () =>
   useMutation({

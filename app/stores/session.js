@@ -20,6 +20,7 @@ const nobody = { accountId: null, role: null, expiresAt: null, me: null, justSig
  */
 export const useSession = create(() => ({ ...nobody, phase: 'starting', refreshMe, signOut }));
 export const useMe = () => useSession((session) => session.me);
+export const useIsModerator = () => useSession((session) => session.role === 'moderator');
 
 const { getState, setState } = useSession;
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBlockedUsers } from '../../stores/blocks';
+import { nameOf } from '../../utils/chatWording';
 import Avatar from '../common/Avatar';
 import ListRow from '../common/ListRow';
 import Screen from '../common/Screen';
@@ -20,7 +21,7 @@ export default function BlockedUsersScreen() {
           <RowGroup>
             <ListRow
               left={<Avatar user={user.deleted ? null : user} />}
-              title={user.deleted ? t('common.deletedUser') : user.nickname}
+              title={nameOf(user)}
               right={<BlockButton small user={user} />}
             />
           </RowGroup>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../rules/neighborhood.js';
 import { useNow } from '../../stores/clock';
-import { useMe, useSession } from '../../stores/session';
+import { useIsModerator, useMe } from '../../stores/session';
 import BrandHeader from '../common/BrandHeader';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
@@ -16,7 +16,7 @@ import ScrollPage from './common/ScrollPage';
 export default function MyPageScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
-  const isModerator = useSession((session) => session.role === 'moderator');
+  const isModerator = useIsModerator();
   const now = useNow(60_000);
 
   const neighborhoods = me.neighborhoods

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccount } from '../../../stores/profile';
-import { signOut } from '../../../stores/session';
+import { useDeleteAccount, useSignOut } from '../../../stores/profile';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import ListRow from '../../common/ListRow';
 import RowGroup from './RowGroup';
@@ -10,6 +9,7 @@ import RowGroup from './RowGroup';
 export default function ExitRows() {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(null);
+  const leaving = useSignOut();
   const deletion = useDeleteAccount();
   const question = (name) => ({
     visible: asking === name,
@@ -34,7 +34,11 @@ export default function ExitRows() {
         right={null}
         onPress={() => setAsking('delete')}
       />
-      <ConfirmDialog {...question('signOut')} onConfirm={() => signOut()} />
+      <ConfirmDialog
+        {...question('signOut')}
+        loading={leaving.isPending}
+        onConfirm={() => leaving.mutate()}
+      />
       <ConfirmDialog
         {...question('delete')}
         danger

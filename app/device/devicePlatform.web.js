@@ -1,0 +1,2 @@
+/** A browser is not a device that could be pushed to. */
+export const devicePlatform = null;
