@@ -4,7 +4,7 @@ import { DRINKING_AGE } from '../../rules/limits.js';
 import { venueRefusal } from '../../rules/neighborhood.js';
 import { changesIn, editRefusal, startRefusal, VENUE_FIELDS } from '../../rules/planning.js';
 import { meetupEditSchema, newMeetupSchema } from '../../rules/schemas/meetup.js';
-import { startPresets } from './startTimes';
+import { startPresets } from './startTimes.js';
 
 // The form's values are a meetup's fields, with the venue as one value and the ages as typed text.
 

@@ -161,7 +161,7 @@ test('a shared link opens the meetup after sign-in; a damaged one is unavailable
   await expect(shown(hostPage, meetup.placeAddress)).toBeVisible();
   await button(hostPage, 'Copy address').click();
   await expect.poll(() => copied(hostPage)).toBe(meetup.placeAddress);
-  await chooseFromMenu(hostPage, 'Share');
+  await button(hostPage, 'Share').click();
   await expect.poll(() => copied(hostPage)).toBe(server.url + path);
 
   await server.person({ phone: '+821023456789' });

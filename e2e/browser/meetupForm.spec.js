@@ -43,7 +43,7 @@ test('acceptance 4: Create meetup', async ({ server, openApp }) => {
   setSeoulTime(server, '17:58');
   const page = await openApp({ as: await server.person() });
   await button(page, 'Create').first().click();
-  await button(page, 'Cafes').click();
+  await page.getByRole('radio', { name: 'Cafes' }).click();
   await field(page, 'Title').fill(TITLE);
   await button(page, 'In 1 h').click();
   await pickPlace(page, 'ㅁㅇ', PLACES.station.name);
@@ -174,7 +174,7 @@ test('each fault is shown at its field, and the first is brought into view', asy
   await expect(shown(page, /Choose a place, and/)).toBeInViewport();
 
   await page.getByRole('radio', { name: 'Anyone' }).click();
-  await button(page, 'Drinks').click();
+  await page.getByRole('radio', { name: 'Drinks' }).click();
   await pickPlace(page, '망원', PLACES.station.name);
   await create(page);
   expect(await storedMeetups(server)).toMatchObject([{ category: 'drinks', minAge: 19 }]);

@@ -41,6 +41,8 @@ export default function MeetupDetailScreen({ route }) {
 
   return (
     <Screen
+      // A notification can swap the meetup, and a dialog that is open must not carry over.
+      key={meetup.id}
       header={<ScreenHeader title={title} right={<MeetupMenu meetup={meetup} now={now} />} />}
       footer={<MainAction meetup={meetup} now={now} />}>
       <OfflineBanner />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../../rules/neighborhood.js';
 import { serverNow } from '../../../stores/clock';
+import { useLocation } from '../../../stores/location';
 import Chip from '../../common/Chip';
 import EmptyState from '../../common/EmptyState';
 import Segmented from '../../common/Segmented';
@@ -16,7 +17,7 @@ const WAYS = ['search', 'pin'];
 export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, ...sheet }) {
   const { t } = useTranslation();
   const [way, setWay] = useState('search');
-  const [areaCode, setAreaCode] = useState(null);
+  const [areaCode, setAreaCode] = useState(() => useLocation.getState().dong?.code);
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState({ point: null, name: '', isPublic: false });
 

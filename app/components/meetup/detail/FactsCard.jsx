@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { venueOf } from '../../../../rules/distance.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
 import { useDistanceKm } from '../../../stores/browsing';
-import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
+import { copyAddress, openInMaps, shareMeetup } from '../../../stores/meetupSharing';
 import { radius, spacing } from '../../../theme';
 import { conditionLabels, formatDistance } from '../../../utils/nearbyLabels';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../../utils/time';
@@ -12,6 +12,8 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
 import AreaMap from '../../map/AreaMap';
+
+const LINKS = { openInMaps, copyAddress, share: shareMeetup };
 
 function VenueMap({ meetup: { id, placeLat: lat, placeLng: lng, ...meetup } }) {
   const { t } = useTranslation();
@@ -44,7 +46,13 @@ export default function FactsCard({ meetup, now }) {
         title={t('meetup.time.span', span)}
         subtitle={formatMinutes(meetup.durationMin)}
       />
-      {conditions ? <ListRow icon="account-check-outline" title={conditions} subtitle={t('meetup.conditions.label')} /> : null}
+      {conditions ? (
+        <ListRow
+          icon="account-check-outline"
+          title={conditions}
+          subtitle={t('meetup.conditions.label')}
+        />
+      ) : null}
       <ListRow
         icon="map-marker-outline"
         title={meetup.placeName}
@@ -52,20 +60,16 @@ export default function FactsCard({ meetup, now }) {
       />
       <VenueMap meetup={meetup} />
       <View style={styles.links}>
-        <Button
-          small
-          variant="text"
-          label={t('meetup.detail.openInMaps')}
-          onPress={() => openInMaps(meetup)}
-          style={styles.link}
-        />
-        <Button
-          small
-          variant="text"
-          label={t('meetup.detail.copyAddress')}
-          onPress={() => copyAddress(meetup)}
-          style={styles.link}
-        />
+        {Object.entries(LINKS).map(([name, follow]) => (
+          <Button
+            key={name}
+            small
+            variant="text"
+            label={t(`meetup.detail.${name}`)}
+            onPress={() => follow(meetup)}
+            style={styles.link}
+          />
+        ))}
       </View>
     </Card>
   );
@@ -74,6 +78,11 @@ export default function FactsCard({ meetup, now }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   map: { height: 116, marginTop: spacing.xs, borderRadius: radius.control },
-  links: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: spacing.xs,
+    marginHorizontal: -spacing.sm,
+  },
   link: { flexGrow: 1 },
 });

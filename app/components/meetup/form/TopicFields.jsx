@@ -1,11 +1,10 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CATEGORIES, TEXT_LENGTH } from '../../../../rules/limits.js';
+import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { minAgeAfterCategory } from '../../../utils/meetupForm';
-import Chip from '../../common/Chip';
 import Field from '../../common/Field';
 import FormTextField from '../../common/FormTextField';
-import ChipRow from '../common/ChipRow';
+import CategoryGrid from './CategoryGrid';
 
 export default function TopicFields() {
   const { t } = useTranslation();
@@ -24,16 +23,7 @@ export default function TopicFields() {
   return (
     <>
       <Field label={t('meetup.form.category')} hint={ageHint}>
-        <ChipRow>
-          {CATEGORIES.map((one) => (
-            <Chip
-              key={one}
-              label={t(`common.categories.${one}`)}
-              selected={one === category}
-              onPress={() => choose(one)}
-            />
-          ))}
-        </ChipRow>
+        <CategoryGrid label={t('meetup.form.category')} value={category} onChange={choose} />
       </Field>
       <FormTextField
         name="title"
