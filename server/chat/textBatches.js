@@ -1,12 +1,14 @@
 import { CompiledQuery } from 'kysely';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { tooManyRequests } from '../runtime/rateLimits.js';
 import { newMessageId } from './messages.js';
 
 const MAX_BATCH = 200;
+const MAX_WAITING = 10_000;
 const STORE = 'select store_texts($1::text::json, $2, $3, $4) as outcomes';
 
-// Bad data, a broken constraint or a deadlock: what one send can bring on its batch.
-const mayBeOneSendsFault = (error) => /^(22|23|40)/.test(error.code);
+// Bad data, a broken constraint, a deadlock or a room that stays locked: what one send can bring on its batch.
+const mayBeOneSendsFault = (error) => /^(22|23|40|55P03)/.test(error.code);
 
 /**
  * `store({ meetupId, senderId, clientId, text })` resolves, once committed, to
@@ -84,6 +86,7 @@ export function createTextBatches({ db, clock }) {
 
   return (send) =>
     new Promise((resolve, reject) => {
+      if (waiting.length >= MAX_WAITING) throw tooManyRequests(1000);
       waiting.push({ send, resolve, reject });
       if (!running) setImmediate(run);
       running = true;

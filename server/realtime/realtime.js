@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 import { asRefusal } from '../runtime/Refusal.js';
 import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
+import { cutOffWhenBehind } from './slowReaders.js';
 
 const RESYNC_DELAY_MS = 2500;
 
@@ -47,6 +48,7 @@ export function createRealtime(services, subscriber) {
   });
 
   io.on('connection', (socket) => {
+    cutOffWhenBehind(socket.conn);
     socket.join(userRoom(socket.data.claims.sub));
     socket.onAny((event, ...args) => router.dispatch(socket, event, args));
   });

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { createChatSync } from '../../app/sync/chatSync.js';
+import { memoryStorage } from '../../app/testing/memoryStorage.js';
+import { CLEAR_SIGNAL, connectThrough, requestThrough } from './network.js';
+
+// The app's own waits, shortened so that a run takes seconds.
+const TIMING = {
+  failAfterMs: 3000,
+  ackTimeoutMs: 250,
+  retryMs: 50,
+  checkEveryMs: 1500,
+  saveEveryMs: 200,
+};
+
+/**
+ * The app's real sync module on a real socket, and a record of what its user did and saw.
+ * It dials `urls` in turn, as a load balancer would choose among nodes.
+ */
+export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedIds = [] } = {}) {
+  let dialCount = 0;
+  let url;
+  let storage = memoryStorage();
+  let socket;
+  const nextUrl = () => (url = urls[dialCount++ % urls.length]);
+
+  const phone = {
+    person,
+    blockedIds,
+    sync: null,
+    /** Each `{ meetupId, clientId, text }`, with `everFailed` or `abandoned` once that is so. */
+    taps: new Map(),
+    acks: [],
+    heard: [],
+    bugs: [],
+    state: () => phone.sync.store.getState(),
+    waiting: () => Object.values(phone.state().outbox).flat(),
+    dropConnection: () => socket.drop(),
+
+    send(meetupId, text) {
+      if (phone.sync.send(meetupId, text)) return false;
+      const { clientId } = phone.state().outbox[meetupId].at(-1);
+      phone.taps.set(clientId, { meetupId, clientId, text });
+      return true;
+    },
+
+    retryFailed() {
+      phone.waiting().forEach(({ meetupId, clientId }) => phone.sync.retry(meetupId, clientId));
+    },
+
+    stop() {
+      phone.sync.stop();
+      socket.close();
+    },
+
+    /** A kill: the next run has only what was on disk at this instant. */
+    async restart() {
+      storage = memoryStorage(new Map(storage.rows));
+      phone.stop();
+      await launch();
+    },
+  };
+
+  function noteOutbox({ outbox, gone }, before) {
+    if (outbox === before.outbox) return;
+    for (const { clientId, delivery } of Object.values(outbox).flat()) {
+      const tap = phone.taps.get(clientId);
+      if (tap && delivery === 'failed') tap.everFailed = true;
+    }
+    // Losing a seat empties that room's outbox.
+    for (const { meetupId, clientId } of Object.values(before.outbox).flat()) {
+      if (gone[meetupId]) phone.taps.get(clientId).abandoned = true;
+    }
+  }
+
+  function launch() {
+    socket = connectThrough(signal, nextUrl, person.token, {
+      onAck: (message) => phone.acks.push(message),
+      onEvent: (event, payload) => payload?.changeSeq && phone.heard.push(payload),
+    });
+    phone.sync = createChatSync({
+      userId: person.id,
+      socket,
+      http: requestThrough(signal, () => url, person.token),
+      storage,
+      now: Date.now,
+      newId: randomUUID,
+      isBlocked: (id) => blockedIds.includes(id),
+      warn: (error) => phone.bugs.push(error),
+      timing: TIMING,
+    });
+    phone.sync.store.subscribe(noteOutbox);
+    return phone.sync.start();
+  }
+
+  await launch();
+  return phone;
+}
