@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { BEONGAE, say, startExpo, startNode } from './lib/run.js';
+import { BEONGAE, say, startExpo, startNode, stopWhenOrphaned } from './lib/run.js';
 
+stopWhenOrphaned();
 // Shared links and a phone's browser open the web build.
 await import('./buildWeb.js');
 

@@ -1,3 +1,6 @@
+import { stopWhenOrphaned } from './lib/run.js';
+
+stopWhenOrphaned();
 await import('./buildWeb.js');
 
 // In this same process, so that a signal reaches the server itself.

@@ -34,3 +34,13 @@ export const startExpo = (args, { env, ...options } = {}) =>
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     ...options,
   });
+
+/** npm passes SIGTERM only to its shell, which dies and would leave the server running unseen. */
+export function stopWhenOrphaned() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 500).unref();
+}
