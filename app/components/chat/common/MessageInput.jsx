@@ -80,7 +80,9 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touch / 2,
     color: colors.text,
     backgroundColor: colors.composer,
-    outlineColor: colors.primary,
+    // The caret shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     // A phone's multiline box grows by itself.
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },

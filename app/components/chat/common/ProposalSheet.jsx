@@ -3,21 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { cleanText, textFault } from '../../../../rules/text.js';
+import { MINUTE_MS, toMs } from '../../../../rules/time.js';
 import { useChatAction } from '../../../stores/chatRoom';
 import { useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
 import { useMe } from '../../../stores/session';
 import { errorText } from '../../../utils/errors';
+import { formatMinutes } from '../../../utils/time';
 import Button from '../../common/Button';
+import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import OfflineBanner from '../../common/OfflineBanner';
 import Segmented from '../../common/Segmented';
 import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
+import ChipRow from '../../meetup/common/ChipRow';
 import StartTimePicker from '../../meetup/common/StartTimePicker';
 import VenuePicker from '../../meetup/common/VenuePicker';
 
 const SUBJECTS = ['time', 'place', 'both'];
+const DELAYS_MIN = [15, 30, 60];
+
+/** The commonest proposal, in one tap. */
+function DelayChips({ from, value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {DELAYS_MIN.map((minutes) => {
+        const at = new Date(toMs(from) + minutes * MINUTE_MS).toISOString();
+        const label = t('chat.proposal.later', { span: formatMinutes(minutes) });
+        return (
+          <Chip key={minutes} label={label} selected={at === value} onPress={() => onChange(at)} />
+        );
+      })}
+    </ChipRow>
+  );
+}
 
 /** Proposes another time, place or both. What was picked stays when the sheet is closed. */
 export default function ProposalSheet({ meetup, subject, onSubjectChange, ...sheet }) {
@@ -38,6 +59,7 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
     propose.reset();
     setPicked({ ...picked, ...change });
   }
+  const pickTime = (startAt) => pick({ startAt });
 
   const asksTime = timeCanChange && subject !== 'place';
   const asksPlace = !timeCanChange || subject !== 'time';
@@ -70,11 +92,10 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
         />
       )}
       {asksTime && (
-        <StartTimePicker
-          value={startAt}
-          current={meetup.startAt}
-          onChange={(at) => pick({ startAt: at })}
-        />
+        <>
+          <DelayChips from={meetup.startAt} value={startAt} onChange={pickTime} />
+          <StartTimePicker value={startAt} current={meetup.startAt} onChange={pickTime} />
+        </>
       )}
       {asksPlace && (
         <VenuePicker
