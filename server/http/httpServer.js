@@ -50,6 +50,8 @@ export async function createHttpServer(services) {
     trustProxy: settings.trustProxy,
     bodyLimit: 1_000_000,
     requestTimeout: 60_000,
+    // On a busy machine, loading the features or the demo's samples outlasts the default 10 s.
+    pluginTimeout: 0,
     frameworkErrors: sendError,
   });
   const routes = [];

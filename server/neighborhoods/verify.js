@@ -5,9 +5,8 @@ import {
   NEW_NEIGHBORHOODS_PER_DAY,
 } from '../../rules/limits.js';
 import { DAY_MS } from '../../rules/time.js';
-import { requireAccess } from '../auth/access.js';
+import { announceAccountChange, lockOwnAccount, updateUser } from '../accounts/users.js';
 import { requireDong } from '../boundaries/requireDong.js';
-import { lockRows } from '../db/transactions.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 
 const refuse = defineRefusals({
@@ -15,9 +14,6 @@ const refuse = defineRefusals({
   neighborhood_limit: [409, 'Two neighborhoods are verified. Name the one to replace.'],
   neighborhood_daily_limit: [429, 'Too many new neighborhoods were verified today.'],
 });
-
-const announce = (work, userId) =>
-  work.afterCommit(() => work.realtime.emitTo([userId], 'account:changed', {}));
 
 const dropNeighborhood = (db, userId, code) =>
   db.deleteFrom('neighborhoods').where('userId', '=', userId).where('code', '=', code).execute();
@@ -29,11 +25,7 @@ async function countNewDong({ db, now, settings }, user) {
     const retryAfterS = Math.ceil((times[0] + DAY_MS - now) / 1000);
     throw refuse('neighborhood_daily_limit', { retryAfterS });
   }
-  await db
-    .updateTable('users')
-    .set({ newNeighborhoodTimes: JSON.stringify([...times, now]) })
-    .where('id', '=', user.id)
-    .execute();
+  await updateUser(db, user.id, { newNeighborhoodTimes: JSON.stringify([...times, now]) });
 }
 
 /** Adds a dong to the user's neighborhoods, in place of `replace` if given, or renews it. */
@@ -42,8 +34,7 @@ export async function verifyNeighborhood(work, userId, { code, accuracyM, replac
   if (accuracyM > MAX_ACCURACY_M) throw refuse('accuracy_too_low');
   const dong = requireDong(atlas, code, { allowRetired: false });
 
-  const [user] = await lockRows(db, 'users', [userId]);
-  requireAccess('member', user, now);
+  const user = await lockOwnAccount(work, userId);
   const held = await db
     .selectFrom('neighborhoods')
     .select('code')
@@ -63,7 +54,7 @@ export async function verifyNeighborhood(work, userId, { code, accuracyM, replac
     verifiedAt: new Date(now),
     expiresAt: new Date(now + NEIGHBORHOOD_LIFETIME_MS),
   };
-  announce(work, userId);
+  announceAccountChange(work, userId);
   return db
     .insertInto('neighborhoods')
     .values({ userId, code, ...verified })
@@ -74,5 +65,5 @@ export async function verifyNeighborhood(work, userId, { code, accuracyM, replac
 
 export async function removeNeighborhood(work, userId, code) {
   await dropNeighborhood(work.db, userId, code);
-  announce(work, userId);
+  announceAccountChange(work, userId);
 }

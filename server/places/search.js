@@ -5,6 +5,7 @@ import { spotOf } from './spot.js';
 
 const MATCHES = 20;
 const STATION_MATCHES = 4;
+const STATION_WITHIN_KM = 10;
 const NEAREST_PLACES = 10_000;
 // Lists repeat a station for each line, and a shop with slightly different coordinates.
 const SAME_STATION_KM = 1;
@@ -73,8 +74,8 @@ export async function searchPlaces(db, text, origin) {
     placesWithIds(db, stationsStartingWith(term, origin)),
   ]);
   const tryWords = matches.length === 0 && words.length > 1;
-  const places = tryWords ? await nearestMatches(db, words, origin) : [...matches, ...stations];
-  return places
+  const places = tryWords ? await nearestMatches(db, words, origin) : matches;
+  return [...places, ...stations.filter((one) => distanceKm(origin, one) < STATION_WITHIN_KM)]
     .sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b))
     .filter((place, index) => places.findIndex((other) => isSamePlace(place, other)) === index);
 }

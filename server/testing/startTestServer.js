@@ -23,8 +23,12 @@ export function createTestClock() {
  * `env` holds settings; without `DATABASE_URL` there, the database is in memory.
  * The map is `env.BOUNDARIES`, or else the sample. `prepare(db)` runs before the server starts.
  */
-export async function startTestServer({ env, demo = true, prepare } = {}) {
-  const settings = { ...readSettings({ PORT: '0', RATE_LIMIT_SCALE: '1000', ...env }), demo };
+export async function startTestServer({ env, demo = true, samples = false, prepare } = {}) {
+  const settings = {
+    ...readSettings({ PORT: '0', RATE_LIMIT_SCALE: '1000', ...env }),
+    demo,
+    samples,
+  };
   const clock = createTestClock();
   const logLines = [];
   const log = createLog('debug', {
