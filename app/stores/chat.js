@@ -56,6 +56,7 @@ export function startChat(accountId, dependencies) {
     now: serverNow,
     newId: () => uuid.v4(),
     isBlocked: (userId) => useBlocks.getState().ids.has(userId),
+    onStalled: () => socket.disconnect().connect(),
     ...dependencies,
   });
   useChats.setState({ ...sync.store.getState(), sync });

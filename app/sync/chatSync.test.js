@@ -114,6 +114,20 @@ test('a late acknowledgement clears "failed"', async (t) => {
   assert.deepEqual([waiting(), texts()], [[], ['slow']]);
 });
 
+test('a socket that answers nothing is replaced in time for the message', async (t) => {
+  const deadSocket = t.mock.method(socket, 'emit', () => {});
+  await launch({
+    onStalled() {
+      server.setConnected(false);
+      deadSocket.mock.restore();
+      server.setConnected(true);
+    },
+  });
+  sync.send(room, 'from the subway');
+  await pass(16_000);
+  assert.deepEqual([waiting(), texts()], [[], ['from the subway']]);
+});
+
 test('a passing refusal loses no text, and a lasting one fails with its reason', async () => {
   server.refuseSends('rate_limited', { retryAfterS: 5 });
   sync.send(room, 'kept');

@@ -4,6 +4,7 @@ import { toMs } from '../../rules/time.js';
 import { roomMap } from './state.js';
 
 const MAX_OUTBOX_CHARS = 150_000;
+const MAX_UNANSWERED_SENDS = 2;
 // These say nothing against the message itself, so it waits and goes again.
 const PASSING_REFUSALS = ['server_error', 'rate_limited', 'session_expired'];
 
@@ -12,12 +13,13 @@ const PASSING_REFUSALS = ['server_error', 'rate_limited', 'session_expired'];
  * number of repeats. `save()` writes the outbox to disk; `onStored(message)` gets each ack.
  */
 export function createOutbox(context, { save, onStored }) {
-  const { store, socket, userId, now, newId, timing, timers, isStopped } = context;
+  const { store, socket, userId, now, newId, timing, timers, isStopped, onStalled } = context;
   const outbox = roomMap(store, 'outbox');
   const unsaved = new Set();
   // By meetup: the message that awaits its acknowledgement, or its next try.
   const underWay = new Map();
   let limitedUntil = 0;
+  let unanswered = 0;
 
   const entriesOf = (meetupId) => outbox.get(meetupId) ?? [];
   const find = ({ meetupId, clientId }) =>
@@ -49,17 +51,23 @@ export function createOutbox(context, { save, onStored }) {
     );
   }
 
-  const resendIn = (entry, ms) => timers.set(`resend ${entry.clientId}`, ms, () => release(entry));
-
   // No timeout is given to Socket.IO, which would drop a late acknowledgement.
   function hearAck(entry, { error, ...message }) {
+    unanswered = 0;
     if (isStopped()) return;
     if (!error) return onStored(message);
     if (find(entry) !== entry) return;
     if (!PASSING_REFUSALS.includes(error.code)) return fail(entry, error.code);
     const waitMs = error.retryAfterS ? error.retryAfterS * 1000 : timing.retryMs;
     if (error.code === 'rate_limited') limitedUntil = now() + waitMs;
-    resendIn(entry, waitMs);
+    timers.set(`resend ${entry.clientId}`, waitMs, () => release(entry));
+  }
+
+  // After a change of network, a dead socket looks connected for longer than a message waits.
+  function giveUpOnAck(entry) {
+    unanswered += 1;
+    if (unanswered === MAX_UNANSWERED_SENDS) onStalled?.();
+    release(entry);
   }
 
   const timeLeft = (entry) => toMs(entry.sentAt) + timing.failAfterMs - now();
@@ -71,7 +79,7 @@ export function createOutbox(context, { save, onStored }) {
     if (timeLeft(entry) <= 0) return fail(entry, null);
     if (!socket.connected || isStopped()) return;
     underWay.set(meetupId, entry);
-    resendIn(entry, timing.ackTimeoutMs);
+    timers.set(`resend ${entry.clientId}`, timing.ackTimeoutMs, () => giveUpOnAck(entry));
     const { text, clientId } = entry;
     socket.emit('message:send', { meetupId, text, clientId }, (ack) => hearAck(entry, ack));
   }
@@ -104,7 +112,9 @@ export function createOutbox(context, { save, onStored }) {
     },
 
     hearDisconnect() {
+      underWay.forEach(({ clientId }) => timers.clear(`resend ${clientId}`));
       underWay.clear();
+      unanswered = 0;
       // Socket.IO would send these on reconnecting, even if they have failed by then.
       socket.sendBuffer = socket.sendBuffer.filter(({ data }) => data[0] !== 'message:send');
     },

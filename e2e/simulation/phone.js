@@ -6,7 +6,7 @@ import { CLEAR_SIGNAL, connectThrough, requestThrough } from './network.js';
 // The app's own waits, shortened so that a run takes seconds.
 const TIMING = {
   failAfterMs: 3000,
-  ackTimeoutMs: 250,
+  ackTimeoutMs: 400,
   retryMs: 50,
   checkEveryMs: 1500,
   saveEveryMs: 200,
@@ -86,6 +86,7 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
       newId: randomUUID,
       isBlocked: (id) => blockedIds.includes(id),
       warn: (error) => phone.bugs.push(error),
+      onStalled: phone.dropConnection,
       timing: TIMING,
     });
     phone.sync.store.subscribe(noteOutbox);
