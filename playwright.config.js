@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/browser/support/browser.js';
 
 export default defineConfig({
-  testDir: 'e2e/browser',
+  projects: [
+    { name: 'browser', testDir: 'e2e/browser' },
+    // These need the real boundaries and places in ../shared/data.
+    { name: 'data', testDir: 'e2e/data' },
+  ],
   testMatch: '*.spec.js',
   globalSetup: './e2e/browser/support/globalSetup.js',
   fullyParallel: true,

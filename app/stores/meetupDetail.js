@@ -50,6 +50,13 @@ const listedIn = (lists, meetupId) =>
     .map((list) => list.items[meetupId])
     .find((item) => item && item.status !== 'hidden');
 
+const amongMine = (meetupId) =>
+  queryClient
+    .getQueriesData({ queryKey: ['myMeetups'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === meetupId);
+
 /**
  * The meetup's `{ data, error, refetch }`, kept live while the screen is on top. Until the detail
  * comes, and offline, `data` is the list item that the phone already has: that has no `viewer`.
@@ -61,7 +68,7 @@ export function useMeetup(meetupId) {
     queryKey: keyOf(meetupId),
     queryFn: () => fetchMeetup(meetupId),
   });
-  return { data: data ?? listed, error, refetch };
+  return { data: data ?? listed ?? amongMine(meetupId), error, refetch };
 }
 
 /** Live on a screen that also has `useMeetup`. */
