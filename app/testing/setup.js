@@ -12,3 +12,10 @@ jest.mock(
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('../api/serverUrl', () => ({ serverUrl: 'http://127.0.0.1' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'Circle',
+  Marker: 'Marker',
+  Polygon: 'Polygon',
+}));
