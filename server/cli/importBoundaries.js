@@ -21,19 +21,16 @@ export const importBoundariesCommand = (paths) =>
     console.log(outcome ? describe(outcome) : 'These boundaries are already imported.');
   });
 
-/**
- * Imports BOUNDARIES, if it is set and differs from what is stored. Resolves to whether the
- * database now holds real boundaries.
- */
+/** Imports BOUNDARIES, if it is set and differs from what is stored. */
 export async function applyBoundariesSetting({ db, settings }) {
   const outcome = settings.boundaries && (await importBoundaries(db, [settings.boundaries]));
   if (outcome) console.log(describe(outcome));
-  return hasRealBoundaries(db);
 }
 
 /** Each start tries for the real map until it has it, and makes do with the sample meanwhile. */
 export async function prepareDemoMap(environment) {
-  if (await applyBoundariesSetting(environment)) return;
+  await applyBoundariesSetting(environment);
+  if (await hasRealBoundaries(environment.db)) return;
   try {
     console.log(describe(await importDownload(environment)));
   } catch (error) {

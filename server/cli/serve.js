@@ -1,10 +1,10 @@
-import { readEdition } from '../boundaries/editions.js';
-import { importBoundaries } from '../boundaries/importBoundaries.js';
+import { hasRealBoundaries } from '../boundaries/editions.js';
 import { readFact, writeFact } from '../db/facts.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { readSettings } from '../runtime/settings.js';
 import { startServer } from '../startServer.js';
 import { closeOnSignal, openEnvironment } from './environment.js';
+import { applyBoundariesSetting } from './importBoundaries.js';
 
 const NO_DATABASE = 'PostgreSQL is missing: set DATABASE_URL.';
 const NO_GATEWAY = 'An SMS gateway is missing: set SMS_GATEWAY_URL.';
@@ -24,7 +24,7 @@ async function inspect(settings) {
   }
   const db = environment?.db;
   if (db && (await readFact(db, 'usedBy')) === 'demo') faults.push(USED_BY_DEMO);
-  if (!settings.boundaries && !(db && (await readEdition(db)))) faults.push(NO_BOUNDARIES);
+  if (!settings.boundaries && !(db && (await hasRealBoundaries(db)))) faults.push(NO_BOUNDARIES);
   return { environment, faults };
 }
 
@@ -35,7 +35,7 @@ export async function serve() {
     throw new OperatorError(['beongae serve cannot start.', ...faults].join('\n- '));
   }
   const { db } = environment;
-  if (settings.boundaries) await importBoundaries(db, [settings.boundaries]);
+  await applyBoundariesSetting(environment);
   await writeFact(db, 'usedBy', 'serve');
   closeOnSignal(await startServer(environment), environment);
 }

@@ -77,5 +77,5 @@ export async function searchPlaces(db, text, origin) {
   const places = tryWords ? await nearestMatches(db, words, origin) : matches;
   return [...places, ...stations.filter((one) => distanceKm(origin, one) < STATION_WITHIN_KM)]
     .sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b))
-    .filter((place, index) => places.findIndex((other) => isSamePlace(place, other)) === index);
+    .filter((place, index, all) => all.findIndex((other) => isSamePlace(place, other)) === index);
 }
