@@ -21,7 +21,8 @@ import Timeline from './common/Timeline';
 function Room({ chat, navigation }) {
   const { t } = useTranslation();
   const { meetupId, meetup, members } = chat;
-  const [sheet, setSheet] = useState(null);
+  // Undefined until one is first opened, so that the room opens without them.
+  const [sheet, setSheet] = useState();
   const openMessageMenu = useCallback((message) => setSheet({ name: 'message', message }), []);
 
   const header = (
@@ -47,7 +48,7 @@ function Room({ chat, navigation }) {
         <Timeline chat={chat} onMenu={openMessageMenu} />
         <RoomFooter chat={chat} onMore={() => setSheet({ name: 'planning' })} />
       </Screen>
-      <RoomSheets chat={chat} sheet={sheet} onChange={setSheet} />
+      {sheet !== undefined && <RoomSheets chat={chat} sheet={sheet} onChange={setSheet} />}
     </KeyboardSafe>
   );
 }

@@ -43,7 +43,8 @@ export default function Timeline({ chat, onMenu }) {
         data={rows}
         keyExtractor={keyOfRow}
         renderItem={renderRow}
-        initialNumToRender={18}
+        initialNumToRender={14}
+        windowSize={6}
         onEndReached={() => sync.loadOlder(chat.meetupId)}
         onEndReachedThreshold={1.5}
         ListFooterComponent={loadingOlder ? <LoadingState style={styles.older} /> : null}

@@ -13,12 +13,16 @@ const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATES
  */
 export function useTimelineScroll(rows) {
   const list = useRef(null);
+  const offset = useRef(0);
   const seeking = useRef({ done: false, timer: null });
   const newestSeq = rows.find((row) => row.message?.seq)?.message.seq ?? 0;
   const [leftAtSeq, setLeftAtSeq] = useState(null);
   const away = leftAtSeq !== null;
 
-  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  function showLatest() {
+    // Even a scroll that moves nothing costs a layout, just when a new bubble is due.
+    if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function seekDivider() {
     const index = list.current?.props.data.findIndex(({ key }) => key === UNREAD_DIVIDER);
@@ -50,14 +54,15 @@ export function useTimelineScroll(rows) {
   }
 
   function onScroll({ nativeEvent }) {
-    const isAway = nativeEvent.contentOffset.y > NEAR_LATEST_PX;
+    offset.current = nativeEvent.contentOffset.y;
+    const isAway = offset.current > NEAR_LATEST_PX;
     if (isAway) seeking.current.done = true;
     if (isAway !== away) setLeftAtSeq(isAway ? newestSeq : null);
   }
 
   useEffect(() => () => clearTimeout(seeking.current.timer), []);
 
-  const justSentKey = rows[0]?.message?.delivery === 'sending' ? rows[0].key : null;
+  const justSentKey = rows[0]?.mine ? rows[0].key : null;
   useEffect(() => {
     if (justSentKey) showLatest();
   }, [justSentKey]);
