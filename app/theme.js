@@ -66,6 +66,15 @@ export const shadows = {
   card: { boxShadow: '0 1px 8px rgba(17, 17, 17, 0.06)' },
   floating: { boxShadow: '0 4px 14px rgba(49, 42, 160, 0.25)' },
 };
+export const fieldBox = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: sizes.button,
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.control,
+  backgroundColor: colors.card,
+};
 export const pressedStyle = { opacity: 0.6 };
 
 // A phone picks a weight by its file's name, a browser by family and number.

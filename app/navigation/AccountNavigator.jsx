@@ -24,15 +24,13 @@ function verifyAfterSignUp() {
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
   return (
-    <>
-      <StackRoot
-        ref={navigationRef}
-        screens={memberScreens}
-        linking={linking}
-        onReady={verifyAfterSignUp}
-      />
+    <StackRoot
+      ref={navigationRef}
+      screens={memberScreens}
+      linking={linking}
+      onReady={verifyAfterSignUp}>
       <SanctionDialog />
-    </>
+    </StackRoot>
   );
 }
 

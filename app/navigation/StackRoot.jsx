@@ -7,7 +7,7 @@ const Stack = createNativeStackNavigator();
 const documentTitle = { formatter: () => 'Beongae' };
 
 /** A headerless stack of `screens`, which maps a route's name to a function giving its component. */
-export default function StackRoot({ screens, ...container }) {
+export default function StackRoot({ screens, children, ...container }) {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={documentTitle} {...container}>
       {/* Inside the container, so that sheets and dialogs can navigate. */}
@@ -17,6 +17,7 @@ export default function StackRoot({ screens, ...container }) {
             <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
+        {children}
       </Portal.Host>
     </NavigationContainer>
   );

@@ -1,39 +1,23 @@
-// nearby
 import { startAreaLists } from './areaLists';
-import { startBrowsing } from './browsing';
-import { startLocation } from './location';
-
-// meetups
-import { startMeetupDetails } from './meetupDetail';
-
-// chat
-import { startChat } from './chat';
-
-// account
 import { startBlocks } from './blocks';
+import { startBrowsing } from './browsing';
+import { startChat } from './chat';
+import { startLocation } from './location';
+import { startMeetupDetails } from './meetupDetail';
 import { startNotificationPermission } from './notificationPermission';
 import { startNotifications } from './notifications';
-
 import { startSocketSession } from './socketSession';
 
 /** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
 const services = [
-  // nearby
   startLocation,
   startAreaLists,
   startBrowsing,
-
-  // meetups
   startMeetupDetails,
-
-  // chat
   startChat,
-
-  // account
   startBlocks,
   startNotificationPermission,
   startNotifications,
-
   // Last, so that the others are listening before the socket connects.
   startSocketSession,
 ];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { colors, radius, spacing } from '../../theme';
 import Button from './Button';
+import Overlay from './Overlay';
 import Text from './Text';
 
 /** A question with two answers. The caller hides it, so it can stay up while `loading`. */
@@ -21,33 +21,27 @@ export default function ConfirmDialog({
   if (!visible) return null;
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text variant="heading">{title}</Text>
-          {message ? <Text color="textSoft">{message}</Text> : null}
-          <View style={styles.answers}>
-            <Button
-              variant="outline"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={onClose}
-              style={styles.answer}
-            />
-            <Button
-              variant={danger ? 'danger' : 'primary'}
-              label={confirmLabel ?? t('common.confirm')}
-              loading={loading}
-              onPress={onConfirm}
-              style={styles.answer}
-            />
-          </View>
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Overlay onClose={onClose} contentContainerStyle={styles.dialog}>
+      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <Text variant="heading">{title}</Text>
+        {message ? <Text color="textSoft">{message}</Text> : null}
+        <View style={styles.answers}>
+          <Button
+            variant="outline"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onClose}
+            style={styles.answer}
+          />
+          <Button
+            variant={danger ? 'danger' : 'primary'}
+            label={confirmLabel ?? t('common.confirm')}
+            loading={loading}
+            onPress={onConfirm}
+            style={styles.answer}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 

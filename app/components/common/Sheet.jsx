@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
 import IconButton from './IconButton';
 import KeyboardSafe from './KeyboardSafe';
+import Overlay from './Overlay';
 import Text from './Text';
 
 /**
@@ -17,36 +17,29 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
   if (!visible) return null;
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.modal}
-        contentContainerStyle={styles.frame}>
-        <KeyboardSafe style={styles.dock}>
-          <View
-            role="dialog"
-            aria-label={title ?? t('common.more')}
-            style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
-            <View style={styles.header}>
-              <Text variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.fitted]}>{children}</View>
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+    <Overlay onClose={onClose} style={styles.modal} contentContainerStyle={styles.frame}>
+      <KeyboardSafe style={styles.dock}>
+        <View
+          role="dialog"
+          aria-label={title ?? t('common.more')}
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
+          <View style={styles.header}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-        </KeyboardSafe>
-      </Modal>
-    </Portal>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.fitted]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardSafe>
+    </Overlay>
   );
 }
 

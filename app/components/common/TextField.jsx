@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
-import { colors, fonts, radius, sizes, spacing } from '../../theme';
+import { colors, fieldBox, fonts, sizes, spacing } from '../../theme';
 import Field from './Field';
 import Icon from './Icon';
 import Text from './Text';
@@ -32,7 +32,7 @@ export default function TextField({
 
   return (
     <Field label={label} aside={counter} hint={hint} error={error} style={style}>
-      <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
+      <View style={[fieldBox, focused && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} size={20} color="muted" style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -57,14 +57,6 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   icon: { marginLeft: spacing.md },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '../../../theme';
+import { fieldBox } from '../../../theme';
 import Field from '../../common/Field';
 import IconButton from '../../common/IconButton';
 import Text from '../../common/Text';
@@ -8,7 +8,7 @@ import Text from '../../common/Text';
 export default function Stepper({ value, text, onChange, min, max, step, less, more, ...field }) {
   return (
     <Field {...field}>
-      <View style={styles.box}>
+      <View style={fieldBox}>
         <IconButton
           icon="minus"
           size={20}
@@ -34,14 +34,5 @@ export default function Stepper({ value, text, onChange, min, max, step, less, m
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
   value: { flex: 1 },
 });
