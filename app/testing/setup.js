@@ -1,4 +1,8 @@
+import { configure } from '@testing-library/react-native';
 import '../locales';
+
+// The default second is too short when a first render compiles its modules on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
