@@ -34,7 +34,7 @@ export const colors = {
   composer: '#E5E5EC',
   placeholderOnFill: '#5F5F66',
 
-  mapBorder: 'rgba(106, 105, 128, 0.35)',
+  mapBorder: 'rgba(106, 105, 128, 0.2)',
   mapHighlight: 'rgba(79, 70, 229, 0.18)',
   mapCircle: 'rgba(79, 70, 229, 0.05)',
 };

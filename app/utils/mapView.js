@@ -73,7 +73,9 @@ const NAME_GAP_PX = { x: 62, y: 26 };
 export function namesThatFit(names, { width, height }) {
   const kept = [];
   for (const name of names) {
-    const inView = name.x > 0 && name.x < width && name.y > 0 && name.y < height;
+    const inView =
+      Math.abs(name.x - width / 2) < (width - NAME_GAP_PX.x) / 2 &&
+      Math.abs(name.y - height / 2) < (height - NAME_GAP_PX.y) / 2;
     const collides = ({ x, y }) =>
       Math.abs(x - name.x) < NAME_GAP_PX.x && Math.abs(y - name.y) < NAME_GAP_PX.y;
     if (inView && !kept.some(collides)) kept.push(name);

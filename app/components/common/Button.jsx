@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colors, radius, sizes, spacing, typography } from '../../theme';
+import Icon from './Icon';
 
 const VARIANTS = {
   primary: { mode: 'contained' },
@@ -18,6 +19,7 @@ export default function Button({
   variant = 'primary',
   small = false,
   loading = false,
+  icon,
   onPress,
   style,
   ...button
@@ -25,12 +27,13 @@ export default function Button({
   return (
     <PaperButton
       {...VARIANTS[variant]}
+      icon={icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
       loading={loading}
       onPress={loading ? undefined : onPress}
       maxFontSizeMultiplier={1.5}
       style={[styles.button, style]}
       contentStyle={{ minHeight: small ? sizes.touch : sizes.button }}
-      labelStyle={small ? [typography.label, !button.icon && styles.snug] : typography.subheading}
+      labelStyle={small ? [typography.label, !icon && styles.snug] : typography.subheading}
       {...button}>
       {children}
     </PaperButton>

@@ -79,7 +79,7 @@ export default function LeafletMap(props) {
           <Outlines map={map} features={props.highlighted} look={mapLook.highlight} />
           <Circles map={map} circles={circlesToDraw(props.circles, userDot)} />
           {userDot && (
-            <Placed map={map} point={userDot} zIndexOffset={1000}>
+            <Placed map={map} point={userDot} zIndexOffset={-500}>
               <UserDot label={t('nearby.map.you')} />
             </Placed>
           )}

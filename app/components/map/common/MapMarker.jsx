@@ -3,12 +3,15 @@ import { categoryLooks, colors, pressedStyle, radius, shadows, sizes } from '../
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 
+const PLACE_LOOK = { icon: 'map-marker', color: colors.primary };
+const COUNT_LOOK = { color: colors.textSoft };
+
 /** A pin or a count, in the middle of a 44 px target. */
 export function MapMarker({ marker: { ids, category, label }, onPress }) {
-  const { icon = 'map-marker', color = colors.primary } = categoryLooks[category] ?? {};
+  const { icon, color } = ids.length > 1 ? COUNT_LOOK : (categoryLooks[category] ?? PLACE_LOOK);
   const face = (
     <View style={[styles.disc, { backgroundColor: color }]}>
-      {ids.length > 1 ? (
+      {!icon ? (
         <Text variant="label" color="onPrimary" allowFontScaling={false}>
           {ids.length}
         </Text>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../../stores/connection';
@@ -21,10 +22,12 @@ export function useCreateAction() {
   };
 }
 
-export default function CreateButton() {
+function CreateButton() {
   const create = useCreateAction();
   return <Button {...create} style={[styles.floating, !create.disabled && shadows.floating]} />;
 }
+
+export default memo(CreateButton);
 
 const styles = StyleSheet.create({
   floating: {

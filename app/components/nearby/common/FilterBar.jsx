@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../../rules/limits.js';
@@ -20,6 +21,19 @@ function originText({ id, areas }, demoSpot, t) {
   return areas.length > 1 ? t('nearby.scope.fromCenters') : '';
 }
 
+// Paper's chips are slow to draw, so a tap redraws only those that it changes.
+const CategoryChip = memo(function CategoryChip({ category, selected }) {
+  const { t } = useTranslation();
+  const label = t(`common.categories.${category ?? 'all'}`);
+  return <Chip label={label} selected={selected} onPress={() => setFilters({ category })} />;
+});
+
+const ToggleChip = memo(function ToggleChip({ name, selected }) {
+  const { t } = useTranslation();
+  const toggle = () => setFilters({ [name]: !selected });
+  return <Chip small label={t(`nearby.filters.${name}`)} selected={selected} onPress={toggle} />;
+});
+
 /** Where, when and what to look for. Home and the map share it, and its state. */
 export default function FilterBar({ scope, filters }) {
   const { t } = useTranslation();
@@ -41,11 +55,10 @@ export default function FilterBar({ scope, filters }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.categories}>
         {[null, ...CATEGORIES].map((category) => (
-          <Chip
+          <CategoryChip
             key={category ?? 'all'}
-            label={t(`common.categories.${category ?? 'all'}`)}
+            category={category}
             selected={category === filters.category}
-            onPress={() => setFilters({ category })}
           />
         ))}
       </ScrollView>
@@ -54,13 +67,7 @@ export default function FilterBar({ scope, filters }) {
           {originText(scope, demoSpot, t)}
         </Text>
         {['canJoin', 'soon'].map((name) => (
-          <Chip
-            key={name}
-            small
-            label={t(`nearby.filters.${name}`)}
-            selected={filters[name]}
-            onPress={() => setFilters({ [name]: !filters[name] })}
-          />
+          <ToggleChip key={name} name={name} selected={filters[name]} />
         ))}
       </View>
     </View>

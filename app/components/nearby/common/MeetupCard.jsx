@@ -48,33 +48,31 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
         <CategoryTile category={category} />
       </View>
       <View style={styles.body}>
-        <View style={styles.top}>
-          <View style={styles.texts}>
-            <Text variant="subheading" color={over ? 'muted' : 'text'} numberOfLines={2}>
-              {title}
+        <View style={styles.line}>
+          <Text
+            variant="subheading"
+            color={over ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </Text>
+          {!over && <Countdown to={startAt} align="right" style={styles.countdown} />}
+        </View>
+        <View style={styles.line}>
+          <View style={styles.place}>
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.placeName}>
+              {placeName}
             </Text>
-            <View style={styles.place}>
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.placeName}>
-                {placeName}
-              </Text>
-              {km !== null && (
-                <Text variant="caption" color="muted">
-                  {`\u00A0· ${formatDistance(km)}`}
-                </Text>
-              )}
-            </View>
-          </View>
-          <View style={styles.when}>
-            {!over && <Countdown to={startAt} align="right" />}
-            {seoulDate(startAt) !== seoulDate(minute) && (
-              <Text variant="caption" color="muted" align="right">
-                {formatDay(startAt, minute)}
-              </Text>
+            {km !== null && (
+              <Text
+                variant="caption"
+                color="muted"
+                style={styles.distance}>{`\u00A0· ${formatDistance(km)}`}</Text>
             )}
-            <Text variant="caption" color="muted" align="right">
-              {formatTime(startAt)}
-            </Text>
           </View>
+          <Text variant="caption" color="muted">
+            {formatTime(startAt)}
+          </Text>
         </View>
         <View style={styles.badges}>
           {over ? (
@@ -85,6 +83,9 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
               icon="account-multiple"
               label={t(status === 'full' ? 'nearby.card.seatsFull' : 'nearby.card.seats', seats)}
             />
+          )}
+          {seoulDate(startAt) !== seoulDate(minute) && (
+            <Badge icon="calendar-blank-outline" label={formatDay(startAt, minute)} />
           )}
           {standing && (
             <Badge
@@ -105,11 +106,17 @@ export default memo(MeetupCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  body: { flex: 1, gap: spacing.sm },
-  top: { flexDirection: 'row', gap: spacing.sm },
-  texts: { flex: 1, gap: 2 },
-  place: { flexDirection: 'row' },
+  body: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flex: 1 },
+  countdown: { maxWidth: '50%' },
+  place: { flexDirection: 'row', flex: 1, minWidth: '60%' },
   placeName: { flexShrink: 1 },
-  when: { maxWidth: '45%' },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  distance: { flexShrink: 0 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

@@ -12,7 +12,7 @@ import MeetupCard from './MeetupCard';
 import PullToRefresh from './PullToRefresh';
 import { useSteadyRows } from './useSteadyRows';
 
-const CARDS_PER_SCREEN = 6;
+const CARDS_PER_SCREEN = 5;
 // Once the list is scrolled, a card that arrives above must not push the visible ones down.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: spacing.lg };
 
@@ -56,7 +56,7 @@ function SteadyList({ nearby, header }) {
       renderItem={renderRow}
       initialNumToRender={CARDS_PER_SCREEN}
       maxToRenderPerBatch={CARDS_PER_SCREEN}
-      windowSize={7}
+      windowSize={5}
       maintainVisibleContentPosition={KEEP_PLACE}
       ListHeaderComponent={
         <>

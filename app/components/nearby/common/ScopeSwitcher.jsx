@@ -18,7 +18,7 @@ import LocationProblem from '../../neighborhood/common/LocationProblem';
 function nameOf({ id, areas }, t) {
   if (id === 'here') return t('nearby.scope.here');
   if (areas.length === 1) return areas[0].name;
-  return t(areas.length === 0 ? 'nearby.scope.none' : 'nearby.scope.all');
+  return t(areas.length === 0 ? 'nearby.scope.none' : 'nearby.scope.both');
 }
 
 function Choices({ scope, onClose }) {

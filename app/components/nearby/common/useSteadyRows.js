@@ -1,6 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 const SETTLE_MS = 500;
+// A touch whose view is removed never reports its end.
+const LONGEST_TOUCH_MS = 10_000;
 
 /**
  * Keeps rows in their places while the list is touched or moving. What they show stays live; rows
@@ -12,11 +14,16 @@ export function useSteadyRows(rows) {
   const timer = useRef(null);
   useEffect(() => () => clearTimeout(timer.current), []);
 
+  function letGo() {
+    touching.current = false;
+    setHeld(null);
+  }
+
   function hold(isTouching) {
     touching.current = isTouching;
     clearTimeout(timer.current);
     setHeld((current) => current ?? rows);
-    if (!isTouching) timer.current = setTimeout(() => setHeld(null), SETTLE_MS);
+    timer.current = setTimeout(letGo, isTouching ? LONGEST_TOUCH_MS : SETTLE_MS);
   }
 
   const steady = useMemo(() => {
