@@ -5,7 +5,7 @@ import { isUtf8 } from 'node:buffer';
  * `bytes` may be only the start of a file, so its last character may be cut.
  */
 export function encodingOf(bytes) {
-  if (bytes.subarray(0, 200).includes(0)) return 'utf-16';
+  if (['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return 'utf-16';
   const wholeCharacters = bytes.subarray(0, bytes.findLastIndex((byte) => byte < 0x80) + 1);
   return isUtf8(wholeCharacters) ? 'utf-8' : 'cp949';
 }

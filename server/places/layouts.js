@@ -71,6 +71,13 @@ export function layoutOf(header) {
     columns.lat === undefined && 'latitude (위도 or lat)',
     columns.lng === undefined && 'longitude (경도 or lng)',
   ].filter(Boolean);
-  const width = header.findLastIndex((heading) => heading.trim() !== '') + 1;
-  return { columns, nameField, describe: LAYOUTS[nameField], missing, width };
+  const namedWidth = header.findLastIndex((heading) => heading.trim() !== '') + 1;
+  return {
+    columns,
+    nameField,
+    describe: LAYOUTS[nameField],
+    missing,
+    width: header.length,
+    namedWidth,
+  };
 }

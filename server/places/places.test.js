@@ -79,6 +79,8 @@ test('the same list adds nothing again, however it was saved', async () => {
   const reports = await importText(
     `\ufeff${SHOPS.replaceAll('\n', '\r\n')}`,
     SHOPS.normalize('NFD'),
+    SHOPS.replace('위도', '위도,').replace(/\d$/gm, '$&,unnamed'),
+    SHOPS.replace('똠얌집', '똠얌집\0\0').replace('37.554', '３７.５５４'),
     iconv.encode(separatedBy('\t'), 'utf-16'),
     separatedBy(';').replace(/(\d)\.(\d)/g, '$1,$2'),
     `마포구 상가 목록\n\n${SHOPS.replaceAll('\n', ',,\n')}\n,,,\n`

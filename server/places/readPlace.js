@@ -7,7 +7,7 @@ const EMPTY = /^(NA|N\/A|#N\/A|NaN|nan|NULL|null|None|\\N|-)$/;
 const NUMBER = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 
 function cleanCell(cell = '') {
-  const text = cleanText(cell.replace(/\u200b/g, '').replace(/\s+/g, ' '));
+  const text = cleanText(cell.replace(/\u200b/g, '').replace(/[\s\p{Cc}]+/gu, ' '));
   return EMPTY.test(text) ? '' : text;
 }
 
@@ -15,7 +15,7 @@ function cleanCell(cell = '') {
 const readDegrees = (text) => (NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN);
 
 function readPoint(field) {
-  const [latText, lngText] = [field('lat'), field('lng')];
+  const [latText, lngText] = ['lat', 'lng'].map((name) => field(name).normalize('NFKC'));
   if (!latText || !lngText) return { fault: 'no coordinates' };
   const point = { lat: readDegrees(latText), lng: readDegrees(lngText) };
   const fault = Number.isNaN(point.lat + point.lng)
@@ -25,15 +25,15 @@ function readPoint(field) {
 }
 
 function nameFault(name) {
-  if (/[\ufffd\0]/.test(name)) return 'a name with damaged characters';
+  if (name.includes('\ufffd')) return 'a name with damaged characters';
   if (!textFault(name, TEXT_LENGTH.placeName)) return null;
   return `a name of over ${TEXT_LENGTH.placeName.max} characters`;
 }
 
 /** One row as `{ place }`, as `{ fault, found? }`, or as `{}` when people do not meet there. */
-export function readPlace(cells, { columns, nameField, describe, width }) {
+export function readPlace(cells, { columns, nameField, describe, width, namedWidth }) {
   // A stray or lost separator shifts every later cell into the wrong column.
-  if (cells.length < width || cells.slice(width).some((cell) => cell.trim() !== '')) {
+  if (cells.length < namedWidth || cells.slice(width).some((cell) => cell.trim() !== '')) {
     return { fault: `${cells.length} columns where the header has ${width}` };
   }
   const field = (name) => cleanCell(cells[columns[name]]);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { distanceKm } from '../../rules/distance.js';
-import { searchTerm } from './spelling.js';
+import { FRAGMENT_LENGTH, searchTerm } from './spelling.js';
 import { spotOf } from './spot.js';
 
 const MATCHES = 20;
@@ -34,10 +34,12 @@ const amongNearest = (terms, origin) => sql`
   ) as nearest
   where ${containsAll(terms)} limit ${sql.lit(MATCHES)}`;
 
+// A prefix holds only letters and digits, so it needs no escaping.
+const toLexeme = (prefix) => `'${prefix}'${[...prefix].length < FRAGMENT_LENGTH ? ':*' : ''}`;
+
 /** Sorts every match in the country, which is quick for a rare term. */
 function amongAll(terms, origin) {
-  // Prefixes hold only letters and digits.
-  const query = terms.flatMap(({ prefixes }) => prefixes.map((one) => `'${one}':*`)).join(' & ');
+  const query = terms.flatMap(({ prefixes }) => prefixes.map(toLexeme)).join(' & ');
   return sql`
     with matches as materialized (
       select id, spot from places

@@ -3,8 +3,7 @@ import { disassemble } from 'es-hangul';
 // A name is searched in two forms. Its spelling is the keys that type it (합정: ㅎㅏㅂㅈㅓㅇ), so
 // that a syllable still being typed matches. Its initials are each syllable's first key (ㅎㅈ).
 
-const FRAGMENT_LENGTH = 5;
-const SHORTEST_USEFUL_TAIL = 4;
+export const FRAGMENT_LENGTH = 5;
 
 // A phone's 천지인 keyboard shows ㆍ and ᆢ while a vowel is half made.
 const IGNORED = /[^\p{L}\p{N}]|[ㆍᆢ]/gu;
@@ -63,9 +62,12 @@ export function searchTerm(text) {
         .map((key) => [key]);
   if (groups.length === 0) return null;
   const [first, ...rest] = fragmentsOf(groups);
+  // The index skips through whole fragments, but reads every place under a shorter one.
+  const whole = rest.filter(({ length }) => length === FRAGMENT_LENGTH);
+  const tail = rest.filter(({ length }) => length === FRAGMENT_LENGTH - 1);
   return {
     column: isSpelled ? 'spelling' : 'initials',
     keys: groups.flat().join(''),
-    prefixes: [first, ...rest.filter(({ length }) => length >= SHORTEST_USEFUL_TAIL)],
+    prefixes: [first, ...(whole.length > 0 ? whole : tail)],
   };
 }
