@@ -4,6 +4,7 @@ import { useChat, useChats, useChatSync } from '../../stores/chat';
 import { useRoomPresence } from '../../stores/chatRoom';
 import { useOnline } from '../../stores/connection';
 import { openTab } from '../../stores/navigation';
+import { useMe } from '../../stores/session';
 import { titleOf } from '../../utils/chatWording';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
@@ -21,9 +22,12 @@ import Timeline from './common/Timeline';
 function Room({ chat, navigation }) {
   const { t } = useTranslation();
   const { meetupId, meetup, members } = chat;
+  const myId = useMe()?.id;
+  const myArrival = members.find(({ id }) => id === myId)?.arrival;
   // Undefined until one is first opened, so that the room opens without them.
   const [sheet, setSheet] = useState();
   const openMessageMenu = useCallback((message) => setSheet({ name: 'message', message }), []);
+  const openPlanning = useCallback(() => setSheet({ name: 'planning' }), []);
 
   const header = (
     <ScreenHeader
@@ -46,7 +50,7 @@ function Room({ chat, navigation }) {
         <PlanCard chat={chat} onPress={() => setSheet({ name: 'plan' })} />
         <OfflineBanner />
         <Timeline chat={chat} onMenu={openMessageMenu} />
-        <RoomFooter chat={chat} onMore={() => setSheet({ name: 'planning' })} />
+        <RoomFooter meetup={meetup} myArrival={myArrival} onMore={openPlanning} />
       </Screen>
       {sheet !== undefined && <RoomSheets chat={chat} sheet={sheet} onChange={setSheet} />}
     </KeyboardSafe>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ARRIVALS, isArrivalOpen } from '../../../../rules/chat.js';
@@ -39,7 +40,7 @@ function ArrivalChips({ meetupId, mine }) {
 }
 
 /** The composer with what belongs above it, or the reason why the member cannot write. */
-export default function RoomFooter({ chat: { meetupId, meetup, members }, onMore }) {
+function RoomFooter({ meetup, myArrival, onMore }) {
   const { t } = useTranslation();
   const me = useMe();
   const silence = useSilence(meetup);
@@ -60,10 +61,9 @@ export default function RoomFooter({ chat: { meetupId, meetup, members }, onMore
     );
   }
 
-  const myArrival = members.find(({ id }) => id === me?.id)?.arrival;
   return (
     <>
-      {arrivalOpen && <ArrivalChips meetupId={meetupId} mine={myArrival} />}
+      {arrivalOpen && <ArrivalChips meetupId={meetup.id} mine={myArrival} />}
       {closesAt && (
         <Notice
           tone="neutral"
@@ -72,10 +72,12 @@ export default function RoomFooter({ chat: { meetupId, meetup, members }, onMore
           style={styles.closing}
         />
       )}
-      <Composer meetupId={meetupId} onMore={live ? onMore : undefined} />
+      <Composer meetupId={meetup.id} onMore={live ? onMore : undefined} />
     </>
   );
 }
+
+export default memo(RoomFooter);
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
