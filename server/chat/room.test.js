@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { setMeetupHidden } from '../meetups/closing.js';
+import { setMeetupHidden } from '../meetups/hiding.js';
 import { openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { setMessageHidden } from './moderation.js';

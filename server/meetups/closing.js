@@ -1,7 +1,7 @@
 import { postSystemLine } from '../chat/systemLines.js';
 import { notify } from '../notifications/notify.js';
 import { announceAccounts, updateMeetup } from './changes.js';
-import { lockHostedMeetup, lockMeetup } from './locks.js';
+import { lockHostedMeetup } from './locks.js';
 import { refuse } from './refusals.js';
 import { rejectPendingRequests } from './seats.js';
 
@@ -19,11 +19,4 @@ export async function cancelMeetup(work, meetupId, hostId) {
   const meetup = await lockHostedMeetup(work, meetupId, hostId);
   if (meetup.status === 'ended') throw refuse('meetup_ended');
   if (meetup.status !== 'cancelled') await cancelLockedMeetup(work, meetup);
-}
-
-/** A moderator's action, and its undoing. */
-export async function setMeetupHidden(work, meetupId, hidden) {
-  const meetup = await lockMeetup(work, meetupId);
-  await updateMeetup(work, meetup, { hiddenAt: hidden ? new Date(work.now) : null });
-  announceAccounts(work, meetup.memberIds);
 }

@@ -9,28 +9,31 @@ export const ageAndGender = ({ birthDate, gender }, now) => ({
   gender,
 });
 
-/** The person that `rules/joining.js` judges. The phone gets the same in `GET /api/me`. */
-export async function readEligibility(db, user, now) {
-  const [neighborhoods, participations] = await Promise.all([
-    readNeighborhoods(db, user.id),
-    db
-      .selectFrom('participations')
-      .innerJoin('meetups', 'meetups.id', 'meetupId')
-      .select(['meetupId', 'state'])
-      .where('userId', '=', user.id)
-      .where('endAt', '>', new Date(now))
-      .where('cancelledAt', 'is', null)
-      .where('hiddenAt', 'is', null)
-      .execute(),
-  ]);
+/** The live meetups that a user is in, has asked to join, and may not join again. */
+export async function readMeetupIds(db, userId, now) {
+  const participations = await db
+    .selectFrom('participations')
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .select(['meetupId', 'state'])
+    .where('userId', '=', userId)
+    .where('endAt', '>', new Date(now))
+    .where('cancelledAt', 'is', null)
+    .where('hiddenAt', 'is', null)
+    .execute();
   const meetupIdsIn = (...states) =>
     participations.filter(({ state }) => states.includes(state)).map(({ meetupId }) => meetupId);
   return {
-    ...ageAndGender(user, now),
-    status: standingOf(user, now),
-    neighborhoods,
     activeMeetupIds: meetupIdsIn('joined'),
     pendingMeetupIds: meetupIdsIn('pending'),
     barredMeetupIds: meetupIdsIn('rejected', 'removed'),
   };
+}
+
+/** The person that `rules/joining.js` judges. The phone gets the same in `GET /api/me`. */
+export async function readEligibility(db, user, now) {
+  const [neighborhoods, meetupIds] = await Promise.all([
+    readNeighborhoods(db, user.id),
+    readMeetupIds(db, user.id, now),
+  ]);
+  return { ...ageAndGender(user, now), status: standingOf(user, now), neighborhoods, ...meetupIds };
 }

@@ -1,6 +1,6 @@
 import { announceAccountChange, updateUser } from '../accounts/users.js';
 import { setMessageHidden } from '../chat/moderation.js';
-import { setMeetupHidden } from '../meetups/closing.js';
+import { setMeetupHidden } from '../meetups/hiding.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
 import { forgetDevices } from '../notifications/devices.js';
 import { readPhoto, setPhoto } from '../photos/photos.js';

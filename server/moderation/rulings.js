@@ -12,27 +12,33 @@ const refuseRuling = defineRefusals({
   action_unavailable: [409, 'This action is not open on this report.'],
 });
 
-async function lockAccountsOf(db, userId) {
-  const user = await findUser(db, userId);
-  if (user.phoneHash) await lockPhoneHash(db, user.phoneHash);
-  return db
-    .selectFrom('users')
-    .selectAll()
-    .where(isSamePerson(user))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+/**
+ * Locks and returns every account of the report's subject. A reported meetup's members are locked
+ * in the same step, to keep the lock order, because showing it again counts their meetups.
+ */
+async function lockAccountsOf(db, { subjectId, targetId }) {
+  const subject = await findUser(db, subjectId);
+  if (subject.phoneHash) await lockPhoneHash(db, subject.phoneHash);
+  const accounts = await db.selectFrom('users').select('id').where(isSamePerson(subject)).execute();
+  const accountIds = accounts.map(({ id }) => id);
+  const meetup = await db
+    .selectFrom('meetups')
+    .select('memberIds')
+    .where('id', '=', targetId)
+    .executeTakeFirst();
+  const users = await lockRows(db, 'users', [...accountIds, ...(meetup?.memberIds ?? [])]);
+  return users.filter(({ id }) => accountIds.includes(id));
 }
 
 /** `subject` is the reported account; `account` is the one that the same person has now. */
 async function lockCase({ db }, moderatorId, reportId) {
   const filed = await db
     .selectFrom('reports')
-    .select('subjectId')
+    .select(['subjectId', 'targetId'])
     .where('id', '=', reportId)
     .executeTakeFirst();
   if (!filed) throw refuseRuling('not_found');
-  const accounts = filed.subjectId ? await lockAccountsOf(db, filed.subjectId) : [];
+  const accounts = filed.subjectId ? await lockAccountsOf(db, filed) : [];
   if (accounts.some(({ id }) => id === moderatorId)) throw refuseRuling('own_report');
   const [report] = await lockRows(db, 'reports', [reportId]);
   return {

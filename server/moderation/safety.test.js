@@ -145,6 +145,21 @@ describe('rulings', () => {
     assert.equal((await outsider.get(path)).status, 'open');
   });
 
+  test('undoing a hide puts nobody in a fourth meetup', async () => {
+    for (const [busyRole, expected] of [
+      ['guest', { status: 'open', participantCount: 1 }],
+      ['host', { status: 'cancelled', participantCount: 2 }],
+    ]) {
+      const { [busyRole]: busy, meetup, path } = await hostAndGuest();
+      const report = await ruleOn(moderator, await reportOn(moderator, 'meetup', meetup), 'hide');
+      for (const durationMin of [30, 60, 90]) await busy.host({ title: '다른 모임', durationMin });
+      await undo(report);
+      const { status, participantCount } = await busy.get(path);
+      assert.deepEqual({ status, participantCount }, expected);
+      assert.equal((await busy.get('/api/me')).activeMeetupIds.length, 3);
+    }
+  });
+
   test('an upheld report costs five points once, and an undo gives back what it took', async () => {
     for (const [before, lowered] of [
       [50, 45],

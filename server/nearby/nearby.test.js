@@ -3,7 +3,7 @@ import { after, before, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
 import { fromSeoulWallClock } from '../../rules/seoulTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { setMeetupHidden } from '../meetups/closing.js';
+import { setMeetupHidden } from '../meetups/hiding.js';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
