@@ -7,6 +7,9 @@ export const createSession = async (phone, code) =>
 
 export const renewToken = async () => (await client.post('/auth/renew')).data.token;
 
+export const revokeToken = (token) =>
+  client.delete('/auth/session', { headers: { Authorization: `Bearer ${token}` } });
+
 export const fetchMe = async () => (await client.get('/me')).data;
 
 export const createProfile = async (profile) => (await client.put('/me/profile', profile)).data;

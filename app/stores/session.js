@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
-import { setToken } from '../api/client';
+import { getToken, setToken } from '../api/client';
 import * as sessionApi from '../api/session';
 import { accountStorage, eraseAccountStorage, reopenAccountStorage } from '../caching/storage';
 import { forgetOpenedLink } from '../device/openedLink';
@@ -107,8 +107,12 @@ async function closeSession({ keepData }) {
   await Promise.all([tokenStore.erase(), keepData || eraseAccountStorage(accountId)]);
 }
 
+/** The phone signs out at once, and does not wait to hear whether the server revoked the token. */
 export function signOut() {
-  return closeSession({ keepData: false });
+  const token = getToken();
+  const closing = closeSession({ keepData: false });
+  sessionApi.revokeToken(token).catch(() => {});
+  return closing;
 }
 
 /** The server ended the session. After mere expiry, drafts and the outbox wait for a sign-in. */

@@ -20,6 +20,7 @@ const BLANK_PROFILE = {
   bio: '',
   notificationSettings: {},
   newNeighborhoodTimes: '[]',
+  endedSessions: {},
 };
 
 export async function deleteAccount(work, userId) {

@@ -82,6 +82,8 @@ export default async function signInRoutes(api) {
         response: { 200: tokenSchema },
       },
     },
-    async ({ viewer }) => ({ token: tokens.sign({ sub: viewer.id, role: viewer.role }) })
+    async ({ viewer, claims }) => ({
+      token: tokens.sign({ sub: viewer.id, role: viewer.role, sid: claims.sid }),
+    })
   );
 }

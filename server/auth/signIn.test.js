@@ -137,11 +137,14 @@ describe('codes', () => {
   for (const [fault, misbehave] of Object.entries({
     refuses: (response) => response.writeHead(500).end(),
     'hangs up': (response) => response.destroy(),
-    'never answers': () => {},
+    'outlasts the timeout': (response, patience) => patience.abort(),
   })) {
-    test(`a gateway that ${fault} gives a clear error, and no wait`, async () => {
+    test(`a gateway that ${fault} gives a clear error, and no wait`, async (t) => {
+      const patience = new AbortController();
+      const timeout = t.mock.method(AbortSignal, 'timeout');
+      timeout.mock.mockImplementationOnce(() => patience.signal);
       const phone = newPhone();
-      gateway.answerNextWith(misbehave);
+      gateway.answerNextWith((response) => misbehave(response, patience));
       const { status, body } = await askForCode(phone);
       assert.deepEqual([status, body.error.code], [503, 'sms_failed']);
       assert.equal((await askForCode(phone)).status, 200);
@@ -222,6 +225,22 @@ describe('tokens', () => {
     await server.restart();
     assert.equal(await person.refusalOf('GET', '/api/me'), 'session_expired');
     assert.equal((await server.caller(token).get('/api/me')).id, person.id);
+  });
+
+  test('signing out ends that session and its renewals, and no other', async () => {
+    const phone = await server.person();
+    const renewed = server.caller((await phone.post('/api/auth/renew')).token);
+    const tablet = server.caller(server.services.tokens.sign({ sub: phone.id }));
+    const [socket, tabletSocket] = [await phone.connect(), await tablet.connect()];
+    await renewed.delete('/api/auth/session');
+
+    assert.deepEqual(await socket.hears('session:ended'), { code: 'signed_out' });
+    await assert.rejects(phone.connect(), ({ data }) => data.code === 'signed_out');
+    assert.deepEqual(await tabletSocket.emitWithAck('watch_areas', { areas: [] }), {});
+    await tablet.delete('/api/auth/session');
+    for (const caller of [phone, renewed, tablet]) {
+      assert.equal(await caller.refusalOf('GET', '/api/me'), 'signed_out');
+    }
   });
 
   test('the role in a token grants nothing', async () => {

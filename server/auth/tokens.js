@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { DAY_MS } from '../../rules/time.js';
 import { refuseAccess } from './access.js';
 
-const TOKEN_LIFETIME_MS = 30 * DAY_MS;
+export const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 
 export function createTokens({ secret, clock }) {
   const signClaims = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });
@@ -15,9 +16,12 @@ export function createTokens({ secret, clock }) {
   });
 
   return {
-    /** `role` is for the app's menus only: the server reads it from the database. */
-    sign: (claims) =>
-      signClaims({ ...claims, exp: Math.floor((clock.now() + TOKEN_LIFETIME_MS) / 1000) }),
+    /**
+     * `sid` names the session: one sign-in, with all its renewals. `role` is for the app's menus
+     * only: the server reads it from the database.
+     */
+    sign: ({ sid = randomUUID(), ...claims }) =>
+      signClaims({ ...claims, sid, exp: Math.floor((clock.now() + TOKEN_LIFETIME_MS) / 1000) }),
 
     read(token) {
       try {

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { requireAccess, requireUnexpired } from './access.js';
+import { refuseAccess, requireAccess, requireUnexpired } from './access.js';
 
 /** SQL for the ids of everyone who blocks, or is blocked by, the user in `column`. */
 export const estrangedFrom = (column) => sql`array(
@@ -10,7 +10,8 @@ export const estrangedFrom = (column) => sql`array(
 
 async function readViewers(db, ids) {
   const { rows } = await sql`
-    select id, role, status, suspended_until, ${estrangedFrom('users.id')} as estranged_ids
+    select id, role, status, suspended_until, ended_sessions,
+      ${estrangedFrom('users.id')} as estranged_ids
     from users where id = any(${ids})`.execute(db);
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.map((id) => byId.get(id));
@@ -18,7 +19,7 @@ async function readViewers(db, ids) {
 
 /**
  * `authorize(claims, level)` returns `{ id, role, status, suspendedUntil, estrangedIds }`, read
- * from the database on every call, so a sanction or a block holds on the very next request.
+ * from the database on every call, so a sanction, a block or a sign-out holds at once.
  * Calls that arrive together share one query; nothing is cached.
  */
 export function createAuthorizer({ db, clock }) {
@@ -29,6 +30,7 @@ export function createAuthorizer({ db, clock }) {
   return async (claims, level) => {
     requireUnexpired(claims, clock.now());
     const viewer = await viewers.load(claims.sub);
+    if (viewer?.endedSessions[claims.sid]) throw refuseAccess('signed_out');
     requireAccess(level, viewer, clock.now());
     return viewer;
   };

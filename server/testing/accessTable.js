@@ -65,6 +65,7 @@ export function accessTable(scene) {
     'POST /api/auth/code': [anyone, { body: { phone: scene.phone } }],
     'POST /api/auth/session': [anyone, { body: { phone: scene.phone, code: '000000' } }],
     'POST /api/auth/renew': [accounts],
+    'DELETE /api/auth/session': [accounts],
 
     'GET /api/me': [accounts],
     'PUT /api/me/profile': [active({ ...accounts, noProfile: ok }), { body: ADULT }],

@@ -73,6 +73,10 @@ export default [
   )`,
   `create index device_tokens_by_user on device_tokens (user_id)`,
 
+  // Each signed-out session's id, and when its last token expires. It sits on the row that every
+  // request reads anyway, so checking it takes no lookup.
+  `alter table users add column ended_sessions jsonb not null default '{}'`,
+
   `alter table users add column purged_at timestamptz`,
   `create index users_to_purge on users (deleted_at) where status = 'deleted' and purged_at is null`,
   `create index users_to_forget on users (deleted_at)
