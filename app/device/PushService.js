@@ -19,16 +19,19 @@ export function createPushService() {
   let handler = null;
   const showings = new Map();
   const toAcknowledge = new Set();
-  let acknowledging;
+  let acknowledging = false;
 
-  function acknowledge(id) {
-    if (!handler) return;
+  // Batched behind the request under way, not behind a timer: Android stops those in the background.
+  async function acknowledge(id) {
     toAcknowledge.add(id);
-    acknowledging ??= setTimeout(() => {
-      notificationsApi.markNotificationsSeen([...toAcknowledge]).catch(laterAgain);
+    if (acknowledging) return;
+    acknowledging = true;
+    while (handler && toAcknowledge.size > 0) {
+      const ids = [...toAcknowledge];
       toAcknowledge.clear();
-      acknowledging = undefined;
-    }, 300);
+      await notificationsApi.markNotificationsSeen(ids).catch(laterAgain);
+    }
+    acknowledging = false;
   }
 
   /** Hands a notification to the handler once, by whichever way it comes first. */
@@ -71,7 +74,6 @@ export function createPushService() {
       return () => {
         stops.forEach((stop) => stop());
         handler = null;
-        clearTimeout(acknowledging);
       };
     },
   };

@@ -13,21 +13,22 @@ export function createBannerQueue(open) {
     if (!next || showing || !isAppActive()) return;
     const { topic, route, ...banner } = next.notice;
     waiting.delete(topic);
+    next.settle();
+    if (!next.isStillNews()) return showNext();
     showing = setTimeout(() => {
       showing = undefined;
       showNext();
     }, BANNER_MS);
     showBanner({ ...banner, onPress: () => open(route) });
-    next.settle();
   }
   const stopResuming = onAppResume(showNext);
 
   return {
-    /** Resolves once the notice is shown, or gives way to a newer one on the same topic. */
-    add: (notice) =>
+    /** Resolves once the notice has had its turn, or gives way to a newer one on the same topic. */
+    add: (notice, isStillNews) =>
       new Promise((settle) => {
         waiting.get(notice.topic)?.settle();
-        waiting.set(notice.topic, { notice, settle });
+        waiting.set(notice.topic, { notice, isStillNews, settle });
         showNext();
       }),
     withdraw(id) {

@@ -12,6 +12,11 @@ export const useReportQueue = (status) =>
 
 // The report keeps its place until the next fetch, so that more actions, or an undo, can follow.
 function replaceInPlace(report) {
+  const { subject } = report;
+  const update = (one) => {
+    if (one.id === report.id) return report;
+    return subject && one.subject?.id === subject.id ? { ...one, subject } : one;
+  };
   queryClient.setQueriesData(
     { queryKey: QUEUES },
     (queue) =>
@@ -19,7 +24,7 @@ function replaceInPlace(report) {
         ...queue,
         pages: queue.pages.map((page) => ({
           ...page,
-          items: page.items.map((one) => (one.id === report.id ? report : one)),
+          items: page.items.map(update),
         })),
       }
   );

@@ -60,9 +60,10 @@ export function startNotifications(accountId) {
 
   async function show(notification) {
     if (notification.kind === 'meetup_reminder' && (await reminders.hasRung(notification))) return;
-    if (!isWorthShowing(notification)) return;
+    const isNews = () => isWorthShowing(notification);
+    if (!isNews()) return;
     const notice = toNotice(notification, serverNow());
-    if (isAppActive() || !isTrayAllowed()) await banners.add(notice);
+    if (isAppActive() || !isTrayAllowed()) await banners.add(notice, isNews);
     else await notificationTray.show(notice);
   }
 

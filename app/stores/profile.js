@@ -9,7 +9,7 @@ import { showError } from './toast';
 export const useUserProfile = (userId) =>
   useQuery({ queryKey: ['user', userId], queryFn: () => profileApi.fetchUser(userId) });
 
-/** `role` is hosted or joined. */
+/** `role` is hosted or joined; without it, both. */
 export const useMyMeetups = (role) =>
   usePagedQuery(['myMeetups', role], (cursor) => profileApi.fetchMyMeetups(role, cursor));
 

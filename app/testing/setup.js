@@ -15,6 +15,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-notifications', () => require('./trayStandIn'));
 jest.mock('../api/serverUrl', () => ({ serverUrl: 'http://127.0.0.1' }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

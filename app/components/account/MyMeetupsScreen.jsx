@@ -10,12 +10,12 @@ import Segmented from '../common/Segmented';
 import MyMeetupCard from './common/MyMeetupCard';
 import QueryList from './common/QueryList';
 
-const ROLES = ['joined', 'hosted'];
+const ROLES = ['all', 'joined', 'hosted'];
 
 export default function MyMeetupsScreen({ navigation }) {
   const { t } = useTranslation();
   const [role, setRole] = useState(ROLES[0]);
-  const meetups = useMyMeetups(role);
+  const meetups = useMyMeetups(role === 'all' ? undefined : role);
   const title = t('account.screens.MyMeetups');
 
   return (
@@ -40,7 +40,7 @@ export default function MyMeetupsScreen({ navigation }) {
           icon: 'calendar-blank-outline',
           title: t(`account.meetups.${role}.empty`),
           action: {
-            label: t(`account.meetups.${role}.start`),
+            label: t(role === 'hosted' ? 'nearby.create' : 'chat.list.browse'),
             onPress: () =>
               role === 'hosted' ? navigation.navigate('MeetupForm') : openTab('Home'),
           },

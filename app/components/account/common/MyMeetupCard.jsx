@@ -25,7 +25,7 @@ export default function MyMeetupCard({ meetup, onPress }) {
           {`${formatDayAndTime(meetup.startAt, now)} · ${meetup.placeName}`}
         </Text>
         <View style={styles.badges}>
-          <Badge tone={TONES[state]} label={t(`account.meetups.states.${state}`)} />
+          <Badge tone={TONES[state]} label={t(`meetup.statuses.${state}`)} />
           <Badge
             icon="account-multiple"
             label={`${meetup.participantCount}/${meetup.maxParticipants}`}

@@ -1,0 +1,33 @@
+// Stands in for expo-notifications, whose native modules Jest's Android preset lacks.
+
+/** What the system holds. */
+export const tray = {
+  reset(permission) {
+    Object.assign(tray, { permission, scheduled: new Map(), shown: new Map(), lastTap: null });
+  },
+  ring(identifier) {
+    tray.shown.set(identifier, tray.scheduled.get(identifier));
+    tray.scheduled.delete(identifier);
+  },
+};
+tray.reset({ granted: true });
+
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+
+export const setNotificationHandler = () => {};
+export const setNotificationChannelAsync = async () => {};
+export const getPermissionsAsync = async () => tray.permission;
+export const requestPermissionsAsync = async () => (tray.permission = { granted: true });
+
+export const scheduleNotificationAsync = async (request) =>
+  (request.trigger.date ? tray.scheduled : tray.shown).set(request.identifier, request);
+export const getAllScheduledNotificationsAsync = async () => [...tray.scheduled.values()];
+export const cancelScheduledNotificationAsync = async (id) => tray.scheduled.delete(id);
+export const cancelAllScheduledNotificationsAsync = async () => tray.scheduled.clear();
+export const dismissNotificationAsync = async (id) => tray.shown.delete(id);
+export const dismissAllNotificationsAsync = async () => tray.shown.clear();
+
+export const getLastNotificationResponse = () => tray.lastTap;
+export const clearLastNotificationResponse = () => (tray.lastTap = null);
+export const addNotificationResponseReceivedListener = () => ({ remove() {} });

@@ -1,0 +1,21 @@
+import { button } from './meetups.js';
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** A toast or a notification's banner. */
+export const banner = (page, text) => page.getByRole('alert').filter({ hasText: text });
+
+/** Moves the app to the `hidden` background or the `visible` foreground. */
+export const setVisibility = (page, value) =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+
+/** Fills in the open report sheet, and sends it. */
+export async function sendReport(page, reason, note = '') {
+  await page.getByRole('radio', { name: reason }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill(note);
+  await button(page, 'Send report').click();
+  await banner(page, 'Report sent').click();
+}
