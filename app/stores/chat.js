@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../rules/time.js';
 import { client } from '../api/client';
 import { socket } from '../api/socket';
 import { accountStorage } from '../caching/storage';
+import { isAppActive } from '../device/appState';
 import { createChatSync } from '../sync/chatSync.js';
 import { sortChats, totalUnread } from '../sync/selectors.js';
 import { previewOf, titleOf } from '../utils/chatWording';
@@ -37,7 +38,7 @@ export function useSortedChats() {
 function raiseBanner({ message, chat, isOpen }) {
   // The chat list shows the message by itself.
   const isOnScreen = isOpen || navigationRef.getCurrentRoute()?.name === 'Chats';
-  if (isOnScreen || AppState.currentState === 'background') return;
+  if (isOnScreen || !isAppActive()) return;
   showBanner({
     icon: 'chat-outline',
     title: titleOf(chat.meetup),

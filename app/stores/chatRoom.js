@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { readOnlyReason } from '../../rules/meetupStatus.js';
 import { standingOf } from '../../rules/standing.js';
 import { buildTimeline } from '../utils/chatTimeline';
+import { isAppActive } from '../device/appState';
 import { useBlockedIds } from './blocks';
 import { useChats, useChatSync } from './chat';
 import { serverNow, useClock } from './clock';
@@ -16,13 +17,11 @@ function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
-const isInForeground = () => AppState.currentState !== 'background';
-
 /** Keeps the room open while its screen has the focus, and read while someone can see it. */
 export function useRoomPresence(meetupId) {
   const sync = useChatSync();
   const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(subscribeToAppState, isInForeground);
+  const inForeground = useSyncExternalStore(subscribeToAppState, isAppActive);
   const hasChat = useChats((state) => meetupId in state.chats);
   const syncedSeq = useChats((state) => state.histories[meetupId]?.syncedSeq);
 

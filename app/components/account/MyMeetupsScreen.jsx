@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMyMeetups } from '../../stores/profile';
 import { openTab } from '../../stores/navigation';
-import { spacing } from '../../theme';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import Segmented from '../common/Segmented';
+import ListTabs from './common/ListTabs';
 import MyMeetupCard from './common/MyMeetupCard';
 import QueryList from './common/QueryList';
 
@@ -20,12 +18,12 @@ export default function MyMeetupsScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <Segmented
+      <ListTabs
         label={title}
-        options={ROLES.map((value) => ({ value, label: t(`account.meetups.${value}.tab`) }))}
+        tabs={ROLES}
+        wording="account.meetups"
         value={role}
         onChange={setRole}
-        style={styles.roles}
       />
       <QueryList
         key={role}
@@ -49,7 +47,3 @@ export default function MyMeetupsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  roles: { marginHorizontal: spacing.page, marginBottom: spacing.xs },
-});

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useReportQueue } from '../../stores/moderation';
 import { useIsModerator } from '../../stores/session';
-import { spacing } from '../../theme';
 import { errorText } from '../../utils/errors';
+import ListTabs from '../account/common/ListTabs';
 import QueryList from '../account/common/QueryList';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import Segmented from '../common/Segmented';
 import ReportCard from './common/ReportCard';
 
 const QUEUES = ['open', 'decided'];
@@ -21,12 +19,12 @@ function Queues() {
 
   return (
     <>
-      <Segmented
+      <ListTabs
         label={t('account.screens.Moderation')}
-        options={QUEUES.map((value) => ({ value, label: t(`account.moderation.${value}.tab`) }))}
+        tabs={QUEUES}
+        wording="account.moderation"
         value={status}
         onChange={setStatus}
-        style={styles.queues}
       />
       <QueryList
         key={status}
@@ -51,7 +49,3 @@ export default function ModerationScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  queues: { marginHorizontal: spacing.page, marginBottom: spacing.xs },
-});
