@@ -56,3 +56,21 @@ test('panning asks the server nothing, and a tile is fetched once', async ({ ser
   await expect(name).toBeVisible();
   expect(asked.filter((url) => url.includes('/boundaries/'))).toEqual([]);
 });
+
+test("if Leaflet's code cannot be fetched, outlines and pins still draw", async ({
+  server,
+  openApp,
+}) => {
+  setClockToNoon(server);
+  const [meetup] = await plantMeetups(server, [{ at: pointAt(HOME, 1.5) }]);
+  const page = await openApp({
+    as: await server.person(),
+    fix: HOME,
+    path: '/map',
+    beforeLoad: (fresh) => fresh.route(/LeafletMap.*\.js/, (route) => route.abort()),
+  });
+  await expect(page.getByTestId('map').locator('svg').getByText('합정동')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
+  await tap(page, meetup.title);
+  await expect(page).toHaveURL(new RegExp(meetup.id));
+});

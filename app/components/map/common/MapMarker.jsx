@@ -48,6 +48,13 @@ const styles = StyleSheet.create({
   target: { ...round, width: sizes.touch, height: sizes.touch },
   inert: { pointerEvents: 'none' },
   disc: { ...ringed, minWidth: 34, height: 34, paddingHorizontal: 3, borderWidth: 2 },
-  halo: { ...StyleSheet.absoluteFill, ...round, backgroundColor: colors.mapHighlight },
+  // Wider than a pin, so that it shows around one that covers the dot.
+  halo: {
+    ...round,
+    position: 'absolute',
+    width: 58,
+    height: 58,
+    backgroundColor: colors.mapHighlight,
+  },
   dot: { ...ringed, width: 20, height: 20, borderWidth: 3, backgroundColor: colors.primary },
 });

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   countdown: { maxWidth: '50%' },
-  place: { flexDirection: 'row', flex: 1, minWidth: '60%' },
+  place: { flexDirection: 'row', flex: 1, minWidth: '64%' },
   placeName: { flexShrink: 1 },
   distance: { flexShrink: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
