@@ -9,13 +9,17 @@ const PEOPLE = 5;
 const MESSAGES = 2000;
 const MAX_SENDING = 6;
 
-/** Loses one packet in 100 and holds back one in 20, which reorders them. In a tunnel it loses all. */
+/**
+ * Loses one packet in 100 and holds back one in 20, which reorders them. Some it holds for so long
+ * that the sender repeats them. In a tunnel it loses all.
+ */
 function badSignal(random) {
   const signal = {
     isBad: true,
     tunnelUntil: 0,
     loses: () => signal.isBad && (random.chance(0.01) || Date.now() < signal.tunnelUntil),
-    delayMs: () => (signal.isBad && random.chance(0.05) ? 1 + random.below(40) : 0),
+    delayMs: () =>
+      signal.isBad && random.chance(0.05) ? 1 + random.below(random.pick([40, 40, 900])) : 0,
   };
   return signal;
 }

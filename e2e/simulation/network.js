@@ -49,11 +49,11 @@ export function connectThrough(signal, nextUrl, token, wire) {
     on: (event, listener) => events.on(event, listener),
     off: (event, listener) => events.off(event, listener),
     emit(event, payload, onAck) {
-      if (signal.loses()) return;
-      real.emit(event, payload, (ack) => {
+      const hearAck = (ack) => {
         if (event === 'message:send' && ack.id) wire.onAck(ack);
         if (onAck) deliver(() => onAck(ack));
-      });
+      };
+      deliver(() => real.emit(event, payload, hearAck));
     },
     drop: () => real.io.engine?.close(),
     close() {
