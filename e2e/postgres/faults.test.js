@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Redis } from 'ioredis';
 import { eventually } from '../../server/testing/caller.js';
 import { inChat } from '../../server/testing/chatRoom.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
@@ -21,7 +22,7 @@ after(async () => {
 
 /** Runs `fault` in the middle of traffic, then checks every promise of the chat. */
 function underTraffic(name, fault, nodesOf = () => cluster) {
-  test(name, async (t) => {
+  test(name, { timeout: 5 * 60_000 }, async (t) => {
     const nodes = await nodesOf(t);
     const traffic = await startTraffic(nodes);
     try {
@@ -55,6 +56,18 @@ underTraffic('Redis restarts, and nobody sends afterwards', (traffic) =>
     await traffic.quiet();
   })
 );
+
+underTraffic('Redis stops answering, and requests go on', async (traffic) => {
+  const admin = new Redis(redis.url);
+  await admin.client('PAUSE', 600_000, 'WRITE');
+  try {
+    await traffic.removeGuest();
+  } finally {
+    await admin.client('UNPAUSE');
+    admin.disconnect();
+  }
+  await traffic.flows();
+});
 
 underTraffic('a client that never reads is cut off, and nobody else is', async (traffic) => {
   const [host, guest] = [await cluster.person(0), await cluster.person(1)];

@@ -1,18 +1,14 @@
 import { Redis } from 'ioredis';
 
 // What a node holds for the others while Redis is away. Phones catch up on the rest afterwards.
-const MAX_HELD_COMMANDS = 10_000;
+const MAX_HELD_PUBLISHES = 10_000;
+// Every request waits on a rate limit's command, and counts by itself when that fails.
+const COMMAND_TIMEOUT_MS = 500;
 
-export function connectRedis(url, log) {
+function connect(url, log, options) {
   // The adapter leaves its commands' promises unhandled, so one that gave up would end the
-  // process. They wait for Redis to come back instead, and a refused `publish` is dropped.
-  const redis = new Redis(url, { maxRetriesPerRequest: null, enableAutoPipelining: true });
-  const publish = redis.publish.bind(redis);
-  let heldCount = 0;
-  redis.publish = (...args) => {
-    heldCount = redis.status === 'ready' ? 0 : heldCount + 1;
-    if (heldCount <= MAX_HELD_COMMANDS) publish(...args).catch(() => {});
-  };
+  // process. They wait for Redis to come back instead.
+  const redis = new Redis(url, { maxRetriesPerRequest: null, ...options });
   let reported = false;
   redis.on('ready', () => (reported = false));
   redis.on('error', (err) => {
@@ -20,4 +16,19 @@ export function connectRedis(url, log) {
     reported = true;
   });
   return redis;
+}
+
+/** Returns the connection for commands, and the one for subscriptions. */
+export function connectRedis(url, log) {
+  const redis = connect(url, log, {
+    enableAutoPipelining: true,
+    commandTimeout: COMMAND_TIMEOUT_MS,
+  });
+  const publish = redis.publish.bind(redis);
+  let heldCount = 0;
+  redis.publish = (...args) => {
+    heldCount = redis.status === 'ready' ? 0 : heldCount + 1;
+    if (heldCount <= MAX_HELD_PUBLISHES) publish(...args).catch(() => {});
+  };
+  return [redis, connect(url, log)];
 }

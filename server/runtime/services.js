@@ -13,9 +13,7 @@ import { connectRedis } from './redis.js';
 export async function createServices({ settings, db, clock, log }) {
   const secret =
     settings.secret ?? (await keepFirstFact(db, 'secret', randomBytes(32).toString('hex')));
-  const [redis, subscriber] = settings.redisUrl
-    ? [connectRedis(settings.redisUrl, log), connectRedis(settings.redisUrl, log)]
-    : [];
+  const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
   const services = { settings, db, clock, log, secret, redis };
   services.tokens = createTokens(services);
