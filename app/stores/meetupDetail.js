@@ -15,7 +15,11 @@ export async function refreshMeetup(meetupId) {
   await queryClient.invalidateQueries(filter);
 }
 
-export const rememberMeetup = (meetup) => queryClient.setQueryData(keyOf(meetup.id), meetup);
+/** Keeps the server's reply to an action, unless a newer copy overtook it. */
+export const rememberMeetup = (meetup) =>
+  queryClient.setQueryData(keyOf(meetup.id), (held) =>
+    held?.version > meetup.version ? held : meetup
+  );
 
 // A socket watches one meetup: that of the screen on top.
 let watched = null;

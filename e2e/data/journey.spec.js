@@ -4,10 +4,9 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { launchBeongae, runBeongae } from '../../server/testing/processes.js';
 import { publicData } from '../../server/testing/publicData.js';
 import { openPhone } from '../browser/support/browser.js';
-import { button, field, pickPlace, shown } from '../browser/support/meetups.js';
+import { button, field, pickPlace, shown, TITLE } from '../browser/support/meetups.js';
 import { signUp } from '../browser/support/signUp.js';
 
-const TITLE = '퇴근하고 커피 한잔';
 // Both stand in 망원1동. The guest is about 300 m from 망원역.
 const HOST = { phone: '010-2345-0001', nickname: '밤산책', fix: { lat: 37.554, lng: 126.903 } };
 const GUEST = { phone: '010-2345-0002', nickname: '하늘', fix: { lat: 37.5556, lng: 126.9068 } };

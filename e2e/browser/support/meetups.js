@@ -2,8 +2,20 @@ import { storePlaces } from '../../../server/places/storePlaces.js';
 
 /** Made-up points: two in range of 망원1동's centre, and one 5 km from it. */
 export const PLACES = {
-  station: { name: '망원역', kind: 'station', address: '마포구 월드컵로 77', lat: 37.556, lng: 126.91 },
-  cafe: { name: '합정 골목 커피', kind: 'cafe', address: '마포구 독막로 1', lat: 37.549, lng: 126.914 },
+  station: {
+    name: '망원역',
+    kind: 'station',
+    address: '마포구 월드컵로 77',
+    lat: 37.556,
+    lng: 126.91,
+  },
+  cafe: {
+    name: '합정 골목 커피',
+    kind: 'cafe',
+    address: '마포구 독막로 1',
+    lat: 37.549,
+    lng: 126.914,
+  },
   far: { name: '멀리 커피', kind: 'cafe', address: '마포구 마포대로 1', lat: 37.553, lng: 126.957 },
 };
 
@@ -29,4 +41,16 @@ export async function pickPlace(page, typed, name) {
   await page.getByRole('button', { name: /^(Choose a place|Change)$/ }).click();
   await field(page, 'Search places').fill(typed);
   await page.getByRole('dialog').getByRole('button', { name }).first().click();
+}
+
+export const FORM = '/meetup-form';
+export const TITLE = '퇴근하고 커피 한잔';
+
+export const storedMeetups = (server) => server.db.selectFrom('meetups').selectAll().execute();
+
+export const alerts = (page) => page.getByRole('alert').filter({ visible: true });
+
+export async function submitNewMeetup(page) {
+  await button(page, 'Create meetup').click();
+  await button(page, 'Open chat').waitFor();
 }

@@ -1,24 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import ListRow from '../../common/ListRow';
 
-/** A person with their manner score, leading to their profile. Takes ListRow's props. */
-export default function PersonRow({ person, ...row }) {
+/** A person with their manner score, leading to their profile. */
+export default function PersonRow({ person, subtitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Beside large text, a badge would leave no room for the name.
+  const cramped = useWindowDimensions().fontScale > 1.3;
   if (person.deleted) return <ListRow left={<Avatar />} title={t('common.deletedUser')} />;
 
+  const manner = t('meetup.detail.manner', { score: person.mannerScore });
   return (
     <ListRow
       left={<Avatar user={person} />}
       title={person.nickname}
-      right={
-        <Badge tone="primary" label={t('meetup.detail.manner', { score: person.mannerScore })} />
-      }
+      subtitle={cramped ? `${subtitle} · ${manner}` : subtitle}
+      right={cramped ? null : <Badge tone="primary" label={manner} />}
       onPress={() => navigation.push('UserProfile', { userId: person.id })}
-      {...row}
     />
   );
 }

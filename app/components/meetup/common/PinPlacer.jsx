@@ -19,7 +19,7 @@ const SPAN_KM = NEARBY_KM * 2.2;
  * `pin` is `{ point, name, isPublic }`. Until it is moved, the point is the centre of `area` and
  * never the user's own position, which is often their home.
  */
-export default function PinPlacer({ area, allowed, pin, onChange, refusalAt, onPick }) {
+export default function PinPlacer({ area, areaSwitch, allowed, pin, onChange, refusalAt, onPick }) {
   const { t } = useTranslation();
   const [tried, setTried] = useState(false);
   const { lat, lng } = pin.point ?? centerOf(area);
@@ -36,7 +36,8 @@ export default function PinPlacer({ area, allowed, pin, onChange, refusalAt, onP
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Field
-        hint={t(allowed.length > 0 ? 'meetup.venue.pinHintRanged' : 'meetup.venue.pinHint')}
+        aside={areaSwitch}
+        label={t(allowed.length > 0 ? 'meetup.venue.pinHintRanged' : 'meetup.venue.pinHint')}
         error={refusal && errorText(refusal)}
         style={styles.mapField}>
         <AreaMap

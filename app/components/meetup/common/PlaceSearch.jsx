@@ -75,7 +75,7 @@ function Results({ typed, area, refusalAt, onPick, onUsePin }) {
   ));
 }
 
-export default function PlaceSearch({ onType, ...results }) {
+export default function PlaceSearch({ onType, areaSwitch, ...results }) {
   const { t } = useTranslation();
   return (
     <>
@@ -88,6 +88,7 @@ export default function PlaceSearch({ onType, ...results }) {
         placeholder={t('meetup.venue.searchPlaceholder')}
         value={results.typed}
         onChangeText={onType}
+        right={areaSwitch}
       />
       <ScrollView keyboardShouldPersistTaps="handled">
         <Results {...results} />

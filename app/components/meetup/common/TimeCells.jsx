@@ -17,7 +17,7 @@ export default function TimeCells({ label, unlabelled, cells, columns, wording, 
             onPress={() => onPick(at)}
             style={({ pressed }) => [
               styles.target,
-              { width: `${Math.floor(10_000 / columns) / 100}%` },
+              { minWidth: `${Math.floor(10_000 / columns) / 100}%` },
               pressed && pressedStyle,
               disabled && styles.disabled,
             ]}>
@@ -25,8 +25,7 @@ export default function TimeCells({ label, unlabelled, cells, columns, wording, 
               <Text
                 variant={selected ? 'label' : 'small'}
                 color={selected ? 'onPrimary' : 'textSoft'}
-                align="center"
-                maxFontSizeMultiplier={1.5}>
+                align="center">
                 {wording(from)}
               </Text>
             </View>
@@ -41,7 +40,7 @@ const GUTTER = 2;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
-  target: { minHeight: sizes.touch, padding: GUTTER },
+  target: { flexGrow: 1, minHeight: sizes.touch, padding: GUTTER },
   cell: {
     flexGrow: 1,
     justifyContent: 'center',

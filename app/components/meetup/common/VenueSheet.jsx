@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../../rules/neighborhood.js';
 import { serverNow } from '../../../stores/clock';
 import { useLocation } from '../../../stores/location';
-import Chip from '../../common/Chip';
+import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import Segmented from '../../common/Segmented';
 import Sheet from '../../common/Sheet';
-import ChipRow from './ChipRow';
 import PinPlacer from './PinPlacer';
 import PlaceSearch from './PlaceSearch';
 
@@ -23,7 +22,6 @@ export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, .
 
   const unexpired = neighborhoods.filter((one) => !isExpired(one, serverNow()));
   const area = unexpired.find(({ code }) => code === areaCode) ?? unexpired[0] ?? neighborhoods[0];
-  const shared = { area, refusalAt, onPick };
   const frame = { ...sheet, tall: true, scroll: false, title: t('meetup.venue.choose') };
 
   if (!area) {
@@ -34,10 +32,22 @@ export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, .
     );
   }
 
-  function chooseArea({ code }) {
-    setAreaCode(code);
+  const otherArea = unexpired.find((one) => one !== area);
+  function switchArea() {
+    setAreaCode(otherArea.code);
     setPin({ ...pin, point: null });
   }
+  const areaSwitch = otherArea && (
+    <Button
+      small
+      variant="text"
+      icon="swap-horizontal"
+      label={area.name}
+      accessibilityLabel={t('meetup.venue.switchArea', { name: area.name, other: otherArea.name })}
+      onPress={switchArea}
+    />
+  );
+  const shared = { area, areaSwitch, refusalAt, onPick };
 
   return (
     <Sheet {...frame}>
@@ -47,18 +57,6 @@ export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, .
         value={way}
         onChange={setWay}
       />
-      {unexpired.length > 1 && (
-        <ChipRow>
-          {unexpired.map((one) => (
-            <Chip
-              key={one.code}
-              label={t('meetup.venue.near', { name: one.name })}
-              selected={one === area}
-              onPress={() => chooseArea(one)}
-            />
-          ))}
-        </ChipRow>
-      )}
       {way === 'search' ? (
         <PlaceSearch {...shared} typed={typed} onType={setTyped} onUsePin={() => setWay('pin')} />
       ) : (

@@ -4,25 +4,30 @@ import { AGE_CONDITION, GENDER_LIMITS } from '../../../../rules/limits.js';
 import { spacing } from '../../../theme';
 import Card from '../../common/Card';
 import Checkbox from '../../common/Checkbox';
+import Chip from '../../common/Chip';
 import Field from '../../common/Field';
 import FormTextField from '../../common/FormTextField';
-import Segmented from '../../common/Segmented';
 import Text from '../../common/Text';
+import ChipRow from '../common/ChipRow';
 import { useFormField } from './useFormField';
 
 function GenderField() {
   const { t } = useTranslation();
-  const [anchor, { error, ...choice }] = useFormField('genderLimit');
-  const label = t('meetup.conditions.gender');
-  const options = GENDER_LIMITS.map((value) => ({
-    value,
-    label: t(`meetup.conditions.genders.${value}`),
-  }));
+  const [anchor, { value, onChange, error }] = useFormField('genderLimit');
 
   return (
     <View ref={anchor} collapsable={false}>
-      <Field label={label} error={error}>
-        <Segmented label={label} options={options} {...choice} />
+      <Field label={t('meetup.conditions.gender')} error={error}>
+        <ChipRow>
+          {GENDER_LIMITS.map((limit) => (
+            <Chip
+              key={limit}
+              label={t(`meetup.conditions.genders.${limit}`)}
+              selected={limit === value}
+              onPress={() => onChange(limit)}
+            />
+          ))}
+        </ChipRow>
       </Field>
     </View>
   );

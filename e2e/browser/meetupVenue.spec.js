@@ -1,0 +1,97 @@
+import { centerOf, distanceKm, venueOf } from '../../rules/distance.js';
+import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { MANGWON } from '../../server/testing/people.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import {
+  alerts,
+  button,
+  chooseFromMenu,
+  field,
+  FORM,
+  pickPlace,
+  PLACES,
+  shown,
+  storedMeetups,
+  submitNewMeetup,
+  TITLE,
+  withPlaces,
+} from './support/meetups.js';
+
+test.use({ serverOptions: withPlaces });
+
+test('acceptance 5: Venue too far', async ({ server, openApp }) => {
+  expect(distanceKm(centerOf(MANGWON), PLACES.far)).toBeCloseTo(5, 1);
+  const page = await openApp({ as: await server.person(), path: FORM });
+  await field(page, 'Title').fill(TITLE);
+  await button(page, 'Choose a place').click();
+  await field(page, 'Search places').fill('커피');
+  const results = page.getByRole('dialog').getByRole('button', { name: '커피' });
+  await expect(results).toHaveText([/합정 골목 커피.*~1\.5 km/, /멀리 커피.*Out of range/]);
+  await expectAccessible(page);
+  await results.last().click();
+  await button(page, 'Create meetup').click();
+
+  await expect(alerts(page)).toHaveText(/more than 3 km from your verified neighborhoods/);
+  expect(await storedMeetups(server)).toEqual([]);
+
+  await pickPlace(page, '합저', PLACES.cafe.name);
+  await submitNewMeetup(page);
+  expect(await storedMeetups(server)).toMatchObject([{ title: TITLE }]);
+});
+
+test('search starts from the neighborhood that the host is in, and can switch', async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.person({ neighborhoods: [sampleDongs()['대흥동'], MANGWON] });
+  const page = await openApp({ as: host, fix: centerOf(MANGWON) });
+  await expect(shown(page, 'Within 3 km of you')).toBeVisible();
+  await button(page, 'Create').first().click();
+  await button(page, 'Choose a place').click();
+  await field(page, 'Search places').fill('커피');
+  const results = page.getByRole('dialog').getByRole('button', { name: '커피' });
+  await expect(results).toHaveText([/합정 골목 커피/, /멀리 커피.*km/]);
+
+  await button(page, 'Near 망원1동. Switch to 대흥동').click();
+  await expect(results).toHaveText([/멀리 커피/, /합정 골목 커피/]);
+});
+
+test('a pin starts at the centre, and needs a name and a public place', async ({
+  server,
+  openApp,
+}) => {
+  const fix = { lat: 37.5555, lng: 126.904 };
+  const page = await openApp({ as: await server.person(), fix, path: FORM });
+  await field(page, 'Title').fill(TITLE);
+  await button(page, 'Choose a place').click();
+  await field(page, 'Search places').fill('없는 가게');
+  await button(page, 'Use a map pin').click();
+  await button(page, 'Use this place').click();
+  await expect(alerts(page)).toHaveText([/required/, /public place/]);
+  await expectAccessible(page);
+
+  await field(page, 'Place name').fill('공원 정문');
+  await page.getByRole('checkbox', { name: 'public place' }).click();
+  await button(page, 'Use this place').click();
+  await submitNewMeetup(page);
+  expect((await storedMeetups(server)).map(venueOf)).toEqual([centerOf(MANGWON)]);
+
+  await chooseFromMenu(page, 'Edit');
+  await button(page, 'Change').click();
+  await page.getByRole('radio', { name: 'Map pin' }).click();
+  const map = page.getByRole('group', { name: 'Map for choosing the place' });
+  await expect(map.locator('.leaflet-container')).toBeVisible();
+  await map.click({ position: { x: 12, y: 12 } });
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/more than 3 km/);
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width * 0.7, y: height / 2 } });
+  await field(page, 'Place name').fill('시장 입구');
+  await page.getByRole('checkbox', { name: 'public place' }).click();
+  await button(page, 'Use this place').click();
+  await button(page, 'Save').click();
+
+  await expect(shown(page, 'Changes saved')).toBeVisible();
+  const [moved] = await storedMeetups(server);
+  expect(moved.placeName).toBe('시장 입구');
+  expect(moved.placeLng).toBeGreaterThan(MANGWON.centerLng + 0.005);
+});
