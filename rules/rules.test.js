@@ -57,7 +57,14 @@ test('a nickname is counted as a person sees it', () => {
       return success === (characters.length >= 2 && characters.length <= 12);
     })
   );
-  for (const nickname of [`aa${'\u0301'.repeat(500)}`, 'a\0b', 'a\ud800b']) {
+  for (const nickname of [
+    `aa${'\u0301'.repeat(500)}`,
+    'a\0b',
+    'a\ud800b',
+    '\u3164\u3164',
+    'a\u200b',
+    `a${' '.repeat(500_000)}b`,
+  ]) {
     assert.equal(profileSchema.shape.nickname.safeParse(nickname).success, false);
   }
 });

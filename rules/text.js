@@ -5,7 +5,13 @@ const MAX_UNITS_PER_CHARACTER = 16;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const cleanText = (text) => text.normalize('NFC').trim();
+// Spaces, and what shows as one or as nothing: zero-width and direction marks, Hangul's fillers.
+const BLANK =
+  '[\\s\\u00ad\\u115f\\u1160\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\u2800\\u3164\\uffa0]';
+// The lookbehind tries each inner run of blanks once, not once from each of its characters.
+const BLANK_ENDS = new RegExp(`^${BLANK}+|(?<!${BLANK})${BLANK}+$`, 'g');
+
+export const cleanText = (text) => text.normalize('NFC').replace(BLANK_ENDS, '');
 
 export const countCharacters = (text) => countGraphemes(cleanText(text));
 
