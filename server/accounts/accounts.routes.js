@@ -1,8 +1,10 @@
+import * as z from 'zod';
 import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
-import { done } from '../http/schemas.js';
 import { deleteAccount } from './deletion.js';
 import { meSchema, notificationSettingsSchema, readMe } from './me.js';
 import { editProfile, signUp } from './profile.js';
+import { personSchema, toPerson } from './publicProfile.js';
+import { findUser } from './users.js';
 
 const response = { 200: meSchema };
 
@@ -51,10 +53,15 @@ export default async function accountRoutes(api) {
 
   api.delete(
     '/api/me',
-    { schema: { summary: 'Delete the account, and sign out everywhere', response: { 200: done } } },
+    {
+      schema: {
+        summary: 'Delete the account, and sign out everywhere',
+        response: { 200: personSchema.extend({ status: z.literal('deleted') }) },
+      },
+    },
     async ({ viewer }) => {
       await inTransaction((work) => deleteAccount(work, viewer.id));
-      return {};
+      return { ...toPerson(await findUser(services.db, viewer.id)), status: 'deleted' };
     }
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { PURGE_DELAY_MS } from './deletion.js';
+import { PURGE_DELAY_MS } from './purge.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -156,8 +156,9 @@ describe('deletion', () => {
     await leaver.join(joined);
     const { id } = await sendAs(leaver, joined, '곧 도착해요');
     const device = await leaver.connect();
-    await leaver.delete('/api/me');
+    const gone = await leaver.delete('/api/me');
 
+    assert.deepEqual([gone.id, gone.nickname, gone.status], [leaver.id, 'Deleted user', 'deleted']);
     assert.deepEqual(await device.hears('session:ended'), { code: 'account_deleted' });
     assert.equal(await leaver.refusalOf('GET', '/api/me'), 'account_deleted');
     assert.equal((await other.get(`/api/meetups/${hosted.id}`)).status, 'cancelled');

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../../rules/time.js';
-import { forgetPhoneHashes, purgeDeletedAccounts } from './deletion.js';
+import { forgetPhoneHashes, purgeDeletedAccounts } from './purge.js';
 
 export default async function purgeJobs(api) {
   const { db, clock, jobs, inTransaction } = api.services;

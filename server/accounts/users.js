@@ -22,6 +22,6 @@ export async function lockOwnAccount(work, userId) {
   return user;
 }
 
-/** Has the user's open apps fetch /api/me again. */
-export const announceAccountChange = (work, userId) =>
-  work.afterCommit(() => work.realtime.emitTo([userId], 'account:changed', {}));
+/** Has these users' open apps fetch /api/me again. */
+export const announceAccountChange = (work, ...userIds) =>
+  work.afterCommit(() => work.realtime.emitTo(userIds, 'account:changed', {}));

@@ -14,10 +14,6 @@ export function announceTouched(work, meetup) {
   );
 }
 
-/** What `GET /api/me` says of these users' meetups has changed. */
-export const announceAccounts = (work, userIds) =>
-  work.afterCommit(() => work.realtime.emitTo(userIds, 'account:changed', {}));
-
 /** Every write to a listed field goes through here, so that lists and their caches follow. */
 async function writeAndAnnounce(work, statement, formerVenue) {
   const { estrangedIds, ...row } = await statement

@@ -1,6 +1,7 @@
+import { announceAccountChange } from '../accounts/users.js';
 import { postSystemLine } from '../chat/systemLines.js';
 import { notify } from '../notifications/notify.js';
-import { announceAccounts, updateMeetup } from './changes.js';
+import { updateMeetup } from './changes.js';
 import { lockHostedMeetup } from './locks.js';
 import { refuse } from './refusals.js';
 import { rejectPendingRequests } from './seats.js';
@@ -11,7 +12,7 @@ export async function cancelLockedMeetup(work, meetup) {
   const requesters = await rejectPendingRequests(work, meetup);
   const guests = meetup.memberIds.filter((id) => id !== meetup.hostId);
   await notify(work, [...guests, ...requesters], { kind: 'meetup_cancelled', meetupId: meetup.id });
-  announceAccounts(work, meetup.memberIds);
+  announceAccountChange(work, ...meetup.memberIds);
   return cancelled;
 }
 

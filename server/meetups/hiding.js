@@ -1,6 +1,7 @@
 import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
-import { announceAccounts, updateMeetup } from './changes.js';
+import { announceAccountChange } from '../accounts/users.js';
+import { updateMeetup } from './changes.js';
 import { cancelLockedMeetup } from './closing.js';
 import { readMeetupIds } from './eligibility.js';
 import { lockMeetup } from './locks.js';
@@ -35,5 +36,5 @@ export async function setMeetupHidden(work, meetupId, hidden) {
   if (hidden === Boolean(meetup.hiddenAt)) return;
   if (hidden) await updateMeetup(work, meetup, { hiddenAt: new Date(work.now) });
   else await showAgain(work, meetup);
-  announceAccounts(work, meetup.memberIds);
+  announceAccountChange(work, ...meetup.memberIds);
 }

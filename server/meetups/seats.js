@@ -1,5 +1,6 @@
+import { announceAccountChange } from '../accounts/users.js';
 import { postSystemLine } from '../chat/systemLines.js';
-import { announceAccounts, announceTouched, updateMeetup } from './changes.js';
+import { announceTouched, updateMeetup } from './changes.js';
 
 // These keep `participations` and `meetups.member_ids` in step. The meetup is locked.
 
@@ -20,7 +21,7 @@ async function writeParticipation(work, meetupId, userId, columns) {
     .values({ meetupId, userId, ...values })
     .onConflict((conflict) => conflict.columns(['meetupId', 'userId']).doUpdateSet(values))
     .execute();
-  announceAccounts(work, [userId]);
+  announceAccountChange(work, userId);
 }
 
 /** For a state that holds no seat, before or after. */
@@ -63,6 +64,6 @@ export async function rejectPendingRequests(work, meetup) {
     .returning('userId')
     .execute();
   const userIds = requests.map(({ userId }) => userId);
-  announceAccounts(work, userIds);
+  announceAccountChange(work, ...userIds);
   return userIds;
 }
