@@ -9,3 +9,5 @@ export function ageOn(birthDate, now) {
 }
 
 export const isAdult = (birthDate, now) => ageOn(birthDate, now) >= ADULT_AGE;
+
+export const areAgesInOrder = ({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { areAgesInOrder } from '../age.js';
 import {
   AGE_CONDITION,
   CATEGORIES,
@@ -30,10 +31,7 @@ const meetupFields = z.object({
   approvalRequired: z.boolean().optional(),
 });
 
-const agesInOrder = [
-  ({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity),
-  { path: ['maxAge'], error: 'ages_reversed' },
-];
+const agesInOrder = [areAgesInOrder, { path: ['maxAge'], error: 'ages_reversed' }];
 
 export const newMeetupSchema = meetupFields.refine(...agesInOrder);
 

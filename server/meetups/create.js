@@ -10,6 +10,15 @@ import { enforce, refuse } from './refusals.js';
 import { admitToChat } from './seats.js';
 import { toMeetup } from './shapes.js';
 
+const DEFAULTS = {
+  description: '',
+  placeAddress: '',
+  minAge: null,
+  maxAge: null,
+  genderLimit: 'any',
+  approvalRequired: false,
+};
+
 /** A double tap or a retry sends the very same fields again. */
 async function findTwin(db, hostId, { activeMeetupIds }, input) {
   if (activeMeetupIds.length === 0) return undefined;
@@ -22,8 +31,9 @@ async function findTwin(db, hostId, { activeMeetupIds }, input) {
   return hosted.find((row) => Object.keys(changesIn(input, row)).length === 0);
 }
 
-/** `input` has passed `newMeetupSchema`. */
-export async function createMeetup(work, hostId, input) {
+/** `fields` have passed `newMeetupSchema`. */
+export async function createMeetup(work, hostId, fields) {
+  const input = { ...DEFAULTS, ...fields };
   const { db, now } = work;
   const host = await readEligibility(db, await lockActiveUser(work, hostId), now);
   const twin = await findTwin(db, hostId, host, input);
@@ -34,9 +44,7 @@ export async function createMeetup(work, hostId, input) {
       venueRefusal(host.neighborhoods, venueOf(input), now) ??
       limitRefusal(host)
   );
-  if (conditionRefusal({ genderLimit: 'any', ...input }, host)) {
-    throw refuse('conditions_exclude_host');
-  }
+  if (conditionRefusal(input, host)) throw refuse('conditions_exclude_host');
 
   const meetup = await insertMeetup(work, {
     ...input,

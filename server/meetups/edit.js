@@ -1,3 +1,4 @@
+import { areAgesInOrder } from '../../rules/age.js';
 import { conditionRefusal } from '../../rules/joining.js';
 import { changesIn, editRefusal } from '../../rules/planning.js';
 import { postSystemLine } from '../chat/systemLines.js';
@@ -8,7 +9,7 @@ import { lockHostedMeetup } from './locks.js';
 import { enforce, refuse } from './refusals.js';
 
 async function requireConditionsFitMembers({ db, now }, edited) {
-  if ((edited.minAge ?? 0) > (edited.maxAge ?? Infinity)) throw refuse('ages_reversed');
+  if (!areAgesInOrder(edited)) throw refuse('ages_reversed');
   const members = await db
     .selectFrom('users')
     .select(['id', 'birthDate', 'gender'])

@@ -49,6 +49,13 @@ describe('hosting', () => {
     assert.equal(await createRefusal(host, { title: '네 번째 모임' }), 'meetup_limit');
   });
 
+  test('a meetup that only leaves out a condition is not taken for a retry', async () => {
+    const host = await server.person();
+    const startAt = fromNow(HOUR_MS);
+    await host.host({ startAt, approvalRequired: true });
+    assert.equal((await host.host({ startAt })).approvalRequired, false);
+  });
+
   test('each rule of a new meetup has its own refusal', async () => {
     const host = await server.person({ gender: 'f' });
     for (const [overrides, code] of [
