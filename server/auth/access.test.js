@@ -122,6 +122,39 @@ for (const [row, [outcomes, input = {}]] of Object.entries(table)) {
   });
 }
 
+test('a request that needs no body takes an empty one, however it is labelled', async () => {
+  const blockWith = async (type, body) => {
+    const headers = { authorization: `Bearer ${member.token}`, 'content-type': type };
+    const url = `${server.url}/api/blocks/${bystander.id}`;
+    return (await fetch(url, { method: 'PUT', headers, body })).status;
+  };
+  for (const type of ['application/json', 'application/x-www-form-urlencoded', 'text/plain']) {
+    assert.equal(await blockWith(type, ''), 200, type);
+  }
+  assert.equal(await blockWith('application/x-www-form-urlencoded', 'a=1'), 415);
+});
+
+test('a mistaken cursor is refused by every list', async () => {
+  const times = ['', '-1', '0000-01-01T00:00:00Z', '9'.repeat(17)];
+  const cursors = [
+    '',
+    ...times.flatMap((time) => [`${time}_${member.id}`, `true_${time}_${member.id}`]),
+  ];
+  for (const [caller, list] of [
+    [member, `meetups?area=${MANGWON.code}&`],
+    [member, `meetups/${meetup.id}/messages?`],
+    [member, 'me/meetups?'],
+    [member, 'chats?'],
+    [member, 'notifications?'],
+    [cast.moderator, 'moderation/reports?'],
+  ]) {
+    for (const cursor of cursors) {
+      const path = `/api/${list}cursor=${cursor}`;
+      assert.equal(await caller.refusalOf('GET', path), 'invalid_input', path);
+    }
+  }
+});
+
 test('after all that, and failures, the log holds no phone, token, text or area', async (t) => {
   // PostgreSQL quotes the row that breaks a constraint.
   for (const name of ['users', 'messages']) {

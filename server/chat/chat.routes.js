@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { ARRIVALS, isArrivalOpen } from '../../rules/chat.js';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { id } from '../../rules/schemas/fields.js';
-import { cursorOf, idParams, listOf } from '../http/schemas.js';
+import { cursorOf, cursorTime, digits } from '../http/paging.js';
+import { idParams, listOf } from '../http/schemas.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 import { listChats, readChat } from './chatList.js';
 import { readHistory } from './history.js';
@@ -12,8 +13,7 @@ import { chatSchema, messageSchema } from './shapes.js';
 
 const ARRIVAL_LIMIT = { count: 30, perSeconds: 60 };
 
-const wholeUpTo = (max) => z.coerce.number().int().min(0).max(max);
-const seq = wholeUpTo(2_000_000_000);
+const seq = digits({ max: 2_000_000_000 });
 
 const historyQuery = z
   .object({
@@ -21,7 +21,7 @@ const historyQuery = z
     before: id.optional().describe('A message id: older ones'),
     since: seq.optional().describe('A sequence number: all created or changed since'),
     latest: z.stringbool().optional().describe('The newest ones'),
-    limit: wholeUpTo(200).min(1).default(PAGE_SIZE),
+    limit: digits({ min: 1, max: 200 }).default(PAGE_SIZE),
     cursor: seq.optional(),
   })
   .refine(
@@ -41,7 +41,7 @@ export default async function chatRoutes(api) {
       summary: 'List my chats, current meetups first',
       querystring: z.object({
         current: z.stringbool().optional().describe('Only rooms that can still be written in'),
-        cursor: cursorOf(z.tuple([wholeUpTo(1e14), id])),
+        cursor: cursorOf(cursorTime, id),
       }),
       response: { 200: listOf(chatSchema) },
     },

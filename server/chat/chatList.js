@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { MAX_LISTED_PROPOSALS, MAX_UNREAD_COUNT } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { toPerson } from '../accounts/publicProfile.js';
-import { toCursor } from '../http/schemas.js';
+import { toPage } from '../http/paging.js';
 import { toMeetup } from '../meetups/shapes.js';
 import { refuseChat } from './refusals.js';
 import { isSeated } from './membership.js';
@@ -84,11 +84,7 @@ export async function listChats({ db, clock }, userId, { current, cursor }) {
         and end_at > ${new Date(now - CHAT_OPEN_AFTER_END_MS)}`,
     cursor && sql`(${liveUntil}, meetups.id) < (${new Date(cursor[0])}, ${cursor[1]}::uuid)`,
   ].filter(Boolean);
-  const rows = await selectChats(db, userId, sql.join(conditions, sql` and `), CHATS_PER_PAGE + 1);
-  const page = rows.slice(0, CHATS_PER_PAGE);
-  const last = page.at(-1);
-  return {
-    items: page.map((row) => toChat(row, now)),
-    next: rows.length > page.length ? toCursor(last.liveUntil.getTime(), last.id) : null,
-  };
+  const found = await selectChats(db, userId, sql.join(conditions, sql` and `), CHATS_PER_PAGE + 1);
+  const { rows, next } = toPage(found, CHATS_PER_PAGE, (row) => [row.liveUntil, row.id]);
+  return { items: rows.map((row) => toChat(row, now)), next };
 }

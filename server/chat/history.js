@@ -1,3 +1,4 @@
+import { toPage } from '../http/paging.js';
 import { findMessage } from './messages.js';
 import { refuseChat } from './refusals.js';
 import { requireSeat } from './membership.js';
@@ -52,9 +53,8 @@ async function readForward(db, seat, { after, since, cursor = 0, limit }) {
 export async function readHistory(db, meetupId, userId, query) {
   const seat = await requireSeat(db, meetupId, userId);
   const isBackward = query.before || query.latest;
-  const rows = await (isBackward ? readBackward : readForward)(db, seat, query);
-  const page = rows.slice(0, query.limit);
-  const next = rows.length > page.length ? String(page.at(-1).seq) : null;
-  if (isBackward) page.reverse();
-  return { items: page.map(toMessage), next, headSeq: seat.headSeq };
+  const found = await (isBackward ? readBackward : readForward)(db, seat, query);
+  const { rows, next } = toPage(found, query.limit, (row) => [row.seq]);
+  if (isBackward) rows.reverse();
+  return { items: rows.map(toMessage), next, headSeq: seat.headSeq };
 }

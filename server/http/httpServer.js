@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { serveMetrics } from '../runtime/metrics.js';
+import { parseBodies } from './bodies.js';
 import { sendError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { secureApi } from './securityHeaders.js';
@@ -22,14 +23,6 @@ const REFERENCE = {
   info: { title: 'Beongae', version },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
-
-// Many clients label a bodiless POST as JSON, which Fastify would refuse.
-function acceptEmptyJson(api) {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, next) =>
-    body === '' ? next(null, undefined) : parseJson(request, body, next)
-  );
-}
 
 /** Every `*.routes.js`, `*.events.js` and `*.jobs.js` under `server/` is a Fastify plugin. */
 async function features(api) {
@@ -63,7 +56,7 @@ export async function createHttpServer(services) {
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError);
-  acceptEmptyJson(http);
+  parseBodies(http);
   if (settings.metricsPort) await serveMetrics(http, services);
 
   // Expo's development server is another origin.

@@ -21,14 +21,3 @@ export const refusalSchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
-
-/** A `?cursor=` that holds the values of `schema`, a tuple. Make one with `toCursor`. */
-export const cursorOf = (schema) =>
-  z
-    .string()
-    .max(200)
-    .transform((cursor) => cursor.split('_'))
-    .pipe(schema)
-    .optional();
-
-export const toCursor = (...values) => values.join('_');

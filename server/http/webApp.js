@@ -22,7 +22,7 @@ export async function webApp(pages) {
   // The app routes its own addresses, such as a shared meetup's link.
   pages.setNotFoundHandler((request, reply) => {
     const isAppAddress =
-      request.method === 'GET' && !/^\/api\/|^[^?]*\.\w+($|\?)/.test(request.url);
+      request.method === 'GET' && !/^\/api($|[/?])|^[^?]*\.\w+($|\?)/.test(request.url);
     if (isAppAddress) return reply.sendFile('index.html');
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');
   });

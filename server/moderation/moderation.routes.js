@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { MODERATION_ACTIONS } from '../../rules/moderation.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { caseSchema, queueQuery, readCase, readQueue } from './queue.js';
+import { caseSchema, readCase } from './cases.js';
+import { queueQuery, readQueue } from './queue.js';
 import { takeAction, undoActions } from './rulings.js';
 
 const config = { access: 'moderator' };

@@ -2,8 +2,8 @@ import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.
 import { findUser, updateUser } from '../accounts/users.js';
 import { lockRows } from '../db/transactions.js';
 import { defineRefusals } from '../runtime/Refusal.js';
+import { actionsOpenOn, readActions } from './cases.js';
 import { applyRecord } from './effects.js';
-import { actionsOpenOn, readActions } from './queue.js';
 import { isSamePerson, lockPhoneHash } from './sanctions.js';
 
 const refuseRuling = defineRefusals({

@@ -1,6 +1,6 @@
 import { constants, gzipSync } from 'node:zlib';
 import { PAGE_SIZE } from '../../rules/limits.js';
-import { toCursor } from '../http/schemas.js';
+import { toCursor } from '../http/paging.js';
 import { meetsCriteria } from './nearbyQuery.js';
 
 const OPENING = Buffer.from('{"items":[');

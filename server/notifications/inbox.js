@@ -4,7 +4,7 @@ import { wantsNotification } from '../../rules/notifications.js';
 import { DAY_MS } from '../../rules/time.js';
 import { findUser } from '../accounts/users.js';
 import { isSeated } from '../chat/membership.js';
-import { toCursor } from '../http/schemas.js';
+import { toPage } from '../http/paging.js';
 import { toNotification, withWords } from './shapes.js';
 
 export const NOTIFICATION_LIFETIME_MS = 7 * DAY_MS;
@@ -41,16 +41,13 @@ export async function listNotifications({ db, clock }, userId, { cursor, unseen 
   if (wantsNotification(notificationSettings, 'chat_message')) {
     sources.push(unreadRooms(userId, since));
   }
-  const { rows } = await sql`
+  const found = await sql`
     ${withWords(sql`(${sql.join(sources, sql` union all `)})`)}
     ${unseen ? sql`and not event.seen` : sql``}
-    ${cursor ? sql`and (event.created_at, event.id) < (${sql.join(cursor)})` : sql``}
+    ${cursor ? sql`and (event.created_at, event.id) < (${new Date(cursor[0])}, ${cursor[1]})` : sql``}
     order by event.created_at desc, event.id desc limit ${PAGE_SIZE + 1}`.execute(db);
-  const last = rows[PAGE_SIZE] && rows[PAGE_SIZE - 1];
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(toNotification),
-    next: last ? toCursor(last.createdAt.toISOString(), last.id) : null,
-  };
+  const { rows, next } = toPage(found.rows, PAGE_SIZE, (row) => [row.createdAt, row.id]);
+  return { items: rows.map(toNotification), next };
 }
 
 /** A chat message's id also covers the earlier messages of its room. */

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { lockOwnAccount } from '../accounts/users.js';
-import { cursorOf, done, listOf, timestamp } from '../http/schemas.js';
+import { cursorOf, cursorTime } from '../http/paging.js';
+import { done, listOf } from '../http/schemas.js';
 import { forgetDevices, registerDevice } from './devices.js';
 import { listNotifications, markSeen } from './inbox.js';
 import { notificationSchema } from './shapes.js';
@@ -18,7 +19,7 @@ export default async function notificationRoutes(api) {
         summary: "The last week's notifications, newest first. Reading removes none",
         querystring: z.object({
           unseen: z.stringbool().optional(),
-          cursor: cursorOf(z.tuple([timestamp, id])),
+          cursor: cursorOf(cursorTime, id),
         }),
         response: { 200: listOf(notificationSchema) },
       },
