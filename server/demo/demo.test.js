@@ -50,6 +50,7 @@ test('the first request finds every scene, every category, and places to search'
 
 test('two sample accounts share a chat, and the moderator has reports', async () => {
   const [first, second] = [await signInAs(0), await signInAs(1)];
+  assert.deepEqual((await first.get('/api/notifications?unseen=true')).items, []);
   const [shared] = (await second.get('/api/chats')).items;
   const { items } = await first.get(`/api/meetups/${shared.meetupId}/messages`);
   assert.ok(['text', 'proposal'].every((kind) => items.some((message) => message.kind === kind)));
