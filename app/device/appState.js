@@ -2,10 +2,12 @@ import { AppState } from 'react-native';
 
 export const isAppActive = () => AppState.currentState !== 'background';
 
-/** Calls `handler` whenever the app returns to the foreground. Returns the function that stops. */
-export function onAppResume(handler) {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') handler();
-  });
+/** Calls `handler` with each new state of the app. Returns the function that stops. */
+export function onAppStateChange(handler) {
+  const subscription = AppState.addEventListener('change', handler);
   return () => subscription.remove();
 }
+
+/** The same, for each return to the foreground. */
+export const onAppResume = (handler) =>
+  onAppStateChange((state) => state === 'active' && handler());

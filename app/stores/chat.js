@@ -1,17 +1,16 @@
-import { AppState } from 'react-native';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import { MINUTE_MS } from '../../rules/time.js';
 import { client } from '../api/client';
 import { socket } from '../api/socket';
 import { accountStorage } from '../caching/storage';
-import { isAppActive } from '../device/appState';
+import { isAppActive, onAppStateChange } from '../device/appState';
 import { createChatSync } from '../sync/chatSync.js';
 import { sortChats, totalUnread } from '../sync/selectors.js';
 import { previewOf, titleOf } from '../utils/chatWording';
 import { onBlocksChanged, useBlocks } from './blocks';
 import { serverNow, useNow } from './clock';
-import { navigationRef } from './navigation';
+import { isShowing, openRoute } from './navigation';
 import { showBanner } from './toast';
 
 /** The signed-in member's chat `sync`, and a mirror of its state. docs/chat.md describes both. */
@@ -37,13 +36,13 @@ export function useSortedChats() {
 
 function raiseBanner({ message, chat, isOpen }) {
   // The chat list shows the message by itself.
-  const isOnScreen = isOpen || navigationRef.getCurrentRoute()?.name === 'Chats';
+  const isOnScreen = isOpen || isShowing({ name: 'Chats' });
   if (isOnScreen || !isAppActive()) return;
   showBanner({
     icon: 'chat-outline',
     title: titleOf(chat.meetup),
     text: previewOf(message, chat.people),
-    onPress: () => navigationRef.navigate('MeetupChat', { meetupId: chat.meetupId }),
+    onPress: () => openRoute({ name: 'MeetupChat', params: { meetupId: chat.meetupId } }),
   });
 }
 
@@ -62,10 +61,8 @@ export function startChat(accountId, dependencies) {
   });
   useChats.setState({ ...sync.store.getState(), sync });
 
-  const appState = AppState.addEventListener('change', (state) =>
-    state === 'active' ? sync.refresh() : sync.flush()
-  );
   const stops = [
+    onAppStateChange((state) => (state === 'active' ? sync.refresh() : sync.flush())),
     sync.store.subscribe((state) => useChats.setState(state)),
     sync.onIncoming(raiseBanner),
     onBlocksChanged(() => sync.refresh()),
@@ -74,7 +71,6 @@ export function startChat(accountId, dependencies) {
 
   return () => {
     stops.forEach((stop) => stop());
-    appState.remove();
     sync.stop();
     useChats.setState(useChats.getInitialState(), true);
   };

@@ -1,27 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { readOnlyReason } from '../../rules/meetupStatus.js';
 import { standingOf } from '../../rules/standing.js';
+import { isAppActive, onAppStateChange } from '../device/appState';
 import { buildTimeline } from '../utils/chatTimeline';
-import { isAppActive } from '../device/appState';
 import { useBlockedIds } from './blocks';
 import { useChats, useChatSync } from './chat';
 import { serverNow, useClock } from './clock';
 import { useMe } from './session';
 import { showError } from './toast';
 
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** Keeps the room open while its screen has the focus, and read while someone can see it. */
 export function useRoomPresence(meetupId) {
   const sync = useChatSync();
   const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(subscribeToAppState, isAppActive);
+  const inForeground = useSyncExternalStore(onAppStateChange, isAppActive);
   const hasChat = useChats((state) => meetupId in state.chats);
   const syncedSeq = useChats((state) => state.histories[meetupId]?.syncedSeq);
 

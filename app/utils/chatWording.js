@@ -17,6 +17,10 @@ export const titleOf = (meetup) => meetup.title || word('unavailableMeetup');
 export const timeBeside = (at, reference, now) =>
   seoulDate(at) === seoulDate(reference) ? formatTime(at) : formatDayAndTime(at, now);
 
+/** "Wed, Jan 6, 7:00 PM": never "Today", so it stays true and fits inside a sentence. */
+export const datedTime = (at) =>
+  i18next.t('common.time.dayAndTime', { day: formatShortDay(at), time: formatTime(at) });
+
 /** A chat list's stamp: the time for today, the day for anything older. */
 export const stampOf = (at, now) =>
   seoulDate(at) === seoulDate(now) ? formatTime(at) : formatDay(at, now);
@@ -27,8 +31,7 @@ export function systemLineOf({ data, text, hidden }, person) {
   if (data.event === 'note_changed' && !text) return word('system.note_removed');
   return word(`system.${data.event}`, {
     name: nameOf(person),
-    // A stored line is read on later days too, so it never says "Today".
-    time: data.startAt && `${formatShortDay(data.startAt)} ${formatTime(data.startAt)}`,
+    time: data.startAt && datedTime(data.startAt),
     place: data.placeName,
     note: text,
   });

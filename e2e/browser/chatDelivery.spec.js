@@ -67,10 +67,12 @@ test('a message in another room raises a banner that opens it', async ({ server,
   await write(page, '연결됐어요');
   await expect(page.getByLabel('1 yet to read')).toBeVisible();
 
+  await page.getByRole('button', { name: 'Members and settings' }).click();
   await say(host, walk, '우산 챙기세요');
   await page.getByRole('alert').filter({ hasText: '밤산책: 우산 챙기세요' }).click();
   await expect(page.getByRole('heading', { name: '한강 저녁 산책' })).toBeVisible();
   await expect(messageOf(page, '우산 챙기세요')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('offline, the draft and the plan stay, and what was missed follows', async ({

@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useChat, useChats, useChatSync } from '../../stores/chat';
 import { useRoomPresence } from '../../stores/chatRoom';
 import { useOnline } from '../../stores/connection';
@@ -19,15 +21,29 @@ import RoomFooter from './common/RoomFooter';
 import RoomSheets from './common/RoomSheets';
 import Timeline from './common/Timeline';
 
+/** The open sheet, or null. Undefined until the first, so that the room opens without them. */
+function useSheet() {
+  const [sheet, setSheet] = useState();
+  // A sheet floats above the whole stack, so it would cover the screen that a banner opens.
+  useFocusEffect(useCallback(() => () => setSheet((open) => open && null), []));
+  const showSheet = useCallback((next) => {
+    Keyboard.dismiss();
+    setSheet(next);
+  }, []);
+  return [sheet, showSheet];
+}
+
 function Room({ chat, navigation }) {
   const { t } = useTranslation();
   const { meetupId, meetup, members } = chat;
   const myId = useMe()?.id;
   const myArrival = members.find(({ id }) => id === myId)?.arrival;
-  // Undefined until one is first opened, so that the room opens without them.
-  const [sheet, setSheet] = useState();
-  const openMessageMenu = useCallback((message) => setSheet({ name: 'message', message }), []);
-  const openPlanning = useCallback(() => setSheet({ name: 'planning' }), []);
+  const [sheet, setSheet] = useSheet();
+  const openMessageMenu = useCallback(
+    (message) => setSheet({ name: 'message', message }),
+    [setSheet]
+  );
+  const openPlanning = useCallback(() => setSheet({ name: 'planning' }), [setSheet]);
 
   const header = (
     <ScreenHeader

@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ARRIVALS, isArrivalOpen } from '../../../../rules/chat.js';
 import { chatClosesAt, isLive } from '../../../../rules/meetupStatus.js';
 import { useChatAction, useSilence } from '../../../stores/chatRoom';
-import { serverNow, useClock } from '../../../stores/clock';
+import { useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
 import { useMe } from '../../../stores/session';
 import { spacing } from '../../../theme';
-import { formatDayAndTime } from '../../../utils/time';
+import { datedTime } from '../../../utils/chatWording';
 import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import Composer from './Composer';
@@ -46,11 +46,10 @@ function RoomFooter({ meetup, myArrival, onMore }) {
   const silence = useSilence(meetup);
   const live = useClock((now) => isLive(meetup, now));
   const arrivalOpen = useClock((now) => isArrivalOpen(meetup, now));
-  const closesAt = useClock((now) => !live && formatDayAndTime(chatClosesAt(meetup), now));
 
   if (silence) {
     const suspended = silence === 'suspended';
-    const until = suspended && formatDayAndTime(me.suspendedUntil, serverNow());
+    const until = suspended && datedTime(me.suspendedUntil);
     return (
       <Notice
         tone={suspended ? 'warning' : 'neutral'}
@@ -64,11 +63,11 @@ function RoomFooter({ meetup, myArrival, onMore }) {
   return (
     <>
       {arrivalOpen && <ArrivalChips meetupId={meetup.id} mine={myArrival} />}
-      {closesAt && (
+      {!live && (
         <Notice
           tone="neutral"
           icon="timer-sand"
-          text={t('chat.closesAt', { time: closesAt })}
+          text={t('chat.closesAt', { time: datedTime(chatClosesAt(meetup)) })}
           style={styles.closing}
         />
       )}
