@@ -13,6 +13,7 @@ import Button from '../common/Button';
 import DiscardGuard from '../common/DiscardGuard';
 import Field from '../common/Field';
 import FormScreen from '../common/FormScreen';
+import Notice from '../common/Notice';
 import ScreenHeader from '../common/ScreenHeader';
 import Text from '../common/Text';
 import PhotoPicker from './common/PhotoPicker';
@@ -60,6 +61,7 @@ export default function EditProfileScreen({ navigation }) {
     <FormScreen
       header={<ScreenHeader title={t('account.screens.EditProfile')} />}
       footer={<Button label={t('common.save')} loading={isSubmitting} onPress={save} />}>
+      {me.status === 'suspended' && <Notice tone="warning" text={t('account.edit.suspended')} />}
       <PhotoPicker value={photo} onChange={setPhoto} nickname={nickname.trim()} />
       <NicknameField control={control} />
       <BioField control={control} />
