@@ -4,7 +4,11 @@ import { roomMap } from './state.js';
  * Decides when to ask the server. Besides the calls to `refresh`, a slow check runs, since an
  * event can be lost with no sign of it when a node dies between a commit and its announcement.
  */
-export function createCatchingUp({ store, socket, timers, timing, openRooms }, chats, histories) {
+export function createCatchingUp(
+  { store, socket, timers, timing, openRooms, readBeforeVisit },
+  chats,
+  histories
+) {
   const known = roomMap(store, 'chats');
   const gone = roomMap(store, 'gone');
   let failures = 0;
@@ -15,10 +19,9 @@ export function createCatchingUp({ store, socket, timers, timing, openRooms }, c
         if (headSeq > known.get(meetupId)?.headSeq) chats.refreshOne(meetupId);
       });
     }
-    const cachedReadSeq = known.get(meetupId)?.readSeq;
     await chats.refreshOne(meetupId);
     const chat = known.get(meetupId);
-    if (chat) await histories.loadBackTo(meetupId, cachedReadSeq ?? chat.readSeq);
+    if (chat) await histories.loadBackTo(meetupId, readBeforeVisit.get(meetupId) ?? chat.readSeq);
     else if (!gone.get(meetupId)) histories.awaitChat(meetupId, 'error');
   }
 

@@ -23,6 +23,8 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   const store = createChatStore();
   const timers = createTimers();
   const openRooms = new Set();
+  // By open room: how far it had been read before this visit, which is where its divider goes.
+  const readBeforeVisit = new Map();
   const incomingListeners = new Set();
   let stopped = false;
   const context = {
@@ -31,6 +33,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     store,
     timers,
     openRooms,
+    readBeforeVisit,
     isBlocked,
     warn,
     isStopped: () => stopped,
@@ -143,6 +146,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
 
     closeRoom(meetupId) {
       openRooms.delete(meetupId);
+      readBeforeVisit.delete(meetupId);
       histories.trim(meetupId);
     },
 
@@ -159,7 +163,10 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
       const { messages = [], syncedSeq } = shown.get(meetupId) ?? {};
       // What lies in a gap has not been seen.
       const seq = messages.findLast((message) => message.seq <= syncedSeq)?.seq;
-      if (seq > known.get(meetupId)?.readSeq) chats.markRead(meetupId, seq);
+      const readSeq = known.get(meetupId)?.readSeq;
+      if (!(seq > readSeq)) return;
+      if (!readBeforeVisit.has(meetupId)) readBeforeVisit.set(meetupId, readSeq);
+      chats.markRead(meetupId, seq);
     },
 
     onIncoming(listener) {

@@ -52,11 +52,20 @@ test('new messages wait behind a pill while scrolled up', async ({ server, openA
   await expect(messageOf(page, '내가 보내면 내려가요')).toBeInViewport();
 });
 
-for (const unread of [3, 30, 200]) {
-  test(`a room with ${unread} unread opens at the divider`, async ({ server, openApp }) => {
+for (const [unread, from] of [
+  [3, 'list'],
+  [30, 'list'],
+  [200, 'list'],
+  [200, 'link'],
+]) {
+  test(`a room with ${unread} unread opens at the divider, from a ${from}`, async ({
+    server,
+    openApp,
+  }) => {
     const { host, guest, meetup, path } = await seatTwo(server);
     await fillHistory(server, meetup, host, { count: 300, unread });
-    const page = await openApp({ as: guest, path });
+    const page = await openApp({ as: guest, path: from === 'link' ? path : '/chats' });
+    if (from === 'list') await page.getByRole('button', { name: meetup.title }).click();
 
     const divider = page.getByText('Unread messages');
     const firstUnread = page.getByText(new RegExp(`^line ${301 - unread}\\b`)).last();

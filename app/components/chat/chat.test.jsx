@@ -3,14 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { FlatList, Linking, TextInput } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { useBlocks } from '../../stores/blocks';
-import { startChat } from '../../stores/chat';
+import { startChat, useChats } from '../../stores/chat';
 import { createChatStandIn } from '../../testing/chatStandIn.js';
 import { renderScreen } from '../../testing/renderScreen';
 import ChatsScreen from './ChatsScreen';
 import MeetupChatScreen from './MeetupChatScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('../map/AreaMap', () => 'AreaMap');
+jest.useFakeTimers();
 
 const LATTE = { id: 'latte', nickname: '라떼' };
 const inMs = (ms) => new Date(Date.now() + ms).toISOString();
@@ -144,6 +144,18 @@ describe('the room', () => {
     const drawn = screen.getAllByText(/^(하나|둘|셋|라떼|Unread messages)$/);
     const texts = drawn.map((node) => node.children.join(''));
     expect(texts).toEqual(['셋', '둘', '라떼', '하나', 'Unread messages']);
+  });
+
+  test('history is loaded back to the divider, although opening reads it all', async () => {
+    addRoom();
+    for (let line = 1; line <= 120; line += 1) post({ text: `line ${line}` });
+    stopChat = startChat('me', server.dependencies);
+    await waitFor(() => expect(useChats.getState().histories.room?.status).toBe('ready'));
+    await renderScreen(MeetupChatScreen, { params: { meetupId: 'room' } });
+
+    const rowTypes = () => screen.getByTestId('timeline').props.data.map(({ type }) => type);
+    await waitFor(() => expect(rowTypes().indexOf('unread')).toBe(120));
+    expect(useChats.getState().chats.room.unreadCount).toBe(0);
   });
 
   test('only http and https addresses are links, and a long press copies', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { countNewSince, UNREAD_DIVIDER } from '../../../utils/chatTimeline';
 
 const NEAR_LATEST_PX = 80;
@@ -41,11 +41,14 @@ export function useTimelineScroll(rows) {
   }
 
   // The divider may turn up after the first draw, once the phone has caught up.
-  function onContentSizeChange() {
-    if (seeking.current.done || away || !rows.some(({ key }) => key === UNREAD_DIVIDER)) return;
+  const hasDivider = rows.some(({ key }) => key === UNREAD_DIVIDER);
+  const openAtDivider = useEffectEvent(() => {
+    if (!seeking.current.done) seekSoon();
     seeking.current.done = true;
-    seekSoon();
-  }
+  });
+  useEffect(() => {
+    if (hasDivider) openAtDivider();
+  }, [hasDivider]);
 
   // Rows have no fixed height, so the list can only jump as far as it has drawn.
   function onScrollToIndexFailed({ index, averageItemLength }) {
@@ -68,10 +71,8 @@ export function useTimelineScroll(rows) {
   }, [justSentKey]);
 
   // Scroll anchoring holds a browser's list still even when it is only a little off the end.
-  useEffect(() => {
-    if (!away) showLatest();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- only a new message moves the list
-  }, [newestSeq]);
+  const followLatest = useEffectEvent(() => away || showLatest());
+  useEffect(() => void followLatest(), [newestSeq]);
 
   return {
     away,
@@ -82,7 +83,6 @@ export function useTimelineScroll(rows) {
       maintainVisibleContentPosition: KEEP_PLACE,
       scrollEventThrottle: 32,
       onScroll,
-      onContentSizeChange,
       onScrollToIndexFailed,
     },
   };
