@@ -2,6 +2,8 @@ import { centerOf } from '../../rules/distance.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
+import { setClockToNoon } from '../../server/testing/plantMeetups.js';
+import { banner } from './support/account.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, chooseFromMenu, confirm, detailPath, shown } from './support/meetups.js';
 import { signInByCode } from './support/signUp.js';
@@ -50,7 +52,7 @@ test('acceptance 7: Approval flow', async ({ server, openApp }) => {
   await expectAccessible(hostPage);
   await button(request, 'Approve').click();
 
-  await expect(page.getByRole('alert').filter({ hasText: /approved/i })).toBeVisible();
+  await expect(banner(page, 'Your request was approved')).toBeVisible();
   await expect(button(page, 'Open chat')).toBeVisible();
   await expect(shown(hostPage, 'No requests waiting')).toBeVisible();
 });
@@ -179,7 +181,7 @@ test('a tapped card draws with no answer from the server, and Join waits for one
   server,
   openApp,
 }) => {
-  server.clock.set(new Date(Date.now() + 24 * HOUR_MS).setUTCHours(3));
+  setClockToNoon(server);
   const { meetup } = await hosted(server);
   const page = await openApp({ as: await server.person() });
   const card = page.getByRole('button', { name: meetup.title });

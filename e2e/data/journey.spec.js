@@ -3,7 +3,9 @@ import { seoulDate } from '../../rules/seoulTime.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { launchBeongae, runBeongae } from '../../server/testing/processes.js';
 import { publicData } from '../../server/testing/publicData.js';
+import { openTab } from '../browser/support/account.js';
 import { openPhone } from '../browser/support/browser.js';
+import { messageOf, write } from '../browser/support/chatRoom.js';
 import { button, field, pickPlace, shown, TITLE } from '../browser/support/meetups.js';
 import { signUp } from '../browser/support/signUp.js';
 
@@ -39,9 +41,8 @@ async function findCard(page) {
 }
 
 async function say(speaker, listener, text) {
-  await field(speaker, 'Message').fill(text);
-  await button(speaker, 'Send').click();
-  await expect(shown(listener, text)).toBeVisible();
+  await write(speaker, text);
+  await expect(messageOf(listener, text)).toBeVisible();
 }
 
 test('two new neighbors verify, meet and chat, and it all outlives a restart', async ({
@@ -102,9 +103,9 @@ test('two new neighbors verify, meet and chat, and it all outlives a restart', a
     const again = await openPhone(browser, server.url, { as: { token }, fix: GUEST.fix });
 
     await expect(await findCard(again)).toContainText('2/4');
-    await again.getByRole('tab', { name: 'My page' }).click();
+    await openTab(again, 'My page');
     await expect(shown(again, '망원1동').first()).toBeVisible();
-    await again.getByRole('tab', { name: 'Chats' }).click();
+    await openTab(again, 'Chats');
     await again.getByRole('button', { name: '네, 지금 출발해요' }).click();
     await expect(shown(again, '어서 오세요! 출구 앞에서 봬요')).toBeVisible();
     await say(again, host, '다 왔어요');
