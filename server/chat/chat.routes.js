@@ -27,7 +27,7 @@ const historyQuery = z
   .refine(
     ({ after, before, since, latest }) =>
       [after, before, since, latest].filter((value) => value !== undefined).length <= 1,
-    { error: 'at_most_one_of_after_before_since_latest' }
+    { path: ['query'], error: 'at_most_one_of_after_before_since_latest' }
   );
 
 export default async function chatRoutes(api) {

@@ -26,7 +26,7 @@ export async function findEarlierTry(db, { meetupId, senderId, clientId }, kind)
 }
 
 /** The members who may see a stored message: those who were there, or all for an open proposal. */
-export async function audienceOf(db, row) {
+async function audienceOf(db, row) {
   const { rows } = await sql`
     select user_id from participations join meetups on meetups.id = meetup_id
     where meetup_id = ${row.meetupId} and user_id = any(member_ids)

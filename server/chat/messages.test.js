@@ -35,12 +35,13 @@ describe('sending', () => {
     assert.equal((await host.ask('join_room')).headSeq, ack.seq);
   });
 
-  test('a retry gives the same message, leaves no gap, and is announced again', async () => {
+  test('a retry gives the same message, leaves no gap, and is announced once', async () => {
     const { host, guests, path } = await openChatRoom(server, 1);
     const [first, twin] = await Promise.all([host.say('once', 'a'), host.say('once', 'a')]);
     assert.deepEqual(twin, first);
     assert.equal((await host.say('next')).seq, first.seq + 1);
-    assert.equal((await heardBy(guests[0])).match(/once/g).length, 2);
+    assert.equal((await heardBy(guests[0])).match(/once/g).length, 1);
+    await guests[0].socket.hears('meetup:touched');
     assert.notEqual((await guests[0].say('mine', 'a')).id, first.id);
     await host.post(`${path}/cancel`);
     assert.equal((await host.say('once', 'a')).id, first.id);

@@ -1,5 +1,5 @@
 import { requireAccess } from '../auth/access.js';
-import { audienceOf, findEarlierTry } from './messages.js';
+import { findEarlierTry } from './messages.js';
 import { requireSeat, requireWritable } from './membership.js';
 import { toMessage } from './shapes.js';
 import { createTextBatches } from './textBatches.js';
@@ -14,8 +14,12 @@ export function createTextSender(services) {
     const viewer = await authorize(claims, 'member');
     const seat = await requireSeat(db, send.meetupId, send.senderId);
     const earlier = await findEarlierTry(db, send, 'text');
-    // It is announced again, since the first announcement may have died with its node.
-    if (earlier) return { message: toMessage(earlier), recipients: await audienceOf(db, earlier) };
+    if (earlier) {
+      // Its announcement may have died with its node. A second one would show twice in a simple
+      // client, so members are only told to look.
+      realtime.emitTo(seat.memberIds, 'meetup:touched', { meetupId: send.meetupId });
+      return toMessage(earlier);
+    }
     requireAccess('active', viewer, clock.now());
     requireWritable(seat, clock.now());
     throw new Error('What refused this send has changed since.');
@@ -23,8 +27,9 @@ export function createTextSender(services) {
 
   return async (claims, { meetupId, text, clientId }) => {
     const send = { meetupId, senderId: claims.sub, clientId, text };
-    const { message, recipients } = (await store(send)) ?? (await explainUnstored(claims, send));
-    realtime.emitTo(recipients, 'message:new', message);
-    return message;
+    const stored = await store(send);
+    if (!stored) return explainUnstored(claims, send);
+    realtime.emitTo(stored.recipients, 'message:new', stored.message);
+    return stored.message;
   };
 }
