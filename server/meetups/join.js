@@ -40,9 +40,6 @@ export async function joinMeetup(work, meetupId, userId) {
 export async function leaveMeetup(work, meetupId, userId) {
   const meetup = await lockMeetup(work, meetupId);
   if (meetup.hostId === userId) throw refuse('host_cannot_leave');
-  const state = await readState(work.db, meetupId, userId);
-  if (state === null) throw refuse('not_participant');
-  if (state === 'joined' || state === 'pending') {
-    await endParticipation(work, meetup, userId, 'left');
-  }
+  if ((await readState(work.db, meetupId, userId)) === null) throw refuse('not_participant');
+  await endParticipation(work, meetup, userId, 'left');
 }

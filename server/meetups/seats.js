@@ -47,7 +47,12 @@ export async function takeSeat(work, meetup, userId) {
 
 /** Ends a seat or a request. In the chat, a removal reads as leaving. */
 export async function endParticipation(work, meetup, userId, state) {
-  if (!meetup.memberIds.includes(userId)) return setRequestState(work, meetup, userId, state);
+  if (!meetup.memberIds.includes(userId)) {
+    // A rejection or removal stands, also one that came while the caller waited for the lock.
+    const isPending = (await readState(work.db, meetup.id, userId)) === 'pending';
+    if (isPending) await setRequestState(work, meetup, userId, state);
+    return;
+  }
   await updateMeetup(work, meetup, { memberIds: meetup.memberIds.filter((id) => id !== userId) });
   await writeParticipation(work, meetup.id, userId, { state });
   await postSystemLine(work, meetup.id, { event: 'left', userId });
