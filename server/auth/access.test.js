@@ -134,6 +134,15 @@ test('a request that needs no body takes an empty one, however it is labelled', 
   assert.equal(await blockWith('application/x-www-form-urlencoded', 'a=1'), 415);
 });
 
+test('a client that is still sending too large a body hears why it is refused', async () => {
+  for (const size of [1e6, 2e7, 2e7, 2e7]) {
+    assert.equal(
+      await member.refusalOf('PATCH', '/api/me', { bio: 'x'.repeat(size) }),
+      'too_large'
+    );
+  }
+});
+
 test('a mistaken cursor is refused by every list', async () => {
   const times = ['', '-1', '0000-01-01T00:00:00Z', '9'.repeat(17)];
   const cursors = [

@@ -6,7 +6,7 @@ import { separate } from '../meetups/departures.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 
 // Every request reads its caller's blocks, and the phone holds them all.
-export const MAX_BLOCKS = 1000;
+const MAX_BLOCKS = 1000;
 
 const refuseBlock = defineRefusals({
   cannot_block_self: [400, 'You cannot block yourself.'],

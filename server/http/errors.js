@@ -21,6 +21,8 @@ function toRefusal(error, log) {
 
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error, request.log);
+  // Fastify would hang up on a client that is still sending, which then sees no refusal at all.
+  if (refusal.status === 413) reply.removeHeader('connection');
   if (refusal.details.retryAfterS) reply.header('retry-after', refusal.details.retryAfterS);
   return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal));
 }

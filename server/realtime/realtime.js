@@ -6,6 +6,8 @@ import { createEventRouter } from './eventRouter.js';
 import { cutOffWhenBehind } from './slowReaders.js';
 
 const RESYNC_DELAY_MS = 2500;
+// Several devices that each reconnect every few seconds stay under it.
+const CONNECTIONS_PER_USER = { count: 120, perSeconds: 60 };
 
 export const userRoom = (userId) => `user:${userId}`;
 
@@ -30,15 +32,17 @@ function shareThroughRedis(io, bus, redis, subscriber) {
  * the transaction that made it, so there is no room membership that could go stale.
  */
 export function createRealtime(services, subscriber) {
-  const { settings, tokens, authorize, redis, log } = services;
+  const { settings, tokens, authorize, defineLimit, redis, log } = services;
   const io = new Server({ serveClient: false, cors: settings.demo ? { origin: true } : undefined });
   const bus = createBus(io, Boolean(redis));
   const router = createEventRouter(services);
+  const spendConnection = defineLimit('connection', CONNECTIONS_PER_USER);
   if (redis) shareThroughRedis(io, bus, redis, subscriber);
 
   io.use(async (socket, next) => {
     try {
       socket.data.claims = tokens.read(socket.handshake.auth.token);
+      await spendConnection(socket.data.claims.sub);
       await authorize(socket.data.claims, 'member');
       next();
     } catch (error) {

@@ -9,7 +9,7 @@ import { addPerson } from './people.js';
 import { openTestDatabase } from './testDatabase.js';
 
 /** A clock that runs, and that a test can move. */
-export function createTestClock() {
+function createTestClock() {
   let offsetMs = 0;
   return {
     now: () => Date.now() + offsetMs,
