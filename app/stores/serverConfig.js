@@ -34,7 +34,12 @@ export async function refreshServerConfig() {
 /** The demo's `{ code, accounts, spots }`; undefined on a real server. */
 export function useDemo() {
   const enabled = useServerConfig((config) => config.demo);
-  const { data } = useQuery({ queryKey: ['demo'], queryFn: fetchDemo, enabled });
+  const { data } = useQuery({
+    queryKey: ['demo'],
+    queryFn: fetchDemo,
+    enabled,
+    staleTime: Infinity,
+  });
   return enabled ? data : undefined;
 }
 
