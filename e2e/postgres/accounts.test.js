@@ -14,6 +14,7 @@ import {
   tablesHolding,
 } from '../../server/testing/accounts.js';
 import { eventually } from '../../server/testing/caller.js';
+import { meetupInput } from '../../server/testing/people.js';
 import { runBeongae } from '../../server/testing/processes.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 import { startTestServer } from '../../server/testing/startTestServer.js';
@@ -66,6 +67,31 @@ test('a ban on one node ends the sessions on the other', async () => {
   assert.deepEqual(await device.hears('session:ended'), { code: 'banned' });
   await eventually(() => device.disconnected, 'the socket to close');
   await assert.rejects(subject.connect(), (error) => error.data.code === 'banned');
+});
+
+test('signing out on one node closes that socket on the other', async () => {
+  const person = await two.person();
+  const device = await person.connect();
+  await one.caller(person.token).delete('/api/auth/session');
+  assert.equal(await person.refusalOf('GET', '/api/me'), 'signed_out');
+  await eventually(() => device.disconnected, 'the socket to close');
+});
+
+test('undoing a hide, racing a create and a block, makes no fourth meetup', async () => {
+  await inTurns(10, async () => {
+    const [host, guest, blocker] = await inTurns(3, (node) => node.person());
+    const meetup = await host.host();
+    await Promise.all([guest.join(meetup), blocker.join(meetup)]);
+    const report = await ruleOn(moderator, await reportOn(guest, 'meetup', meetup), 'hide');
+    for (const durationMin of [30, 90]) await guest.host({ durationMin });
+    const [, , refusal] = await Promise.all([
+      moderator.post(`/api/moderation/reports/${report.id}/undo`),
+      blocker.put(`/api/blocks/${host.id}`),
+      guest.refusalOf('POST', '/api/meetups', meetupInput(two.clock.now())),
+    ]);
+    assert.ok([undefined, 'meetup_limit'].includes(refusal), refusal);
+    assert.equal((await guest.get('/api/me')).activeMeetupIds.length, 3);
+  });
 });
 
 test('the nodes count rate limits, resends and guesses together', async () => {
