@@ -6,12 +6,11 @@ const MAX_UNITS_PER_CHARACTER = 16;
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 // Spaces, and what shows as one or as nothing: zero-width and direction marks, Hangul's fillers.
-const BLANK =
-  '[\\s\\u00ad\\u115f\\u1160\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\u2800\\u3164\\uffa0]';
-// The lookbehind tries each inner run of blanks once, not once from each of its characters.
-const BLANK_ENDS = new RegExp(`^${BLANK}+|(?<!${BLANK})${BLANK}+$`, 'g');
+const BLANKS =
+  '\\s\\u00ad\\u115f\\u1160\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\u2800\\u3164\\uffa0';
+const FIRST_TO_LAST_VISIBLE = new RegExp(`[^${BLANKS}](?:[\\s\\S]*[^${BLANKS}])?`);
 
-export const cleanText = (text) => text.normalize('NFC').replace(BLANK_ENDS, '');
+export const cleanText = (text) => text.normalize('NFC').match(FIRST_TO_LAST_VISIBLE)?.[0] ?? '';
 
 export const countCharacters = (text) => countGraphemes(cleanText(text));
 
