@@ -117,5 +117,6 @@ test('My page lists my meetups, and signing out leaves nothing', async ({ server
   await button(page, 'Sign out').click();
   await confirm(page, 'Sign out');
   await expect(field(page, /phone/i)).toBeVisible();
+  await expect.poll(() => me.refusalOf('GET', '/api/me')).toBe('signed_out');
   await expect.poll(() => storedKeysOf(page, me)).toEqual([]);
 });
