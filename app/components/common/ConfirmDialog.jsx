@@ -47,8 +47,9 @@ export default function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
-    marginHorizontal: spacing.xl,
+    // Not a `maxHeight` in percent: on iOS it would be a share of the dialog's own height.
+    flexShrink: 1,
+    margin: spacing.xl,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },

@@ -4,11 +4,16 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useAndroidBack } from './useAndroidBack';
 
-/** Back, a centred title and an optional `right` control. `onTitlePress` makes the title a link. */
+/**
+ * Back, a centred title and an optional `right` control. `onTitlePress` makes the title a link.
+ * `onBack` replaces leaving the screen, for Android's Back too.
+ */
 export default function ScreenHeader({ title, subtitle, right, onBack, onTitlePress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useAndroidBack(onBack);
 
   const titles = (
     <>

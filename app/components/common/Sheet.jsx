@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
 import IconButton from './IconButton';
@@ -19,6 +19,8 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
   return (
     <Overlay onClose={onClose} style={styles.modal} contentContainerStyle={styles.frame}>
       <KeyboardSafe style={styles.dock}>
+        {/* On iOS the frame takes every tap, so none reaches Paper's backdrop behind it. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           role="dialog"
           aria-label={title ?? t('common.more')}
@@ -45,8 +47,9 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
-  frame: { flex: 1, pointerEvents: 'box-none' },
-  dock: { justifyContent: 'flex-end', paddingTop: 64, pointerEvents: 'box-none' },
+  // Not `flex`: on iOS Paper's frame is two views, and only a height makes the inner one fill.
+  frame: { height: '100%' },
+  dock: { justifyContent: 'flex-end', paddingTop: 64 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.card,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
 import { colors, fieldBox, fonts, sizes, spacing } from '../../theme';
@@ -12,10 +12,31 @@ function Counter({ text, max }) {
 }
 
 /**
+ * Inside a sheet, a new `value` comes through Paper's portal one draw late. A phone would put the
+ * old text back meanwhile, which splits a Hangul syllable and moves the caret. So what was typed
+ * stands in for that one draw.
+ */
+function useTypedValue(value, onChangeText) {
+  const [typed, setTyped] = useState(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must last for exactly one draw
+  useEffect(() => setTyped(null), [typed]);
+
+  return {
+    value: typed ?? value,
+    onChangeText(text) {
+      setTyped(text);
+      onChangeText(text);
+    },
+  };
+}
+
+/**
  * A labelled TextInput. `maxLength` only shows a counter, and the schema refuses the excess: the
  * native limit would cut a Hangul syllable while it is being composed.
  */
 export default function TextField({
+  value,
+  onChangeText,
   label,
   hint,
   error,
@@ -28,7 +49,8 @@ export default function TextField({
   ...input
 }) {
   const [focused, setFocused] = useState(false);
-  const counter = maxLength ? <Counter text={input.value ?? ''} max={maxLength} /> : null;
+  const typing = useTypedValue(value, onChangeText);
+  const counter = maxLength ? <Counter text={value ?? ''} max={maxLength} /> : null;
 
   return (
     <Field label={label} aside={counter} hint={hint} error={error} style={style}>
@@ -48,6 +70,7 @@ export default function TextField({
             onBlur?.(event);
           }}
           style={[styles.input, input.multiline && styles.multiline]}
+          {...typing}
           {...input}
         />
         {right}

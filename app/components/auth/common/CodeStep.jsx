@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { CODE_LENGTH } from '../../../../rules/limits.js';
 import { useClock } from '../../../stores/clock';
 import { useDemo } from '../../../stores/serverConfig';
@@ -18,26 +17,12 @@ import TextField from '../../common/TextField';
 // A pasted code can bring spaces, or the whole text message, with it.
 const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 
-function useAndroidBack(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => listener.remove();
-    }, [onBack])
-  );
-}
-
 export default function CodeStep({ phone, resendAt, sending, onBack }) {
   const { t } = useTranslation();
   const demo = useDemo();
   const [code, setCode] = useState('');
   const seconds = useClock((now) => Math.max(0, Math.ceil((resendAt - now) / 1000)));
   const entering = useMutation({ mutationFn: () => signIn(phone, code) });
-  useAndroidBack(onBack);
 
   const error = entering.error ?? sending.error;
   const ready = code.length === CODE_LENGTH;
