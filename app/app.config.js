@@ -30,7 +30,7 @@ export default {
   extra: {
     apiUrl: API_URL?.replace(/\/+$/, ''),
     demoPort: DEMO_PORT,
-    hasMapsKey: Boolean(ANDROID_MAPS_KEY),
+    hasAndroidMapsKey: Boolean(ANDROID_MAPS_KEY),
   },
   ios: {
     bundleIdentifier: APP_ID,

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { readOnlyReason } from '../../rules/meetupStatus.js';
 import { standingOf } from '../../rules/standing.js';
-import { isAppActive, onAppStateChange } from '../device/appState';
 import { buildTimeline } from '../utils/chatTimeline';
 import { useBlockedIds } from './blocks';
 import { useChats, useChatSync } from './chat';
 import { serverNow, useClock } from './clock';
+import { useIsInView } from './inView';
 import { useMe } from './session';
 import { showError } from './toast';
 
@@ -15,7 +15,7 @@ import { showError } from './toast';
 export function useRoomPresence(meetupId) {
   const sync = useChatSync();
   const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(onAppStateChange, isAppActive);
+  const inView = useIsInView();
   const hasChat = useChats((state) => meetupId in state.chats);
   const syncedSeq = useChats((state) => state.histories[meetupId]?.syncedSeq);
 
@@ -26,8 +26,8 @@ export function useRoomPresence(meetupId) {
   }, [sync, focused, meetupId]);
 
   useEffect(() => {
-    if (focused && inForeground && hasChat && syncedSeq) sync.markRead(meetupId);
-  }, [sync, focused, inForeground, hasChat, syncedSeq, meetupId]);
+    if (inView && hasChat && syncedSeq) sync.markRead(meetupId);
+  }, [sync, inView, hasChat, syncedSeq, meetupId]);
 }
 
 /** The room's rows, newest first. The unread divider stays where it was when the room opened. */

@@ -14,6 +14,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+// The presets pass for Expo Go, and the tests are of a release build unless they say otherwise.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-notifications', () => require('./trayStandIn'));
 jest.mock('../api/serverUrl', () => ({ serverUrl: 'http://127.0.0.1' }));

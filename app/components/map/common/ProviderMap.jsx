@@ -1,7 +1,8 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { Fragment, memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
+import { useIsInView } from '../../../stores/inView';
 import { latDegrees, lngDegrees, outlinesOf, zoomOf } from '../../../utils/mapView';
 import { circlesToDraw, mapLook } from './mapLook';
 import { markerImageOf, userDotImage } from './markerImages';
@@ -20,8 +21,21 @@ const regionOf = (center, spanKm) => ({
   longitudeDelta: lngDegrees(spanKm, center.lat),
 });
 
-// Image markers, because those made of views are invisible on Android's new architecture.
-const IMAGE_MARKER = { anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
+const IS_ANDROID = Platform.OS === 'android';
+
+// Android draws no marker made of views, and iOS loads no `image` (react-native-maps #5877, #5912).
+function PictureMarker({ picture, point, ...marker }) {
+  return (
+    <Marker
+      coordinate={toCoordinate(point)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      tracksViewChanges={false}
+      image={IS_ANDROID ? picture : undefined}
+      {...marker}>
+      {IS_ANDROID ? null : <Image source={picture} />}
+    </Marker>
+  );
+}
 
 const Outline = memo(function Outline({ feature }) {
   return outlinesOf(feature).map(([outer, ...holes], index) => (
@@ -34,31 +48,83 @@ const Outline = memo(function Outline({ feature }) {
   ));
 });
 
+function Shapes({ highlighted, circles, userDot, markers, onPinPress }) {
+  const { t } = useTranslation();
+  const rings = circlesToDraw(circles, userDot);
+  // Android's map loses track of its shapes when one is put between others, so a new set of
+  // shapes replaces the old one whole.
+  const lineUp = JSON.stringify([
+    highlighted.map(({ properties }) => properties.code),
+    rings.length,
+    Boolean(userDot),
+    markers.map(({ key, category }) => [key, category]),
+  ]);
+
+  return (
+    <Fragment key={IS_ANDROID ? lineUp : null}>
+      {highlighted.map((feature) => (
+        <Outline key={feature.properties.code} feature={feature} />
+      ))}
+      {rings.map(({ look, ...circle }, index) => (
+        <Circle
+          key={index}
+          center={toCoordinate(circle)}
+          radius={circle.radiusKm * 1000}
+          {...paint(look)}
+        />
+      ))}
+      {userDot && (
+        <PictureMarker
+          point={userDot}
+          picture={userDotImage}
+          accessibilityLabel={t('nearby.map.you')}
+        />
+      )}
+      {markers.map((marker) => (
+        <PictureMarker
+          key={marker.key}
+          zIndex={1}
+          stopPropagation
+          point={marker}
+          picture={markerImageOf(marker)}
+          accessibilityLabel={marker.label}
+          onPress={() => onPinPress?.(marker.ids)}
+        />
+      ))}
+    </Fragment>
+  );
+}
+
 /** Apple's or Google's map. It has its own street and dong names, so only highlights are drawn. */
 export default function ProviderMap(props) {
-  const { center, spanKm, size, userDot, interactive, onZoomChange } = props;
-  const { t } = useTranslation();
+  const { center, spanKm, size, interactive, onZoomChange } = props;
   const map = useRef(null);
-  const [initialRegion] = useState(() => regionOf(center, spanKm));
-  const noteCenter = useRecenter(center, spanKm, () =>
-    map.current.animateToRegion(regionOf(center, spanKm))
-  );
+  const inView = useIsInView();
+  const [region, setRegion] = useState(() => regionOf(center, spanKm));
+  const noteCenter = useRecenter(center, spanKm, () => {
+    setRegion(regionOf(center, spanKm));
+    map.current?.animateToRegion(regionOf(center, spanKm));
+  });
 
-  const firstZoom = zoomOf(initialRegion.longitudeDelta, Math.min(size.width, size.height));
+  const firstZoom = zoomOf(lngDegrees(spanKm, center.lat), Math.min(size.width, size.height));
   useEffect(() => onZoomChange((zoom) => zoom ?? firstZoom), [firstZoom, onZoomChange]);
 
-  function settle(region) {
-    noteCenter(toPoint(region));
-    onZoomChange(zoomOf(region.longitudeDelta, size.width));
-    props.onCenterChange?.(toPoint(region));
+  function settle(shown) {
+    if (IS_ANDROID) setRegion(shown);
+    noteCenter(toPoint(shown));
+    onZoomChange(zoomOf(shown.longitudeDelta, size.width));
+    props.onCenterChange?.(toPoint(shown));
   }
+  const press = ({ nativeEvent }) => props.onPress?.(toPoint(nativeEvent.coordinate));
 
+  // Android's map mixes up shapes that change out of view, so it opens anew where it was left.
+  if (IS_ANDROID && !inView) return null;
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
       pointerEvents={interactive || props.onPress ? 'auto' : 'none'}
-      initialRegion={initialRegion}
+      initialRegion={region}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={false}
@@ -68,38 +134,10 @@ export default function ProviderMap(props) {
       showsUserLocation={false}
       userInterfaceStyle="light"
       onRegionChangeComplete={settle}
-      onPress={({ nativeEvent }) => props.onPress?.(toPoint(nativeEvent.coordinate))}>
-      {props.highlighted.map((feature) => (
-        <Outline key={feature.properties.code} feature={feature} />
-      ))}
-      {circlesToDraw(props.circles, userDot).map(({ look, ...circle }, index) => (
-        <Circle
-          key={index}
-          center={toCoordinate(circle)}
-          radius={circle.radiusKm * 1000}
-          {...paint(look)}
-        />
-      ))}
-      {userDot && (
-        <Marker
-          {...IMAGE_MARKER}
-          coordinate={toCoordinate(userDot)}
-          image={userDotImage}
-          accessibilityLabel={t('nearby.map.you')}
-        />
-      )}
-      {props.markers.map((marker) => (
-        <Marker
-          key={`${marker.key}:${marker.category}`}
-          {...IMAGE_MARKER}
-          zIndex={1}
-          stopPropagation
-          coordinate={toCoordinate(marker)}
-          image={markerImageOf(marker)}
-          accessibilityLabel={marker.label}
-          onPress={() => props.onPinPress?.(marker.ids)}
-        />
-      ))}
+      onPress={press}
+      // Google reports a tap on a shop's label, the likeliest place for a pin, only here.
+      onPoiClick={press}>
+      <Shapes {...props} />
     </MapView>
   );
 }
