@@ -1,7 +1,9 @@
 // Local notifications only. They need no push vendor, and they also work in Expo Go.
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 
-const CHANNEL_ID = 'meetups';
+// Expo Go on Android fails to create a channel. Without an id, a notice goes to Expo's own.
+const channelId = () => (isRunningInExpoGo() ? undefined : 'meetups');
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -21,17 +23,17 @@ const post = ({ id, title, text, route }, when) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body: text, sound: true, data: { route } },
-    trigger: { channelId: CHANNEL_ID, ...when },
+    trigger: { channelId: channelId(), ...when },
   });
 
 /** The system's tray. A notice is `{ id, title, text, route }`; one with the same id replaces it. */
 export const notificationTray = {
-  /** Android shows nothing, and asks for no permission, until there is a channel. */
-  prepare: (name) =>
-    Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name,
-      importance: Notifications.AndroidImportance.HIGH,
-    }),
+  /** Creates Android's channel, which its settings list under `name`. */
+  async prepare(name) {
+    if (!channelId()) return;
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(channelId(), { name, importance });
+  },
 
   /** Resolves to granted, askable or denied. */
   permission: async () => stateOf(await Notifications.getPermissionsAsync()),

@@ -16,7 +16,7 @@ export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = async () => {};
+export const setNotificationChannelAsync = jest.fn(async () => {});
 export const getPermissionsAsync = async () => tray.permission;
 export const requestPermissionsAsync = async () => (tray.permission = { granted: true });
 

@@ -20,6 +20,7 @@ import NearbyScreen from './NearbyScreen';
 jest.mock('expo-location', () => ({
   Accuracy: {},
   hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -71,6 +72,7 @@ const VERIFY = 'POST /me/neighborhoods';
 function setDevice({ services = true, permission, coords, reading } = {}) {
   const answer = { granted: true, canAskAgain: true, ...permission };
   Location.hasServicesEnabledAsync.mockResolvedValue(services);
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Declined'));
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
   Location.requestForegroundPermissionsAsync.mockResolvedValue(answer);
   Location.getCurrentPositionAsync.mockResolvedValue({
