@@ -15,6 +15,19 @@ const importDirections = [
   { target: [...services, './app/utils'], from: [...screens, './app/stores'] },
 ];
 
+// Node and browsers have these, so only a phone would show the crash.
+const missingFromHermes = [
+  { property: 'toSorted' },
+  { property: 'isWellFormed' },
+  { property: 'toWellFormed' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'crypto' },
+  ...['Segmenter', 'ListFormat', 'RelativeTimeFormat', 'DisplayNames'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((feature) => ({ ...feature, message: "The phones' engine, Hermes, lacks it." }));
+
 export default defineConfig([
   globalIgnores(['app/{dist,generated,ios,android}', '**/.expo', '.data', 'test-results']),
   expo,
@@ -39,6 +52,11 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     // The resolver does not read package `exports`; Node itself fails on a bad import here.
     rules: { 'import/no-unresolved': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: ['{app,rules}/**/*.{js,jsx}'],
+    ignores: ['**/*.{test,web}.*'],
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   {
     files: ['app/**/*.test.jsx', 'app/testing/**'],
