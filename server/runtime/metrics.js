@@ -12,7 +12,11 @@ export async function serveMetrics(http, { settings, realtime }) {
 
   const durations = (name, help, labelNames) =>
     new Histogram({ name, help, labelNames, buckets: SECONDS, registers });
-  const requests = durations('beongae_request_seconds', 'HTTP requests', ['method', 'route', 'status']);
+  const requests = durations('beongae_request_seconds', 'HTTP requests', [
+    'method',
+    'route',
+    'status',
+  ]);
   const events = durations('beongae_event_seconds', 'Socket events', ['event', 'outcome']);
   registry.registerMetric(
     new Gauge({
