@@ -1,46 +1,73 @@
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
-import { colors, radius, sizes, spacing, typography } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { colors, radius, sizes, spacing } from '../../theme';
 import Icon from './Icon';
+import Text from './Text';
 
 const VARIANTS = {
-  primary: { mode: 'contained' },
-  secondary: { mode: 'contained-tonal' },
-  outline: { mode: 'outlined', buttonColor: colors.card, textColor: colors.text },
-  text: { mode: 'text' },
-  danger: { mode: 'contained', buttonColor: colors.danger },
-  dangerText: { mode: 'text', textColor: colors.danger },
+  primary: { ink: colors.onPrimary, ground: colors.primary },
+  secondary: { ink: colors.primary, ground: colors.tint },
+  outline: { ink: colors.text, ground: colors.card, edge: colors.tintStrong },
+  text: { ink: colors.primary },
+  danger: { ink: colors.onPrimary, ground: colors.danger },
+  dangerText: { ink: colors.danger },
 };
 
-/** `label` (or children) is its text. While `loading`, it shows a spinner and ignores taps. */
+/**
+ * `label` (or children) is its text. While `loading`, it shows a spinner and ignores taps.
+ * It is Paper's ripple and not its Button, which cuts a label that large text makes too long.
+ */
 export default function Button({
   label,
   children = label,
   variant = 'primary',
   small = false,
   loading = false,
+  disabled = false,
   icon,
-  onPress,
   style,
   ...button
 }) {
+  const { ink, ground, edge } = VARIANTS[variant];
+  const color = disabled ? colors.muted : ink;
+  const look = {
+    minHeight: small ? sizes.touch : sizes.button,
+    paddingHorizontal: small || !ground ? spacing.md : spacing.page,
+    backgroundColor: ground && (disabled ? colors.border : ground),
+    ...(edge && !disabled && { borderWidth: 1, borderColor: edge }),
+  };
   return (
-    <PaperButton
-      {...VARIANTS[variant]}
-      icon={icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
-      loading={loading}
-      onPress={loading ? undefined : onPress}
-      maxFontSizeMultiplier={1.5}
-      style={[styles.button, style]}
-      contentStyle={{ minHeight: small ? sizes.touch : sizes.button }}
-      labelStyle={small ? [typography.label, !icon && styles.snug] : typography.subheading}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-busy={loading}
+      disabled={disabled || loading}
+      style={[styles.button, look, style]}
       {...button}>
-      {children}
-    </PaperButton>
+      <View style={styles.content}>
+        {loading && <ActivityIndicator aria-hidden color={color} />}
+        {icon && !loading && <Icon name={icon} size={18} color={color} />}
+        <Text
+          variant={small ? 'label' : 'subheading'}
+          color={color}
+          align="center"
+          selectable={false}
+          style={styles.label}>
+          {children}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.control, borderColor: colors.tintStrong },
-  snug: { marginHorizontal: spacing.md },
+  button: {
+    justifyContent: 'center',
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  label: { flexShrink: 1 },
 });

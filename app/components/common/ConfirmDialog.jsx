@@ -4,6 +4,7 @@ import { colors, radius, spacing } from '../../theme';
 import Button from './Button';
 import Overlay from './Overlay';
 import Text from './Text';
+import { useDialogKeys } from './useDialogKeys';
 
 /** A question with two answers. The caller hides it, so it can stay up while `loading`. */
 export default function ConfirmDialog({
@@ -18,11 +19,16 @@ export default function ConfirmDialog({
   onClose,
 }) {
   const { t } = useTranslation();
+  const dialog = useDialogKeys(onClose);
   if (!visible) return null;
 
   return (
     <Overlay onClose={onClose} contentContainerStyle={styles.dialog}>
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={dialog}
+        role="alertdialog"
+        aria-label={title}
+        contentContainerStyle={styles.content}>
         <Text variant="heading">{title}</Text>
         {message ? <Text color="textSoft">{message}</Text> : null}
         <View style={styles.answers}>

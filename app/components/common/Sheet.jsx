@@ -6,6 +6,7 @@ import IconButton from './IconButton';
 import KeyboardSafe from './KeyboardSafe';
 import Overlay from './Overlay';
 import Text from './Text';
+import { useDialogKeys } from './useDialogKeys';
 
 /**
  * A bottom sheet that stays above the keyboard. `tall` gives it the full height; turn `scroll` off
@@ -14,6 +15,7 @@ import Text from './Text';
 export default function Sheet({ visible, onClose, title, footer, tall, scroll = true, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const dialog = useDialogKeys(onClose);
   if (!visible) return null;
 
   return (
@@ -22,6 +24,7 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
         {/* On iOS the frame takes every tap, so none reaches Paper's backdrop behind it. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          ref={dialog}
           role="dialog"
           aria-label={title ?? t('common.more')}
           style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
