@@ -4,12 +4,17 @@ import { requireSeat, requireWritable } from './membership.js';
 import { toMessage } from './shapes.js';
 import { createTextBatches } from './textBatches.js';
 
+const MAX_TRIES = 3;
+
 /** `sendText(claims, { meetupId, text, clientId })` stores, announces and returns a message. */
 export function createTextSender(services) {
   const { db, clock, authorize, realtime } = services;
   const store = createTextBatches(services);
 
-  /** The batch only says no. This finds the earlier try, or throws the reason. */
+  /**
+   * The batch only says no. This finds the earlier try, or throws the reason. It returns null when
+   * the reason is gone by now, as for a send that raced with its sender's join.
+   */
   async function explainUnstored(claims, send) {
     const viewer = await authorize(claims, 'member');
     const seat = await requireSeat(db, send.meetupId, send.senderId);
@@ -22,14 +27,20 @@ export function createTextSender(services) {
     }
     requireAccess('active', viewer, clock.now());
     requireWritable(seat, clock.now());
-    throw new Error('What refused this send has changed since.');
+    return null;
   }
 
   return async (claims, { meetupId, text, clientId }) => {
     const send = { meetupId, senderId: claims.sub, clientId, text };
-    const stored = await store(send);
-    if (!stored) return explainUnstored(claims, send);
-    realtime.emitTo(stored.recipients, 'message:new', stored.message);
-    return stored.message;
+    for (let tries = 0; tries < MAX_TRIES; tries++) {
+      const stored = await store(send);
+      if (stored) {
+        realtime.emitTo(stored.recipients, 'message:new', stored.message);
+        return stored.message;
+      }
+      const earlier = await explainUnstored(claims, send);
+      if (earlier) return earlier;
+    }
+    throw new Error('The database keeps refusing a send that the rules allow.');
   };
 }
