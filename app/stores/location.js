@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { accountStorage } from '../caching/storage';
 import { onAppResume } from '../device/appState';
 import { openLocationSettings, readFix } from '../device/location';
 import { isFresh } from '../utils/verification';
@@ -66,8 +67,17 @@ export function standAt(demoSpot) {
   return locate({ ask: true });
 }
 
-export function startLocation() {
+export function startLocation(accountId) {
+  // A demo spot is one of the server's samples, not a fix, so it may outlast a reload.
+  const storage = accountStorage(accountId);
+  let running = true;
+  storage.get('demoSpot').then((spot) => {
+    if (running && spot && useServerConfig.getState().demo) standAt(spot);
+  });
   const stops = [
+    useLocation.subscribe(({ demoSpot }, before) => {
+      if (demoSpot !== before.demoSpot) storage.set('demoSpot', demoSpot);
+    }),
     onAppResume(locate),
     onBackOnline(() => getState().failure === 'offline' && locate()),
     useServerConfig.subscribe((config, before) => {
@@ -76,6 +86,7 @@ export function startLocation() {
   ];
   locate();
   return () => {
+    running = false;
     stops.forEach((stop) => stop());
     search = null;
     setState(initial);

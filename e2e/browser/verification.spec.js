@@ -62,6 +62,9 @@ test('the demo can be verified from outside Korea', async ({ server, openApp }) 
   await tap(page, 'Verify');
   await expect(page.getByText(`Within 3 km of ${spot.name} (demo)`)).toBeVisible();
   expect(await namesHeldBy(me)).toEqual([server.services.atlas.dongAt(spot).name]);
+
+  await page.reload();
+  await expect(page.getByText(`Within 3 km of ${spot.name} (demo)`)).toBeVisible();
 });
 
 test('a neighborhood is renewed from its nudge, replaced and removed', async ({
