@@ -22,3 +22,13 @@ export function isShowing({ name, params }) {
 
 /** Closes the screens on the stack and shows a tab: Home, Map, Chats or MyPage. */
 export const openTab = (screen) => navigationRef.dispatch(StackActions.popTo('Tabs', { screen }));
+
+/**
+ * Goes from one screen of a meetup to another: back if the member came from there, so that the two
+ * never pile up. Only the screen just beneath counts; one further down may be another meetup's.
+ */
+export function crossTo(navigation, name, meetupId) {
+  const beneath = navigation.getState().routes.at(-2);
+  if (beneath?.name === name && beneath.params.meetupId === meetupId) navigation.goBack();
+  else navigation.navigate(name, { meetupId });
+}

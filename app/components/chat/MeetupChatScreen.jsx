@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useChat, useChats, useChatSync } from '../../stores/chat';
 import { useRoomPresence } from '../../stores/chatRoom';
 import { useOnline } from '../../stores/connection';
-import { openTab } from '../../stores/navigation';
+import { crossTo, openTab } from '../../stores/navigation';
 import { useMe } from '../../stores/session';
 import { titleOf } from '../../utils/chatWording';
 import EmptyState from '../common/EmptyState';
@@ -49,7 +49,7 @@ function Room({ chat, navigation }) {
     <ScreenHeader
       title={titleOf(meetup)}
       subtitle={t('chat.people', { count: members.length })}
-      onTitlePress={() => navigation.navigate('MeetupDetail', { meetupId }, { pop: true })}
+      onTitlePress={() => crossTo(navigation, 'MeetupDetail', meetupId)}
       right={
         <IconButton
           icon="dots-vertical"

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { isUpcoming, statusOf } from '../../../rules/meetupStatus.js';
 import { useNow } from '../../stores/clock';
 import { useJoinRequests, useMeetup } from '../../stores/meetupDetail';
+import { crossTo } from '../../stores/navigation';
 import { spacing } from '../../theme';
 import { isUnavailable } from '../../utils/meetupViewer';
 import { formatDayAndTime } from '../../utils/time';
@@ -50,7 +51,7 @@ export default function JoinRequestsScreen({ route, navigation }) {
             action={{
               label: t('meetup.requests.seeMeetup'),
               variant: 'secondary',
-              onPress: () => navigation.popTo('MeetupDetail', { meetupId }),
+              onPress: () => crossTo(navigation, 'MeetupDetail', meetupId),
             }}
           />
         }

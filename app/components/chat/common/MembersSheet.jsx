@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isLive } from '../../../../rules/meetupStatus.js';
 import { useChatAction } from '../../../stores/chatRoom';
 import { serverNow } from '../../../stores/clock';
+import { crossTo } from '../../../stores/navigation';
 import { useMe } from '../../../stores/session';
 import { colors, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../utils/chatWording';
@@ -41,11 +42,6 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
   const muted = mute.isPending ? mute.variables : chat.muted;
   const live = isLive(meetup, serverNow());
 
-  function go(...destination) {
-    sheet.onClose();
-    navigation.navigate(...destination);
-  }
-
   return (
     <Sheet {...sheet} title={t('chat.members.title', { count: members.length })}>
       <View>
@@ -58,7 +54,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
               id === myId && t('chat.members.me'),
             ]}
             arrival={live && arrival}
-            onPress={() => go('UserProfile', { userId: id })}
+            onPress={() => navigation.navigate('UserProfile', { userId: id })}
           />
         ))}
       </View>
@@ -66,7 +62,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
         <ListRow
           icon="information-outline"
           title={t('chat.members.meetup')}
-          onPress={() => go('MeetupDetail', { meetupId }, { pop: true })}
+          onPress={() => crossTo(navigation, 'MeetupDetail', meetupId)}
         />
         <ListRow
           icon={muted ? 'bell-outline' : 'bell-off-outline'}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { crossTo } from '../../../stores/navigation';
 import { useMe } from '../../../stores/session';
 import { mainActionOf } from '../../../utils/meetupViewer';
 import Button from '../../common/Button';
@@ -18,7 +19,5 @@ export default function MainAction({ meetup, now }) {
   if (action === 'pending') return <PendingRequest meetup={meetup} />;
   if (action !== 'openChat') return <JoinButton meetup={meetup} label={label} />;
 
-  // Back to the chat if that is where the member came from, so the two never pile up.
-  const openChat = () => navigation.navigate('MeetupChat', { meetupId: meetup.id }, { pop: true });
-  return <Button label={label} onPress={openChat} />;
+  return <Button label={label} onPress={() => crossTo(navigation, 'MeetupChat', meetup.id)} />;
 }
