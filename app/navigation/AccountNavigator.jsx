@@ -16,9 +16,9 @@ const memberScreens = { Tabs: () => TabNavigator, ...stackScreens };
 
 // Verification opens over Home, or over the meetup whose link was followed, and goes back to it.
 function verifyAfterSignUp() {
-  if (useSession.getState().justSignedUp) {
-    navigationRef.navigate('VerifyNeighborhood', { onboarding: true });
-  }
+  if (!useSession.getState().justSignedUp) return;
+  // A tick later, once the screen beneath has its own entry in the browser's history.
+  setTimeout(() => navigationRef.navigate('VerifyNeighborhood', { onboarding: true }));
 }
 
 function MemberNavigator({ accountId }) {
