@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CountBadge from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
+import { useToastCoversHeader } from '../stores/toast';
 import { colors, sizes, spacing, typography } from '../theme';
 import { tabBadges, tabScreens } from './screens';
 
@@ -28,9 +30,15 @@ function TabIcon({ tab, focused, color }) {
   );
 }
 
+function lendHeaderToToasts() {
+  useToastCoversHeader.setState(true);
+  return () => useToastCoversHeader.setState(false);
+}
+
 export default function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  useFocusEffect(lendHeaderToToasts);
 
   return (
     <Tab.Navigator

@@ -12,6 +12,7 @@ export const routePaths = {
   MyMeetups: 'me/meetups',
   BlockedUsers: 'me/blocked',
   NotificationSettings: 'me/notifications',
+  Updates: 'updates',
   Moderation: 'moderation',
   Policy: 'policy',
 };

@@ -27,6 +27,7 @@ export function toNotice({ id, kind, meetupId, meetupTitle, startAt, actor, text
   return {
     id,
     icon,
+    urgent: kind === 'meetup_cancelled',
     topic: `${kind}:${meetupId}`,
     title: meetupTitle,
     text: i18next.t(`account.notices.${kind}`, { replace }),

@@ -46,9 +46,16 @@ test('what happened while the app was closed shows once', async ({ server, openA
   await sendAs(host, meetup, '어디쯤이세요?');
 
   const page = await openApp({ as: me, path: '/me' });
-  await expectBannerToOpen(page, 'Your request was approved', detailPath(approved));
-  await expectBannerToOpen(page, 'Your request was not approved', detailPath(rejected));
-  await expectBannerToOpen(page, '밤산책: 어디쯤이세요?', `${detailPath(meetup)}/chat`);
+  await banner(page, '3 updates').click();
+  for (const [name, path] of [
+    ['Your request was approved', detailPath(approved)],
+    ['Your request was not approved', detailPath(rejected)],
+    ['밤산책: 어디쯤이세요?', `${detailPath(meetup)}/chat`],
+  ]) {
+    await page.getByRole('button', { name }).click();
+    await expect(page).toHaveURL(path);
+    await button(page, 'Back').click();
+  }
   await expect.poll(() => unseenBy(me)).toEqual([]);
 
   // Banners come oldest first, so a repeat would show before this one.
@@ -115,4 +122,15 @@ test('a kind that is turned off stays silent', async ({ server, openApp }) => {
   await setVisibility(page, 'visible');
   await page.getByRole('alert').waitFor();
   expect(await page.getByRole('alert').textContent()).toContain('was cancelled');
+});
+
+test("a banner leaves Home's switcher within reach", async ({ server, openApp }) => {
+  const { host, me, meetup } = await guestOf(server);
+  await host.post(`/api/meetups/${meetup.id}/cancel`);
+  const page = await openApp({ as: me });
+  const shown = banner(page, 'was cancelled');
+  await shown.hover();
+  const { y, height } = await shown.boundingBox();
+  const switcher = await page.getByRole('button', { name: /^Browse from/ }).boundingBox();
+  expect(y + height).toBeLessThanOrEqual(switcher.y + 4);
 });

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useToastCoversHeader } from '../../stores/toast';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -34,17 +35,26 @@ const config = {
 
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
-  // Below the header, so that Back and the menu stay within reach.
-  return <Toast config={config} topOffset={top + sizes.header} />;
+  // Elsewhere it stays below the header, so that Back and the menu stay within reach.
+  const offset = useToastCoversHeader() ? spacing.xs : sizes.header;
+  // The library reads its own offset only once a toast, and one often outlasts its screen.
+  return (
+    <View style={[styles.stage, { top: top + offset }]}>
+      <Toast config={config} topOffset={0} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  stage: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     width: '90%',
-    padding: spacing.lg,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     ...shadows.floating,
