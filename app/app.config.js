@@ -1,10 +1,10 @@
 import englishTexts from './locales/en/system.json' with { type: 'json' };
+import { colors } from './palette.js';
 
 // The settings are described in docs/phone-build.md. `npm run phone` sets DEMO_PORT.
 const { API_URL, APP_ID = 'org.example.beongae', ANDROID_MAPS_KEY, DEMO_PORT } = process.env;
 
-const INDIGO = '#4F46E5';
-const PAGE = '#FAFAFA';
+const { primary: INDIGO, page: PAGE } = colors;
 const icon = (name) => `./assets/icons/${name}.png`;
 
 // Libraries and Expo's template ask for these, and the app uses none of them.

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import sharp from 'sharp';
+import { colors } from '../app/palette.js';
 import { APP } from './lib/run.js';
 
 // Redraws app/assets/icons: a lightning bolt (번개) cut out of a map pin, on a 100 × 100 grid.
-const INDIGO = '#4F46E5';
-const WHITE = '#FFFFFF';
+const { primary: INDIGO, onPrimary: WHITE } = colors;
 const PIN = 'M50 98C40 86 13 63 13 39a37 37 0 0 1 74 0C87 63 60 86 50 98Z';
 const BOLT = 'M56 15 33 45h14l-4 23 24-32H52Z';
 

@@ -11,7 +11,7 @@ const ICON_PACKAGE = path.join(
 // Paper draws a few icons of its own, such as a selected chip's tick.
 const NAMING_ICONS = [
   'app/{components,navigation,stores,utils}/**/*.{js,jsx}',
-  'app/theme.js',
+  'app/palette.js',
   'node_modules/react-native-paper/src/components/**/*.tsx',
 ];
 

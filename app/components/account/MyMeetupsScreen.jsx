@@ -4,8 +4,8 @@ import { useMyMeetups } from '../../stores/profile';
 import { openTab } from '../../stores/navigation';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import MeetupCard from '../nearby/common/MeetupCard';
 import ListTabs from './common/ListTabs';
-import MyMeetupCard from './common/MyMeetupCard';
 import QueryList from './common/QueryList';
 
 const ROLES = ['all', 'joined', 'hosted'];
@@ -28,12 +28,7 @@ export default function MyMeetupsScreen({ navigation }) {
       <QueryList
         key={role}
         query={meetups}
-        renderItem={(meetup) => (
-          <MyMeetupCard
-            meetup={meetup}
-            onPress={() => navigation.navigate('MeetupDetail', { meetupId: meetup.id })}
-          />
-        )}
+        renderItem={(meetup) => <MeetupCard meetup={meetup} />}
         empty={{
           icon: 'calendar-blank-outline',
           title: t(`account.meetups.${role}.empty`),

@@ -1,0 +1,56 @@
+// The theme's colours, apart from theme.js so that Node can read them. Screens import theme.js.
+export const colors = {
+  primary: '#4F46E5',
+  onPrimary: '#FFFFFF',
+  tint: '#EEF2FF',
+  tintStrong: '#D9D7FF',
+  page: '#FAFAFA',
+  card: '#FFFFFF',
+  text: '#111111',
+  textSoft: '#373737',
+  muted: '#6B6B6B',
+  fill: '#F0F0F3',
+  border: '#E2E2E8',
+  borderStrong: '#8E8E99',
+  danger: '#D03B3B',
+  dangerText: '#B42727',
+  dangerTint: '#FDECEC',
+  success: '#15753A',
+  successTint: '#E4F5EA',
+  warning: '#8F5400',
+  warningTint: '#FFF1DC',
+  tabIdle: '#6A6980',
+  scrim: 'rgba(17, 17, 17, 0.45)',
+  desk: '#DCDCE5',
+  transparent: 'transparent',
+
+  bubbleMine: '#D9D7FF',
+  bubbleOther: '#E2E2E2',
+  datePill: '#EFEAE5',
+  composer: '#E5E5EC',
+  placeholderOnFill: '#5F5F66',
+
+  mapBorder: 'rgba(106, 105, 128, 0.2)',
+  mapHighlight: 'rgba(79, 70, 229, 0.18)',
+  mapCircle: 'rgba(79, 70, 229, 0.05)',
+};
+
+/** Text and ground for badges, notices and the like. Each pair passes WCAG AA. */
+export const tones = {
+  primary: { color: colors.primary, tint: colors.tint },
+  neutral: { color: colors.textSoft, tint: colors.fill },
+  success: { color: colors.success, tint: colors.successTint },
+  warning: { color: colors.warning, tint: colors.warningTint },
+  danger: { color: colors.dangerText, tint: colors.dangerTint },
+  solid: { color: colors.onPrimary, tint: colors.primary },
+};
+
+export const categoryLooks = {
+  restaurant: { icon: 'silverware-fork-knife', color: '#C62828', tint: '#FDECEC' },
+  cafe: { icon: 'coffee', color: '#955700', tint: '#FFF1DC' },
+  drinks: { icon: 'glass-mug-variant', color: '#8E2DA8', tint: '#F7EAFB' },
+  exercise: { icon: 'run', color: '#1060B8', tint: '#E4F0FD' },
+  walk: { icon: 'walk', color: '#15753A', tint: '#E4F5EA' },
+  study: { icon: 'book-open-page-variant', color: '#0B6E75', tint: '#E0F4F5' },
+  hobby: { icon: 'palette', color: '#BE2468', tint: '#FDEAF3' },
+};
