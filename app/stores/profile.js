@@ -1,5 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import * as profileApi from '../api/profile';
+import { listenToSocket } from '../api/socket';
 import { unregisterDevice } from './notifications';
 import { usePagedQuery } from './pagedQuery';
 import { queryClient } from './queryClient';
@@ -10,8 +12,17 @@ export const useUserProfile = (userId) =>
   useQuery({ queryKey: ['user', userId], queryFn: () => profileApi.fetchUser(userId) });
 
 /** `role` is hosted or joined; without it, both. */
-export const useMyMeetups = (role) =>
-  usePagedQuery(['myMeetups', role], (cursor) => profileApi.fetchMyMeetups(role, cursor));
+export function useMyMeetups(role) {
+  const query = usePagedQuery(['myMeetups', role], (cursor) =>
+    profileApi.fetchMyMeetups(role, cursor)
+  );
+  const { refetch } = query;
+  useEffect(() => {
+    const refresh = () => refetch();
+    return listenToSocket({ 'account:changed': refresh, 'meetup:touched': refresh });
+  }, [refetch]);
+  return query;
+}
 
 /** `photo` is a picked photo, null to remove it, or undefined to keep it. */
 export async function saveProfile(changes, photo) {

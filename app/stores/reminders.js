@@ -20,7 +20,9 @@ async function meetupsToRemindOf() {
   const { me } = useSession.getState();
   if (!isTrayAllowed() || !wantsNotification(me.notificationSettings, 'meetup_reminder')) return [];
   const { items } = await fetchMyMeetups();
-  return items.filter((one) => isUpcoming(one, serverNow()) && dueAt(one) > serverNow());
+  return items.filter(
+    (one) => !one.pending && isUpcoming(one, serverNow()) && dueAt(one) > serverNow()
+  );
 }
 
 async function schedule(meetup) {

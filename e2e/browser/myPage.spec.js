@@ -120,3 +120,16 @@ test('My page lists my meetups, and signing out leaves nothing', async ({ server
   await expect.poll(() => me.refusalOf('GET', '/api/me')).toBe('signed_out');
   await expect.poll(() => storedKeysOf(page, me)).toEqual([]);
 });
+
+test('My meetups lists a request, and follows its answer', async ({ server, openApp }) => {
+  const [host, me] = [await server.person(), await server.person()];
+  const meetup = await host.host({ approvalRequired: true });
+  await me.join(meetup);
+  const page = await openApp({ as: me, path: '/me/meetups' });
+  const card = page.getByRole('button', { name: meetup.title });
+  await expect(card).toContainText('Pending');
+
+  await host.post(`/api/meetups/${meetup.id}/requests/${me.id}/approve`);
+  await expect(card).toContainText('2/4');
+  await expect(card).not.toContainText('Pending');
+});

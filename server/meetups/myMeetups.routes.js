@@ -10,12 +10,13 @@ export default async function myMeetupRoutes(api) {
     '/api/me/meetups',
     {
       schema: {
-        summary: 'The meetups that the caller hosts or has joined, latest start first',
+        summary:
+          'The meetups that the caller hosts, has joined or asks to join, latest start first',
         querystring: z.object({
           role: z.enum(['hosted', 'joined']).optional(),
           cursor: meetupCursor,
         }),
-        response: { 200: listOf(meetupItemSchema) },
+        response: { 200: listOf(meetupItemSchema.extend({ pending: z.boolean() })) },
       },
     },
     async ({ viewer, query: { role, cursor } }) => {
@@ -24,13 +25,18 @@ export default async function myMeetupRoutes(api) {
         .innerJoin('meetups', 'meetups.id', 'meetupId')
         .selectAll('meetups')
         .where('userId', '=', viewer.id)
-        .where('state', '=', 'joined')
+        .select('state')
+        .where('state', 'in', ['joined', 'pending'])
         .where('hiddenAt', 'is', null)
         .$if(Boolean(role), (all) =>
           all.where('hostId', role === 'hosted' ? '=' : '!=', viewer.id)
         );
       const { rows, next } = await readMeetupPage(mine, cursor, 'desc');
-      return { items: rows.map((row) => toMeetupItem(row, clock.now())), next };
+      const toItem = (row) => ({
+        ...toMeetupItem(row, clock.now()),
+        pending: row.state === 'pending',
+      });
+      return { items: rows.map(toItem), next };
     }
   );
 }
