@@ -13,6 +13,7 @@ export const useServerConfig = create(() => ({
   boundariesEdition: null,
   operatorContact: null,
   mapTileUrl: null,
+  mapAttribution: null,
   publicUrl: null,
 }));
 

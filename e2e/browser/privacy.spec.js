@@ -26,7 +26,7 @@ test.use({
     const streets = createServer((request, response) => response.writeHead(204).end());
     await once(streets.listen(0, '127.0.0.1'), 'listening');
     const MAP_TILE_URL = `http://127.0.0.1:${streets.address().port}/streets/{z}/{x}/{y}.png`;
-    await provide({ env: { MAP_TILE_URL } });
+    await provide({ env: { MAP_TILE_URL, MAP_ATTRIBUTION: '© Test streets' } });
     streets.close();
   },
 });
@@ -72,6 +72,7 @@ async function visit(openApp, me, fix) {
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect(page.getByRole('img', { name: 'You are here' })).toBeVisible();
+  await expect(page.getByText('© Test streets')).toBeVisible();
   await quiet();
   await tap(page, 'Zoom in');
   await quiet();

@@ -12,6 +12,7 @@ const configSchema = z.object({
   boundariesEdition: z.string().nullable(),
   operatorContact: z.string().nullable(),
   mapTileUrl: z.string().nullable(),
+  mapAttribution: z.string().nullable(),
   publicUrl: z.string().nullable(),
   now: timestamp,
 });
@@ -47,6 +48,7 @@ export default async function serviceRoutes(api) {
         boundariesEdition: edition ?? null,
         operatorContact: settings.operatorContact ?? null,
         mapTileUrl: settings.mapTileUrl ?? null,
+        mapAttribution: settings.mapAttribution ?? null,
         publicUrl: settings.publicUrl ?? null,
         now: new Date(clock.now()),
       };

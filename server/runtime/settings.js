@@ -41,6 +41,7 @@ const SETTINGS = {
       .regex(/^https?:\/\//)
       .optional(),
   ],
+  mapAttribution: ['MAP_ATTRIBUTION', 'text', z.string().optional()],
   trustProxy: ['TRUST_PROXY', 'addresses or ranges, with commas', z.string().optional()],
   metricsPort: ['METRICS_PORT', 'a port number', port.optional()],
   metricsHost: ['METRICS_HOST', 'an address', z.string().default('127.0.0.1')],

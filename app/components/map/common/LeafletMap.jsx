@@ -7,6 +7,7 @@ import { useServerConfig } from '../../../stores/serverConfig';
 import { colors, shadows, spacing } from '../../../theme';
 import { lngDegrees, zoomOf } from '../../../utils/mapView';
 import IconButton from '../../common/IconButton';
+import Text from '../../common/Text';
 import { Circles, DongNames, Outlines, Placed, StreetTiles } from './LeafletLayers';
 import { circlesToDraw, mapLook } from './mapLook';
 import { MapMarker, UserDot } from './MapMarker';
@@ -22,6 +23,7 @@ export default function LeafletMap(props) {
   const { center, spanKm, size, boundaries, userDot, interactive } = props;
   const { t } = useTranslation();
   const tileUrl = useServerConfig((config) => config.mapTileUrl);
+  const attribution = useServerConfig((config) => config.mapAttribution);
   const element = useRef(null);
   const [map, setMap] = useState(null);
 
@@ -94,6 +96,11 @@ export default function LeafletMap(props) {
           ))}
         </>
       )}
+      {tileUrl && attribution ? (
+        <Text variant="tiny" style={styles.attribution}>
+          {attribution}
+        </Text>
+      ) : null}
       {interactive && (
         <View style={styles.zoom}>
           <IconButton icon="plus" label={t('nearby.map.zoomIn')} onPress={() => map.zoomIn()} />
@@ -105,6 +112,13 @@ export default function LeafletMap(props) {
 }
 
 const styles = StyleSheet.create({
+  attribution: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+  },
   zoom: {
     position: 'absolute',
     top: spacing.md,
