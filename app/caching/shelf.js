@@ -1,4 +1,4 @@
-import { accountStorage } from './storage';
+import { accountStorage, SHELF_PREFIX } from './storage';
 
 // One write at a time, or two would each undo the other's entry in a shelf's index.
 let writing = Promise.resolve();
@@ -9,17 +9,18 @@ let writing = Promise.resolve();
  */
 export function openShelf(accountId, name, maxChars) {
   const storage = accountStorage(accountId);
-  const keyOf = (key) => `${name}:${key}`;
+  const indexKey = SHELF_PREFIX + name;
+  const keyOf = (key) => `${indexKey}:${key}`;
 
   async function write(key, value) {
     const size = JSON.stringify(value).length;
     if (size > maxChars) return storage.remove(keyOf(key));
-    const others = ((await storage.get(name)) ?? []).filter((entry) => entry.key !== key);
+    const others = ((await storage.get(indexKey)) ?? []).filter((entry) => entry.key !== key);
     const entries = [...others, { key, size }];
     while (entries.reduce((sum, entry) => sum + entry.size, 0) > maxChars) {
       await storage.remove(keyOf(entries.shift().key));
     }
-    await storage.set(name, entries);
+    await storage.set(indexKey, entries);
     await storage.set(keyOf(key), value);
   }
 

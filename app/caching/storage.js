@@ -41,4 +41,12 @@ export async function eraseAccountStorage(accountId) {
   await AsyncStorage.multiRemove(keys.map((key) => prefixOf(accountId) + key));
 }
 
+export const SHELF_PREFIX = 'shelf:';
+
+/** Frees space for what cannot be downloaded again. All accounts share the one store. */
+export async function emptyShelves() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(`:${SHELF_PREFIX}`)));
+}
+
 export const reopenAccountStorage = (accountId) => erasedAccounts.delete(accountId);

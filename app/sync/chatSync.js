@@ -8,6 +8,7 @@ import { createRoomActions } from './roomActions.js';
 import { createChatStore, roomMap } from './state.js';
 import { createTimers } from './timers.js';
 import { createTyping } from './typing.js';
+import { createUnsent } from './unsent.js';
 
 const TIMING = {
   failAfterMs: 30_000,
@@ -48,9 +49,12 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   );
 
   const cache = createCache(context);
+  const unsent = createUnsent(context);
+  const load = () => Promise.all([cache.load(), unsent.load()]);
+  const flush = () => Promise.all([unsent.save(), cache.save()]);
   const typing = createTyping(context);
   const outbox = createOutbox(context, {
-    save: () => stopped || cache.saveOutbox(),
+    save: () => stopped || unsent.save(),
     onStored: hearMessage,
   });
   const chats = createChats(context, {
@@ -62,7 +66,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
       histories.forget(meetupId);
       outbox.forget(meetupId);
       drafts.set(meetupId, undefined);
-      if (!stopped) cache.flush();
+      if (!stopped) flush();
     },
   });
   const histories = createHistories(context, {
@@ -109,17 +113,17 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   return {
     store,
     ...createRoomActions(context, { hearMessage, refreshChat: chats.refreshOne }),
-    refresh: () => cache.load().then(catchingUp.refresh),
+    refresh: () => load().then(catchingUp.refresh),
     loadMoreChats: chats.loadMore,
     loadOlder: histories.loadOlder,
     retry: outbox.retry,
     discard: outbox.discard,
     notifyTyping: typing.tell,
-    flush: cache.flush,
+    flush,
     setDraft: (meetupId, text) => drafts.set(meetupId, text || undefined),
 
     async start() {
-      await cache.load();
+      await load();
       if (stopped) return;
       listeners.forEach(([event, listener]) => socket.on(event, listener));
       Object.values(shown.all()).forEach(({ messages }) => messages.forEach(outbox.settle));
@@ -132,13 +136,13 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
       stopped = true;
       timers.stop();
       listeners.forEach(([event, listener]) => socket.off(event, listener));
-      return cache.flush();
+      return flush();
     },
 
     async openRoom(meetupId) {
       openRooms.add(meetupId);
       gone.set(meetupId, undefined);
-      await cache.load();
+      await load();
       if (known.get(meetupId)) histories.follow(meetupId);
       else histories.awaitChat(meetupId, 'loading');
       await catchingUp.enterRoom(meetupId);
@@ -155,7 +159,6 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
       if (refusal) return refusal;
       typing.sent(meetupId);
       drafts.set(meetupId, undefined);
-      cache.saveOutbox().then(cache.saveDrafts);
       return null;
     },
 

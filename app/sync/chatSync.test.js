@@ -61,7 +61,7 @@ test('a message shows at once, is on disk before it is sent, and keeps its key',
   t.mock.method(
     socket,
     'emit',
-    (...args) => ((onDisk = storage.rows.get('chat:outbox')), emit(...args))
+    (...args) => ((onDisk = storage.rows.get('chat:unsent')), emit(...args))
   );
   const [line] = messages();
   sync.setDraft(room, ' hi ');
@@ -217,7 +217,7 @@ test('a room opens back to its first unread message, and the cache stays bounded
   assert.deepEqual(messages(), server.rooms.get(room).messages);
   Array.from({ length: 30 }, () => server.addChat());
   await pass(2000);
-  assert.equal(storage.rows.size, 13 - Number(!storage.rows.has('chat:outbox')));
+  assert.equal(storage.rows.size, 11 + Number(storage.rows.has('chat:unsent')));
   assert.ok([...storage.rows.values()].every((row) => row.length <= 80_000));
   sync.closeRoom(room);
   assert.equal(messages().length, 200);

@@ -61,6 +61,8 @@ export function createOutbox(context, { save, onStored }) {
     const waitMs = error.retryAfterS ? error.retryAfterS * 1000 : timing.retryMs;
     if (error.code === 'rate_limited') limitedUntil = now() + waitMs;
     timers.set(`resend ${entry.clientId}`, waitMs, () => release(entry));
+    // A socket keeps the token that it connected with, even after that was renewed.
+    if (error.code === 'session_expired') onStalled?.();
   }
 
   // After a change of network, a dead socket looks connected for longer than a message waits.

@@ -8,18 +8,22 @@ export function createTimers() {
     handles.delete(name);
   }
 
+  function set(name, ms, callback) {
+    clear(name);
+    if (isStopped) return;
+    const fire = () => {
+      handles.delete(name);
+      callback();
+    };
+    handles.set(name, setTimeout(fire, Math.max(0, ms)));
+  }
+
   return {
+    set,
     clear,
     has: (name) => handles.has(name),
-    set(name, ms, callback) {
-      clear(name);
-      if (isStopped) return;
-      const fire = () => {
-        handles.delete(name);
-        callback();
-      };
-      handles.set(name, setTimeout(fire, Math.max(0, ms)));
-    },
+    /** Leaves a running timer of that name as it is. */
+    setOnce: (name, ms, callback) => handles.has(name) || set(name, ms, callback),
     stop() {
       isStopped = true;
       [...handles.keys()].forEach(clear);
