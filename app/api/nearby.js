@@ -7,11 +7,14 @@ const WATCH_TIMEOUT_MS = 3000;
 export const fetchAreaPage = async (area, cursor) =>
   (await client.get('/meetups', { params: { area, cursor } })).data;
 
-/** Replaces the dongs whose changes the socket sends. Without it a list still loads, unwatched. */
+/** Replaces the dongs whose changes the socket sends. Resolves to whether the server agreed. */
 export async function watchAreas(areas) {
-  if (!socket.connected) return;
-  await socket
+  if (!socket.connected) return false;
+  return socket
     .timeout(WATCH_TIMEOUT_MS)
     .emitWithAck('watch_areas', { areas })
-    .catch(() => {});
+    .then(
+      ({ error }) => !error,
+      () => false
+    );
 }

@@ -5,12 +5,13 @@ import { openShelf } from '../caching/shelf';
 import { createAreaFeed } from '../sync/nearby/areaFeed.js';
 import { onBlocksChanged } from './blocks';
 import { serverNow } from './clock';
-import { onBackOnline } from './connection';
+import { onBackOnline, useConnection } from './connection';
 import { useLocation } from './location';
 import { useSession } from './session';
 
 const SHELF_CHARS = 1_500_000;
 const SOCKET_WAIT_MS = 1000;
+const RETRY_MS = 15_000;
 const DRAW_CHANGES_MS = 150;
 const SAVE_CHANGES_MS = 5000;
 
@@ -19,15 +20,28 @@ export const useAreaLists = create(() => ({}));
 
 const feeds = new Map();
 let socketWait;
+let retry;
 const eachFeed = (act) => Promise.all([...feeds.values()].map(act));
 
 // Subscribing comes first, so that no change falls between the pages and the socket.
 async function watchThenLoad(codes) {
-  await watchAreas([...feeds.keys()].sort());
+  const isWatched = await watchAreas([...feeds.keys()].sort());
   await Promise.all(codes.map((code) => feeds.get(code)?.refresh()));
+  const hasFailed = Object.values(useAreaLists.getState()).some((list) => list.error);
+  if (feeds.size === 0 || (isWatched && !hasFailed)) return;
+  // No event would ever bring such a list up to date. Offline, coming back online does.
+  clearTimeout(retry);
+  retry = setTimeout(
+    () => useConnection.getState().online && refreshAreaLists(),
+    RETRY_MS * (1 + Math.random())
+  );
 }
 
-export const refreshAreaLists = () => watchThenLoad([...feeds.keys()]);
+export function refreshAreaLists() {
+  clearTimeout(retry);
+  return watchThenLoad([...feeds.keys()]);
+}
+
 export const loadMore = (areas) => areas.forEach(({ code }) => feeds.get(code)?.loadMore());
 
 function dropFeed(code) {
@@ -105,7 +119,7 @@ export function startAreaLists(accountId) {
 
   return () => {
     stops.forEach((stop) => stop());
-    clearTimeout(socketWait);
+    [socketWait, retry].forEach(clearTimeout);
     [...feeds.keys()].forEach(dropFeed);
   };
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { blockUser, fetchBlockedUsers, unblockUser } from '../api/safety';
 import { listenToSocket } from '../api/socket';
 import { accountStorage } from '../caching/storage';
+import { onBackOnline } from './connection';
 import { queryClient } from './queryClient';
 import { refreshMe } from './session';
 import { showError } from './toast';
@@ -56,6 +57,7 @@ export function startBlocks(accountId) {
 
   const stops = [
     useBlocks.subscribe(({ ids }) => storage.set('blockedIds', [...ids])),
+    onBackOnline(refreshBlocks),
     listenToSocket({
       connect: refreshBlocks,
       resync: refreshBlocks,

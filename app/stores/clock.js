@@ -9,9 +9,9 @@ export const serverNow = () => Date.now() + offsetMs;
 
 const tick = () => listeners.forEach((listener) => listener());
 
-/** Takes the server's reading, made midway between the two local times given. */
-export function syncClock(serverTime, askedAt, answeredAt) {
-  offsetMs = Math.round(new Date(serverTime).getTime() - (askedAt + answeredAt) / 2);
+/** Takes how far the server's clock is ahead of the phone's. */
+export function syncClock(aheadMs) {
+  offsetMs = aheadMs;
   tick();
 }
 

@@ -26,12 +26,15 @@ const { getState, setState } = useLocation;
 
 export const isCurrent = (fix) => isFresh(fix, [Date.now(), serverNow()]);
 
-async function findPlace(ask) {
+let search = null;
+
+async function findPlace(mine) {
   const { demoSpot: spot } = getState();
   const { fix, failure } = spot
     ? { fix: { lat: spot.lat, lng: spot.lng, accuracyM: DEMO_ACCURACY_M, takenAt: Date.now() } }
-    : await readFix({ ask }).catch(() => ({ failure: 'timeout' }));
-  if (!fix) return { failure };
+    : await readFix({ ask: mine.ask }).catch(() => ({ failure: 'timeout' }));
+  // A search that sign-out ended must fetch and store no tile.
+  if (!fix || search !== mine) return { failure };
 
   const stale = !isCurrent(fix);
   try {
@@ -43,8 +46,6 @@ async function findPlace(ask) {
   }
 }
 
-let search = null;
-
 /** Reads a new fix and finds its dong. Only with `ask` may the system prompt for permission. */
 export function locate({ ask = false } = {}) {
   // Answering the prompt resumes the app, which must not start a second search over the first.
@@ -52,7 +53,7 @@ export function locate({ ask = false } = {}) {
   const mine = { ask };
   search = mine;
   setState({ locating: true });
-  mine.done = findPlace(ask).then((place) => {
+  mine.done = findPlace(mine).then((place) => {
     if (search !== mine) return search?.done;
     search = null;
     setState({ ...nowhere, ...place, locating: false });

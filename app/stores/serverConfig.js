@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { toMs } from '../../rules/time.js';
 import { fetchConfig, fetchDemo } from '../api/config';
 import { serverUrl } from '../api/serverUrl';
 import { publicStorage } from '../caching/storage';
-import { syncClock } from './clock';
+import { serverNow, syncClock } from './clock';
+
+// A slower answer has waited for a suspended app, and says nothing of the time.
+const MAX_ROUND_TRIP_MS = 15_000;
 
 /** GET /api/config. `loaded` turns true once the cache or the server has answered. */
 export const useServerConfig = create(() => ({
@@ -17,19 +21,27 @@ export const useServerConfig = create(() => ({
   publicUrl: null,
 }));
 
+function adopt({ clockOffsetMs, ...config }) {
+  syncClock(clockOffsetMs);
+  useServerConfig.setState({ ...config, loaded: true });
+}
+
+/** Restores the clock's correction too: the outbox and countdowns need it before any answer. */
 export async function restoreServerConfig() {
   const cached = await publicStorage.get('config');
-  if (cached && !useServerConfig.getState().loaded) {
-    useServerConfig.setState({ ...cached, loaded: true });
-  }
+  if (cached && !useServerConfig.getState().loaded) adopt(cached);
 }
 
 export async function refreshServerConfig() {
   const askedAt = Date.now();
   const { now, ...config } = await fetchConfig();
-  syncClock(now, askedAt, Date.now());
-  useServerConfig.setState({ ...config, loaded: true });
-  await publicStorage.set('config', config);
+  const roundTripMs = Date.now() - askedAt;
+  const clockOffsetMs =
+    roundTripMs > MAX_ROUND_TRIP_MS
+      ? serverNow() - Date.now()
+      : Math.round(toMs(now) - askedAt - roundTripMs / 2);
+  adopt({ ...config, clockOffsetMs });
+  await publicStorage.set('config', { ...config, clockOffsetMs });
 }
 
 /** The demo's `{ code, accounts, spots }`; undefined on a real server. */

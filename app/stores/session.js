@@ -104,7 +104,12 @@ async function closeSession({ keepData }) {
   setState({ ...nobody, phase: 'signedOut' });
   queryClient.clear();
   if (!keepData) forgetOpenedLink();
-  await Promise.all([tokenStore.erase(), keepData || eraseAccountStorage(accountId)]);
+  try {
+    if (!keepData) await eraseAccountStorage(accountId);
+  } finally {
+    // Last: after a kill, the token that is left leads the next launch to the data that is left.
+    await tokenStore.erase();
+  }
 }
 
 /** The phone signs out at once, and does not wait to hear whether the server revoked the token. */
