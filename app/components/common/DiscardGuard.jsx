@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLeaveWarning } from '../../stores/leaveWarning';
 import ConfirmDialog from './ConfirmDialog';
 
 export function DiscardDialog(dialog) {
@@ -17,11 +18,12 @@ export function DiscardDialog(dialog) {
   );
 }
 
-/** Asks before a screen with `unsaved` input is left, by any way back. */
+/** Asks before a screen with `unsaved` input is left, by any way back or by a reload. */
 export default function DiscardGuard({ unsaved }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setHeldAction(data.action));
+  useLeaveWarning(unsaved);
 
   return (
     <DiscardDialog

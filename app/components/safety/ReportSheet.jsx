@@ -8,7 +8,7 @@ import { showToast } from '../../stores/toast';
 import { sizes } from '../../theme';
 import { errorText } from '../../utils/errors';
 import Button from '../common/Button';
-import { DiscardDialog } from '../common/DiscardGuard';
+import DiscardGuard, { DiscardDialog } from '../common/DiscardGuard';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -84,6 +84,7 @@ function ReportForm({ target: { targetType, targetId }, onClose }) {
           error={noteFault && errorText(noteFault, TEXT_LENGTH.reportNote)}
         />
       </Sheet>
+      <DiscardGuard unsaved={Boolean(note.trim())} />
       <DiscardDialog visible={leaving} onConfirm={onClose} onClose={() => setLeaving(false)} />
     </>
   );
