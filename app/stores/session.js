@@ -1,5 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
+import { DAY_MS } from '../../rules/time.js';
 import { getToken, setToken } from '../api/client';
 import * as sessionApi from '../api/session';
 import { accountStorage, eraseAccountStorage, reopenAccountStorage } from '../caching/storage';
@@ -10,7 +11,8 @@ import { queryClient } from './queryClient';
 import { showError } from './toast';
 
 // A token lasts 30 days, so this renews it about once for each day of use.
-const RENEW_WITHIN_MS = 29 * 24 * 60 * 60 * 1000;
+const RENEW_WITHIN_MS = 29 * DAY_MS;
+const RETRY_MS = 5000;
 
 const nobody = { accountId: null, role: null, expiresAt: null, me: null, justSignedUp: false };
 
@@ -41,6 +43,7 @@ async function renewTokenIfDue() {
 
 let lastAsked = 0;
 let lastApplied = 0;
+let retry;
 
 async function loadMe() {
   const { accountId } = getState();
@@ -56,9 +59,14 @@ async function loadMe() {
   await Promise.allSettled([accountStorage(accountId).set('me', me), renewTokenIfDue()]);
 }
 
-/** Never rejects: on a failure the last `me` stays, and it is fetched again on reconnecting. */
+/** Never rejects: on a failure the last `me` stays, and it is fetched again later. */
 export async function refreshMe() {
-  if (getState().accountId) await loadMe().catch(() => {});
+  clearTimeout(retry);
+  if (!getState().accountId) return;
+  await loadMe().catch(({ status }) => {
+    // With no answer at all, coming back online asks again.
+    if (status >= 500 || status === 429) retry = setTimeout(refreshMe, RETRY_MS);
+  });
 }
 
 /** Opens with the stored token and the cached `me`, without waiting for the network. */
@@ -71,7 +79,9 @@ export async function restoreSession() {
     // The keychain can hold what it cannot decrypt, after a restore from backup.
     return setState({ phase: 'signedOut' });
   }
-  const me = await accountStorage(getState().accountId).get('me');
+  const me = await accountStorage(getState().accountId)
+    .get('me')
+    .catch(() => null);
   if (me) setState({ me, phase: 'member' });
   await refreshMe();
 }

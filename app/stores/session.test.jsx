@@ -15,7 +15,7 @@ import { startLocation } from './location';
 import { saveProfile } from './profile';
 import { queryClient } from './queryClient';
 import { refreshServerConfig, restoreServerConfig, useServerConfig } from './serverConfig';
-import { signOut, useSession } from './session';
+import { refreshMe, signOut, useSession } from './session';
 
 jest.mock('../device/location', () => ({ readFix: jest.fn() }));
 
@@ -139,6 +139,15 @@ describe('after one failure', () => {
     const watch = watchHome(refusal(500, 'server_error'));
     await pass(5 * MINUTE_MS);
     expect(watch).toHaveBeenCalledTimes(2);
+  });
+
+  test('the account is fetched again, or the app would stay on its spinner', async () => {
+    const answers = [refusal(503, 'server_error'), { id: 'me', nickname: '하늘' }];
+    fakeApi({ 'GET /me': () => answers.shift() });
+    useSession.setState({ accountId: 'me', phase: 'starting', me: null });
+    await refreshMe();
+    await pass(MINUTE_MS);
+    expect(useSession.getState().phase).toBe('member');
   });
 
   test('the blocked are fetched once the server answers again', async () => {
