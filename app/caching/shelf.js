@@ -10,23 +10,23 @@ let writing = Promise.resolve();
 export function openShelf(accountId, name, maxChars) {
   const storage = accountStorage(accountId);
   const indexKey = SHELF_PREFIX + name;
-  const keyOf = (key) => `${indexKey}:${key}`;
+  const rowOf = (key) => `${indexKey}:${key}`;
 
   async function write(key, value) {
     const size = JSON.stringify(value).length;
-    if (size > maxChars) return storage.remove(keyOf(key));
+    if (size > maxChars) return storage.remove(rowOf(key));
     const others = ((await storage.get(indexKey)) ?? []).filter((entry) => entry.key !== key);
     const entries = [...others, { key, size }];
     while (entries.reduce((sum, entry) => sum + entry.size, 0) > maxChars) {
-      await storage.remove(keyOf(entries.shift().key));
+      await storage.remove(rowOf(entries.shift().key));
     }
     await storage.set(indexKey, entries);
-    await storage.set(keyOf(key), value);
+    await storage.set(rowOf(key), value);
   }
 
   // Storage that is full or unreadable costs only a later download.
   return {
-    get: (key) => storage.get(keyOf(key)).catch(() => null),
+    get: (key) => storage.get(rowOf(key)).catch(() => null),
     set(key, value) {
       writing = writing.then(() => write(key, value)).catch(() => {});
       return writing;

@@ -26,7 +26,7 @@ export const startBrowsing = () => () => useBrowsing.setState(initial);
 
 const hasRows = (list) => list?.knownUntil > -Infinity;
 
-export function useScope() {
+function useScope() {
   const choice = useBrowsing((browsing) => browsing.choice);
   const { fix, dong } = useLocation();
   const { neighborhoods } = useMe();

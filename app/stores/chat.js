@@ -7,6 +7,7 @@ import { accountStorage, emptyShelves } from '../caching/storage';
 import { isAppActive, onAppStateChange } from '../device/appState';
 import { createChatSync } from '../sync/chatSync.js';
 import { sortChats, totalUnread } from '../sync/selectors.js';
+import { EMPTY_STATE } from '../sync/state.js';
 import { previewOf, titleOf } from '../utils/chatWording';
 import { onBlocksChanged, useBlocks } from './blocks';
 import { serverNow, useNow } from './clock';
@@ -14,16 +15,7 @@ import { isShowing, openRoute } from './navigation';
 import { showBanner } from './toast';
 
 /** The signed-in member's chat `sync`, and a mirror of its state. docs/chat.md describes both. */
-export const useChats = create(() => ({
-  sync: null,
-  listStatus: 'loading',
-  chats: {},
-  gone: {},
-  histories: {},
-  outbox: {},
-  drafts: {},
-  typing: {},
-}));
+export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
 
 export const useChatSync = () => useChats((state) => state.sync);
 export const useChat = (meetupId) => useChats((state) => state.chats[meetupId]);

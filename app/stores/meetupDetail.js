@@ -6,18 +6,18 @@ import { listenToSocket, socket } from '../api/socket';
 import { useAreaLists } from './areaLists';
 import { queryClient } from './queryClient';
 
-const keyOf = (meetupId) => ['meetup', meetupId];
+const queryKeyOf = (meetupId) => ['meetup', meetupId];
 
 /** Fetches a meetup and its requests again. A fetch under way may be too early, so it is dropped. */
 export async function refreshMeetup(meetupId) {
-  const filter = { queryKey: keyOf(meetupId) };
+  const filter = { queryKey: queryKeyOf(meetupId) };
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }
 
 /** Keeps the server's reply to an action, unless a newer copy overtook it. */
 export const rememberMeetup = (meetup) =>
-  queryClient.setQueryData(keyOf(meetup.id), (held) =>
+  queryClient.setQueryData(queryKeyOf(meetup.id), (held) =>
     held?.version > meetup.version ? held : meetup
   );
 
@@ -69,7 +69,7 @@ export function useMeetup(meetupId) {
   useFocusEffect(useCallback(() => watch(meetupId), [meetupId]));
   const listed = useAreaLists((lists) => listedIn(lists, meetupId));
   const { data, error, refetch } = useQuery({
-    queryKey: keyOf(meetupId),
+    queryKey: queryKeyOf(meetupId),
     queryFn: () => fetchMeetup(meetupId),
   });
   return { data: data ?? listed ?? amongMine(meetupId), error, refetch };
@@ -78,6 +78,6 @@ export function useMeetup(meetupId) {
 /** Live on a screen that also has `useMeetup`. */
 export const useJoinRequests = (meetupId) =>
   useQuery({
-    queryKey: [...keyOf(meetupId), 'requests'],
+    queryKey: [...queryKeyOf(meetupId), 'requests'],
     queryFn: () => fetchJoinRequests(meetupId),
   });

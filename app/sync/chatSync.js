@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { countsAsUnread } from '../../rules/chat.js';
 import { createCache } from './cache.js';
 import { createCatchingUp } from './catchingUp.js';
@@ -5,7 +6,7 @@ import { createChats } from './chats.js';
 import { createHistories } from './histories.js';
 import { createOutbox } from './outbox.js';
 import { createRoomActions } from './roomActions.js';
-import { createChatStore, roomMap } from './state.js';
+import { EMPTY_STATE, roomMap } from './state.js';
 import { createTimers } from './timers.js';
 import { createTyping } from './typing.js';
 import { createUnsent } from './unsent.js';
@@ -21,7 +22,7 @@ const TIMING = {
 /** The phone's copy of its chats, and its outbox. docs/chat.md describes the state and methods. */
 export function createChatSync({ isBlocked = () => false, warn = console.warn, ...options }) {
   const { socket, userId } = options;
-  const store = createChatStore();
+  const store = createStore(() => EMPTY_STATE);
   const timers = createTimers();
   const openRooms = new Set();
   // By open room: how far it had been read before this visit, which is where its divider goes.

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import fc from 'fast-check';
 import { createChatStandIn } from '../testing/chatStandIn.js';
 import { createChatSync } from './chatSync.js';
-import { keyOf, totalUnread } from './selectors.js';
+import { messageKey, totalUnread } from './selectors.js';
 
 // Timing and storage, on a stopped clock. e2e/simulation drives the module against the real server.
 
@@ -70,7 +70,7 @@ test('a message shows at once, is on disk before it is sent, and keeps its key',
   await settle();
   assert.match(onDisk, /"hi"/);
   assert.deepEqual([waiting(), texts(), state().drafts], [[], ['hi'], {}]);
-  assert.equal(keyOf(messages()[1]), keyOf(entry));
+  assert.equal(messageKey(messages()[1]), messageKey(entry));
   const { chats } = state();
   await sync.refresh();
   assert.equal(messages()[0], line);

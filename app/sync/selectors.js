@@ -2,7 +2,8 @@ import { isLive } from '../../rules/meetupStatus.js';
 import { toMs } from '../../rules/time.js';
 
 /** A list key that a message keeps from the outbox into the history. */
-export const keyOf = ({ id, senderId, clientId }) => (clientId ? `${senderId}:${clientId}` : id);
+export const messageKey = ({ id, senderId, clientId }) =>
+  clientId ? `${senderId}:${clientId}` : id;
 
 const lastActiveAt = (chat) => toMs(chat.lastMessage?.sentAt ?? chat.meetup.startAt);
 

@@ -1,16 +1,13 @@
-import { createStore } from 'zustand/vanilla';
-
-export const createChatStore = () =>
-  createStore(() => ({
-    chats: {},
-    listStatus: 'loading',
-    hasMoreChats: false,
-    gone: {},
-    histories: {},
-    outbox: {},
-    drafts: {},
-    typing: {},
-  }));
+export const EMPTY_STATE = {
+  chats: {},
+  listStatus: 'loading',
+  hasMoreChats: false,
+  gone: {},
+  histories: {},
+  outbox: {},
+  drafts: {},
+  typing: {},
+};
 
 /** Reads and writes one of the state's maps by meetup. Setting undefined removes the room. */
 export function roomMap(store, name) {

@@ -1,7 +1,7 @@
 import { countsAsUnread, proposalRefusal, yetToRead } from '../../rules/chat.js';
 import { nextSeoulMidnight } from '../../rules/seoulTime.js';
 import { MINUTE_MS, toMs } from '../../rules/time.js';
-import { keyOf } from '../sync/selectors.js';
+import { messageKey } from '../sync/selectors.js';
 
 export const UNREAD_DIVIDER = 'unread';
 
@@ -21,7 +21,7 @@ function findFirstUnread({ messages, hasOlder }, { myId, blockedIds, opened }) {
 
 function rowFor(message, { members, people }, { myId, blockedIds }) {
   const row = {
-    key: keyOf(message),
+    key: messageKey(message),
     at: toMs(message.sentAt),
     message,
     blocked: blockedIds.has(message.senderId),

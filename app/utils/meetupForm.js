@@ -54,7 +54,7 @@ function readAge(typed) {
   return text === '' ? null : Number(text.match(/^(\d+)\s*[세살]?$/)?.[1]);
 }
 
-export const inputOf = ({ venue, minAge, maxAge, ...fields }) => ({
+const inputOf = ({ venue, minAge, maxAge, ...fields }) => ({
   ...fields,
   ...venue,
   minAge: readAge(minAge),

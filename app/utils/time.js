@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import 'moment/locale/ko';
 import { inSeoul } from '../../rules/seoulTime.js';
-import { MINUTE_MS } from '../../rules/time.js';
+import { MINUTE_MS, toMs } from '../../rules/time.js';
 
 // Times are ISO strings, Dates or epoch milliseconds, and are shown as in Seoul.
 
@@ -47,13 +47,13 @@ export function formatMinutes(total) {
 
 /** The time left until `at`, rounded up to the minute; "Now" once it has come. */
 export function formatCountdown(at, now) {
-  const minutes = Math.ceil((new Date(at) - now) / MINUTE_MS);
+  const minutes = Math.ceil((toMs(at) - now) / MINUTE_MS);
   return minutes > 0 ? formatMinutes(minutes) : word('now');
 }
 
 /** "just now", "5 min ago" or "2 h ago" */
 export function formatAgo(at, now) {
-  const minutes = Math.floor((now - new Date(at)) / MINUTE_MS);
+  const minutes = Math.floor((now - toMs(at)) / MINUTE_MS);
   if (minutes < 1) return word('justNow');
   return word('ago', { span: formatMinutes(minutes < 60 ? minutes : minutes - (minutes % 60)) });
 }

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const HEALS_WITHIN_MS = 45_000;
 
-export async function fetchHistory(person, meetupId) {
+async function fetchHistory(person, meetupId) {
   const messages = [];
   for (let cursor = 0; cursor !== null;) {
     const page = await person.get(`/api/meetups/${meetupId}/messages?limit=200&cursor=${cursor}`);
