@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { readOnlyReason } from '../../rules/meetupStatus.js';
 import { standingOf } from '../../rules/standing.js';
 import { buildTimeline } from '../utils/chatTimeline';
@@ -31,11 +32,15 @@ export function useRoomPresence(meetupId) {
 }
 
 /** The room's rows, newest first. The unread divider stays where it was when the room opened. */
-export function useTimeline({ meetupId, members, people, proposals, joinedSeq, readSeq, headSeq }) {
+export function useTimeline({ meetupId, people, proposals, joinedSeq, readSeq, headSeq }) {
   const myId = useMe()?.id;
   const blockedIds = useBlockedIds();
   const history = useChats((state) => state.histories[meetupId]);
   const unsent = useChats((state) => state.outbox[meetupId]);
+  // Without the member's own seat: their reading follows each message, and would redraw the list.
+  const members = useChats(
+    useShallow((state) => state.chats[meetupId]?.members.filter(({ id }) => id !== myId) ?? [])
+  );
   const [opened] = useState(() => ({ readSeq, headSeq, at: serverNow() }));
 
   const rows = useMemo(

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useChatSync } from '../../../stores/chat';
@@ -17,10 +17,9 @@ const keyOfRow = (row) => row.key;
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
 
 /** Inverted, so that older pages are added at its far end and nothing on screen moves. */
-export default function Timeline({ chat, onMenu }) {
+const RowList = memo(function RowList({ meetupId, rows, loadingOlder, onMenu }) {
   const { t } = useTranslation();
   const sync = useChatSync();
-  const { rows, status, loadingOlder } = useTimeline(chat);
   const { listProps, away, newCount, showLatest } = useTimelineScroll(rows);
 
   const renderRow = useCallback(
@@ -28,12 +27,8 @@ export default function Timeline({ chat, onMenu }) {
     [onMenu]
   );
 
-  if (rows.length === 0 && status === 'loading') return <LoadingState />;
-  if (rows.length === 0 && status === 'error') {
-    return <ErrorState error="network" onRetry={() => sync.refresh()} style={styles.fill} />;
-  }
   return (
-    <View style={styles.fill}>
+    <>
       <FlatList
         inverted
         testID="timeline"
@@ -45,7 +40,7 @@ export default function Timeline({ chat, onMenu }) {
         renderItem={renderRow}
         initialNumToRender={14}
         windowSize={6}
-        onEndReached={() => sync.loadOlder(chat.meetupId)}
+        onEndReached={() => sync.loadOlder(meetupId)}
         onEndReachedThreshold={1.5}
         ListFooterComponent={loadingOlder ? <LoadingState style={styles.older} /> : null}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
@@ -53,8 +48,24 @@ export default function Timeline({ chat, onMenu }) {
         contentContainerStyle={styles.rows}
         {...listProps}
       />
-      <TypingLine meetupId={chat.meetupId} people={chat.people} />
       {away && <LatestButton newCount={newCount} onPress={showLatest} />}
+    </>
+  );
+});
+
+export default function Timeline({ chat, onMenu }) {
+  const sync = useChatSync();
+  const { meetupId, people } = chat;
+  const { rows, status, loadingOlder } = useTimeline(chat);
+
+  if (rows.length === 0 && status === 'loading') return <LoadingState />;
+  if (rows.length === 0 && status === 'error') {
+    return <ErrorState error="network" onRetry={() => sync.refresh()} style={styles.fill} />;
+  }
+  return (
+    <View style={styles.fill}>
+      <RowList meetupId={meetupId} rows={rows} loadingOlder={loadingOlder} onMenu={onMenu} />
+      <TypingLine meetupId={meetupId} people={people} />
     </View>
   );
 }

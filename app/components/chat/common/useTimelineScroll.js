@@ -71,8 +71,9 @@ export function useTimelineScroll(rows) {
   }, [justSentKey]);
 
   // Scroll anchoring holds a browser's list still even when it is only a little off the end.
-  const followLatest = useEffectEvent(() => away || showLatest());
-  useEffect(() => void followLatest(), [newestSeq]);
+  useEffect(() => {
+    if (offset.current <= NEAR_LATEST_PX) showLatest();
+  }, [newestSeq]);
 
   return {
     away,
