@@ -1,2 +1,2 @@
-/** On a phone, Paper's modal already closes on Back and keeps a screen reader inside it. */
+/** On a phone, Paper's modal already closes on Back. */
 export const useDialogKeys = () => undefined;

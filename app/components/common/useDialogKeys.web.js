@@ -30,8 +30,8 @@ export function useDialogKeys(onClose) {
     }
 
     if (!dialog.contains(opener)) {
-      dialog.tabIndex = -1;
-      dialog.style.outline = 'none';
+      dialog.setAttribute('tabindex', '-1');
+      dialog.style.setProperty('outline', 'none');
       dialog.focus();
     }
     // Capturing, since a text box keeps its keys from bubbling.
