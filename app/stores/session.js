@@ -6,9 +6,10 @@ import * as sessionApi from '../api/session';
 import { accountStorage, eraseAccountStorage, reopenAccountStorage } from '../caching/storage';
 import { forgetOpenedLink } from '../device/openedLink';
 import { tokenStore } from '../device/tokenStore';
+import { errorText } from '../utils/errors';
 import { serverNow } from './clock';
 import { queryClient } from './queryClient';
-import { showError } from './toast';
+import { showError, showToast } from './toast';
 
 // A token lasts 30 days, so this renews it about once for each day of use.
 const RENEW_WITHIN_MS = 29 * DAY_MS;
@@ -132,6 +133,8 @@ export function signOut() {
 
 /** The server ended the session. After mere expiry, drafts and the outbox wait for a sign-in. */
 export function endSession(code) {
-  if (getState().accountId) showError(code);
+  // Only its owner can delete an account, so that is a confirmation, not an error.
+  const announce = code === 'account_deleted' ? () => showToast(errorText(code)) : showError;
+  if (getState().accountId) announce(code);
   return closeSession({ keepData: code === 'session_expired' });
 }
