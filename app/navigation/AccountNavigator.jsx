@@ -1,8 +1,10 @@
 import { useLayoutEffect } from 'react';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
-import { navigationRef } from '../stores/navigation';
+import { isShowing, navigationRef } from '../stores/navigation';
+import { useSeatExpiry } from '../stores/seatExpiry';
 import { useSession } from '../stores/session';
+import { dismissBannerIf } from '../stores/toast';
 import { linking } from './linking';
 import { stackScreens } from './screens';
 import StackRoot from './StackRoot';
@@ -23,11 +25,13 @@ function verifyAfterSignUp() {
 
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
+  useSeatExpiry();
   return (
     <StackRoot
       ref={navigationRef}
       screens={memberScreens}
       linking={linking}
+      onStateChange={() => dismissBannerIf(isShowing)}
       onReady={verifyAfterSignUp}>
       <SanctionDialog />
     </StackRoot>

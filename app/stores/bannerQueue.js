@@ -44,9 +44,9 @@ export function createBannerQueue(open) {
     }
     if (shown.length === 0) return;
     const notices = shown.map(({ notice }) => notice);
-    const { route, visibleMs = BANNER_MS, ...banner } = notices[1] ? digestOf(notices) : notices[0];
-    timer = setTimeout(showNext, visibleMs);
-    showBanner({ ...banner, visibleMs, onPress: () => open(route) });
+    const banner = notices.length > 1 ? digestOf(notices) : { ...notices[0], visibleMs: BANNER_MS };
+    timer = setTimeout(showNext, banner.visibleMs);
+    showBanner(banner, open);
   }
   const showSoon = () => (timer ??= setTimeout(showNext, GATHER_MS));
   const stopResuming = onAppResume(showSoon);

@@ -30,12 +30,15 @@ function raiseBanner({ message, chat, isOpen }) {
   // The chat list shows the message by itself.
   const isOnScreen = isOpen || isShowing({ name: 'Chats' });
   if (isOnScreen || !isAppActive()) return;
-  showBanner({
-    icon: 'chat-outline',
-    title: titleOf(chat.meetup),
-    text: previewOf(message, chat.people),
-    onPress: () => openRoute({ name: 'MeetupChat', params: { meetupId: chat.meetupId } }),
-  });
+  showBanner(
+    {
+      icon: 'chat-outline',
+      title: titleOf(chat.meetup),
+      text: previewOf(message, chat.people),
+      route: { name: 'MeetupChat', params: { meetupId: chat.meetupId } },
+    },
+    openRoute
+  );
 }
 
 /** Tests pass the stand-in's `dependencies`. */

@@ -5,22 +5,29 @@ import { errorText } from '../utils/errors';
 /** True on the tabs, whose header holds nothing that a toast could keep anyone from. */
 export const useToastCoversHeader = create(() => false);
 
-export const showToast = (text) => Toast.show({ type: 'success', text1: text });
+let bannerRoute;
+
+function show(toast, route) {
+  bannerRoute = route;
+  Toast.show(toast);
+}
+
+export const showToast = (text) => show({ type: 'success', text1: text });
 
 /** Takes whatever `errorText` does. */
-export const showError = (error) => Toast.show({ type: 'error', text1: errorText(error) });
+export const showError = (error) => show({ type: 'error', text1: errorText(error) });
 
-/** A banner that can be tapped, for a notification or a message in another room. */
-export function showBanner({ title, text, icon = 'bell-outline', visibleMs, onPress }) {
-  Toast.show({
-    type: 'banner',
-    text1: title,
-    text2: text,
-    props: { icon },
-    visibilityTime: visibleMs,
-    onPress: () => {
-      Toast.hide();
-      onPress?.();
-    },
-  });
+/** For a notification or a message in another room. A tap calls `open(route)`. */
+export function showBanner({ title, text, icon = 'bell-outline', visibleMs, route }, open) {
+  const onPress = () => {
+    Toast.hide();
+    open(route);
+  };
+  const content = { text1: title, text2: text, props: { icon } };
+  show({ type: 'banner', ...content, visibilityTime: visibleMs, onPress }, route);
+}
+
+/** A banner has nothing to add once the member has reached its screen by another way. */
+export function dismissBannerIf(isReached) {
+  if (bannerRoute && isReached(bannerRoute)) Toast.hide();
 }

@@ -199,3 +199,23 @@ test('a tapped card draws with no answer from the server, and Join waits for one
   await button(page, 'Join').click();
   await expect(button(page, 'Open chat')).toBeVisible();
 });
+
+test('the limit of three lifts when one of them ends', async ({ server, openApp }) => {
+  const [me, host] = [await server.person(), await server.person()];
+  const inMinutes = (minutes) => new Date(server.clock.now() + minutes * 60_000).toISOString();
+  const first = await me.host({ startAt: inMinutes(20), durationMin: 30 });
+  await me.host();
+  await me.host();
+  const fourth = await host.host();
+  server.clock.set(Date.parse(first.startAt) + 30 * 60_000 - 60_000);
+  const page = await openApp({ as: me, path: detailPath(fourth) });
+  await expect(button(page, 'See my meetups')).toBeVisible();
+
+  // Both clocks move, and no timer fires: a reconnect would refresh the screen by itself.
+  server.clock.advance(70_000);
+  await page.evaluate(() => {
+    const realNow = Date.now;
+    Date.now = () => realNow() + 70_000;
+  });
+  await expect(button(page, 'Join')).toBeEnabled();
+});

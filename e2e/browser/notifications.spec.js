@@ -134,3 +134,14 @@ test("a banner leaves Home's switcher within reach", async ({ server, openApp })
   const switcher = await page.getByRole('button', { name: /^Browse from/ }).boundingBox();
   expect(y + height).toBeLessThanOrEqual(switcher.y + 4);
 });
+
+test('a banner goes when its chat is opened by another way', async ({ server, openApp }) => {
+  const { host, me, meetup } = await guestOf(server);
+  const page = await openApp({ as: me, path: detailPath(meetup) });
+  await button(page, 'Open chat').hover();
+  await sendAs(host, meetup, '어디쯤이세요?');
+  await expect(banner(page, '어디쯤이세요?')).toBeVisible();
+  await button(page, 'Open chat').click();
+  await expect(page).toHaveURL(`${detailPath(meetup)}/chat`);
+  expect(await banner(page, '어디쯤이세요?').count()).toBe(0);
+});

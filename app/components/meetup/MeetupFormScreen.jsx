@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../stores/clock';
 import { useMeetup } from '../../stores/meetupDetail';
-import { refreshMe, useMe } from '../../stores/session';
+import { useMe } from '../../stores/session';
 import { errorText } from '../../utils/errors';
 import { editingRefusal, hostingRefusal, remedyFor } from '../../utils/meetupViewer';
 import EmptyState from '../common/EmptyState';
@@ -40,8 +40,6 @@ function CreateMeetup({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
-  // A meetup that ended by the clock tells nobody that it no longer counts toward the limit.
-  useEffect(() => void refreshMe(), []);
 
   return (
     <FormUnlessRefused
