@@ -5,6 +5,14 @@ const prefixOf = (owner) => `beongae:${owner}:`;
 // Work that was under way at sign-out must not write the account's data back afterwards.
 const erasedAccounts = new Set();
 
+/** Starts the keys of what can be downloaded again. All accounts' shelves give way to other data. */
+export const SHELF_PREFIX = 'shelf:';
+
+async function emptyShelves() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(`:${SHELF_PREFIX}`)));
+}
+
 function storageOf(owner) {
   const prefix = prefixOf(owner);
   return {
@@ -18,8 +26,12 @@ function storageOf(owner) {
       }
     },
     async set(key, value) {
-      if (!erasedAccounts.has(owner))
-        await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
+      const write = async () =>
+        erasedAccounts.has(owner) || AsyncStorage.setItem(prefix + key, JSON.stringify(value));
+      await write().catch((error) => {
+        if (key.startsWith(SHELF_PREFIX)) throw error;
+        return emptyShelves().then(write);
+      });
     },
     remove: (key) => AsyncStorage.removeItem(prefix + key),
     async keys() {
@@ -39,14 +51,6 @@ export async function eraseAccountStorage(accountId) {
   erasedAccounts.add(accountId);
   const keys = await storageOf(accountId).keys();
   await AsyncStorage.multiRemove(keys.map((key) => prefixOf(accountId) + key));
-}
-
-export const SHELF_PREFIX = 'shelf:';
-
-/** Frees space for what cannot be downloaded again. All accounts share the one store. */
-export async function emptyShelves() {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(`:${SHELF_PREFIX}`)));
 }
 
 export const reopenAccountStorage = (accountId) => erasedAccounts.delete(accountId);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { MINUTE_MS } from '../../rules/time.js';
 import { client } from '../api/client';
 import { socket } from '../api/socket';
-import { accountStorage, emptyShelves } from '../caching/storage';
+import { accountStorage } from '../caching/storage';
 import { isAppActive, onAppStateChange } from '../device/appState';
 import { createChatSync } from '../sync/chatSync.js';
 import { sortChats, totalUnread } from '../sync/selectors.js';
@@ -48,7 +48,6 @@ export function startChat(accountId, dependencies) {
     socket,
     http: client,
     storage: accountStorage(accountId),
-    makeRoom: emptyShelves,
     now: serverNow,
     newId: () => uuid.v4(),
     isBlocked: (userId) => useBlocks.getState().ids.has(userId),

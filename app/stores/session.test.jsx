@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setToken } from '../api/client';
 import { socket } from '../api/socket';
 import { openShelf } from '../caching/shelf';
-import { accountStorage, emptyShelves } from '../caching/storage';
+import { accountStorage } from '../caching/storage';
 import { readFix } from '../device/location';
 import { tokenStore } from '../device/tokenStore';
 import { fakeApi, refusal } from '../testing/fakeApi';
@@ -160,10 +160,11 @@ describe('after one failure', () => {
   });
 });
 
-test('making room empties every account’s shelves, and nothing else', async () => {
+test('a full store gives up every account’s shelves, and nothing else', async () => {
   await openShelf('me', 'tiles', 100).set('a', {});
   await openShelf('other', 'meetups', 100).set('b', {});
+  await accountStorage('other').set('me', {});
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
   await accountStorage('me').set('chat:unsent', {});
-  await emptyShelves();
-  expect(await AsyncStorage.getAllKeys()).toEqual(['beongae:me:chat:unsent']);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['beongae:other:me', 'beongae:me:chat:unsent']);
 });

@@ -34,7 +34,7 @@ function mergeDrafts(stored, before, after) {
 }
 
 /** Keeps `state.outbox` and `state.drafts` on disk. Unlike the cache, they exist nowhere else. */
-export function createUnsent({ store, storage, makeRoom, now, timers, timing, warn }) {
+export function createUnsent({ store, storage, now, timers, timing, warn }) {
   const enqueue = createTaskQueue({ onError: warn });
   const readRow = async () => (await storage.get(KEY)) ?? NOTHING;
   let written = NOTHING;
@@ -60,13 +60,9 @@ export function createUnsent({ store, storage, makeRoom, now, timers, timing, wa
     const stored = await readRow();
     const { outbox, drafts } = store.getState();
     const messages = Object.values(outbox).flat();
-    const row = {
+    await storage.set(KEY, {
       messages: mergeMessages(stored.messages, written.messages, messages),
       drafts: mergeDrafts(stored.drafts, written.drafts, drafts),
-    };
-    await storage.set(KEY, row).catch(async () => {
-      await makeRoom?.();
-      await storage.set(KEY, row);
     });
     written = { messages, drafts };
   }
