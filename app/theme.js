@@ -9,8 +9,12 @@ export { categoryLooks, colors, tones } from './palette';
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 };
 export const radius = { badge: 8, control: 12, card: 20, pill: 999 };
 export const sizes = { touch: 44, button: 52, header: 56, tabBar: 70, column: 430 };
+/** Multiples of a text's size. A heading stops at `largestSize` px, so that its words still fit. */
+export const textGrowth = { full: 2, pinned: 1.3, largestSize: 34 };
 export const shadows = {
   card: { boxShadow: '0 1px 8px rgba(17, 17, 17, 0.06)' },
+  // An edge of page colour, under which a row that scrolls sideways fades out.
+  fade: { boxShadow: `0 0 16px 18px ${colors.page}` },
   floating: { boxShadow: '0 4px 14px rgba(49, 42, 160, 0.25)' },
 };
 export const fieldBox = {

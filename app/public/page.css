@@ -12,6 +12,10 @@ body {
 #root {
   display: flex;
 }
+/* A dialog takes the focus as it opens, and is no control. */
+[role$='dialog'] {
+  outline: none;
+}
 
 /* Text shows at once in the system's font. The subsets hold the syllables in everyday use. */
 @font-face {

@@ -20,7 +20,7 @@ const SECTION_ICONS = {
 function Section({ icon, title, paragraphs }) {
   return (
     // Focusable, so that a keyboard can scroll through the page.
-    <Card tabIndex={0} style={styles.section}>
+    <Card role="group" aria-label={title} tabIndex={0} style={styles.section}>
       <ListRow icon={icon} title={title} style={styles.title} />
       {paragraphs.map((paragraph) => (
         <Text key={paragraph} selectable variant="small" color="textSoft">

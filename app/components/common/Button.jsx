@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colors, radius, sizes, spacing } from '../../theme';
+import { colors, radius, sizes, spacing, textGrowth } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -52,6 +52,7 @@ export default function Button({
           color={color}
           align="center"
           selectable={false}
+          maxFontSizeMultiplier={textGrowth.full}
           style={styles.label}>
           {children}
         </Text>

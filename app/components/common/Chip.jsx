@@ -2,12 +2,14 @@ import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { colors, fonts, pressedStyle, radius, sizes, spacing, typography } from '../../theme';
 import Icon from './Icon';
+import { useTextGrowth } from './Pinned';
 
 // A browser takes aria-pressed on a toggle button; the phones know only "selected".
 const SELECTED_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** Paper's chip inside a 44 px target. `small` is the grey filter chip. */
 export default function Chip({ label, selected, icon, small = false, style, ...pressable }) {
+  const growth = useTextGrowth();
   const color = selected ? colors.onPrimary : colors.textSoft;
   return (
     <Pressable
@@ -24,7 +26,7 @@ export default function Chip({ label, selected, icon, small = false, style, ...p
         <PaperChip
           accessibilityRole="none"
           icon={icon && (() => <Icon name={icon} size={18} color={color} />)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={growth}
           style={[small ? styles.small : styles.regular, selected && styles.selected]}
           textStyle={[
             small ? styles.smallText : styles.text,
@@ -39,7 +41,12 @@ export default function Chip({ label, selected, icon, small = false, style, ...p
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: sizes.touch, minWidth: sizes.touch },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    paddingVertical: spacing.xs,
+  },
   face: { pointerEvents: 'none' },
   regular: {
     borderRadius: radius.control,

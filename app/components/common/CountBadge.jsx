@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
+import Pinned from './Pinned';
 import Text from './Text';
 
 /** The round indigo count of unread things. Draws nothing for zero. */
 export default function CountBadge({ count, style, ...view }) {
   if (!count) return null;
   return (
-    <View style={[styles.badge, style]} {...view}>
-      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
-      </Text>
-    </View>
+    <Pinned>
+      <View style={[styles.badge, style]} {...view}>
+        <Text variant="badge" color="onPrimary">
+          {count > 99 ? '99+' : count}
+        </Text>
+      </View>
+    </Pinned>
   );
 }
 

@@ -3,6 +3,9 @@ import { pressedStyle, sizes, spacing } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
+// At twice its size, a long word would break in two between the icon and the chevron.
+const TITLE_GROWTH = 1.7;
+
 /**
  * `icon` or `left`, a title over a subtitle, then `right`. With `onPress` it is a button, and
  * `right` defaults to a chevron. It has no side padding of its own.
@@ -13,7 +16,10 @@ export default function ListRow({ title, subtitle, icon, left, right, danger, st
       {left}
       {icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'primary'} />}
       <View style={styles.texts}>
-        <Text variant="subheading" color={danger ? 'danger' : 'text'}>
+        <Text
+          variant="subheading"
+          maxFontSizeMultiplier={TITLE_GROWTH}
+          color={danger ? 'danger' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
@@ -46,10 +52,15 @@ export default function ListRow({ title, subtitle, icon, left, right, danger, st
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     minHeight: sizes.button,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
+  // With less room than this, `right` moves to a line of its own.
+  texts: { flex: 1, minWidth: '38%' },
 });

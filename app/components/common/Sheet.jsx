@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.page,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.page },
   fitted: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md },

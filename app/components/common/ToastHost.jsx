@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { useToastCoversHeader } from '../../stores/toast';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import Icon from './Icon';
+import Pinned from './Pinned';
 import Text from './Text';
 
 function ToastCard({ isVisible, icon, color, text1, text2, onPress }) {
@@ -12,7 +13,9 @@ function ToastCard({ isVisible, icon, color, text1, text2, onPress }) {
     <Pressable role="alert" onPress={onPress} style={styles.card}>
       <Icon name={icon} size={22} color={color} />
       <View style={styles.texts}>
-        <Text variant="label">{text1}</Text>
+        <Text variant="label" numberOfLines={text2 ? 1 : undefined}>
+          {text1}
+        </Text>
         {text2 ? (
           <Text variant="small" color="textSoft" numberOfLines={2}>
             {text2}
@@ -40,7 +43,9 @@ export default function ToastHost() {
   // The library reads its own offset only once a toast, and one often outlasts its screen.
   return (
     <View style={[styles.stage, { top: top + offset }]}>
-      <Toast config={config} topOffset={0} />
+      <Pinned>
+        <Toast config={config} topOffset={0} />
+      </Pinned>
     </View>
   );
 }

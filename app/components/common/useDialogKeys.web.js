@@ -31,7 +31,6 @@ export function useDialogKeys(onClose) {
 
     if (!dialog.contains(opener)) {
       dialog.setAttribute('tabindex', '-1');
-      dialog.style.setProperty('outline', 'none');
       dialog.focus();
     }
     // Capturing, since a text box keeps its keys from bubbling.

@@ -66,8 +66,10 @@ const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },
   withheld: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     borderWidth: 1,
     borderColor: colors.border,
   },

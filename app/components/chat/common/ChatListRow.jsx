@@ -11,6 +11,7 @@ import { previewOf, stampOf, titleOf } from '../../../utils/chatWording';
 import CategoryTile from '../../common/CategoryTile';
 import CountBadge from '../../common/CountBadge';
 import Icon from '../../common/Icon';
+import Pinned from '../../common/Pinned';
 import Text from '../../common/Text';
 
 /** What needs the member's attention comes first: a failed message, then a draft. */
@@ -72,12 +73,14 @@ function ChatListRow({ chat, past }) {
           {text}
         </Text>
       </View>
-      <View style={styles.aside}>
-        <Text variant="tiny" color="muted">
-          {stamp}
-        </Text>
-        <CountBadge count={unreadCount} />
-      </View>
+      <Pinned>
+        <View style={styles.aside}>
+          <Text variant="tiny" color="muted">
+            {stamp}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      </Pinned>
     </Pressable>
   );
 }

@@ -7,6 +7,7 @@ export default function MenuTarget({ onMenu, style, ...pressable }) {
   const { t } = useTranslation();
   return (
     <Pressable
+      role="group"
       onLongPress={onMenu}
       onContextMenu={(event) => {
         event.preventDefault();

@@ -8,6 +8,7 @@ import { answerableProposals } from '../../../utils/chatTimeline';
 import { arrivalSummaryOf, timeBeside } from '../../../utils/chatWording';
 import Countdown from '../../common/Countdown';
 import Icon from '../../common/Icon';
+import Pinned from '../../common/Pinned';
 import Text from '../../common/Text';
 
 /** Pinned above the messages: when, where, the host's note and who is on the way. */
@@ -27,36 +28,38 @@ export default function PlanCard({ chat, onPress }) {
   ].filter(Boolean);
 
   return (
-    <Pressable
-      testID="plan"
-      role="button"
-      accessibilityHint={t('chat.plan.open')}
-      onPress={onPress}
-      style={({ pressed }) => [styles.card, !live && styles.over, pressed && pressedStyle]}>
-      <Icon name="pin" size={22} color={live ? 'primary' : 'muted'} />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {`${timeBeside(meetup.startAt, now, now)} · ${meetup.placeName}`}
-        </Text>
-        {meetup.note && !blockedIds.has(meetup.hostId) ? (
-          <Text variant="caption" color="textSoft" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {meetup.note}
+    <Pinned>
+      <Pressable
+        testID="plan"
+        role="button"
+        accessibilityHint={t('chat.plan.open')}
+        onPress={onPress}
+        style={({ pressed }) => [styles.card, !live && styles.over, pressed && pressedStyle]}>
+        <Icon name="pin" size={22} color={live ? 'primary' : 'muted'} />
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={2}>
+            {`${timeBeside(meetup.startAt, now, now)} · ${meetup.placeName}`}
           </Text>
-        ) : null}
-        {news.length > 0 && (
-          <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {news.join(' · ')}
+          {meetup.note && !blockedIds.has(meetup.hostId) ? (
+            <Text variant="caption" color="textSoft" numberOfLines={1}>
+              {meetup.note}
+            </Text>
+          ) : null}
+          {news.length > 0 && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {news.join(' · ')}
+            </Text>
+          )}
+        </View>
+        {isUpcoming(meetup, now) ? (
+          <Countdown to={meetup.startAt} variant="subheading" weight="bold" />
+        ) : (
+          <Text variant="label" color={live ? 'primary' : 'muted'}>
+            {t(`chat.plan.status.${status}`)}
           </Text>
         )}
-      </View>
-      {isUpcoming(meetup, now) ? (
-        <Countdown to={meetup.startAt} variant="subheading" weight="bold" />
-      ) : (
-        <Text variant="label" color={live ? 'primary' : 'muted'}>
-          {t(`chat.plan.status.${status}`)}
-        </Text>
-      )}
-    </Pressable>
+      </Pressable>
+    </Pinned>
   );
 }
 

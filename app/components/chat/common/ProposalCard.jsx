@@ -26,7 +26,9 @@ function ProposedPlan({ plan, meetup, open }) {
           {times.map((at) => timeBeside(at, meetup.startAt, now)).join(' → ')}
         </Text>
       )}
-      {plan.placeName ? <Text variant="heading">{plan.placeName}</Text> : null}
+      {plan.placeName ? (
+        <Text variant={times ? 'subheading' : 'heading'}>{plan.placeName}</Text>
+      ) : null}
       {plan.placeAddress ? (
         <Text variant="caption" color="muted">
           {plan.placeAddress}

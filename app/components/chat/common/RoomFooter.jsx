@@ -11,6 +11,7 @@ import { spacing } from '../../../theme';
 import { datedTime } from '../../../utils/chatWording';
 import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
+import Pinned from '../../common/Pinned';
 import Composer from './Composer';
 
 function ArrivalChips({ meetupId, mine }) {
@@ -51,17 +52,19 @@ function RoomFooter({ meetup, myArrival, onMore }) {
     const suspended = silence === 'suspended';
     const until = suspended && datedTime(me.suspendedUntil);
     return (
-      <Notice
-        tone={suspended ? 'warning' : 'neutral'}
-        icon="lock-outline"
-        text={t(`chat.readOnly.${silence}`, { until })}
-        style={styles.silence}
-      />
+      <Pinned>
+        <Notice
+          tone={suspended ? 'warning' : 'neutral'}
+          icon="lock-outline"
+          text={t(`chat.readOnly.${silence}`, { until })}
+          style={styles.silence}
+        />
+      </Pinned>
     );
   }
 
   return (
-    <>
+    <Pinned>
       {arrivalOpen && <ArrivalChips meetupId={meetup.id} mine={myArrival} />}
       {!live && (
         <Notice
@@ -72,7 +75,7 @@ function RoomFooter({ meetup, myArrival, onMore }) {
         />
       )}
       <Composer meetupId={meetup.id} onMore={live ? onMore : undefined} />
-    </>
+    </Pinned>
   );
 }
 

@@ -123,6 +123,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.md,
     right: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: spacing.md,
     backgroundColor: colors.card,
     ...shadows.card,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import ListRow from '../../common/ListRow';
@@ -9,8 +8,6 @@ import ListRow from '../../common/ListRow';
 export default function PersonRow({ person, subtitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Beside large text, a badge would leave no room for the name.
-  const cramped = useWindowDimensions().fontScale > 1.3;
   if (person.deleted) return <ListRow left={<Avatar />} title={t('common.deletedUser')} />;
 
   const manner = t('meetup.detail.manner', { score: person.mannerScore });
@@ -18,8 +15,8 @@ export default function PersonRow({ person, subtitle }) {
     <ListRow
       left={<Avatar user={person} />}
       title={person.nickname}
-      subtitle={cramped ? `${subtitle} · ${manner}` : subtitle}
-      right={cramped ? null : <Badge tone="primary" label={manner} />}
+      subtitle={subtitle}
+      right={<Badge tone="primary" label={manner} />}
       onPress={() => navigation.push('UserProfile', { userId: person.id })}
     />
   );

@@ -51,7 +51,13 @@ export default function Headline({ meetup, now }) {
 
 const styles = StyleSheet.create({
   headline: { gap: spacing.xs, marginBottom: spacing.xs },
-  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+  },
   kind: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
-  countdown: { flexShrink: 1 },
+  countdown: { marginLeft: 'auto' },
 });

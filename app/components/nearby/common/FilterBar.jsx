@@ -4,8 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../../rules/limits.js';
 import { setFilters } from '../../../stores/browsing';
 import { useLocation } from '../../../stores/location';
-import { spacing } from '../../../theme';
+import { shadows, spacing } from '../../../theme';
 import Chip from '../../common/Chip';
+import Pinned from '../../common/Pinned';
 import Segmented from '../../common/Segmented';
 import Text from '../../common/Text';
 import ScopeSwitcher from './ScopeSwitcher';
@@ -40,37 +41,42 @@ export default function FilterBar({ scope, filters }) {
   const demoSpot = useLocation((location) => location.demoSpot);
 
   return (
-    <View>
-      <View style={styles.line}>
-        <ScopeSwitcher scope={scope} />
-        <Segmented
-          label={t('nearby.filters.day')}
-          options={DAYS.map((value) => ({ value, label: t(`nearby.filters.${value}`) }))}
-          value={filters.soon ? null : filters.day}
-          onChange={(day) => setFilters({ day, soon: false })}
-        />
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.categories}>
-        {[null, ...CATEGORIES].map((category) => (
-          <CategoryChip
-            key={category ?? 'all'}
-            category={category}
-            selected={category === filters.category}
+    <Pinned>
+      <View>
+        <View style={styles.line}>
+          <ScopeSwitcher scope={scope} />
+          <Segmented
+            label={t('nearby.filters.day')}
+            options={DAYS.map((value) => ({ value, label: t(`nearby.filters.${value}`) }))}
+            value={filters.soon ? null : filters.day}
+            onChange={(day) => setFilters({ day, soon: false })}
           />
-        ))}
-      </ScrollView>
-      <View style={styles.line}>
-        <Text variant="caption" color="muted" style={styles.origin}>
-          {originText(scope, demoSpot, t)}
-        </Text>
-        {['canJoin', 'soon'].map((name) => (
-          <ToggleChip key={name} name={name} selected={filters[name]} />
-        ))}
+        </View>
+        <View style={styles.strip}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.categories}>
+            {[null, ...CATEGORIES].map((category) => (
+              <CategoryChip
+                key={category ?? 'all'}
+                category={category}
+                selected={category === filters.category}
+              />
+            ))}
+          </ScrollView>
+          <View style={styles.fade} />
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="muted" style={styles.origin}>
+            {originText(scope, demoSpot, t)}
+          </Text>
+          {['canJoin', 'soon'].map((name) => (
+            <ToggleChip key={name} name={name} selected={filters[name]} />
+          ))}
+        </View>
       </View>
-    </View>
+    </Pinned>
   );
 }
 
@@ -83,6 +89,8 @@ const styles = StyleSheet.create({
     columnGap: 6,
     paddingHorizontal: spacing.page,
   },
-  categories: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
-  origin: { flex: 1, minWidth: 110 },
+  strip: { overflow: 'hidden', paddingTop: spacing.xs },
+  categories: { gap: spacing.sm, paddingLeft: spacing.page, paddingRight: spacing.xxl },
+  fade: { position: 'absolute', top: 0, bottom: 0, right: -10, width: 1, ...shadows.fade },
+  origin: { flex: 1, minWidth: 80 },
 });

@@ -56,7 +56,7 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
             style={styles.title}>
             {title}
           </Text>
-          {!over && <Countdown to={startAt} align="right" style={styles.countdown} />}
+          {!over && <Countdown to={startAt} />}
         </View>
         <View style={styles.line}>
           <View style={styles.place}>
@@ -113,8 +113,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { flex: 1 },
-  countdown: { maxWidth: '50%' },
+  title: { flex: 1, minWidth: '55%' },
   place: { flexDirection: 'row', flex: 1, minWidth: '64%' },
   placeName: { flexShrink: 1 },
   distance: { flexShrink: 0 },
