@@ -17,8 +17,8 @@ function digestOf(notices) {
   // A cancellation is what would send someone to an empty table, so it is read without a tap.
   const lead = notices.find(({ urgent }) => urgent) ?? notices.at(-1);
   return {
-    title: i18next.t('account.updates.count', { count: notices.length }),
-    text: `${lead.title}: ${lead.text}`,
+    title: `${i18next.t('account.updates.count', { count: notices.length })} · ${lead.title}`,
+    text: lead.text,
     route: { name: 'Updates' },
     visibleMs: DIGEST_MS,
   };

@@ -34,6 +34,8 @@ function isWorthShowing({ kind, meetupId, startAt }) {
   const showsInChat = kind === 'chat_message' || kind === 'participant_joined';
   const chat = { name: 'MeetupChat', params: { meetupId } };
   if (showsInChat && isAppActive() && isShowing(chat)) return false;
+  // There is nothing left to get ready for, or to approve, after the start.
+  if (kind === 'meetup_reminder' || kind === 'join_requested') return toMs(startAt) > serverNow();
   // After days away, news of a meetup that is long over is only noise.
   return kind === 'chat_message' || toMs(startAt) + DURATION_MIN.max * MINUTE_MS > serverNow();
 }

@@ -145,3 +145,16 @@ test('a banner goes when its chat is opened by another way', async ({ server, op
   await expect(page).toHaveURL(`${detailPath(meetup)}/chat`);
   expect(await banner(page, '어디쯤이세요?').count()).toBe(0);
 });
+
+test('a reminder is dropped once the meetup has started', async ({ server, openApp }) => {
+  const { host, me, meetup } = await guestOf(server);
+  server.clock.advance(31 * MINUTE_MS);
+  await server.runJobs();
+  server.clock.advance(40 * MINUTE_MS);
+  await sendAs(host, meetup, '어디쯤이세요?');
+
+  // Banners come oldest first, so the reminder would show before the message.
+  const page = await openApp({ as: me, path: '/me' });
+  await page.getByRole('alert').waitFor();
+  expect(await page.getByRole('alert').textContent()).toContain('어디쯤이세요?');
+});
