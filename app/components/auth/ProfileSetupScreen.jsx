@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLeaveWarning } from '../../stores/leaveWarning';
 import { uploadPhoto } from '../../stores/photo';
 import { completeProfile, signOut } from '../../stores/session';
 import { showError } from '../../stores/toast';
@@ -28,6 +29,7 @@ export default function ProfileSetupScreen() {
     mode: 'onTouched',
   });
   const { isDirty, isSubmitting } = formState;
+  useLeaveWarning(isDirty);
   const nickname = useWatch({ control, name: 'nickname' });
 
   const save = handleSubmit(async (profile) => {
