@@ -26,6 +26,11 @@ export const fieldBox = {
   borderRadius: radius.control,
   backgroundColor: colors.card,
 };
+/** Two controls side by side, or one above the other when their text needs the room. */
+export const pair = {
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  half: { flexGrow: 1, minWidth: '45%' },
+};
 export const pressedStyle = { opacity: 0.6 };
 
 // A phone picks a weight by its file's name, a browser by family and number.

@@ -26,13 +26,13 @@ test('an edit reaches a guest live, and keeps a change made meanwhile', async ({
 
   await chooseFromMenu(page, 'Edit');
   await field(page, 'Title').fill('저녁 먹고 커피 한잔');
-  await field(page, 'Minimum age').fill('40');
+  await field(page, 'From age').fill('40');
   await button(page, 'Save').click();
   await expect(shown(page, /would exclude someone/)).toBeVisible();
 
   const startAt = new Date(toMs(meetup.startAt) + HOUR_MS).toISOString();
   await host.patch(`/api/meetups/${meetup.id}`, { startAt });
-  await field(page, 'Minimum age').fill('');
+  await field(page, 'From age').fill('');
   await button(page, 'More people').click();
   await button(page, 'Save').click();
 

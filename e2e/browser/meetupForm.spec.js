@@ -87,7 +87,7 @@ test('each fault is shown at its field, and the first is brought into view', asy
 }) => {
   const page = await openApp({ as: await server.person(), path: FORM, viewport: SMALL_PHONE });
   await field(page, 'Title').fill('커피');
-  await field(page, 'Minimum age').fill('17');
+  await field(page, 'From age').fill('17');
   await button(page, 'Women only').click();
   await button(page, 'Create meetup').click();
   await expect(alerts(page)).toHaveText([
@@ -99,7 +99,7 @@ test('each fault is shown at its field, and the first is brought into view', asy
   await expect(field(page, 'Title')).toBeFocused();
 
   await field(page, 'Title').fill(TITLE);
-  await field(page, 'Minimum age').fill('');
+  await field(page, 'From age').fill('');
   await button(page, 'Create meetup').click();
   await expect(shown(page, /Choose a place, and/)).toBeInViewport();
 

@@ -20,9 +20,10 @@ export default function CountBadge({ count, style, ...view }) {
 const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
+    justifyContent: 'center',
     minWidth: 20,
+    minHeight: 20,
     paddingHorizontal: 5,
-    paddingVertical: 2,
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },

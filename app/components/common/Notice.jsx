@@ -20,10 +20,12 @@ export default function Notice({ text, icon, tone = 'primary', right, style, ...
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: '60%', paddingVertical: 10 },
 });

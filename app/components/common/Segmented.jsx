@@ -32,8 +32,19 @@ export default function Segmented({ options, value, onChange, label, disabled, s
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.fill },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 9 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: 9,
+  },
   chosen: { backgroundColor: colors.card, ...shadows.card },
 });

@@ -5,6 +5,7 @@ import { colors, radius, spacing } from '../../theme';
 import IconButton from './IconButton';
 import KeyboardSafe from './KeyboardSafe';
 import Overlay from './Overlay';
+import Pinned from './Pinned';
 import Text from './Text';
 import { useDialogKeys } from './useDialogKeys';
 
@@ -28,12 +29,14 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
           role="dialog"
           aria-label={title ?? t('common.more')}
           style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
-          <View style={styles.header}>
-            <Text variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
+          <Pinned>
+            <View style={styles.header}>
+              <Text variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+          </Pinned>
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.page,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.page },
   fitted: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md },

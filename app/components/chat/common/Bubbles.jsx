@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Pressable, StyleSheet } from 'react-native';
+import { Linking, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { showError } from '../../../stores/toast';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { splitLinks } from '../../../utils/links';
@@ -40,14 +40,16 @@ export function WithheldBubble({ icon, text, onShow }) {
       onPress={onShow}
       style={[styles.bubble, styles.withheld, onShow && styles.tappable]}>
       <Icon name={icon} size={16} color="muted" />
-      <Text variant="small" color="muted" style={styles.label}>
-        {text}
-      </Text>
-      {onShow && (
-        <Text variant="label" color="primary">
-          {t('chat.show')}
+      <View style={styles.labels}>
+        <Text variant="small" color="muted">
+          {text}
         </Text>
-      )}
+        {onShow && (
+          <Text variant="label" color="primary">
+            {t('chat.show')}
+          </Text>
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -66,13 +68,11 @@ const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },
   withheld: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    columnGap: 6,
+    gap: 6,
     borderWidth: 1,
     borderColor: colors.border,
   },
   tappable: { minHeight: sizes.touch },
-  label: { flexShrink: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
 });

@@ -6,7 +6,7 @@ import { useSilence } from '../../../stores/chatRoom';
 import { serverNow } from '../../../stores/clock';
 import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
 import { useMe } from '../../../stores/session';
-import { colors, spacing } from '../../../theme';
+import { colors, pair, spacing } from '../../../theme';
 import { answerableProposals } from '../../../utils/chatTimeline';
 import { nameOf } from '../../../utils/chatWording';
 import { formatDayAndTime, formatTime } from '../../../utils/time';
@@ -68,20 +68,20 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
         />
         <NoteRow meetup={meetup} onEdit={onEditNote} onReport={onReport} />
       </View>
-      <View style={styles.buttons}>
+      <View style={pair.row}>
         <Button
           small
           variant="outline"
           label={t('meetup.detail.openInMaps')}
           onPress={() => openInMaps(meetup)}
-          style={styles.button}
+          style={pair.half}
         />
         <Button
           small
           variant="outline"
           label={t('meetup.detail.copyAddress')}
           onPress={() => copyAddress(meetup)}
-          style={styles.button}
+          style={pair.half}
         />
       </View>
       {answerableProposals(chat, blockedIds, now).map((proposal) => (
@@ -101,8 +101,6 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
   proposal: { gap: spacing.xs },
   card: { borderWidth: 1, borderColor: colors.border },
 });

@@ -6,7 +6,7 @@ import { useChatAction, useSilence } from '../../../stores/chatRoom';
 import { serverNow, useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
 import { useMe } from '../../../stores/session';
-import { colors, radius, spacing } from '../../../theme';
+import { colors, pair, radius, spacing } from '../../../theme';
 import { nameOf, subjectOf, timeBeside } from '../../../utils/chatWording';
 import { errorText } from '../../../utils/errors';
 import Badge from '../../common/Badge';
@@ -70,7 +70,7 @@ function Answers({ message: { meetupId, id }, myVote, isHost }) {
 
   return (
     <>
-      <View style={styles.answers}>
+      <View style={pair.row}>
         {VOTES.map((answer) => (
           <Button
             key={answer}
@@ -80,7 +80,7 @@ function Answers({ message: { meetupId, id }, myVote, isHost }) {
             accessibilityLabel={t(`chat.proposal.${answer}${answer === shownVote ? 'Chosen' : ''}`)}
             disabled={!online}
             onPress={() => vote.mutate(answer === shownVote ? null : answer)}
-            style={styles.answer}
+            style={pair.half}
           />
         ))}
       </View>
@@ -157,7 +157,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.composer,
   },
   agreed: { flex: 1, backgroundColor: colors.primary },
-  answers: { flexDirection: 'row', gap: spacing.sm },
-  answer: { flex: 1 },
   outcome: { alignSelf: 'flex-start' },
 });

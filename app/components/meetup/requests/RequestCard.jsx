@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../stores/connection';
 import { useAnswerRequest } from '../../../stores/meetupActions';
 import { showToast } from '../../../stores/toast';
-import { spacing } from '../../../theme';
+import { pair, spacing } from '../../../theme';
 import { formatAgo } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -33,14 +33,14 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
           {request.bio}
         </Text>
       ) : null}
-      <View style={styles.answers}>
+      <View style={pair.row}>
         <Button
           small
           variant="outline"
           label={t('meetup.requests.reject')}
           disabled={!online || answer.isPending}
           onPress={() => setRejecting(true)}
-          style={styles.answer}
+          style={pair.half}
         />
         <Button
           small
@@ -48,7 +48,7 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
           disabled={!online || !seatFree}
           loading={answer.isPending && !rejecting}
           onPress={approve}
-          style={styles.answer}
+          style={pair.half}
         />
       </View>
       {rejecting && (
@@ -66,6 +66,4 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  answers: { flexDirection: 'row', gap: spacing.sm },
-  answer: { flex: 1 },
 });

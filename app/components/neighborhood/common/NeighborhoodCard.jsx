@@ -5,7 +5,7 @@ import { NEARBY_KM } from '../../../../rules/limits.js';
 import { isExpired } from '../../../../rules/neighborhood.js';
 import { useNow } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
-import { radius, spacing } from '../../../theme';
+import { pair, radius, spacing } from '../../../theme';
 import { validityLabel } from '../../../utils/nearbyLabels';
 import { formatDate } from '../../../utils/time';
 import { needsRenewal } from '../../../utils/verification';
@@ -38,21 +38,21 @@ export default function NeighborhoodCard({ neighborhood, onRenew, onRemove }) {
         highlightCodes={[code]}
         style={styles.map}
       />
-      <View style={styles.actions}>
+      <View style={pair.row}>
         <Button
           small
           variant="outline"
           label={t('nearby.neighborhoods.remove')}
           disabled={!online}
           onPress={onRemove}
-          style={styles.action}
+          style={pair.half}
         />
         <Button
           small
           variant={urgent ? 'primary' : 'secondary'}
           label={t('nearby.verify.renew')}
           onPress={onRenew}
-          style={styles.action}
+          style={pair.half}
         />
       </View>
     </Card>
@@ -62,6 +62,4 @@ export default function NeighborhoodCard({ neighborhood, onRenew, onRemove }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   map: { height: 130, borderRadius: radius.control },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  action: { flex: 1 },
 });
