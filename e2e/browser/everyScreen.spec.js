@@ -1,0 +1,164 @@
+import { reportOn, ruleOn } from '../../server/testing/accounts.js';
+import { expect, PHONE, SMALL_PHONE, setFix, test } from './support/fixtures.js';
+import { withPlaces } from './support/meetups.js';
+import { HOME } from './support/nearby.js';
+import { buildTown, LONGEST } from './tour/town.js';
+import { visit } from './tour/visitor.js';
+
+// With SCREENSHOTS=<folder>, every stop is also photographed.
+const PHONES = [
+  { name: 'ko-small', language: 'ko', viewport: SMALL_PHONE },
+  { name: 'en', language: 'en', viewport: PHONE },
+  { name: 'en-small-large-text', language: 'en', viewport: SMALL_PHONE, textScale: 2 },
+];
+
+const TOURS = {
+  async 'signing up'(open) {
+    const { page, tap, type, check } = await open({ permissions: [] });
+    await check('welcome', 'auth.demo.title');
+    await type('auth.phone', '010-2222-0002');
+    await tap('auth.sendCode');
+    await check('code', 'auth.codeSent');
+    await type('auth.code', '000000');
+    await tap('auth.signIn');
+    await tap('auth.profile.continue');
+    await check('profile-errors', 'errors.adult_confirmation_required');
+    await type('auth.profile.nickname', LONGEST.host);
+    await type('auth.profile.birthDate', '19950302');
+    await page.getByRole('checkbox').check();
+    await tap('auth.profile.continue');
+    await check('verify-denied', 'nearby.verify.openSettings');
+    await tap('nearby.verify.openSettings');
+    await check('verify-browser', 'nearby.verify.browserTitle');
+    await setFix(page, HOME);
+    await tap('common.retry');
+    await check('verify', 'nearby.verify.valid');
+    await tap('common.back');
+    await check('home-unverified', 'nearby.nudge.unverified');
+    await tap('common.tabs.Chats', 'tab');
+    await check('chats-empty', 'chat.list.emptyTitle');
+  },
+
+  async browsing(open, { guest, full }) {
+    const { page, tap, check, peek } = await open({ as: guest, fix: HOME });
+    await check('home', LONGEST.title);
+    await peek('home-scope', 'nearby.scope.switch', 'nearby.scope.manage');
+    await tap('nearby.filters.upcoming', 'radio');
+    await check('home-upcoming', LONGEST.title);
+    await tap('common.categories.drinks');
+    await check('home-empty', 'nearby.list.empty');
+    await tap('common.categories.all');
+    await tap('nearby.filters.today', 'radio');
+    await tap('common.tabs.Map', 'tab');
+    await check('map', 'nearby.map.sample');
+    await tap('common.tabs.Home', 'tab');
+    await page.context().setOffline(true);
+    await check('home-offline', 'common.offline');
+    await page.context().setOffline(false);
+    await tap(full.title);
+    await check('detail-full', 'errors.meetup_full');
+    await tap('common.more');
+    await peek('report', 'meetup.detail.report', 'account.report.send');
+  },
+
+  async hosting(open, { host, meetup }) {
+    const { page, tap, type, check, peek } = await open({ as: host, path: `/m/${meetup.id}` });
+    await check('detail', 'meetup.actions.openChat');
+    await peek('detail-menu', 'common.more', 'meetup.detail.removeMember');
+    await tap('common.more');
+    await peek('detail-guests', 'meetup.detail.removeMember', LONGEST.guest);
+    await tap('common.more');
+    await peek('detail-cancel', 'meetup.confirm.cancel.action', 'meetup.confirm.cancel.title');
+    await tap('meetup.requests.title');
+    await check('requests', 'meetup.requests.approve');
+    await page.goto(`/meetup-form?meetupId=${meetup.id}`);
+    await check('form-edit', 'meetup.form.note');
+    await page.goto('/');
+    await tap('nearby.create');
+    await check('form', 'meetup.form.category');
+    await peek('form-time', /\d:\d\d/, 'meetup.time.window');
+    await tap('meetup.venue.choose');
+    await type('meetup.venue.searchLabel', '커피');
+    await check('form-search', 'meetup.venue.outOfRange');
+    await tap('meetup.venue.pin', 'radio');
+    await check('form-pin', 'meetup.venue.publicPlace');
+  },
+
+  async chatting(open, { host, guest, meetup, cancelled }) {
+    const { page, tap, text, check, peek } = await open({ as: guest, path: '/chats' });
+    await check('chats', 'chat.list.past');
+    await tap(meetup.title);
+    await check('chat', 'chat.blocked');
+    await peek('chat-plan', LONGEST.note, 'chat.plan.title');
+    await peek('chat-members', 'chat.members.open', 'chat.members.mute');
+    await tap('chat.planning.open');
+    await peek('chat-propose', 'chat.planning.time', 'chat.proposal.explanation');
+    await text('네, 지금 출발해요').click({ button: 'right' });
+    await check('chat-message-menu', 'chat.copy');
+    await page.goto(`/m/${cancelled.id}/chat`);
+    await check('chat-closed', 'chat.readOnly.cancelled');
+
+    const hosting = await open({ as: host, path: `/m/${meetup.id}/chat` });
+    await hosting.check('chat-host', 'chat.proposal.confirm');
+    await hosting.tap('chat.planning.open');
+    await hosting.peek('chat-note', 'chat.note.title', 'chat.note.hint');
+  },
+
+  async 'my page'(open, { guest, host }) {
+    const { page, tap, check, peek } = await open({ as: guest, path: '/me' });
+    await check('my-page', 'account.delete.action');
+    await peek('delete', 'account.delete.action', 'account.delete.title');
+    const screens = {
+      EditProfile: 'auth.profile.nickname',
+      Neighborhoods: 'nearby.neighborhoods.intro',
+      MyMeetups: LONGEST.title,
+      NotificationSettings: 'account.settings.reminders.title',
+      BlockedUsers: 'account.block.unblock',
+      Policy: 'auth.policy.contact',
+    };
+    for (const [screen, shows] of Object.entries(screens)) {
+      await tap(`account.screens.${screen}`);
+      await check(`my-${screen}`, shows);
+      await tap('common.back');
+    }
+    await page.goto(`/u/${host.id}`);
+    await check('profile', 'account.block.action');
+    await peek('profile-block', 'account.block.action', 'account.block.title');
+  },
+
+  async moderating(open, { moderator, guest, applicant }) {
+    await ruleOn(moderator, await reportOn(guest, 'user', applicant), 'suspend');
+    const { tap, check } = await open({ as: moderator, path: '/moderation' });
+    await check('moderation', 'account.moderation.actions.ban');
+    await tap('account.moderation.decided.tab', 'radio');
+    await check('moderation-decided', 'account.moderation.actions.undo');
+
+    const suspended = await open({ as: applicant });
+    await suspended.check('suspended', 'account.sanctions.suspend.title');
+  },
+};
+
+test.use({ serverOptions: withPlaces });
+
+for (const phone of PHONES) {
+  for (const [name, tour] of Object.entries(TOURS)) {
+    test(`every screen: ${name}, ${phone.name}`, async ({ server, openApp }) => {
+      await tour((options) => visit(openApp, phone, options), await buildTown(server));
+    });
+  }
+}
+
+test('a sheet keeps the keyboard inside, and gives the focus back', async ({ server, openApp }) => {
+  const page = await openApp({ as: await server.person() });
+  const opener = page.getByRole('button', { name: /^Browse from/ });
+  await opener.press('Enter');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeFocused();
+
+  for (const key of ['Shift+Tab', ...Array(8).fill('Tab')]) {
+    await page.keyboard.press(key);
+    await expect(sheet.locator(':focus')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+});
