@@ -28,12 +28,13 @@ async function readDeviceToken() {
 const registerDevice = async () => push.register(await readDeviceToken());
 export const unregisterDevice = async () => push.unregister(await readDeviceToken());
 
+const SHOWN_BY_CHAT = ['chat_message', 'participant_joined', 'meetup_cancelled'];
+
 function isWorthShowing({ kind, meetupId, startAt }) {
   const { me } = useSession.getState();
   if (!me || !wantsNotification(me.notificationSettings, kind)) return false;
-  const showsInChat = kind === 'chat_message' || kind === 'participant_joined';
   const chat = { name: 'MeetupChat', params: { meetupId } };
-  if (showsInChat && isAppActive() && isShowing(chat)) return false;
+  if (SHOWN_BY_CHAT.includes(kind) && isAppActive() && isShowing(chat)) return false;
   // There is nothing left to get ready for, or to approve, after the start.
   if (kind === 'meetup_reminder' || kind === 'join_requested') return toMs(startAt) > serverNow();
   // After days away, news of a meetup that is long over is only noise.

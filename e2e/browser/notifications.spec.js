@@ -158,3 +158,14 @@ test('a reminder is dropped once the meetup has started', async ({ server, openA
   await page.getByRole('alert').waitFor();
   expect(await page.getByRole('alert').textContent()).toContain('어디쯤이세요?');
 });
+
+test('an open chat tells of its cancellation without a banner', async ({ server, openApp }) => {
+  const { host, me, meetup } = await guestOf(server);
+  const page = await openApp({ as: me, path: `${detailPath(meetup)}/chat` });
+  await field(page, 'Message').waitFor();
+
+  await host.post(`/api/meetups/${meetup.id}/cancel`);
+  await expect(page.getByText('so the chat is read-only')).toBeVisible();
+  await expect.poll(() => unseenBy(me)).toEqual([]);
+  expect(await banner(page, meetup.title).count()).toBe(0);
+});
