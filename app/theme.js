@@ -31,6 +31,12 @@ export const pair = {
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   half: { flexGrow: 1, minWidth: '45%' },
 };
+/** A map's ground is as white as the card that it lies on. */
+export const mapFrame = {
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.control,
+};
 export const pressedStyle = { opacity: 0.6 };
 
 // A phone picks a weight by its file's name, a browser by family and number.

@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_M } from '../../rules/limits.js';
+import { MAX_ACCURACY_M, NEIGHBORHOOD_LIFETIME_MS } from '../../rules/limits.js';
 import { DAY_MS, MINUTE_MS, toMs } from '../../rules/time.js';
 
 const FRESH_MS = 2 * MINUTE_MS;
@@ -17,7 +17,10 @@ export function fixProblem(fix) {
 }
 
 /** Rounded up, so it is 0 only once the neighborhood has expired. */
-export const daysLeft = (neighborhood, now) =>
-  Math.max(0, Math.ceil((toMs(neighborhood.expiresAt) - now) / DAY_MS));
+export function daysLeft({ expiresAt }, now) {
+  // A screen's clock ticks in steps, so it can lie just before a fresh verification.
+  const leftMs = Math.min(toMs(expiresAt) - now, NEIGHBORHOOD_LIFETIME_MS);
+  return Math.max(0, Math.ceil(leftMs / DAY_MS));
+}
 
 export const needsRenewal = (neighborhood, now) => daysLeft(neighborhood, now) <= NUDGE_DAYS;

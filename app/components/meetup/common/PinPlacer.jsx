@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { centerOf } from '../../../../rules/distance.js';
 import { NEARBY_KM, TEXT_LENGTH } from '../../../../rules/limits.js';
 import { venueFields } from '../../../../rules/schemas/meetup.js';
-import { colors, radius, spacing } from '../../../theme';
+import { mapFrame, spacing } from '../../../theme';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Checkbox from '../../common/Checkbox';
@@ -76,11 +76,5 @@ export default function PinPlacer({ area, areaSwitch, allowed, pin, onChange, re
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   mapField: { flexGrow: 1 },
-  map: {
-    flexGrow: 1,
-    minHeight: 200,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-  },
+  map: { flexGrow: 1, minHeight: 200, ...mapFrame },
 });

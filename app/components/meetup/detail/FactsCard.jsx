@@ -5,7 +5,7 @@ import { venueOf } from '../../../../rules/distance.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
 import { useDistanceKm } from '../../../stores/browsing';
 import { copyAddress, openInMaps, shareMeetup } from '../../../stores/meetupSharing';
-import { radius, spacing } from '../../../theme';
+import { mapFrame, spacing } from '../../../theme';
 import { conditionLabels, formatDistance } from '../../../utils/nearbyLabels';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../../utils/time';
 import Button from '../../common/Button';
@@ -77,7 +77,7 @@ export default function FactsCard({ meetup, now }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  map: { height: 116, marginTop: spacing.xs, borderRadius: radius.control },
+  map: { height: 116, marginTop: spacing.xs, ...mapFrame },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

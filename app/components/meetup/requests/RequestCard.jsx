@@ -65,5 +65,5 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.md, paddingTop: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { NEARBY_KM } from '../../../../rules/limits.js';
 import { isExpired } from '../../../../rules/neighborhood.js';
 import { useNow } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
-import { pair, radius, spacing } from '../../../theme';
+import { mapFrame, pair, spacing } from '../../../theme';
 import { validityLabel } from '../../../utils/nearbyLabels';
 import { formatDate } from '../../../utils/time';
 import { needsRenewal } from '../../../utils/verification';
@@ -61,5 +61,5 @@ export default function NeighborhoodCard({ neighborhood, onRenew, onRemove }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  map: { height: 130, borderRadius: radius.control },
+  map: { height: 130, ...mapFrame },
 });
