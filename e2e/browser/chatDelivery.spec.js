@@ -5,24 +5,10 @@ import {
   seatTwo,
   sendButtonOf,
   storedTexts,
+  weakLine,
   write,
 } from './support/chatRoom.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-
-/** A line that looks connected but, while `line.swallows`, loses every message sent. */
-function weakLine() {
-  const line = { swallows: true };
-  line.beforeLoad = async (page) => {
-    await page.clock.install();
-    await page.routeWebSocket(/socket\.io/, (phone) => {
-      const server = phone.connectToServer();
-      phone.onMessage((frame) => {
-        if (!(line.swallows && frame.includes('message:send'))) server.send(frame);
-      });
-    });
-  };
-  return line;
-}
 
 test('acceptance 8: Live chat', async ({ server, openApp }) => {
   const { host, guest, path } = await seatTwo(server);

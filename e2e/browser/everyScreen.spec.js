@@ -1,4 +1,7 @@
+import { centerOf } from '../../rules/distance.js';
+import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { reportOn, ruleOn } from '../../server/testing/accounts.js';
+import { weakLine } from './support/chatRoom.js';
 import { expect, PHONE, SMALL_PHONE, setFix, test } from './support/fixtures.js';
 import { withPlaces } from './support/meetups.js';
 import { HOME } from './support/nearby.js';
@@ -51,6 +54,7 @@ const TOURS = {
     await tap('nearby.filters.today', 'radio');
     await tap('common.tabs.Map', 'tab');
     await check('map', 'nearby.map.sample');
+    await peek('map-cluster', 'nearby.map.cluster_other', LONGEST.title);
     await tap('common.tabs.Home', 'tab');
     await page.context().setOffline(true);
     await check('home-offline', 'common.offline');
@@ -82,6 +86,11 @@ const TOURS = {
     await check('form-search', 'meetup.venue.outOfRange');
     await tap('meetup.venue.pin', 'radio');
     await check('form-pin', 'meetup.venue.publicPlace');
+    await page.keyboard.press('Escape');
+    await type('meetup.form.title', '짧음');
+    await tap('meetup.form.create');
+    await check('form-errors', 'meetup.venue.required');
+    await peek('form-discard', 'common.back', 'common.discard.title');
   },
 
   async chatting(open, { host, guest, meetup, cancelled }) {
@@ -98,10 +107,16 @@ const TOURS = {
     await page.goto(`/m/${cancelled.id}/chat`);
     await check('chat-closed', 'chat.readOnly.cancelled');
 
-    const hosting = await open({ as: host, path: `/m/${meetup.id}/chat` });
+    const { beforeLoad } = weakLine();
+    const hosting = await open({ as: host, path: `/m/${meetup.id}/chat`, beforeLoad });
     await hosting.check('chat-host', 'chat.proposal.confirm');
     await hosting.tap('chat.planning.open');
     await hosting.peek('chat-note', 'chat.note.title', 'chat.note.hint');
+    await hosting.type('chat.message', LONGEST.bio);
+    await hosting.tap('chat.send');
+    await hosting.text('chat.sending').waitFor();
+    await hosting.page.clock.fastForward(30_000);
+    await hosting.check('chat-failed', 'chat.notSent');
   },
 
   async 'my page'(open, { guest, host }) {
@@ -124,6 +139,28 @@ const TOURS = {
     await page.goto(`/u/${host.id}`);
     await check('profile', 'account.block.action');
     await peek('profile-block', 'account.block.action', 'account.block.title');
+  },
+
+  async 'dead ends'(open, { applicant, guest, meetup }) {
+    const { page, check } = await open({ as: applicant, path: `/m/${meetup.id}` });
+    await check('detail-pending', 'meetup.detail.waiting');
+    await page.goto(`/m/${meetup.id}/chat`);
+    await check('chat-gone', 'chat.gone.title');
+    await page.goto(`/m/${guest.id}`);
+    await check('detail-unavailable', 'meetup.detail.unavailable');
+    await page.route('**/api/blocks*', (route) => route.fulfill({ status: 500 }));
+    await page.goto('/me/blocked');
+    await check('error', 'common.errorTitle');
+
+    const moving = await open({ as: guest, path: '/verify', fix: centerOf(sampleDongs().연남동) });
+    await moving.peek('verify-replace', 'nearby.verify.verify', 'nearby.verify.replaceTitle');
+  },
+
+  async 'catching up'(open, { moderator, host, guest, applicant, nextDoor }) {
+    for (const person of [host, guest, applicant]) await person.join(nextDoor);
+    const { text, check } = await open({ as: moderator });
+    await text('account.updates.count_other').click();
+    await check('updates', 'account.notices.participant_joined');
   },
 
   async moderating(open, { moderator, guest, applicant }) {

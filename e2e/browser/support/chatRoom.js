@@ -62,3 +62,18 @@ export async function storedTexts(person, meetup) {
   const { items } = await person.get(`/api/meetups/${meetup.id}/messages`);
   return items.filter(({ kind }) => kind === 'text').map(({ text }) => text);
 }
+
+/** A line that looks connected but, while `line.swallows`, loses every message sent. */
+export function weakLine() {
+  const line = { swallows: true };
+  line.beforeLoad = async (page) => {
+    await page.clock.install();
+    await page.routeWebSocket(/socket\.io/, (phone) => {
+      const server = phone.connectToServer();
+      phone.onMessage((frame) => {
+        if (!(line.swallows && frame.includes('message:send'))) server.send(frame);
+      });
+    });
+  };
+  return line;
+}

@@ -17,8 +17,11 @@ async function photograph(page, name) {
 /** Opens the app on `phone`, and returns what a tour does there. Controls are named by string key. */
 export async function visit(openApp, phone, options) {
   const { language, viewport, textScale } = phone;
-  const beforeLoad = (page) => textScale && page.addInitScript(enlargeText, textScale);
-  const page = await openApp({ language, viewport, beforeLoad, ...options });
+  async function beforeLoad(fresh) {
+    if (textScale) await fresh.addInitScript(enlargeText, textScale);
+    await options.beforeLoad?.(fresh);
+  }
+  const page = await openApp({ language, viewport, ...options, beforeLoad });
   const strings = stringsOf(language);
   // A key stands for its string, whatever fills the placeholders. Other text stands for itself.
   const wording = (key) => {
