@@ -156,11 +156,10 @@ const TOURS = {
     await moving.peek('verify-replace', 'nearby.verify.verify', 'nearby.verify.replaceTitle');
   },
 
-  async 'catching up'(open, { moderator, host, guest, applicant, nextDoor }) {
-    for (const person of [host, guest, applicant]) await person.join(nextDoor);
-    const { text, check } = await open({ as: moderator });
+  async 'catching up'(open, { guest }) {
+    const { text, check } = await open({ as: guest, withBanners: true });
     await text('account.updates.count_other').click();
-    await check('updates', 'account.notices.participant_joined');
+    await check('updates', 'account.notices.request_approved');
   },
 
   async moderating(open, { moderator, guest, applicant }) {

@@ -67,7 +67,7 @@ export async function buildTown(server) {
   await moderator.join(full);
   await host.host({ ...wordy, category: 'hobby', startAt: inMs(6 * DAY_MS) });
   // At the same place as the first, so that the map counts them in one mark.
-  const nextDoor = await moderator.host({ title: '같은 곳에서 운동', category: 'exercise' });
+  await moderator.host({ title: '같은 곳에서 운동', category: 'exercise' });
 
   const spam = await sendAs(host, meetup, '숨겨질 메시지');
   await ruleOn(moderator, await reportOn(guest, 'message', spam), 'hide');
@@ -80,10 +80,5 @@ export async function buildTown(server) {
   await guest.put(`/api/chats/${meetup.id}/arrival`, { arrival: 'late' });
   await reportOn(guest, 'meetup', meetup, { reason: 'inappropriate', note: PROSE.repeat(3) });
 
-  // Or their banners would cover each screen.
-  for (const reader of [host, guest, applicant]) {
-    const { items } = await reader.get('/api/notifications');
-    await reader.post('/api/notifications/seen', { ids: items.map(({ id }) => id) });
-  }
-  return { host, guest, applicant, moderator, meetup, full, cancelled, nextDoor };
+  return { host, guest, applicant, moderator, meetup, full, cancelled };
 }

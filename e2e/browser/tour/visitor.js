@@ -14,8 +14,17 @@ async function photograph(page, name) {
   }
 }
 
-/** Opens the app on `phone`, and returns what a tour does there. Controls are named by string key. */
-export async function visit(openApp, phone, options) {
+async function markNewsSeen(person) {
+  const { items } = await person.get('/api/notifications');
+  await person.post('/api/notifications/seen', { ids: items.map(({ id }) => id) });
+}
+
+/**
+ * Opens the app on `phone`, and returns what a tour does there. Controls are named by string key.
+ * Only `withBanners` lets waiting notifications show, since they would cover each screen.
+ */
+export async function visit(openApp, phone, { withBanners, ...options }) {
+  if (options.as && !withBanners) await markNewsSeen(options.as);
   const { language, viewport, textScale } = phone;
   async function beforeLoad(fresh) {
     if (textScale) await fresh.addInitScript(enlargeText, textScale);
