@@ -26,6 +26,7 @@ export default function UpdatesScreen() {
                 icon={icon}
                 title={title}
                 subtitle={text}
+                lines={2}
                 onPress={() => openRoute(route)}
               />
             ))}

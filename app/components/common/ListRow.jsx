@@ -8,9 +8,19 @@ const TITLE_GROWTH = 1.7;
 
 /**
  * `icon` or `left`, a title over a subtitle, then `right`. With `onPress` it is a button, and
- * `right` defaults to a chevron. It has no side padding of its own.
+ * `right` defaults to a chevron. It has no side padding of its own. `lines` cuts each text short.
  */
-export default function ListRow({ title, subtitle, icon, left, right, danger, style, ...row }) {
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  left,
+  right,
+  danger,
+  lines,
+  style,
+  ...row
+}) {
   const content = (
     <>
       {left}
@@ -18,12 +28,13 @@ export default function ListRow({ title, subtitle, icon, left, right, danger, st
       <View style={styles.texts}>
         <Text
           variant="subheading"
+          numberOfLines={lines}
           maxFontSizeMultiplier={TITLE_GROWTH}
           color={danger ? 'danger' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" numberOfLines={lines} color="muted">
             {subtitle}
           </Text>
         ) : null}
