@@ -26,6 +26,9 @@ function stationName(listed) {
   return `${base}역${/선\)$/.test(bracket) ? '' : bracket}`;
 }
 
+// The park list marks these in the name: abolished, and planned but not laid out.
+const NOT_OPEN = /(폐지|미조성)\)/;
+
 // For each name column: the row's `{ name, kind }`. No kind means that people do not meet there.
 const LAYOUTS = {
   station: (name) => ({ name: stationName(name), kind: 'station' }),
@@ -34,7 +37,7 @@ const LAYOUTS = {
     const lacksType = !name.includes('공원') && type.endsWith('공원');
     return {
       name: lacksType ? `${name} ${type}` : name,
-      kind: type === '묘지공원' ? null : 'park',
+      kind: type === '묘지공원' || NOT_OPEN.test(name) ? null : 'park',
     };
   },
   library: (name) => ({ name, kind: 'library' }),

@@ -52,14 +52,15 @@ test('with nothing imported, search finds nothing', async () => {
 });
 
 test('an import keeps the places where people meet', async () => {
-  const parks = '공원명,공원구분,위도,경도\n샛별,어린이공원,37.56,126.9\n추모,묘지공원,37.57,126.9';
+  const parks =
+    '공원명,공원구분,위도,경도\n샛별,어린이공원,37.56,126.9\n추모,묘지공원,37.57,126.9\n옛터(폐지),소공원,37.58,126.9';
   const reports = await importText(iconv.encode(SHOPS, 'cp949'), STATIONS, parks);
   assert.deepEqual(
     reports.map(({ added, unsuitable, skipped }) => [added, unsuitable, skipped]),
     [
       [5, 2, 0],
       [3, 0, 0],
-      [1, 1, 0],
+      [1, 2, 0],
     ]
   );
   const [{ id, ...place }] = await search('똠');
