@@ -8,7 +8,7 @@ export const routePaths = {
   JoinRequests: 'm/:meetupId/requests',
   MeetupChat: 'm/:meetupId/chat',
   UserProfile: 'u/:userId',
-  EditProfile: 'me/profile',
+  ProfileForm: 'me/profile',
   MyMeetups: 'me/meetups',
   BlockedUsers: 'me/blocked',
   NotificationSettings: 'me/notifications',

@@ -1,12 +1,12 @@
 import i18next from 'i18next';
-import { formatDate, formatTime } from './time';
+import { formatFullDate, formatTime } from './time';
 
-export const formatDateAndTime = (at) => `${formatDate(at)} ${formatTime(at)}`;
+export const formatDateAndTime = (at) => `${formatFullDate(at)} ${formatTime(at)}`;
 
 /** Tells the warned or suspended member why, and until when. */
 export const sanctionText = ({ type, reason, until, createdAt }) =>
   i18next.t(`account.sanctions.${type}.text`, {
     reason: i18next.t(`account.reasons.${reason}`),
-    date: formatDate(createdAt),
+    date: formatFullDate(createdAt),
     until: until && formatDateAndTime(until),
   });

@@ -24,7 +24,7 @@ export const formatLongDay = (at) => format(at, 'longDay');
 export const formatShortDay = (at) => format(at, 'day');
 
 /** "Jan 6, 2027" */
-export const formatDate = (at) => format(at, 'date');
+export const formatFullDate = (at) => format(at, 'date');
 
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9" */
 export function formatDay(at, now, dayFormat = 'day') {

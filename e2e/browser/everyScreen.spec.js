@@ -124,7 +124,7 @@ const TOURS = {
     await check('my-page', 'account.delete.action');
     await peek('delete', 'account.delete.action', 'account.delete.title');
     const screens = {
-      EditProfile: 'auth.profile.nickname',
+      ProfileForm: 'auth.profile.nickname',
       Neighborhoods: 'nearby.neighborhoods.intro',
       MyMeetups: LONGEST.title,
       NotificationSettings: 'account.settings.reminders.title',

@@ -37,8 +37,8 @@ export default function MyPageScreen({ navigation }) {
           <Button
             small
             variant="secondary"
-            label={t('account.screens.EditProfile')}
-            onPress={() => navigation.navigate('EditProfile')}
+            label={t('account.screens.ProfileForm')}
+            onPress={() => navigation.navigate('ProfileForm')}
           />
         </ProfileSummary>
         <RowGroup>

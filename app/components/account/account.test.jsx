@@ -6,7 +6,7 @@ import { renderScreen, sampleMe } from '../../testing/renderScreen';
 import ModerationScreen from '../safety/ModerationScreen';
 import SanctionDialog from '../safety/SanctionDialog';
 import BlockedUsersScreen from './BlockedUsersScreen';
-import EditProfileScreen from './EditProfileScreen';
+import ProfileFormScreen from './ProfileFormScreen';
 import MyMeetupsScreen from './MyMeetupsScreen';
 import MyPageScreen from './MyPageScreen';
 import NotificationSettingsScreen from './NotificationSettingsScreen';
@@ -52,7 +52,7 @@ test('a deletion that fails says so, and keeps the member signed in', async () =
 
 test('Edit profile uploads the bytes of a picked photo, and shows a refusal', async () => {
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:a', width: 9, height: 9 }] });
-  const { requests } = await renderScreen(EditProfileScreen, {
+  const { requests } = await renderScreen(ProfileFormScreen, {
     api: { 'PATCH /me': {}, 'GET /me': sampleMe, 'PUT /me/photo': refusal(413, 'photo_too_large') },
   });
   await press('Add a photo');

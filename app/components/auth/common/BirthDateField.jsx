@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../utils/time';
+import { formatFullDate } from '../../../utils/time';
 import FormTextField from '../../common/FormTextField';
 import { typedBirthDate } from './signUpSchema';
 
@@ -8,7 +8,7 @@ import { typedBirthDate } from './signUpSchema';
 export default function BirthDateField({ control }) {
   const { t } = useTranslation();
   const { data: date } = typedBirthDate.safeParse(useWatch({ control, name: 'birthDate' }));
-  const understood = date && formatDate(`${date}T12:00+09:00`);
+  const understood = date && formatFullDate(`${date}T12:00+09:00`);
 
   return (
     <FormTextField

@@ -16,7 +16,7 @@ function advise(refusal, meetup, me, dong) {
   const route = remedyFor(refusal);
   if (refusal === 'not_readmitted') return { reason: meetup.viewer?.state };
   if (refusal === 'gender_condition' && me.gender === 'none') {
-    return { reason: 'genderUnstated', route: 'EditProfile' };
+    return { reason: 'genderUnstated', route: 'ProfileForm' };
   }
   if (route !== 'VerifyNeighborhood') return { route };
   if (dong && isNearby(centerOf(dong), venueOf(meetup))) {

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../../../rules/time.js';
 import { useNow } from '../../../stores/clock';
 import { useMe } from '../../../stores/session';
 import { spacing } from '../../../theme';
-import { formatDate } from '../../../utils/time';
+import { formatFullDate } from '../../../utils/time';
 import { daysLeft, needsRenewal } from '../../../utils/verification';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
@@ -18,7 +18,7 @@ export default function Nudge() {
   const now = useNow(MINUTE_MS);
 
   if (status === 'suspended') {
-    const text = t('nearby.nudge.suspended', { date: formatDate(suspendedUntil) });
+    const text = t('nearby.nudge.suspended', { date: formatFullDate(suspendedUntil) });
     return <Notice tone="danger" text={text} style={styles.nudge} />;
   }
 

@@ -7,7 +7,7 @@ import { useNow } from '../../../stores/clock';
 import { useOnline } from '../../../stores/connection';
 import { mapFrame, pair, spacing } from '../../../theme';
 import { validityLabel } from '../../../utils/nearbyLabels';
-import { formatDate } from '../../../utils/time';
+import { formatFullDate } from '../../../utils/time';
 import { needsRenewal } from '../../../utils/verification';
 import Badge from '../../common/Badge';
 import Button from '../../common/Button';
@@ -28,7 +28,7 @@ export default function NeighborhoodCard({ neighborhood, onRenew, onRemove }) {
     <Card role="group" aria-label={name} style={styles.card}>
       <ListRow
         title={name}
-        subtitle={t('nearby.neighborhoods.verifiedOn', { date: formatDate(verifiedAt) })}
+        subtitle={t('nearby.neighborhoods.verifiedOn', { date: formatFullDate(verifiedAt) })}
         right={<Badge tone={tone} label={validityLabel(neighborhood, now)} />}
       />
       <AreaMap

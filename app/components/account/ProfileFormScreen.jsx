@@ -7,7 +7,7 @@ import { saveProfile } from '../../stores/profile';
 import { useMe } from '../../stores/session';
 import { showError, showToast } from '../../stores/toast';
 import { applyFieldErrors } from '../../utils/errors';
-import { formatDate } from '../../utils/time';
+import { formatFullDate } from '../../utils/time';
 import { BioField, GenderField, NicknameField } from '../auth/common/ProfileFields';
 import Button from '../common/Button';
 import DiscardGuard from '../common/DiscardGuard';
@@ -27,7 +27,7 @@ function FixedField({ label, value }) {
   );
 }
 
-export default function EditProfileScreen({ navigation }) {
+export default function ProfileFormScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
   const [storedPhoto] = useState(me.photoUrl && { uri: me.photoUrl });
@@ -59,7 +59,7 @@ export default function EditProfileScreen({ navigation }) {
 
   return (
     <FormScreen
-      header={<ScreenHeader title={t('account.screens.EditProfile')} />}
+      header={<ScreenHeader title={t('account.screens.ProfileForm')} />}
       footer={<Button label={t('common.save')} loading={isSubmitting} onPress={save} />}>
       {me.status === 'suspended' && <Notice tone="warning" text={t('account.edit.suspended')} />}
       <PhotoPicker value={photo} onChange={setPhoto} nickname={nickname.trim()} />
@@ -72,7 +72,7 @@ export default function EditProfileScreen({ navigation }) {
       )}
       <FixedField
         label={t('auth.profile.birthDate')}
-        value={formatDate(`${me.birthDate}T00:00Z`)}
+        value={formatFullDate(`${me.birthDate}T00:00Z`)}
       />
       <DiscardGuard unsaved={!saved && (isDirty || photoChanged)} />
     </FormScreen>
