@@ -19,5 +19,3 @@ i18next.use(initReactI18next).init({
 });
 
 if (Platform.OS === 'web') document.documentElement.lang = i18next.language;
-
-export default i18next;

@@ -1,7 +1,5 @@
 import i18next from 'i18next';
-import { formatFullDate, formatTime } from './time';
-
-export const formatDateAndTime = (at) => `${formatFullDate(at)} ${formatTime(at)}`;
+import { formatDateAndTime, formatFullDate } from './time';
 
 /** Tells the warned or suspended member why, and until when. */
 export const sanctionText = ({ type, reason, until, createdAt }) =>

@@ -26,6 +26,9 @@ export const formatShortDay = (at) => format(at, 'day');
 /** "Jan 6, 2027" */
 export const formatFullDate = (at) => format(at, 'date');
 
+/** "Jan 6, 2027 7:00 PM" */
+export const formatDateAndTime = (at) => `${formatFullDate(at)} ${formatTime(at)}`;
+
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9" */
 export function formatDay(at, now, dayFormat = 'day') {
   const nearDay = NEAR_DAYS[inSeoul(at).startOf('day').diff(inSeoul(now).startOf('day'), 'days')];

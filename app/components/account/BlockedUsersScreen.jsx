@@ -6,7 +6,7 @@ import ListRow from '../common/ListRow';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import BlockButton from '../safety/BlockButton';
-import QueryList from './common/QueryList';
+import QueryList from '../common/QueryList';
 import RowGroup from './common/RowGroup';
 
 export default function BlockedUsersScreen() {

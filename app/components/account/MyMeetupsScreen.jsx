@@ -5,8 +5,8 @@ import { openTab } from '../../stores/navigation';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import MeetupCard from '../nearby/common/MeetupCard';
-import ListTabs from './common/ListTabs';
-import QueryList from './common/QueryList';
+import ListTabs from '../common/ListTabs';
+import QueryList from '../common/QueryList';
 
 const ROLES = ['all', 'joined', 'hosted'];
 

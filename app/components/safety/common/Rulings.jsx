@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuling } from '../../../stores/moderation';
 import { spacing } from '../../../theme';
 import { nameOf } from '../../../utils/chatWording';
-import { formatDateAndTime } from '../../../utils/sanctionText';
+import { formatDateAndTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import Notice from '../../common/Notice';

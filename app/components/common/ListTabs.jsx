@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../../theme';
-import Segmented from '../../common/Segmented';
+import { spacing } from '../../theme';
+import Segmented from './Segmented';
 
 /** Switches a list between `tabs`, each worded by the string `<wording>.<tab>.tab`. */
 export default function ListTabs({ tabs, wording, ...segmented }) {

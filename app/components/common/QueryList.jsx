@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
-import EmptyState from '../../common/EmptyState';
-import ErrorState from '../../common/ErrorState';
-import LoadingState from '../../common/LoadingState';
-import { pageContent } from './ScrollPage';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import LoadingState from './LoadingState';
+import { pageContent } from '../account/common/ScrollPage';
 
 /**
  * The items of `query`, paged or not, fetched again whenever the screen comes back into view.
