@@ -1,9 +1,8 @@
 import { chatClosesAt, endOf } from '../../rules/meetupStatus.js';
 import { MINUTE_MS, toMs } from '../../rules/time.js';
 import { composerOf, messageOf, say, seatTwo } from './support/chatRoom.js';
+import { tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-
-const tap = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 test('a proposal goes from start to confirmed, and resets the statuses', async ({
   server,

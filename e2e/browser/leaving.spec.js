@@ -1,7 +1,7 @@
-import { banner } from './support/account.js';
 import { say, seatTwo } from './support/chatRoom.js';
+import { banner, button, field } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { button, chooseFromMenu, detailPath, field, FORM, TITLE } from './support/meetups.js';
+import { chooseFromMenu, detailPath, FORM, TITLE } from './support/meetups.js';
 import { signUp } from './support/signUp.js';
 
 test('a reload asks before it drops a form', async ({ server, openApp }) => {

@@ -1,6 +1,7 @@
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
+import { tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { cardsOf, containing, dragMap, HOME, tap } from './support/nearby.js';
+import { cardsOf, containing, dragMap, HOME } from './support/nearby.js';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 

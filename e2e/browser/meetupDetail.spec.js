@@ -3,9 +3,9 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { setClockToNoon } from '../../server/testing/plantMeetups.js';
-import { banner } from './support/account.js';
+import { banner, button, confirm, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, chooseFromMenu, confirm, detailPath, shown } from './support/meetups.js';
+import { chooseFromMenu, detailPath } from './support/meetups.js';
 import { signInByCode } from './support/signUp.js';
 
 const FAR_DONG = sampleDongs()['대흥동'];

@@ -1,15 +1,7 @@
 import { HOUR_MS, MINUTE_MS, toMs } from '../../rules/time.js';
+import { button, field, shown } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  button,
-  chooseFromMenu,
-  detailPath,
-  field,
-  pickPlace,
-  PLACES,
-  shown,
-  withPlaces,
-} from './support/meetups.js';
+import { chooseFromMenu, detailPath, pickPlace, PLACES, withPlaces } from './support/meetups.js';
 
 test.use({ serverOptions: withPlaces });
 

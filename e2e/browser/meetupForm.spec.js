@@ -1,15 +1,11 @@
 import { fromSeoulWallClock, inSeoul } from '../../rules/seoulTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { alerts, button, confirm, field, shown } from './support/controls.js';
 import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';
 import {
-  alerts,
-  button,
-  confirm,
-  field,
   FORM,
   pickPlace,
   PLACES,
-  shown,
   storedMeetups,
   submitNewMeetup,
   TITLE,

@@ -1,16 +1,13 @@
 import { centerOf, distanceKm, venueOf } from '../../rules/distance.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
+import { alerts, button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import {
-  alerts,
-  button,
   chooseFromMenu,
-  field,
   FORM,
   pickPlace,
   PLACES,
-  shown,
   storedMeetups,
   submitNewMeetup,
   TITLE,

@@ -1,10 +1,8 @@
 import sharp from 'sharp';
-import { banner } from './support/account.js';
+import { storedKeysOf } from './support/account.js';
+import { banner, button, confirm, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, confirm, detailPath, field, shown } from './support/meetups.js';
-
-const storedKeysOf = (page, { id }) =>
-  page.evaluate((owner) => Object.keys(localStorage).filter((key) => key.includes(owner)), id);
+import { detailPath } from './support/meetups.js';
 
 async function chooseFile(page, name, mimeType, buffer) {
   const chooser = page.waitForEvent('filechooser');

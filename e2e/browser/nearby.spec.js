@@ -3,8 +3,9 @@ import { MINUTE_MS } from '../../rules/time.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
+import { tap } from './support/controls.js';
 import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';
-import { browseFrom, cardsOf, containing, COORDINATES, HOME, tap } from './support/nearby.js';
+import { browseFrom, cardsOf, containing, COORDINATES, HOME } from './support/nearby.js';
 
 const { 신촌동: SINCHON } = sampleDongs();
 const times = (count, plan) => Array.from({ length: count }, (_, index) => plan(index));

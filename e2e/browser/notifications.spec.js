@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { sendAs } from '../../server/testing/accounts.js';
-import { banner, setVisibility } from './support/account.js';
+import { setVisibility } from './support/account.js';
+import { banner, button, field } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, detailPath, field } from './support/meetups.js';
+import { detailPath } from './support/meetups.js';
 
 const unseenBy = async (person) => (await person.get('/api/notifications?unseen=true')).items;
 

@@ -7,8 +7,9 @@ import { tileOf } from '../../rules/tiles.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
+import { tap } from './support/controls.js';
 import { expect, setFix, test } from './support/fixtures.js';
-import { browseFrom, cardsOf, COORDINATES, dragMap, HOME, tap } from './support/nearby.js';
+import { browseFrom, cardsOf, COORDINATES, dragMap, HOME } from './support/nearby.js';
 
 // The first is 12 m from its tile's western edge.
 const FIXES = [

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { reportOn, ruleOn, sendAs } from '../../server/testing/accounts.js';
-import { banner, openTab, sendReport } from './support/account.js';
+import { sendReport } from './support/account.js';
+import { banner, button, confirm, field, openTab, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, confirm, detailPath, field, shown } from './support/meetups.js';
+import { detailPath } from './support/meetups.js';
 
 const named = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 

@@ -1,5 +1,6 @@
 import { inSeoul } from '../../rules/seoulTime.js';
 import { DAY_MS } from '../../rules/time.js';
+import { storedKeysOf } from './support/account.js';
 import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';
 import { signInByCode, signUp, submitProfile } from './support/signUp.js';
 
@@ -8,8 +9,6 @@ const STORED_NUMBER = '+821023456789';
 
 const homeTab = (page) => page.getByRole('tab', { name: 'Home' });
 const storedUsers = (server) => server.db.selectFrom('users').selectAll().execute();
-const storedKeysOf = (page, { id }) =>
-  page.evaluate((part) => Object.keys(localStorage).filter((key) => key.includes(part)), id);
 
 test('acceptance 1: Underage sign-up', async ({ server, openApp }) => {
   const page = await openApp();

@@ -2,8 +2,9 @@ import { centerOf } from '../../rules/distance.js';
 import { DAY_MS } from '../../rules/time.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
+import { tap } from './support/controls.js';
 import { expect, expectAccessible, setFix, test } from './support/fixtures.js';
-import { HOME, tap } from './support/nearby.js';
+import { HOME } from './support/nearby.js';
 import { signUp } from './support/signUp.js';
 
 const { 연남동: YEONNAM, 합정동: HAPJEONG } = sampleDongs();

@@ -3,10 +3,10 @@ import { seoulDate } from '../../rules/seoulTime.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { launchBeongae, runBeongae } from '../../server/testing/processes.js';
 import { publicData } from '../../server/testing/publicData.js';
-import { openTab } from '../browser/support/account.js';
 import { openPhone } from '../browser/support/browser.js';
 import { messageOf, write } from '../browser/support/chatRoom.js';
-import { button, field, pickPlace, shown, TITLE } from '../browser/support/meetups.js';
+import { button, field, openTab, shown } from '../browser/support/controls.js';
+import { pickPlace, TITLE } from '../browser/support/meetups.js';
 import { signUp } from '../browser/support/signUp.js';
 
 // Both stand in 망원1동. The guest is about 300 m from 망원역.

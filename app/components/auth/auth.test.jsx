@@ -5,6 +5,7 @@ import ko from '../../locales/ko';
 import { useServerConfig } from '../../stores/serverConfig';
 import { useSession } from '../../stores/session';
 import { fakeApi, refusal } from '../../testing/fakeApi';
+import { press } from '../../testing/press';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
 import PolicyScreen from './PolicyScreen';
 import ProfileSetupScreen from './ProfileSetupScreen';
@@ -23,7 +24,6 @@ jest.mock('../../assets/useAppFonts', () => ({ useAppFonts: () => true }));
 
 const token = `header.${btoa(JSON.stringify({ sub: 'me', role: 'member', exp: 4e9 }))}.signature`;
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('with no stored token, the app opens on the Welcome screen', async () => {
   fakeApi({ 'GET /config': { demo: false, now: new Date().toISOString() } });

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { useBlocks } from '../../stores/blocks';
 import { startChat, useChats } from '../../stores/chat';
 import { createChatStandIn } from '../../testing/chatStandIn.js';
+import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
 import ChatsScreen from './ChatsScreen';
 import MeetupChatScreen from './MeetupChatScreen';
@@ -42,7 +43,6 @@ async function openRoom(options) {
 }
 
 const box = () => screen.getByLabelText('Message');
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const happen = (event) => act(async () => void event());
 const sends = () => server.emitted.filter(({ event }) => event === 'message:send');
 

@@ -11,6 +11,7 @@ import { refreshAreaLists, startAreaLists } from '../../stores/areaLists';
 import { setFilters } from '../../stores/browsing';
 import { locate, useLocation } from '../../stores/location';
 import { refusal } from '../../testing/fakeApi';
+import { press } from '../../testing/press';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
 import NeighborhoodsScreen from '../neighborhood/NeighborhoodsScreen';
 import VerifyNeighborhoodScreen from '../neighborhood/VerifyNeighborhoodScreen';
@@ -82,7 +83,6 @@ function setDevice({ services = true, permission, coords, reading } = {}) {
   });
 }
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const layOutMap = () =>
   fireEvent(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 500 } },

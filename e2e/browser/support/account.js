@@ -1,9 +1,4 @@
-import { button } from './meetups.js';
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-/** A toast or a notification's banner. */
-export const banner = (page, text) => page.getByRole('alert').filter({ hasText: text });
+import { banner, button } from './controls.js';
 
 /** Moves the app to the `hidden` background or the `visible` foreground. */
 export const setVisibility = (page, value) =>
@@ -19,3 +14,6 @@ export async function sendReport(page, reason, note = '') {
   await button(page, 'Send report').click();
   await banner(page, 'Report sent').click();
 }
+
+export const storedKeysOf = (page, { id }) =>
+  page.evaluate((owner) => Object.keys(localStorage).filter((key) => key.includes(owner)), id);

@@ -1,4 +1,5 @@
 import { storePlaces } from '../../../server/places/storePlaces.js';
+import { button, field } from './controls.js';
 
 /** Made-up points: two in range of 망원1동's centre, and one 5 km from it. */
 export const PLACES = {
@@ -21,21 +22,12 @@ export const PLACES = {
 
 export const withPlaces = { prepare: (db) => storePlaces(db, Object.values(PLACES)) };
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-/** Text on the screen that is on top: those below it stay in the page, hidden. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
-export const field = (page, name) => page.getByRole('textbox', { name });
-
 export const detailPath = (meetup) => `/m/${meetup.id}`;
 
 export async function chooseFromMenu(page, name) {
   await button(page, 'More').click();
   await button(page.getByRole('dialog'), name).click();
 }
-
-export const confirm = (page, name) => button(page.getByRole('alertdialog'), name).click();
 
 export async function pickPlace(page, typed, name) {
   await page.getByRole('button', { name: /^(Choose a place|Change)$/ }).click();
@@ -47,8 +39,6 @@ export const FORM = '/meetup-form';
 export const TITLE = '퇴근하고 커피 한잔';
 
 export const storedMeetups = (server) => server.db.selectFrom('meetups').selectAll().execute();
-
-export const alerts = (page) => page.getByRole('alert').filter({ visible: true });
 
 export async function submitNewMeetup(page) {
   await button(page, 'Create meetup').click();

@@ -7,7 +7,6 @@ export const HOME = centerOf(MANGWON);
 export const COORDINATES = /(?<!\d|\d:)(37|126)\.\d+/g;
 
 export const cardsOf = (page) => page.getByTestId('meetup-card');
-export const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export async function browseFrom(page, name) {
   await page.getByRole('button', { name: /^Browse from/ }).click();
