@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
 import { isShowing, navigationRef } from '../stores/navigation';
@@ -23,8 +23,17 @@ function verifyAfterSignUp() {
   setTimeout(() => navigationRef.navigate('VerifyNeighborhood', { onboarding: true }));
 }
 
+const HOME_SETTLED_MS = 800;
+
+// The form's code, zod above all, takes long enough to run that the first tap on Create would lag.
+function prepareMeetupForm() {
+  const timer = setTimeout(stackScreens.MeetupForm, HOME_SETTLED_MS);
+  return () => clearTimeout(timer);
+}
+
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
+  useEffect(() => prepareMeetupForm(), []);
   useSeatExpiry();
   return (
     <StackRoot
