@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { distanceKm } from '../../rules/distance.js';
-import { countCharacters } from '../../rules/text.js';
 import { FRAGMENT_LENGTH, searchTerm } from './spelling.js';
 import { spotOf } from './spot.js';
 
@@ -78,10 +77,7 @@ export async function searchPlaces(db, text, origin) {
   ]);
   const tryWords = matches.length === 0 && words.length > 1;
   const places = tryWords ? await nearestMatches(db, words, origin) : matches;
-  const named = stations.filter((one) => distanceKm(origin, one) < STATION_WITHIN_KM);
-  // One character is too little to tell that a station is meant.
-  const leads = (place) => Number(countCharacters(text) > 1 && named.includes(place));
-  return [...places, ...named]
-    .sort((a, b) => leads(b) - leads(a) || distanceKm(origin, a) - distanceKm(origin, b))
+  return [...places, ...stations.filter((one) => distanceKm(origin, one) < STATION_WITHIN_KM)]
+    .sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b))
     .filter((place, index, all) => all.findIndex((other) => isSamePlace(place, other)) === index);
 }
