@@ -8,7 +8,14 @@ import { APP, ROOT, tool } from '../../scripts/lib/run.js';
 
 // On a copy, since prebuild rewrites package.json and would replace a developer's own projects.
 const project = mkdtempSync(path.join(tmpdir(), 'beongae-prebuild-'));
-const COPIED = ['package.json', 'app.config.js', 'prebuildPlugin.cjs', 'assets/icons', 'locales'];
+const COPIED = [
+  'package.json',
+  'app.config.js',
+  'palette.js',
+  'prebuildPlugin.cjs',
+  'assets/icons',
+  'locales',
+];
 const SETTINGS = {
   API_URL: 'https://beongae.example.org',
   APP_ID: 'org.example.neighbors',
