@@ -22,7 +22,7 @@ export function createCatchingUp(
     await chats.refreshOne(meetupId);
     const chat = known.get(meetupId);
     if (chat) await histories.loadBackTo(meetupId, readBeforeVisit.get(meetupId) ?? chat.readSeq);
-    else if (!gone.get(meetupId)) histories.awaitChat(meetupId, 'error');
+    else histories.awaitChat(meetupId, 'error');
   }
 
   async function refresh() {

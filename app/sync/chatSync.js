@@ -152,7 +152,8 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     closeRoom(meetupId) {
       openRooms.delete(meetupId);
       readBeforeVisit.delete(meetupId);
-      histories.trim(meetupId);
+      if (known.get(meetupId)) histories.trim(meetupId);
+      else histories.forget(meetupId);
     },
 
     send(meetupId, text) {

@@ -236,6 +236,19 @@ test('losing the seat drops the history, draft and outbox, on disk too', async (
   assert.equal(state().gone[room], true);
 });
 
+test('a room that never loaded leaves nothing behind, even if it fails after closing', async (t) => {
+  t.mock.method(server.dependencies.http, 'get', () => Promise.reject({ code: 'network' }));
+  await sync.openRoom('elsewhere');
+  assert.equal(state().histories.elsewhere.status, 'error');
+  sync.closeRoom('elsewhere');
+  assert.deepEqual(Object.keys(state().histories), [room]);
+
+  const opening = sync.openRoom('elsewhere');
+  sync.closeRoom('elsewhere');
+  await opening;
+  assert.deepEqual(Object.keys(state().histories), [room]);
+});
+
 test('a server restored from a backup replaces what the phone had', async () => {
   ['a', 'b'].forEach(boSays);
   Object.assign(server.rooms.get(room), { headSeq: 1, messages: messages().slice(0, 1) });

@@ -128,8 +128,9 @@ export function createHistories(context, { onFetched, onRefused }) {
     trim: (meetupId) => update(meetupId, (history) => history),
     hearMessage: (message) => update(message.meetupId, (one) => withLiveMessage(one, message)),
 
-    /** Shows a room as loading, or as failed, before its chat is known. */
+    /** Shows an open room as loading, or as failed, before its chat is known. */
     awaitChat(meetupId, status) {
+      if (!openRooms.has(meetupId) || store.getState().gone[meetupId]) return;
       histories.set(meetupId, { ...emptyHistory(Infinity), status });
     },
 
