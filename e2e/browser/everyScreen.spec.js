@@ -148,7 +148,9 @@ const TOURS = {
     await check('chat-gone', 'chat.gone.title');
     await page.goto(`/m/${guest.id}`);
     await check('detail-unavailable', 'meetup.detail.unavailable');
-    await page.route('**/api/blocks*', (route) => route.fulfill({ status: 500 }));
+    // In the server's own shape: any other answer reads as a proxy's, and so as being offline.
+    const json = { error: { code: 'server_error', message: 'Something went wrong.' } };
+    await page.route('**/api/blocks*', (route) => route.fulfill({ status: 500, json }));
     await page.goto('/me/blocked');
     await check('error', 'common.errorTitle');
 
