@@ -1,10 +1,24 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier/flat';
 import globals from 'globals';
 
 const screens = ['./app/components', './app/navigation'];
-const services = ['./app/api', './app/caching', './app/device', './app/sync'];
+const services = ['./app/api', './app/caching', './app/device'];
+
+// A part that other features use sits at the top of its feature's folder.
+const features = readdirSync(new URL('app/components', import.meta.url));
+const privateParts = features
+  .filter((feature) => feature !== 'common')
+  .map((feature) => ({
+    target: [
+      './app/navigation',
+      ...features.filter((other) => other !== feature).map((other) => `./app/components/${other}`),
+    ],
+    from: `./app/components/${feature}/common`,
+    message: "A feature's common/ is its own.",
+  }));
 
 const importDirections = [
   { target: './rules', from: ['./app', './server'] },
@@ -13,6 +27,7 @@ const importDirections = [
   { target: screens, from: services, message: 'Screens go through stores/.' },
   { target: ['./app/stores', './app/utils'], from: screens },
   { target: [...services, './app/utils'], from: [...screens, './app/stores'] },
+  ...privateParts,
 ];
 
 // Node and browsers have these, so only a phone would show the crash.
@@ -57,6 +72,22 @@ export default defineConfig([
     files: ['{app,rules}/**/*.{js,jsx}'],
     ignores: ['**/*.{test,web}.*'],
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+  },
+  {
+    files: ['app/stores/*/sync/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@react|zustand$)',
+              message: 'Plain Node must be able to run sync/.',
+            },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ['app/**/*.test.jsx', 'app/testing/**'],

@@ -5,12 +5,12 @@ const prefixOf = (owner) => `beongae:${owner}:`;
 // Work that was under way at sign-out must not write the account's data back afterwards.
 const erasedAccounts = new Set();
 
-/** Starts the keys of what can be downloaded again. All accounts' shelves give way to other data. */
-export const SHELF_PREFIX = 'shelf:';
+/** Starts the keys of what can be downloaded again. Every account's downloads give way to other data. */
+export const DOWNLOAD_PREFIX = 'shelf:';
 
-async function emptyShelves() {
+async function dropDownloads() {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(`:${SHELF_PREFIX}`)));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(`:${DOWNLOAD_PREFIX}`)));
 }
 
 function storageOf(owner) {
@@ -29,8 +29,8 @@ function storageOf(owner) {
       const write = async () =>
         erasedAccounts.has(owner) || AsyncStorage.setItem(prefix + key, JSON.stringify(value));
       await write().catch((error) => {
-        if (key.startsWith(SHELF_PREFIX)) throw error;
-        return emptyShelves().then(write);
+        if (key.startsWith(DOWNLOAD_PREFIX)) throw error;
+        return dropDownloads().then(write);
       });
     },
     remove: (key) => AsyncStorage.removeItem(prefix + key),

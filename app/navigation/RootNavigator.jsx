@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import StartingScreen from '../components/auth/StartingScreen';
-import { useSession } from '../stores/session';
+import { useSession } from '../stores/session/session';
 import GuestNavigator from './GuestNavigator';
 
 // One split point, not one a screen: Expo moves whatever two chunks share into the first download.

@@ -1,4 +1,4 @@
-import { useUnreadTotal } from '../stores/chat';
+import { useUnreadTotal } from '../stores/chat/chat';
 
 // Each route names a function that gives its screen, so a screen's code runs when it first opens.
 

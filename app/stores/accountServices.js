@@ -1,12 +1,12 @@
-import { startAreaLists } from './areaLists';
-import { startBlocks } from './blocks';
-import { startBrowsing } from './browsing';
-import { startChat } from './chat';
-import { startLocation } from './location';
-import { startMeetupDetails } from './meetupDetail';
-import { startNotificationPermission } from './notificationPermission';
-import { startNotifications } from './notifications';
-import { startSocketSession } from './socketSession';
+import { startAreaLists } from './nearby/areaLists';
+import { startBlocks } from './safety/blocks';
+import { startBrowsing } from './nearby/browsing';
+import { startChat } from './chat/chat';
+import { startLocation } from './nearby/location';
+import { startMeetupDetails } from './meetups/meetupDetail';
+import { startNotificationPermission } from './notifications/notificationPermission';
+import { startNotifications } from './notifications/notifications';
+import { startSocketSession } from './live/socketSession';
 
 /** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
 const services = [

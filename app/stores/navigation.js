@@ -27,7 +27,7 @@ export const openTab = (screen) => navigationRef.dispatch(StackActions.popTo('Ta
  * Goes from one screen of a meetup to another: back if the member came from there, so that the two
  * never pile up. Only the screen just beneath counts; one further down may be another meetup's.
  */
-export function crossTo(navigation, name, meetupId) {
+export function switchMeetupScreen(navigation, name, meetupId) {
   const beneath = navigation.getState().routes.at(-2);
   if (beneath?.name === name && beneath.params.meetupId === meetupId) navigation.goBack();
   else navigation.navigate(name, { meetupId });

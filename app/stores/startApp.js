@@ -1,9 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { observeClient } from '../api/client';
 import { onAppResume } from '../device/appState';
-import { onBackOnline, probeServer, watchConnection } from './connection';
+import { onBackOnline, probeServer, watchConnection } from './live/connection';
 import { restoreServerConfig } from './serverConfig';
-import { endSession, refreshMe, restoreSession } from './session';
+import { endSession, refreshMe, restoreSession } from './session/session';
 
 /** Starts what runs for as long as the app does. Returns the function that stops it. */
 export function startApp() {

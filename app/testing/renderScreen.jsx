@@ -5,10 +5,10 @@ import { renderAsync } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import ToastHost from '../components/common/ToastHost';
 import { routePaths } from '../navigation/routePaths';
-import { useConnection } from '../stores/connection';
+import { useConnection } from '../stores/live/connection';
 import { navigationRef } from '../stores/navigation';
 import { queryClient } from '../stores/queryClient';
-import { useSession } from '../stores/session';
+import { useSession } from '../stores/session/session';
 import { paperTheme } from '../theme';
 import { fakeApi } from './fakeApi';
 

@@ -4,8 +4,13 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import whichPolygon from 'which-polygon';
-import { createAreaFeed } from '../../app/sync/nearby/areaFeed.js';
-import { defaultFilters, filterRows, nearbyRows, scopeOf } from '../../app/utils/nearbyRows.js';
+import { createAreaFeed } from '../../app/stores/nearby/sync/areaFeed.js';
+import {
+  defaultFilters,
+  filterRows,
+  nearbyRows,
+  scopeOf,
+} from '../../app/stores/nearby/nearbyRows.js';
 import { distanceKm, venueOf } from '../../rules/distance.js';
 import { findDong, polygonsOf, tileOf } from '../../rules/tiles.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';

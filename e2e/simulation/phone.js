@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createChatSync } from '../../app/sync/chatSync.js';
+import { createChatSync } from '../../app/stores/chat/sync/chatSync.js';
 import { memoryStorage } from '../../app/testing/memoryStorage.js';
 import { CLEAR_SIGNAL, connectThrough, requestThrough } from './network.js';
 

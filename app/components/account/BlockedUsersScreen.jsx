@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useBlockedUsers } from '../../stores/blocks';
-import { nameOf } from '../../utils/chatWording';
+import { useBlockedUsers } from '../../stores/safety/blocks';
+import { nameOf } from '../../stores/chat/chatWording';
 import Avatar from '../common/Avatar';
 import ListRow from '../common/ListRow';
 import Screen from '../common/Screen';

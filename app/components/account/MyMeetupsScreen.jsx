@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMyMeetups } from '../../stores/profile';
+import { useMyMeetups } from '../../stores/session/profile';
 import { openTab } from '../../stores/navigation';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import MeetupCard from '../nearby/common/MeetupCard';
+import MeetupCard from '../nearby/MeetupCard';
 import ListTabs from '../common/ListTabs';
 import QueryList from '../common/QueryList';
 

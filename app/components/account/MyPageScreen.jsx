@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../rules/neighborhood.js';
 import { useNow } from '../../stores/clock';
-import { useIsModerator, useMe } from '../../stores/session';
+import { useIsModerator, useMe } from '../../stores/session/session';
 import BrandHeader from '../common/BrandHeader';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';

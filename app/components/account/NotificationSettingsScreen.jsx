@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { NOTIFICATION_SETTINGS } from '../../../rules/notifications.js';
-import { allowNotifications, useNotificationPermission } from '../../stores/notificationPermission';
-import { useSaveNotificationSettings } from '../../stores/profile';
-import { useMe } from '../../stores/session';
+import {
+  allowNotifications,
+  useNotificationPermission,
+} from '../../stores/notifications/notificationPermission';
+import { useSaveNotificationSettings } from '../../stores/session/profile';
+import { useMe } from '../../stores/session/session';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';

@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { profileEditSchema } from '../../../rules/schemas/profile.js';
-import { saveProfile } from '../../stores/profile';
-import { useMe } from '../../stores/session';
+import { saveProfile } from '../../stores/session/profile';
+import { useMe } from '../../stores/session/session';
 import { showError, showToast } from '../../stores/toast';
 import { applyFieldErrors } from '../../utils/errors';
 import { formatFullDate } from '../../utils/time';
-import { BioField, GenderField, NicknameField } from '../auth/common/ProfileFields';
+import { BioField, GenderField, NicknameField } from './ProfileFields';
 import Button from '../common/Button';
 import DiscardGuard from '../common/DiscardGuard';
 import Field from '../common/Field';
@@ -16,7 +16,7 @@ import FormScreen from '../common/FormScreen';
 import Notice from '../common/Notice';
 import ScreenHeader from '../common/ScreenHeader';
 import Text from '../common/Text';
-import PhotoPicker from './common/PhotoPicker';
+import PhotoPicker from './PhotoPicker';
 
 function FixedField({ label, value }) {
   const { t } = useTranslation();

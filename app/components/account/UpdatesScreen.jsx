@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDigest } from '../../stores/bannerQueue';
+import { useDigest } from '../../stores/notifications/bannerQueue';
 import { openRoute } from '../../stores/navigation';
 import EmptyState from '../common/EmptyState';
 import ListRow from '../common/ListRow';

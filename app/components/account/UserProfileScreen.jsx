@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBlockedIds } from '../../stores/blocks';
-import { useUserProfile } from '../../stores/profile';
-import { useMe } from '../../stores/session';
+import { useBlockedIds } from '../../stores/safety/blocks';
+import { useUserProfile } from '../../stores/session/profile';
+import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';

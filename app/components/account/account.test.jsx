@@ -1,6 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { useSession } from '../../stores/session';
+import { useSession } from '../../stores/session/session';
 import { refusal } from '../../testing/fakeApi';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
 import ModerationScreen from '../safety/ModerationScreen';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { serverNow } from '../../stores/clock';
-import { requestCode } from '../../stores/session';
+import { requestCode } from '../../stores/session/session';
 import CodeStep from './common/CodeStep';
 import PhoneStep from './common/PhoneStep';
 

@@ -1,4 +1,4 @@
-import { probeServer, useOnline } from '../../stores/connection';
+import { probeServer, useOnline } from '../../stores/live/connection';
 import ErrorState from '../common/ErrorState';
 import LoadingState from '../common/LoadingState';
 import Screen from '../common/Screen';

@@ -3,7 +3,7 @@ import App from '../../App';
 import en from '../../locales/en';
 import ko from '../../locales/ko';
 import { useServerConfig } from '../../stores/serverConfig';
-import { useSession } from '../../stores/session';
+import { useSession } from '../../stores/session/session';
 import { fakeApi, refusal } from '../../testing/fakeApi';
 import { press } from '../../testing/press';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useChats, useChatSync, useSortedChats } from '../../stores/chat';
+import { useChats, useChatSync, useSortedChats } from '../../stores/chat/chat';
 import { spacing } from '../../theme';
 import BrandHeader from '../common/BrandHeader';
 import EmptyState from '../common/EmptyState';

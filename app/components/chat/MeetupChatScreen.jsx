@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useChat, useChats, useChatSync } from '../../stores/chat';
-import { useRoomPresence } from '../../stores/chatRoom';
-import { useOnline } from '../../stores/connection';
-import { crossTo, openTab } from '../../stores/navigation';
-import { useMe } from '../../stores/session';
-import { titleOf } from '../../utils/chatWording';
+import { useChat, useChats, useChatSync } from '../../stores/chat/chat';
+import { useRoomPresence } from '../../stores/chat/chatRoom';
+import { useOnline } from '../../stores/live/connection';
+import { switchMeetupScreen, openTab } from '../../stores/navigation';
+import { useMe } from '../../stores/session/session';
+import { titleOf } from '../../stores/chat/chatWording';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import IconButton from '../common/IconButton';
@@ -49,7 +49,7 @@ function Room({ chat, navigation }) {
     <ScreenHeader
       title={titleOf(meetup)}
       subtitle={t('chat.people', { count: members.length })}
-      onTitlePress={() => crossTo(navigation, 'MeetupDetail', meetupId)}
+      onTitlePress={() => switchMeetupScreen(navigation, 'MeetupDetail', meetupId)}
       right={
         <IconButton
           icon="dots-vertical"

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { setStringAsync } from 'expo-clipboard';
 import { FlatList, Linking, TextInput } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
-import { useBlocks } from '../../stores/blocks';
-import { startChat, useChats } from '../../stores/chat';
+import { useBlocks } from '../../stores/safety/blocks';
+import { startChat, useChats } from '../../stores/chat/chat';
 import { createChatStandIn } from '../../testing/chatStandIn.js';
 import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useMe } from '../../stores/session';
+import { useMe } from '../../stores/session/session';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import Avatar from './Avatar';
 import Wordmark from './Wordmark';

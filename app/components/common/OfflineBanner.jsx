@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../stores/connection';
+import { useOnline } from '../../stores/live/connection';
 import { spacing } from '../../theme';
 import Notice from './Notice';
 import Pinned from './Pinned';

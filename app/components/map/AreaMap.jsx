@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBoundariesAround } from '../../stores/boundaries';
+import { useBoundariesAround } from '../../stores/nearby/boundaries';
 import { colors } from '../../theme';
 import MapSurface from './common/MapSurface';
 import { useMarkers } from './common/useMarkers';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { isUpcoming, statusOf } from '../../../rules/meetupStatus.js';
 import { useNow } from '../../stores/clock';
-import { useJoinRequests, useMeetup } from '../../stores/meetupDetail';
-import { crossTo } from '../../stores/navigation';
+import { useJoinRequests, useMeetup } from '../../stores/meetups/meetupDetail';
+import { switchMeetupScreen } from '../../stores/navigation';
 import { spacing } from '../../theme';
-import { isUnavailable } from '../../utils/meetupViewer';
+import { isUnavailable } from '../../stores/meetups/meetupViewer';
 import { formatDayAndTime } from '../../utils/time';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
@@ -51,7 +51,7 @@ export default function JoinRequestsScreen({ route, navigation }) {
             action={{
               label: t('meetup.requests.seeMeetup'),
               variant: 'secondary',
-              onPress: () => crossTo(navigation, 'MeetupDetail', meetupId),
+              onPress: () => switchMeetupScreen(navigation, 'MeetupDetail', meetupId),
             }}
           />
         }

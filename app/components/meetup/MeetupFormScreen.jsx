@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../stores/clock';
-import { useMeetup } from '../../stores/meetupDetail';
-import { useMe } from '../../stores/session';
+import { useMeetup } from '../../stores/meetups/meetupDetail';
+import { useMe } from '../../stores/session/session';
 import { errorText } from '../../utils/errors';
-import { editingRefusal, hostingRefusal, remedyFor } from '../../utils/meetupViewer';
+import { editingRefusal, hostingRefusal, remedyFor } from '../../stores/meetups/meetupViewer';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
-import { useAreaLists } from '../../stores/areaLists';
+import { useAreaLists } from '../../stores/nearby/areaLists';
 import { refusal } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import JoinRequestsScreen from './JoinRequestsScreen';

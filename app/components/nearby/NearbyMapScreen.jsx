@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNearby } from '../../stores/browsing';
+import { useNearby } from '../../stores/nearby/browsing';
 import { spacing } from '../../theme';
 import Notice from '../common/Notice';
-import { hasMap } from '../map/common/hasMap';
+import { hasMap } from '../map/hasMap';
 import BrowseFrame from './common/BrowseFrame';
 import MeetupList from './common/MeetupList';
 import MeetupMap from './common/MeetupMap';

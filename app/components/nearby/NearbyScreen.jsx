@@ -1,4 +1,4 @@
-import { useNearby } from '../../stores/browsing';
+import { useNearby } from '../../stores/nearby/browsing';
 import BrowseFrame from './common/BrowseFrame';
 import CreateButton from './common/CreateButton';
 import MeetupList from './common/MeetupList';

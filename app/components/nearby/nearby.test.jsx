@@ -5,11 +5,11 @@ import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
-import { openShelf } from '../../caching/shelf';
+import { openDownloadCache } from '../../caching/downloadCache';
 import { FIX_TIMEOUT_MS } from '../../device/position';
-import { refreshAreaLists, startAreaLists } from '../../stores/areaLists';
-import { setFilters } from '../../stores/browsing';
-import { locate, useLocation } from '../../stores/location';
+import { refreshAreaLists, startAreaLists } from '../../stores/nearby/areaLists';
+import { setFilters } from '../../stores/nearby/browsing';
+import { locate, useLocation } from '../../stores/nearby/location';
 import { refusal } from '../../testing/fakeApi';
 import { press } from '../../testing/press';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
@@ -253,11 +253,11 @@ describe('browsing', () => {
   });
 });
 
-test('a shelf drops its oldest entries to stay within its size', async () => {
-  const shelf = openShelf('me', 'notes', 25);
-  await Promise.all(['a', 'b', 'c'].map((key) => shelf.set(key, key.repeat(10))));
-  await shelf.set('huge', 'x'.repeat(30));
-  expect(await Promise.all(['a', 'b', 'c', 'huge'].map(shelf.get))).toEqual([
+test('a download cache drops its oldest entries to stay within its size', async () => {
+  const cache = openDownloadCache('me', 'notes', 25);
+  await Promise.all(['a', 'b', 'c'].map((key) => cache.set(key, key.repeat(10))));
+  await cache.set('huge', 'x'.repeat(30));
+  expect(await Promise.all(['a', 'b', 'c', 'huge'].map(cache.get))).toEqual([
     null,
     'b'.repeat(10),
     'c'.repeat(10),

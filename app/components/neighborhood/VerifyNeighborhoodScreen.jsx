@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { locate, useLocation } from '../../stores/location';
-import { useVerificationProblem } from '../../stores/neighborhoods';
-import { useMe } from '../../stores/session';
+import { locate, useLocation } from '../../stores/nearby/location';
+import { useVerificationProblem } from '../../stores/nearby/neighborhoods';
+import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
@@ -11,9 +11,9 @@ import LoadingState from '../common/LoadingState';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import DemoSpotButton from './common/DemoSpotButton';
+import DemoSpotButton from './DemoSpotButton';
 import FoundDong from './common/FoundDong';
-import LocationProblem from './common/LocationProblem';
+import LocationProblem from './LocationProblem';
 import VerifyButton from './common/VerifyButton';
 
 /** Params: `onboarding` offers "Not now"; `renew` is the code that the user came to renew. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockedIds, useSetBlocked } from '../../stores/blocks';
+import { useBlockedIds, useSetBlocked } from '../../stores/safety/blocks';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReportQueue } from '../../stores/moderation';
-import { useIsModerator } from '../../stores/session';
+import { useReportQueue } from '../../stores/safety/moderation';
+import { useIsModerator } from '../../stores/session/session';
 import { errorText } from '../../utils/errors';
 import ListTabs from '../common/ListTabs';
 import QueryList from '../common/QueryList';

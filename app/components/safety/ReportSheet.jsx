@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REPORT_REASONS, TEXT_LENGTH } from '../../../rules/limits.js';
 import { cleanText, textFault } from '../../../rules/text.js';
-import { useSendReport } from '../../stores/reports';
+import { useSendReport } from '../../stores/safety/reports';
 import { showToast } from '../../stores/toast';
 import { sizes } from '../../theme';
 import { errorText } from '../../utils/errors';

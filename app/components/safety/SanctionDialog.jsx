@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { navigationRef } from '../../stores/navigation';
-import { useSuspensionExpiry, useUnreadSanction } from '../../stores/sanctions';
-import { sanctionText } from '../../utils/sanctionText';
+import { useSuspensionExpiry, useUnreadSanction } from '../../stores/safety/sanctions';
+import { sanctionText } from '../../stores/safety/sanctionText';
 import ConfirmDialog from '../common/ConfirmDialog';
 
 /** Tells of a new warning or suspension once, over whichever screen is open. */

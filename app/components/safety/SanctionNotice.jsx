@@ -1,5 +1,5 @@
-import { useMe } from '../../stores/session';
-import { sanctionText } from '../../utils/sanctionText';
+import { useMe } from '../../stores/session/session';
+import { sanctionText } from '../../stores/safety/sanctionText';
 import Notice from '../common/Notice';
 
 /** The suspension in force or else the latest warning, for as long as the server lists it. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccount, useSignOut } from '../../../stores/profile';
+import { useDeleteAccount, useSignOut } from '../../../stores/session/profile';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import ListRow from '../../common/ListRow';
 import RowGroup from './RowGroup';

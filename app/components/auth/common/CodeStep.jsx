@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { CODE_LENGTH } from '../../../../rules/limits.js';
 import { useClock } from '../../../stores/clock';
 import { useDemo } from '../../../stores/serverConfig';
-import { signIn } from '../../../stores/session';
+import { signIn } from '../../../stores/session/session';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import FormScreen from '../../common/FormScreen';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { showError } from '../../../stores/toast';
 import { colors, radius, sizes, spacing } from '../../../theme';
-import { splitLinks } from '../../../utils/links';
+import { splitLinks } from '../../../stores/chat/links';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 import MenuTarget from './MenuTarget';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useChatSync } from '../../../stores/chat';
+import { useChatSync } from '../../../stores/chat/chat';
 import { spacing } from '../../../theme';
 import { errorText } from '../../../utils/errors';
 import { formatTime } from '../../../utils/time';

@@ -1,6 +1,6 @@
-import { useLeave } from '../../../stores/meetupActions';
+import { useLeave } from '../../../stores/meetups/meetupActions';
 import { openTab } from '../../../stores/navigation';
-import ConfirmAction from '../../meetup/common/ConfirmAction';
+import ConfirmAction from '../../meetup/ConfirmAction';
 
 export default function LeaveDialog({ meetupId, visible, onClose }) {
   const leave = useLeave(meetupId);

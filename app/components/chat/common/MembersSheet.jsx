@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isLive } from '../../../../rules/meetupStatus.js';
-import { useChatAction } from '../../../stores/chatRoom';
+import { useChatAction } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
-import { crossTo } from '../../../stores/navigation';
-import { useMe } from '../../../stores/session';
+import { switchMeetupScreen } from '../../../stores/navigation';
+import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
-import { isPresent, nameOf } from '../../../utils/chatWording';
+import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import ListRow from '../../common/ListRow';
@@ -62,7 +62,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
         <ListRow
           icon="information-outline"
           title={t('chat.members.meetup')}
-          onPress={() => crossTo(navigation, 'MeetupDetail', meetupId)}
+          onPress={() => switchMeetupScreen(navigation, 'MeetupDetail', meetupId)}
         />
         <ListRow
           icon={muted ? 'bell-outline' : 'bell-off-outline'}

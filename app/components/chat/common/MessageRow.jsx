@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../../theme';
-import { isPresent, nameOf } from '../../../utils/chatWording';
+import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import Avatar from '../../common/Avatar';
 import Text from '../../common/Text';
 import { TextBubble, WithheldBubble } from './Bubbles';

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { meetupEditSchema } from '../../../../rules/schemas/meetup.js';
-import { useSaveMeetup } from '../../../stores/meetupActions';
+import { useSaveMeetup } from '../../../stores/meetups/meetupActions';
 import Button from '../../common/Button';
 import FormTextField from '../../common/FormTextField';
 import Sheet from '../../common/Sheet';

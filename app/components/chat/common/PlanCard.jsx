@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { isLive, isUpcoming, statusOf } from '../../../../rules/meetupStatus.js';
-import { useBlockedIds } from '../../../stores/blocks';
+import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useNow } from '../../../stores/clock';
 import { colors, pressedStyle, radius, sizes, spacing } from '../../../theme';
-import { answerableProposals } from '../../../utils/chatTimeline';
-import { arrivalSummaryOf, timeBeside } from '../../../utils/chatWording';
+import { answerableProposals } from '../../../stores/chat/chatTimeline';
+import { arrivalSummaryOf, timeBeside } from '../../../stores/chat/chatWording';
 import Countdown from '../../common/Countdown';
 import Icon from '../../common/Icon';
 import Pinned from '../../common/Pinned';

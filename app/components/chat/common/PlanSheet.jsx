@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { endOf, isLive } from '../../../../rules/meetupStatus.js';
-import { useBlockedIds } from '../../../stores/blocks';
-import { useSilence } from '../../../stores/chatRoom';
+import { useBlockedIds } from '../../../stores/safety/blocks';
+import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
-import { copyAddress, openInMaps } from '../../../stores/meetupSharing';
-import { useMe } from '../../../stores/session';
+import { copyAddress, openInMaps } from '../../../stores/meetups/meetupSharing';
+import { useMe } from '../../../stores/session/session';
 import { colors, pair, spacing } from '../../../theme';
-import { answerableProposals } from '../../../utils/chatTimeline';
-import { nameOf } from '../../../utils/chatWording';
+import { answerableProposals } from '../../../stores/chat/chatTimeline';
+import { nameOf } from '../../../stores/chat/chatWording';
 import { formatDayAndTime, formatTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
@@ -21,8 +21,8 @@ function NoteRow({ meetup, onEdit, onReport }) {
   const { t } = useTranslation();
   const isHost = useMe()?.id === meetup.hostId;
   const hostBlocked = useBlockedIds().has(meetup.hostId);
-  const silence = useSilence(meetup);
-  const editable = isHost && !silence && isLive(meetup, serverNow());
+  const readOnly = useReadOnlyReason(meetup);
+  const editable = isHost && !readOnly && isLive(meetup, serverNow());
   if (!editable && (!meetup.note || hostBlocked)) return null;
 
   const reportButton = (

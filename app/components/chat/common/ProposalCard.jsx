@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { proposalRefusal, tallyOf, VOTES } from '../../../../rules/chat.js';
-import { useChat } from '../../../stores/chat';
-import { useChatAction, useSilence } from '../../../stores/chatRoom';
+import { useChat } from '../../../stores/chat/chat';
+import { useChatAction, useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { serverNow, useClock } from '../../../stores/clock';
-import { useOnline } from '../../../stores/connection';
-import { useMe } from '../../../stores/session';
+import { useOnline } from '../../../stores/live/connection';
+import { useMe } from '../../../stores/session/session';
 import { colors, pair, radius, spacing } from '../../../theme';
-import { nameOf, subjectOf, timeBeside } from '../../../utils/chatWording';
+import { nameOf, subjectOf, timeBeside } from '../../../stores/chat/chatWording';
 import { errorText } from '../../../utils/errors';
 import Badge from '../../common/Badge';
 import Button from '../../common/Button';
@@ -108,7 +108,7 @@ function Proposal({ message, chat, onMenu, style }) {
   const myId = useMe()?.id;
   const { meetup, members } = chat;
   const { plan, votes, state } = message.data;
-  const silence = useSilence(meetup);
+  const readOnly = useReadOnlyReason(meetup);
   const refusal = useClock((now) => proposalRefusal(message, meetup, now));
   const isHost = meetup.hostId === myId;
 
@@ -135,7 +135,7 @@ function Proposal({ message, chat, onMenu, style }) {
           style={styles.outcome}
         />
       )}
-      {!refusal && !silence && <Answers message={message} myVote={votes[myId]} isHost={isHost} />}
+      {!refusal && !readOnly && <Answers message={message} myVote={votes[myId]} isHost={isHost} />}
     </Card>
   );
 }

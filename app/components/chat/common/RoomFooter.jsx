@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ARRIVALS, isArrivalOpen } from '../../../../rules/chat.js';
 import { chatClosesAt, isLive } from '../../../../rules/meetupStatus.js';
-import { useChatAction, useSilence } from '../../../stores/chatRoom';
+import { useChatAction, useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { useClock } from '../../../stores/clock';
-import { useOnline } from '../../../stores/connection';
-import { useMe } from '../../../stores/session';
+import { useOnline } from '../../../stores/live/connection';
+import { useMe } from '../../../stores/session/session';
 import { spacing } from '../../../theme';
-import { datedTime } from '../../../utils/chatWording';
+import { datedTime } from '../../../stores/chat/chatWording';
 import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import Pinned from '../../common/Pinned';
@@ -44,20 +44,20 @@ function ArrivalChips({ meetupId, mine }) {
 function RoomFooter({ meetup, myArrival, onMore }) {
   const { t } = useTranslation();
   const me = useMe();
-  const silence = useSilence(meetup);
+  const readOnly = useReadOnlyReason(meetup);
   const live = useClock((now) => isLive(meetup, now));
   const arrivalOpen = useClock((now) => isArrivalOpen(meetup, now));
 
-  if (silence) {
-    const suspended = silence === 'suspended';
+  if (readOnly) {
+    const suspended = readOnly === 'suspended';
     const until = suspended && datedTime(me.suspendedUntil);
     return (
       <Pinned>
         <Notice
           tone={suspended ? 'warning' : 'neutral'}
           icon="lock-outline"
-          text={t(`chat.readOnly.${silence}`, { until })}
-          style={styles.silence}
+          text={t(`chat.readOnly.${readOnly}`, { until })}
+          style={styles.readOnly}
         />
       </Pinned>
     );
@@ -84,6 +84,6 @@ export default memo(RoomFooter);
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: 6, paddingHorizontal: spacing.md },
-  silence: { margin: spacing.md },
+  readOnly: { margin: spacing.md },
   closing: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { serverNow } from '../../../stores/clock';
-import { copyText } from '../../../stores/meetupSharing';
-import { useMe } from '../../../stores/session';
+import { copyText } from '../../../stores/meetups/meetupSharing';
+import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
 import ReportSheet from '../../safety/ReportSheet';
 import LeaveDialog from './LeaveDialog';

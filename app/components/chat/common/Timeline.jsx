@@ -1,8 +1,8 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { useChatSync } from '../../../stores/chat';
-import { useTimeline } from '../../../stores/chatRoom';
+import { useChatSync } from '../../../stores/chat/chat';
+import { useTimeline } from '../../../stores/chat/chatRoom';
 import { spacing } from '../../../theme';
 import ErrorState from '../../common/ErrorState';
 import LoadingState from '../../common/LoadingState';

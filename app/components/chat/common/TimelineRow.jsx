@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../../theme';
-import { systemLineOf } from '../../../utils/chatWording';
+import { systemLineOf } from '../../../stores/chat/chatWording';
 import { formatLongDay } from '../../../utils/time';
 import Text from '../../common/Text';
 import MenuTarget from './MenuTarget';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBlockedIds } from '../../../stores/blocks';
-import { useChats } from '../../../stores/chat';
+import { useBlockedIds } from '../../../stores/safety/blocks';
+import { useChats } from '../../../stores/chat/chat';
 import { colors, radius, spacing } from '../../../theme';
-import { nameOf } from '../../../utils/chatWording';
+import { nameOf } from '../../../stores/chat/chatWording';
 import Text from '../../common/Text';
 
 /** Floats over the list's end, so that nothing moves as it comes and goes. */

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { countNewSince, UNREAD_DIVIDER } from '../../../utils/chatTimeline';
+import { countNewSince, UNREAD_DIVIDER } from '../../../stores/chat/chatTimeline';
 
 const NEAR_LATEST_PX = 80;
 const ABOVE_DIVIDER_PX = 48;

@@ -3,7 +3,7 @@ import { memo, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { centerOf } from '../../../../rules/distance.js';
 import { colors, sizes, typography } from '../../../theme';
-import { namesThatFit } from '../../../utils/mapView';
+import { namesThatFit } from '../../../stores/nearby/mapView';
 
 const NAME_STYLE = {
   ...typography.tiny,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerConfig } from '../../../stores/serverConfig';
 import { colors, shadows, spacing } from '../../../theme';
-import { lngDegrees, zoomOf } from '../../../utils/mapView';
+import { lngDegrees, zoomOf } from '../../../stores/nearby/mapView';
 import IconButton from '../../common/IconButton';
 import Text from '../../common/Text';
 import { Circles, DongNames, Outlines, Placed, StreetTiles } from './LeafletLayers';

@@ -1,4 +1,4 @@
-import { hasMap } from './hasMap';
+import { hasMap } from '../hasMap';
 import OutlineMap from './OutlineMap';
 import ProviderMap from './ProviderMap';
 

@@ -10,7 +10,7 @@ import {
   namesThatFit,
   outlinesOf,
   zoomOf,
-} from '../../../utils/mapView';
+} from '../../../stores/nearby/mapView';
 import { circlesToDraw, mapLook } from './mapLook';
 import { MapMarker, UserDot } from './MapMarker';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
 import { useIsInView } from '../../../stores/inView';
-import { latDegrees, lngDegrees, outlinesOf, zoomOf } from '../../../utils/mapView';
+import { latDegrees, lngDegrees, outlinesOf, zoomOf } from '../../../stores/nearby/mapView';
 import { circlesToDraw, mapLook } from './mapLook';
 import { markerImageOf, userDotImage } from './markerImages';
 import { useRecenter } from './useRecenter';

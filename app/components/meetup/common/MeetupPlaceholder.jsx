@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { openTab } from '../../../stores/navigation';
-import { isUnavailable } from '../../../utils/meetupViewer';
+import { isUnavailable } from '../../../stores/meetups/meetupViewer';
 import EmptyState from '../../common/EmptyState';
 import ErrorState from '../../common/ErrorState';
 import LoadingState from '../../common/LoadingState';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { centerOf, distanceKm } from '../../../../rules/distance.js';
-import { usePlaceSearch } from '../../../stores/placeSearch';
-import { formatDistance } from '../../../utils/nearbyLabels';
+import { usePlaceSearch } from '../../../stores/meetups/placeSearch';
+import { formatDistance } from '../../../stores/nearby/nearbyLabels';
 import Badge from '../../common/Badge';
 import EmptyState from '../../common/EmptyState';
 import ErrorState from '../../common/ErrorState';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inSeoul } from '../../../../rules/seoulTime.js';
 import { useNow } from '../../../stores/clock';
-import { nearestStart, startGrid } from '../../../utils/startTimes';
+import { nearestStart, startGrid } from '../../../stores/meetups/startTimes';
 import { formatDay, formatDayAndTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import Sheet from '../../common/Sheet';

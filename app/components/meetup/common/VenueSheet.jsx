@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../../rules/neighborhood.js';
 import { serverNow } from '../../../stores/clock';
-import { useLocation } from '../../../stores/location';
+import { useLocation } from '../../../stores/nearby/location';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import Segmented from '../../common/Segmented';

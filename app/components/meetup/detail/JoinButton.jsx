@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockedIds } from '../../../stores/blocks';
-import { useOnline } from '../../../stores/connection';
-import { useJoin } from '../../../stores/meetupActions';
+import { useBlockedIds } from '../../../stores/safety/blocks';
+import { useOnline } from '../../../stores/live/connection';
+import { useJoin } from '../../../stores/meetups/meetupActions';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 

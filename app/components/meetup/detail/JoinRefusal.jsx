@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { centerOf, isNearby, venueOf } from '../../../../rules/distance.js';
-import { useLocation } from '../../../stores/location';
-import { useMe } from '../../../stores/session';
+import { useLocation } from '../../../stores/nearby/location';
+import { useMe } from '../../../stores/session/session';
 import { errorText } from '../../../utils/errors';
-import { remedyFor } from '../../../utils/meetupViewer';
+import { remedyFor } from '../../../stores/meetups/meetupViewer';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 

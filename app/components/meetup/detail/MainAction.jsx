@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { crossTo } from '../../../stores/navigation';
-import { useMe } from '../../../stores/session';
-import { mainActionOf } from '../../../utils/meetupViewer';
+import { switchMeetupScreen } from '../../../stores/navigation';
+import { useMe } from '../../../stores/session/session';
+import { mainActionOf } from '../../../stores/meetups/meetupViewer';
 import Button from '../../common/Button';
 import JoinButton from './JoinButton';
 import JoinRefusal from './JoinRefusal';
@@ -19,5 +19,7 @@ export default function MainAction({ meetup, now }) {
   if (action === 'pending') return <PendingRequest meetup={meetup} />;
   if (action !== 'openChat') return <JoinButton meetup={meetup} label={label} />;
 
-  return <Button label={label} onPress={() => crossTo(navigation, 'MeetupChat', meetup.id)} />;
+  return (
+    <Button label={label} onPress={() => switchMeetupScreen(navigation, 'MeetupChat', meetup.id)} />
+  );
 }

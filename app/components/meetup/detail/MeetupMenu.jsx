@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../../rules/meetupStatus.js';
-import { useOnline } from '../../../stores/connection';
-import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetupActions';
-import { shareMeetup } from '../../../stores/meetupSharing';
-import { useMe } from '../../../stores/session';
-import { editingRefusal, participationOf } from '../../../utils/meetupViewer';
+import { useOnline } from '../../../stores/live/connection';
+import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
+import { shareMeetup } from '../../../stores/meetups/meetupSharing';
+import { useMe } from '../../../stores/session/session';
+import { editingRefusal, participationOf } from '../../../stores/meetups/meetupViewer';
 import ActionSheet from '../../common/ActionSheet';
 import IconButton from '../../common/IconButton';
 import ReportSheet from '../../safety/ReportSheet';
-import ConfirmAction from '../common/ConfirmAction';
+import ConfirmAction from '../ConfirmAction';
 import GuestsSheet from './GuestsSheet';
 
 /** The overflow button, its menu, and whatever the menu opens. */

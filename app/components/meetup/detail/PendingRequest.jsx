@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../../stores/connection';
-import { useLeave } from '../../../stores/meetupActions';
+import { useOnline } from '../../../stores/live/connection';
+import { useLeave } from '../../../stores/meetups/meetupActions';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
-import ConfirmAction from '../common/ConfirmAction';
+import ConfirmAction from '../ConfirmAction';
 
 export default function PendingRequest({ meetup }) {
   const { t } = useTranslation();

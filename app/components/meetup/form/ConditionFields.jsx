@@ -8,7 +8,7 @@ import Chip from '../../common/Chip';
 import Field from '../../common/Field';
 import FormTextField from '../../common/FormTextField';
 import Text from '../../common/Text';
-import ChipRow from '../common/ChipRow';
+import ChipRow from '../../common/ChipRow';
 import { useFormField } from './useFormField';
 
 function GenderField() {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { serverNow } from '../../../stores/clock';
-import { useOnline } from '../../../stores/connection';
+import { useOnline } from '../../../stores/live/connection';
 import { spacing } from '../../../theme';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';

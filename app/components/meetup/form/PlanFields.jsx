@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { errorText } from '../../../utils/errors';
-import StartTimePicker from '../common/StartTimePicker';
-import VenuePicker from '../common/VenuePicker';
+import StartTimePicker from '../StartTimePicker';
+import VenuePicker from '../VenuePicker';
 import { useFormField } from './useFormField';
 
 export function StartField({ current }) {

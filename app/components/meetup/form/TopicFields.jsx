@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
-import { minAgeAfterCategory } from '../../../utils/meetupForm';
+import { minAgeAfterCategory } from '../../../stores/meetups/meetupForm';
 import Field from '../../common/Field';
 import FormTextField from '../../common/FormTextField';
 import CategoryGrid from './CategoryGrid';

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { serverNow } from '../../../stores/clock';
-import { useSaveMeetup } from '../../../stores/meetupActions';
-import { useMe } from '../../../stores/session';
+import { useSaveMeetup } from '../../../stores/meetups/meetupActions';
+import { useMe } from '../../../stores/session/session';
 import { showToast } from '../../../stores/toast';
 import { applyFieldErrors } from '../../../utils/errors';
 import {
@@ -13,7 +13,7 @@ import {
   faultsOfRefusal,
   newMeetupValues,
   valuesOfMeetup,
-} from '../../../utils/meetupForm';
+} from '../../../stores/meetups/meetupForm';
 
 /** The form for `meetup`, or for a new one. `refusal` is an error code that belongs to no field. */
 export function useMeetupForm(meetup) {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../../../stores/connection';
-import { useAnswerRequest } from '../../../stores/meetupActions';
+import { useOnline } from '../../../stores/live/connection';
+import { useAnswerRequest } from '../../../stores/meetups/meetupActions';
 import { showToast } from '../../../stores/toast';
 import { pair, spacing } from '../../../theme';
 import { formatAgo } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
-import ConfirmAction from '../common/ConfirmAction';
+import ConfirmAction from '../ConfirmAction';
 import PersonRow from '../common/PersonRow';
 
 export default function RequestCard({ meetupId, request, seatFree, now }) {

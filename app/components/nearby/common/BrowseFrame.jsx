@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { refreshAreaLists } from '../../../stores/areaLists';
+import { refreshAreaLists } from '../../../stores/nearby/areaLists';
 import { useClock } from '../../../stores/clock';
-import { useOnline } from '../../../stores/connection';
-import { useLocation } from '../../../stores/location';
+import { useOnline } from '../../../stores/live/connection';
+import { useLocation } from '../../../stores/nearby/location';
 import { spacing } from '../../../theme';
 import { formatAgo } from '../../../utils/time';
 import BrandHeader from '../../common/BrandHeader';
@@ -14,7 +14,7 @@ import LoadingState from '../../common/LoadingState';
 import Notice from '../../common/Notice';
 import OfflineBanner from '../../common/OfflineBanner';
 import Screen from '../../common/Screen';
-import DemoSpotButton from '../../neighborhood/common/DemoSpotButton';
+import DemoSpotButton from '../../neighborhood/DemoSpotButton';
 import FilterBar from './FilterBar';
 
 function Freshness({ loadedAt, error }) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../../stores/connection';
-import { useMe } from '../../../stores/session';
+import { useOnline } from '../../../stores/live/connection';
+import { useMe } from '../../../stores/session/session';
 import { radius, shadows, spacing } from '../../../theme';
 import Button from '../../common/Button';
 

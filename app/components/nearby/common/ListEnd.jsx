@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { loadMore, refreshAreaLists } from '../../../stores/areaLists';
-import { setFilters } from '../../../stores/browsing';
+import { loadMore, refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { setFilters } from '../../../stores/nearby/browsing';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import ErrorState from '../../common/ErrorState';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { loadMore, refreshAreaLists } from '../../../stores/areaLists';
-import { setFilters } from '../../../stores/browsing';
+import { loadMore, refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { setFilters } from '../../../stores/nearby/browsing';
 import { shadows, spacing } from '../../../theme';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';

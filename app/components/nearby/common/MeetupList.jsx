@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { refreshAreaLists } from '../../../stores/areaLists';
-import { useBrowsing } from '../../../stores/browsing';
-import { locate } from '../../../stores/location';
+import { refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { useBrowsing } from '../../../stores/nearby/browsing';
+import { locate } from '../../../stores/nearby/location';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import ListEnd from './ListEnd';
-import MeetupCard from './MeetupCard';
+import MeetupCard from '../MeetupCard';
 import PullToRefresh from './PullToRefresh';
 import { useSteadyRows } from './useSteadyRows';
 

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { centerOf, venueOf } from '../../../../rules/distance.js';
 import { NEARBY_KM } from '../../../../rules/limits.js';
-import { useLocation } from '../../../stores/location';
-import { useMe } from '../../../stores/session';
+import { useLocation } from '../../../stores/nearby/location';
+import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
-import { viewOfAreas } from '../../../utils/mapView';
+import { viewOfAreas } from '../../../stores/nearby/mapView';
 import Sheet from '../../common/Sheet';
 import AreaMap from '../../map/AreaMap';
-import SampleMapBadge from '../../map/common/SampleMapBadge';
+import SampleMapBadge from '../../map/SampleMapBadge';
 import MapStatus from './MapStatus';
-import MeetupCard from './MeetupCard';
+import MeetupCard from '../MeetupCard';
 
 const toPin = ({ id, meetup }) => ({
   id,

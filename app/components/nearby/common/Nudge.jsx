@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MINUTE_MS } from '../../../../rules/time.js';
 import { useNow } from '../../../stores/clock';
-import { useMe } from '../../../stores/session';
+import { useMe } from '../../../stores/session/session';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/time';
-import { daysLeft, needsRenewal } from '../../../utils/verification';
+import { daysLeft, needsRenewal } from '../../../stores/nearby/verification';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 

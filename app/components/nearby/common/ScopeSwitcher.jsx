@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { chooseScope } from '../../../stores/browsing';
+import { chooseScope } from '../../../stores/nearby/browsing';
 import { serverNow } from '../../../stores/clock';
-import { locate, useLocation } from '../../../stores/location';
-import { useMe } from '../../../stores/session';
+import { locate, useLocation } from '../../../stores/nearby/location';
+import { useMe } from '../../../stores/session/session';
 import { pressedStyle, sizes, spacing } from '../../../theme';
-import { validityLabel } from '../../../utils/nearbyLabels';
+import { validityLabel } from '../../../stores/nearby/nearbyLabels';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
-import DemoSpotButton from '../../neighborhood/common/DemoSpotButton';
-import LocationProblem from '../../neighborhood/common/LocationProblem';
+import DemoSpotButton from '../../neighborhood/DemoSpotButton';
+import LocationProblem from '../../neighborhood/LocationProblem';
 
 function nameOf({ id, areas }, t) {
   if (id === 'here') return t('nearby.scope.here');

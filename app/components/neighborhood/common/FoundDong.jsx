@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { centerOf } from '../../../../rules/distance.js';
 import { MAX_NEIGHBORHOODS } from '../../../../rules/limits.js';
-import { useLocation } from '../../../stores/location';
-import { useMe } from '../../../stores/session';
+import { useLocation } from '../../../stores/nearby/location';
+import { useMe } from '../../../stores/session/session';
 import { radius, spacing } from '../../../theme';
-import { outlinesOf, spanToHold } from '../../../utils/mapView';
+import { outlinesOf, spanToHold } from '../../../stores/nearby/mapView';
 import ListRow from '../../common/ListRow';
 import Text from '../../common/Text';
 import AreaMap from '../../map/AreaMap';
-import SampleMapBadge from '../../map/common/SampleMapBadge';
+import SampleMapBadge from '../../map/SampleMapBadge';
 
 const MAP_SHARE_OF_HEIGHT = 0.38;
 const MARGIN_AROUND_DONG = 1.4;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../stores/clock';
 import { colors, radius, spacing } from '../../../theme';
-import { isPresent, nameOf } from '../../../utils/chatWording';
+import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import { formatAgo } from '../../../utils/time';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuling } from '../../../stores/moderation';
+import { useRuling } from '../../../stores/safety/moderation';
 import { spacing } from '../../../theme';
-import { nameOf } from '../../../utils/chatWording';
+import { nameOf } from '../../../stores/chat/chatWording';
 import { formatDateAndTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';

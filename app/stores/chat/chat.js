@@ -1,0 +1,72 @@
+import uuid from 'react-native-uuid';
+import { create } from 'zustand';
+import { MINUTE_MS } from '../../../rules/time.js';
+import { client } from '../../api/client';
+import { socket } from '../../api/socket';
+import { accountStorage } from '../../caching/storage';
+import { isAppActive, onAppStateChange } from '../../device/appState';
+import { createChatSync } from './sync/chatSync.js';
+import { sortChats, totalUnread } from './sync/selectors.js';
+import { EMPTY_STATE } from './sync/state.js';
+import { previewOf, titleOf } from './chatWording';
+import { onBlocksChanged, useBlocks } from '../safety/blocks';
+import { serverNow, useNow } from '../clock';
+import { isShowing, openRoute } from '../navigation';
+import { showBanner } from '../toast';
+
+/** The signed-in member's chat `sync`, and a mirror of its state. docs/chat.md describes both. */
+export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
+
+export const useChatSync = () => useChats((state) => state.sync);
+export const useChat = (meetupId) => useChats((state) => state.chats[meetupId]);
+export const useUnreadTotal = () => useChats((state) => totalUnread(state.chats));
+
+export function useSortedChats() {
+  const chats = useChats((state) => state.chats);
+  return sortChats(chats, useNow(MINUTE_MS));
+}
+
+function raiseBanner({ message, chat, isOpen }) {
+  // The chat list shows the message by itself.
+  const isOnScreen = isOpen || isShowing({ name: 'Chats' });
+  if (isOnScreen || !isAppActive()) return;
+  showBanner(
+    {
+      icon: 'chat-outline',
+      title: titleOf(chat.meetup),
+      text: previewOf(message, chat.people),
+      route: { name: 'MeetupChat', params: { meetupId: chat.meetupId } },
+    },
+    openRoute
+  );
+}
+
+/** Tests pass the stand-in's `dependencies`. */
+export function startChat(accountId, dependencies) {
+  const sync = createChatSync({
+    userId: accountId,
+    socket,
+    http: client,
+    storage: accountStorage(accountId),
+    now: serverNow,
+    newId: () => uuid.v4(),
+    isBlocked: (userId) => useBlocks.getState().ids.has(userId),
+    onStalled: () => socket.disconnect().connect(),
+    ...dependencies,
+  });
+  useChats.setState({ ...sync.store.getState(), sync });
+
+  const stops = [
+    onAppStateChange((state) => (state === 'active' ? sync.refresh() : sync.flush())),
+    sync.store.subscribe((state) => useChats.setState(state)),
+    sync.onIncoming(raiseBanner),
+    onBlocksChanged(() => sync.refresh()),
+  ];
+  sync.start();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    sync.stop();
+    useChats.setState(useChats.getInitialState(), true);
+  };
+}

@@ -1,0 +1,182 @@
+import { createStore } from 'zustand/vanilla';
+import { countsAsUnread } from '../../../../rules/chat.js';
+import { createCache } from './cache.js';
+import { createCatchingUp } from './catchingUp.js';
+import { createChats } from './chats.js';
+import { createHistories } from './histories.js';
+import { createOutbox } from './outbox.js';
+import { createRoomActions } from './roomActions.js';
+import { EMPTY_STATE, roomMap } from './state.js';
+import { createTimers } from './timers.js';
+import { createTyping } from './typing.js';
+import { createUnsent } from './unsent.js';
+
+const TIMING = {
+  failAfterMs: 30_000,
+  ackTimeoutMs: 8000,
+  retryMs: 1000,
+  checkEveryMs: 20_000,
+  saveEveryMs: 1200,
+};
+
+/** The phone's copy of its chats, and its outbox. docs/chat.md describes the state and methods. */
+export function createChatSync({ isBlocked = () => false, warn = console.warn, ...options }) {
+  const { socket, userId } = options;
+  const store = createStore(() => EMPTY_STATE);
+  const timers = createTimers();
+  const openRooms = new Set();
+  // By open room: how far it had been read before this visit, which is where its divider goes.
+  const readBeforeVisit = new Map();
+  const incomingListeners = new Set();
+  let stopped = false;
+  const context = {
+    ...options,
+    timing: { ...TIMING, ...options.timing },
+    store,
+    timers,
+    openRooms,
+    readBeforeVisit,
+    isBlocked,
+    warn,
+    isStopped: () => stopped,
+    onError(error) {
+      // A request's error has a code, and is expected on a phone. Any other is a bug.
+      if (!error.code) warn(error);
+      catchingUp.retryLater();
+    },
+  };
+  const [known, shown, drafts, gone] = ['chats', 'histories', 'drafts', 'gone'].map((name) =>
+    roomMap(store, name)
+  );
+
+  const cache = createCache(context);
+  const unsent = createUnsent(context);
+  const load = () => Promise.all([cache.load(), unsent.load()]);
+  const flush = () => Promise.all([unsent.save(), cache.save()]);
+  const typing = createTyping(context);
+  const outbox = createOutbox(context, {
+    save: () => stopped || unsent.save(),
+    onStored: hearMessage,
+  });
+  const chats = createChats(context, {
+    onFetched(meetupId, isNewSeat) {
+      if (isNewSeat) histories.forget(meetupId);
+      histories.follow(meetupId);
+    },
+    onGone(meetupId) {
+      histories.forget(meetupId);
+      outbox.forget(meetupId);
+      drafts.set(meetupId, undefined);
+      if (!stopped) flush();
+    },
+  });
+  const histories = createHistories(context, {
+    onFetched(meetupId, { items, headSeq }) {
+      items.forEach(outbox.settle);
+      if (headSeq > known.get(meetupId).headSeq) chats.refreshOne(meetupId);
+    },
+    onRefused: chats.refreshOne,
+  });
+  const catchingUp = createCatchingUp(context, chats, histories);
+
+  function hearMessage(message) {
+    const { meetupId, seq, changeSeq } = message;
+    const chat = known.get(meetupId);
+    outbox.settle(message);
+    histories.hearMessage(message);
+    chats.hearMessage(message);
+    histories.follow(meetupId);
+    if (seq !== changeSeq || !(seq > chat?.headSeq)) return;
+    typing.stop(meetupId, message.senderId);
+    if (chat.muted || !countsAsUnread(message, userId, isBlocked)) return;
+    const isOpen = openRooms.has(meetupId);
+    incomingListeners.forEach((listener) => listener({ message, chat, isOpen }));
+  }
+
+  const listeners = Object.entries({
+    connect() {
+      outbox.sendAll();
+      catchingUp.refresh();
+    },
+    disconnect: outbox.hearDisconnect,
+    resync: catchingUp.refresh,
+    'message:new': hearMessage,
+    'message:hidden': hearMessage,
+    'message:changed': hearMessage,
+    system: hearMessage,
+    typing: typing.hear,
+    'room:read': chats.hearRead,
+    'room:left': chats.hearLeft,
+    // It also comes for a meetup that the user is only looking at.
+    'meetup:touched': ({ meetupId }) => known.get(meetupId) && chats.refreshOne(meetupId),
+  });
+
+  return {
+    store,
+    ...createRoomActions(context, { hearMessage, refreshChat: chats.refreshOne }),
+    refresh: () => load().then(catchingUp.refresh),
+    loadMoreChats: chats.loadMore,
+    loadOlder: histories.loadOlder,
+    retry: outbox.retry,
+    discard: outbox.discard,
+    notifyTyping: typing.tell,
+    flush,
+    setDraft: (meetupId, text) => drafts.set(meetupId, text || undefined),
+
+    async start() {
+      await load();
+      if (stopped) return;
+      listeners.forEach(([event, listener]) => socket.on(event, listener));
+      Object.values(shown.all()).forEach(({ messages }) => messages.forEach(outbox.settle));
+      outbox.resume();
+      catchingUp.checkPeriodically();
+      catchingUp.refresh();
+    },
+
+    stop() {
+      stopped = true;
+      timers.stop();
+      listeners.forEach(([event, listener]) => socket.off(event, listener));
+      return flush();
+    },
+
+    async openRoom(meetupId) {
+      openRooms.add(meetupId);
+      gone.set(meetupId, undefined);
+      await load();
+      if (known.get(meetupId)) histories.follow(meetupId);
+      else histories.awaitChat(meetupId, 'loading');
+      await catchingUp.enterRoom(meetupId);
+    },
+
+    closeRoom(meetupId) {
+      openRooms.delete(meetupId);
+      readBeforeVisit.delete(meetupId);
+      if (known.get(meetupId)) histories.trim(meetupId);
+      else histories.forget(meetupId);
+    },
+
+    send(meetupId, text) {
+      const refusal = outbox.send(meetupId, text);
+      if (refusal) return refusal;
+      typing.sent(meetupId);
+      drafts.set(meetupId, undefined);
+      return null;
+    },
+
+    markRead(meetupId) {
+      const { messages = [], syncedSeq } = shown.get(meetupId) ?? {};
+      // What lies in a gap has not been seen.
+      const seq = messages.findLast((message) => message.seq <= syncedSeq)?.seq;
+      const readSeq = known.get(meetupId)?.readSeq;
+      if (!(seq > readSeq)) return;
+      if (!readBeforeVisit.has(meetupId)) readBeforeVisit.set(meetupId, readSeq);
+      chats.markRead(meetupId, seq);
+    },
+
+    onIncoming(listener) {
+      incomingListeners.add(listener);
+      return () => incomingListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import {
+  defaultFilters,
+  filterRows,
+  nearbyRows,
+  nearestKm,
+  scopeOf,
+  widerFilters,
+  windowOf,
+} from './nearbyRows';
+import { useAreaLists } from './areaLists';
+import { useBlockedIds } from '../safety/blocks';
+import { useNow } from '../clock';
+import { useLocation } from './location';
+import { useMe } from '../session/session';
+
+const initial = { choice: null, filters: defaultFilters };
+
+/** What Home and the map both show: the switcher's `choice` (see `scopeOf`) and the `filters`. */
+export const useBrowsing = create(() => initial);
+export const chooseScope = (choice) => useBrowsing.setState({ choice });
+export const setFilters = (changes) =>
+  useBrowsing.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
+export const startBrowsing = () => () => useBrowsing.setState(initial);
+
+const hasRows = (list) => list?.knownUntil > -Infinity;
+
+function useScope() {
+  const choice = useBrowsing((browsing) => browsing.choice);
+  const { fix, dong } = useLocation();
+  const { neighborhoods } = useMe();
+  // By default the centres' list stays up until the current dong has a list to replace it with.
+  const hereIsReady = useAreaLists((lists) => hasRows(lists[dong?.code]));
+  const waits = choice === null && !hereIsReady && neighborhoods.length > 0;
+  return useMemo(
+    () => scopeOf(waits ? 'all' : choice, { fix, dong }, neighborhoods),
+    [waits, choice, fix, dong, neighborhoods]
+  );
+}
+
+/** The unrounded distance to `point` as Home measures it, or null with nowhere to measure from. */
+export function useDistanceKm(point) {
+  const { origins } = useScope();
+  return origins.length > 0 ? nearestKm(origins, point) : null;
+}
+
+/** The filtered `rows` for the scope, and how far their lists have loaded. */
+export function useNearby() {
+  const scope = useScope();
+  const filters = useBrowsing((browsing) => browsing.filters);
+  const byCode = useAreaLists();
+  const me = useMe();
+  const blockedIds = useBlockedIds();
+  const now = useNow();
+
+  const { lists, shown, inRange } = useMemo(() => {
+    const lists = scope.areas.map(({ code }) => byCode[code]);
+    // One neighborhood that cannot be loaded must not hold back the other.
+    const shown = lists.filter((list) => list && (hasRows(list) || !list.error));
+    return { lists, shown, inRange: nearbyRows(shown, scope.origins) };
+  }, [scope, byCode]);
+
+  return useMemo(() => {
+    const viewer = { me, blockedIds, now };
+    const rows = filterRows(inRange, filters, viewer).map((row) => ({
+      ...row,
+      running: row.startsAt <= now,
+    }));
+    const [, until] = windowOf(filters, now);
+    const unfinished = lists.filter((list) => !(list?.knownUntil >= until));
+    const loadTimes = shown.map((list) => list.loadedAt).filter(Boolean);
+    return {
+      scope,
+      filters,
+      rows,
+      wider: rows.length === 0 ? widerFilters(inRange, filters, viewer) : null,
+      loading: unfinished.some((list) => list?.loading ?? true),
+      hasMore: unfinished.some((list) => list?.next),
+      failed: unfinished.some((list) => list?.error),
+      error: lists.find((list) => list?.error)?.error ?? null,
+      loadedAt: loadTimes.length > 0 ? Math.min(...loadTimes) : null,
+    };
+  }, [scope, filters, lists, shown, inRange, me, blockedIds, now]);
+}

@@ -1,0 +1,95 @@
+import { create } from 'zustand';
+import { accountStorage } from '../../caching/storage';
+import { onAppResume } from '../../device/appState';
+import { openLocationSettings, readFix } from '../../device/location';
+import { isFresh } from './verification';
+import { findBoundary } from './boundaries';
+import { serverNow } from '../clock';
+import { onBackOnline } from '../live/connection';
+import { useServerConfig } from '../serverConfig';
+
+export { openLocationSettings };
+
+const DEMO_ACCURACY_M = 25;
+const nowhere = { fix: null, dong: null, boundary: null, failure: null };
+const initial = { ...nowhere, locating: false, demoSpot: null };
+
+/**
+ * Where the user is, held in memory only. `fix` is `{ lat, lng, accuracyM, … }`: never send or
+ * store it, or anything but `dong` that follows from it. `dong` is `{ code, name, district,
+ * centerLat, centerLng }`, and `boundary` its GeoJSON feature. Without a dong, `failure` says why:
+ * denied, blocked, services_off, timeout, offline or outside.
+ */
+export const useLocation = create(() => initial);
+
+const { getState, setState } = useLocation;
+
+export const isCurrent = (fix) => isFresh(fix, [Date.now(), serverNow()]);
+
+let search = null;
+
+async function findPlace(mine) {
+  const { demoSpot: spot } = getState();
+  const { fix, failure } = spot
+    ? { fix: { lat: spot.lat, lng: spot.lng, accuracyM: DEMO_ACCURACY_M, takenAt: Date.now() } }
+    : await readFix({ ask: mine.ask }).catch(() => ({ failure: 'timeout' }));
+  // A search that sign-out ended must fetch and store no tile.
+  if (!fix || search !== mine) return { failure };
+
+  const stale = !isCurrent(fix);
+  try {
+    const boundary = await findBoundary(fix);
+    if (!boundary) return { failure: 'outside' };
+    return { fix: { ...fix, stale }, boundary, dong: boundary.properties };
+  } catch {
+    return { failure: 'offline' };
+  }
+}
+
+/** Reads a new fix and finds its dong. Only with `ask` may the system prompt for permission. */
+export function locate({ ask = false } = {}) {
+  // Answering the prompt resumes the app, which must not start a second search over the first.
+  if (search && (search.ask || !ask)) return search.done;
+  const mine = { ask };
+  search = mine;
+  setState({ locating: true });
+  mine.done = findPlace(mine).then((place) => {
+    if (search !== mine) return search?.done;
+    search = null;
+    setState({ ...nowhere, ...place, locating: false });
+  });
+  return mine.done;
+}
+
+/** Demo only: stands the user at `{ name, lat, lng }`, or with null goes back to the device. */
+export function standAt(demoSpot) {
+  search = null;
+  setState({ demoSpot });
+  return locate({ ask: true });
+}
+
+export function startLocation(accountId) {
+  // A demo spot is one of the server's samples, not a fix, so it may outlast a reload.
+  const storage = accountStorage(accountId);
+  let running = true;
+  storage.get('demoSpot').then((spot) => {
+    if (running && spot && useServerConfig.getState().demo) standAt(spot);
+  });
+  const stops = [
+    useLocation.subscribe(({ demoSpot }, before) => {
+      if (demoSpot !== before.demoSpot) storage.set('demoSpot', demoSpot);
+    }),
+    onAppResume(locate),
+    onBackOnline(() => getState().failure === 'offline' && locate()),
+    useServerConfig.subscribe((config, before) => {
+      if (config.boundariesEdition !== before.boundariesEdition) locate();
+    }),
+  ];
+  locate();
+  return () => {
+    running = false;
+    stops.forEach((stop) => stop());
+    search = null;
+    setState(initial);
+  };
+}

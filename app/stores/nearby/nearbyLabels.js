@@ -1,0 +1,28 @@
+import i18next from 'i18next';
+import { roundedKm } from '../../../rules/distance.js';
+import { daysLeft } from './verification';
+
+const word = (key, values) => i18next.t(`nearby.${key}`, values);
+
+/** "~0.5 km" */
+export const formatDistance = (km) => word('distance', { km: roundedKm(km).toFixed(1) });
+
+function ageLabel({ minAge, maxAge }) {
+  if (minAge && maxAge) return word('card.ageBetween', { minAge, maxAge });
+  if (minAge) return word('card.ageFrom', { minAge });
+  return maxAge && word('card.ageUpTo', { maxAge });
+}
+
+/** Such as "Women only", "Age 25–35" and "Approval". */
+export const conditionLabels = (meetup) =>
+  [
+    meetup.genderLimit !== 'any' && word(`card.gender_${meetup.genderLimit}`),
+    ageLabel(meetup),
+    meetup.approvalRequired && word('card.approval'),
+  ].filter(Boolean);
+
+/** "12 days left" or "Expired" */
+export function validityLabel(neighborhood, now) {
+  const count = daysLeft(neighborhood, now);
+  return count === 0 ? word('neighborhoods.expired') : word('neighborhoods.daysLeft', { count });
+}

@@ -1,0 +1,89 @@
+import { centerOf, distanceKm, venueOf } from '../../../rules/distance.js';
+import { joinRefusal } from '../../../rules/joining.js';
+import { NEARBY_KM } from '../../../rules/limits.js';
+import { isLive } from '../../../rules/meetupStatus.js';
+import { nextSeoulMidnight } from '../../../rules/seoulTime.js';
+import { HOUR_MS, toMs } from '../../../rules/time.js';
+
+const SOON_MS = 2 * HOUR_MS;
+
+export const defaultFilters = { category: null, day: 'today', canJoin: false, soon: false };
+
+/**
+ * Where to browse from. `choice` is `here`, `all`, a neighborhood's code, or null for the default.
+ * Returns its `id`, the `areas` (dongs) to list and the `origins` that distances are measured from.
+ */
+export function scopeOf(choice, { fix, dong }, neighborhoods) {
+  const chosen = neighborhoods.filter(({ code }) => code === choice);
+  const wantsCenters = chosen.length > 0 || (choice === 'all' && neighborhoods.length > 0);
+  if (dong && !wantsCenters) return { id: 'here', areas: [dong], origins: [fix] };
+  const areas = chosen.length > 0 ? chosen : neighborhoods;
+  return { id: areas.length === 1 ? areas[0].code : 'all', areas, origins: areas.map(centerOf) };
+}
+
+export const nearestKm = (origins, point) =>
+  Math.min(...origins.map((origin) => distanceKm(origin, point)));
+
+const inOrder = (a, b) => a.startsAt - b.startsAt || a.km - b.km || (a.id < b.id ? -1 : 1);
+
+/**
+ * The meetups of `lists` within 3 km of an origin, by start time and then distance, as rows of
+ * `{ id, meetup, km, startsAt }`. It stops where a page still to come could change the order.
+ */
+export function nearbyRows(lists, origins) {
+  const newest = new Map();
+  for (const meetup of lists.flatMap((list) => Object.values(list.items))) {
+    if (!(newest.get(meetup.id)?.version >= meetup.version)) newest.set(meetup.id, meetup);
+  }
+  const knownUntil = Math.min(...lists.map((list) => list.knownUntil));
+  return [...newest.values()]
+    .filter((meetup) => meetup.status !== 'hidden')
+    .map((meetup) => ({
+      id: meetup.id,
+      meetup,
+      km: nearestKm(origins, venueOf(meetup)),
+      startsAt: toMs(meetup.startAt),
+    }))
+    .filter(({ km, startsAt }) => km <= NEARBY_KM && startsAt < knownUntil)
+    .sort(inOrder);
+}
+
+/** The span of start times that the filters show, as `[from, until)`. */
+export function windowOf({ day, soon }, now) {
+  if (soon) return [now + 1, now + SOON_MS + 1];
+  const midnight = nextSeoulMidnight(now);
+  return day === 'today' ? [-Infinity, midnight] : [midnight, Infinity];
+}
+
+const canJoin = (meetup, me, now) =>
+  !me.pendingMeetupIds.includes(meetup.id) && joinRefusal(meetup, me, now) === null;
+
+export function filterRows(rows, filters, { me, blockedIds, now }) {
+  const [from, until] = windowOf(filters, now);
+  return rows.filter(
+    ({ meetup, startsAt }) =>
+      startsAt >= from &&
+      startsAt < until &&
+      (filters.category === null || meetup.category === filters.category) &&
+      isLive(meetup, now) &&
+      !blockedIds.has(meetup.hostId) &&
+      (!filters.canJoin || canJoin(meetup, me, now))
+  );
+}
+
+/** The smallest change of filters that would find something, with its count; or null. */
+export function widerFilters(rows, filters, viewer) {
+  const otherDay = filters.day === 'today' ? 'upcoming' : 'today';
+  const candidates = [
+    { ...filters, soon: false },
+    { ...filters, canJoin: false },
+    { ...filters, soon: false, day: otherDay },
+    { ...defaultFilters, day: filters.day },
+    { ...defaultFilters, day: otherDay },
+  ];
+  for (const candidate of candidates) {
+    const count = filterRows(rows, candidate, viewer).length;
+    if (count > 0) return { filters: candidate, count };
+  }
+  return null;
+}

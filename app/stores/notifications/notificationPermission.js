@@ -1,0 +1,39 @@
+import { openSettings } from 'expo-linking';
+import i18next from 'i18next';
+import { create } from 'zustand';
+import { onAppResume } from '../../device/appState';
+import { notificationTray } from '../../device/notificationTray';
+import { useSession } from '../session/session';
+
+/** `permission` is granted, askable, denied or, on the web, unavailable; null until it is read. */
+export const useNotificationPermission = create(() => ({ permission: null }));
+
+const { getState, setState } = useNotificationPermission;
+
+export const isTrayAllowed = () => getState().permission === 'granted';
+
+/** Shows the system's question or, once it will not ask again, the system's settings. */
+export async function allowNotifications() {
+  if (getState().permission === 'denied') await openSettings();
+  else setState({ permission: await notificationTray.askPermission() });
+}
+
+async function readPermission() {
+  await notificationTray.prepare(i18next.t('account.notices.channel'));
+  setState({ permission: await notificationTray.permission() });
+}
+
+const countMeetups = ({ me }) => (me ? me.activeMeetupIds.length + me.pendingMeetupIds.length : 0);
+
+/** Asks just after the member hosts or joins a meetup, when the reason for asking is plain. */
+export function startNotificationPermission() {
+  readPermission();
+  const stops = [
+    onAppResume(readPermission),
+    useSession.subscribe((now, before) => {
+      const joined = countMeetups(now) > countMeetups(before);
+      if (joined && getState().permission === 'askable') allowNotifications();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

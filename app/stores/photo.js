@@ -1,2 +1,0 @@
-export { uploadPhoto } from '../api/profile';
-export { pickPhoto } from '../device/photoLibrary';

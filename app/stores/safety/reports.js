@@ -1,0 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
+import { createReport } from '../../api/safety';
+
+export const useSendReport = () => useMutation({ mutationFn: createReport });

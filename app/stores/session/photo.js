@@ -1,0 +1,2 @@
+export { uploadPhoto } from '../../api/profile';
+export { pickPhoto } from '../../device/photoLibrary';

@@ -1,0 +1,170 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
+import { setToken } from '../../api/client';
+import { socket } from '../../api/socket';
+import { openDownloadCache } from '../../caching/downloadCache';
+import { accountStorage } from '../../caching/storage';
+import { readFix } from '../../device/location';
+import { tokenStore } from '../../device/tokenStore';
+import { fakeApi, refusal } from '../../testing/fakeApi';
+import { startAreaLists, useAreaLists } from '../nearby/areaLists';
+import { startBlocks, useBlocks } from '../safety/blocks';
+import { serverNow, syncClock } from '../clock';
+import { useConnection } from '../live/connection';
+import { startLocation } from '../nearby/location';
+import { saveProfile } from './profile';
+import { queryClient } from '../queryClient';
+import { refreshServerConfig, restoreServerConfig, useServerConfig } from '../serverConfig';
+import { refreshMe, signOut, useSession } from './session';
+
+jest.mock('../../device/location', () => ({ readFix: jest.fn() }));
+
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const routesOf = (requests) => requests.map(({ route }) => route);
+
+function beSignedIn(accountId, neighborhoods = []) {
+  setToken(`token of ${accountId}`);
+  useSession.setState({ accountId, phase: 'member', me: { id: accountId, neighborhoods } });
+}
+
+function pending() {
+  let resolve;
+  const promise = new Promise((settle) => (resolve = settle));
+  return { promise, resolve };
+}
+
+let stop;
+beforeEach(() => {
+  jest.useFakeTimers();
+  stop = null;
+  return AsyncStorage.clear();
+});
+afterEach(() => {
+  stop?.();
+  socket.connected = false;
+  queryClient.clear();
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+describe('signing out', () => {
+  test('ends work under way, which would go on as the next account', async () => {
+    const saved = pending();
+    const requests = fakeApi({ 'PATCH /me': () => saved.promise });
+    beSignedIn('first');
+    saveProfile({ bio: '' }, { base64: '' }).catch(() => {});
+    await pass(0);
+    await signOut();
+    beSignedIn('second');
+    saved.resolve({});
+    await pass(0);
+    expect(routesOf(requests)).toEqual(['PATCH /me', 'DELETE /auth/session']);
+  });
+
+  test('drops a fix that comes afterwards, with no tile fetched or stored', async () => {
+    const reading = pending();
+    readFix.mockReturnValue(reading.promise);
+    const requests = fakeApi({ 'GET /boundaries/375_1269': { features: [] } });
+    beSignedIn('third');
+    const stopLocation = startLocation();
+    await signOut();
+    stopLocation();
+    reading.resolve({ fix: { lat: 37.55, lng: 126.95, takenAt: Date.now() } });
+    await pass(0);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(routesOf(requests)).toEqual(['DELETE /auth/session']);
+  });
+
+  test('erases the token last, so a kill leaves no data without an owner', async () => {
+    fakeApi();
+    beSignedIn('fourth');
+    await accountStorage('fourth').set('me', {});
+    let keysLeft;
+    jest
+      .spyOn(tokenStore, 'erase')
+      .mockImplementation(async () => (keysLeft = await AsyncStorage.getAllKeys()));
+    await signOut();
+    expect(keysLeft).toEqual([]);
+  });
+});
+
+describe('a wrong phone clock', () => {
+  const config = () => ({ now: new Date(Date.now() + HOUR_MS).toISOString() });
+
+  test('is corrected from the start of an offline launch', async () => {
+    fakeApi({ 'GET /config': config });
+    await refreshServerConfig();
+    syncClock(0);
+    useServerConfig.setState({ loaded: false });
+    await restoreServerConfig();
+    expect(serverNow() - Date.now()).toBe(HOUR_MS);
+  });
+
+  test('is not set by an answer that waited while the app was suspended', async () => {
+    fakeApi({ 'GET /config': config });
+    await refreshServerConfig();
+    fakeApi({
+      'GET /config': () => {
+        const answer = config();
+        jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+        return answer;
+      },
+    });
+    await refreshServerConfig();
+    expect(serverNow() - Date.now()).toBe(HOUR_MS);
+  });
+});
+
+describe('after one failure', () => {
+  const page = { items: [], next: null };
+  function watchHome(...acks) {
+    socket.connected = true;
+    const emitWithAck = jest.fn(async () => acks.shift() ?? {});
+    jest.spyOn(socket, 'timeout').mockReturnValue({ emitWithAck });
+    beSignedIn('me', [{ code: 'home' }]);
+    stop = startAreaLists('me');
+    return emitWithAck;
+  }
+
+  test('a list loads again by itself', async () => {
+    const answers = [refusal(500, 'server_error'), page];
+    const requests = fakeApi({ 'GET /meetups': () => answers.shift() });
+    watchHome();
+    await pass(5 * MINUTE_MS);
+    expect([useAreaLists.getState().home.error, requests.length]).toEqual([null, 2]);
+  });
+
+  test('a list is watched again by itself', async () => {
+    fakeApi({ 'GET /meetups': page });
+    const watch = watchHome(refusal(500, 'server_error'));
+    await pass(5 * MINUTE_MS);
+    expect(watch).toHaveBeenCalledTimes(2);
+  });
+
+  test('the account is fetched again, or the app would stay on its spinner', async () => {
+    const answers = [refusal(503, 'server_error'), { id: 'me', nickname: '하늘' }];
+    fakeApi({ 'GET /me': () => answers.shift() });
+    useSession.setState({ accountId: 'me', phase: 'starting', me: null });
+    await refreshMe();
+    await pass(MINUTE_MS);
+    expect(useSession.getState().phase).toBe('member');
+  });
+
+  test('the blocked are fetched once the server answers again', async () => {
+    fakeApi({ 'GET /blocks': { items: [{ id: 'pest' }] } });
+    useConnection.setState({ online: false });
+    stop = startBlocks('me');
+    useConnection.setState({ online: true });
+    await pass(0);
+    expect([...useBlocks.getState().ids]).toEqual(['pest']);
+  });
+});
+
+test('a full store gives up every account’s downloads, and nothing else', async () => {
+  await openDownloadCache('me', 'tiles', 100).set('a', {});
+  await openDownloadCache('other', 'meetups', 100).set('b', {});
+  await accountStorage('other').set('me', {});
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  await accountStorage('me').set('chat:unsent', {});
+  expect(await AsyncStorage.getAllKeys()).toEqual(['beongae:other:me', 'beongae:me:chat:unsent']);
+});
