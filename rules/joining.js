@@ -23,15 +23,17 @@ export const limitRefusal = (person) =>
 
 /**
  * Why `person` (shaped as `GET /api/me`) cannot take a seat, or null. What they cannot change
- * comes first, so that nobody verifies a neighborhood only to meet the next refusal.
+ * comes first, so that nobody waits for a seat or verifies only to meet the next refusal.
  */
 export function joinRefusal(meetup, person, now) {
   if (person.activeMeetupIds.includes(meetup.id)) return 'already_joined';
+  const status = statusOf(meetup, now);
   return (
-    STATUS_REFUSALS[statusOf(meetup, now)] ??
+    (status === 'full' ? null : STATUS_REFUSALS[status]) ??
     (person.status === 'active' ? null : 'suspended') ??
     (person.barredMeetupIds.includes(meetup.id) ? 'not_readmitted' : null) ??
     conditionRefusal(meetup, person) ??
+    STATUS_REFUSALS[status] ??
     venueRefusal(person.neighborhoods, venueOf(meetup), now) ??
     limitRefusal(person)
   );

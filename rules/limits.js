@@ -22,6 +22,7 @@ export const TEXT_LENGTH = {
   placeName: { min: 1, max: 60 },
   placeAddress: { min: 0, max: 200 },
   hostNote: { min: 0, max: 100 },
+  requestNote: { min: 0, max: 100 },
   message: { min: 1, max: 1000 },
   reportNote: { min: 0, max: 300 },
 };
@@ -42,6 +43,7 @@ export const START_LEAD_MS = { min: 15 * MINUTE_MS, max: 7 * DAY_MS };
 export const DURATION_MIN = { min: 30, max: 240 };
 export const PARTICIPANTS = { min: 2, max: 10 };
 export const MAX_ACTIVE_MEETUPS = 3;
+export const ALERTS_PER_DAY = 5;
 export const REMINDER_LEAD_MS = 30 * MINUTE_MS;
 export const CHAT_OPEN_AFTER_END_MS = 24 * HOUR_MS;
 

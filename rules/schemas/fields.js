@@ -21,6 +21,8 @@ export const text = (length) =>
 export const wholeNumber = ({ min, max }) => z.int().min(min).max(max);
 
 export const id = z.guid().toLowerCase();
+/** Made up by the sender, so that a retry is known for one. */
+export const clientId = z.string().regex(/^[!-~]{1,64}$/);
 export const instant = z.iso.datetime({ offset: true });
 export const dongCode = z.string().regex(/^\d{10}$/);
 export const latitude = z.number().min(-90).max(90);

@@ -8,7 +8,7 @@ import {
   PARTICIPANTS,
   TEXT_LENGTH,
 } from '../limits.js';
-import { instant, latitude, longitude, text, wholeNumber } from './fields.js';
+import { clientId, id, instant, latitude, longitude, text, wholeNumber } from './fields.js';
 
 export const venueFields = {
   placeName: text(TEXT_LENGTH.placeName),
@@ -33,7 +33,16 @@ const meetupFields = z.object({
 
 const agesInOrder = [areAgesInOrder, { path: ['maxAge'], error: 'ages_reversed' }];
 
-export const newMeetupSchema = meetupFields.refine(...agesInOrder);
+export const newMeetupSchema = meetupFields
+  .extend({
+    clientId: clientId.optional().describe('One meetup for each: sending it again edits that one'),
+    repeatOf: id.optional().describe('A past meetup of the caller, whose members are invited'),
+  })
+  .refine(...agesInOrder);
+
+export const joinRequestSchema = z.object({
+  note: text(TEXT_LENGTH.requestNote).optional().describe('For the host, if they must approve'),
+});
 
 export const meetupEditSchema = meetupFields
   .extend({ note: text(TEXT_LENGTH.hostNote) })

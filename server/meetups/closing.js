@@ -4,12 +4,12 @@ import { notify } from '../notifications/notify.js';
 import { updateMeetup } from './changes.js';
 import { lockHostedMeetup } from './locks.js';
 import { refuse } from './refusals.js';
-import { rejectPendingRequests } from './seats.js';
+import { endPendingRequests } from './seats.js';
 
 export async function cancelLockedMeetup(work, meetup) {
   const cancelled = await updateMeetup(work, meetup, { cancelledAt: new Date(work.now) });
   await postSystemLine(work, meetup.id, { event: 'cancelled' });
-  const requesters = await rejectPendingRequests(work, meetup);
+  const requesters = await endPendingRequests(work, meetup, 'rejected');
   const guests = meetup.memberIds.filter((id) => id !== meetup.hostId);
   await notify(work, [...guests, ...requesters], { kind: 'meetup_cancelled', meetupId: meetup.id });
   announceAccountChange(work, ...meetup.memberIds);

@@ -4,6 +4,7 @@ import { venueRefusal } from '../../rules/neighborhood.js';
 import { changesIn, startRefusal } from '../../rules/planning.js';
 import { insertMeetup } from './changes.js';
 import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
+import { editMeetup } from './edit.js';
 import { readEligibility } from './eligibility.js';
 import { lockActiveUser } from './locks.js';
 import { enforce, refuse } from './refusals.js';
@@ -19,25 +20,24 @@ const DEFAULTS = {
   approvalRequired: false,
 };
 
-/** A double tap or a retry sends the very same fields again. */
-async function findTwin(db, hostId, { activeMeetupIds }, input) {
-  if (activeMeetupIds.length === 0) return undefined;
-  const hosted = await db
-    .selectFrom('meetups')
-    .selectAll()
-    .where('id', 'in', activeMeetupIds)
-    .where('hostId', '=', hostId)
-    .execute();
-  return hosted.find((row) => Object.keys(changesIn(input, row)).length === 0);
+const differs = (input, meetup) => Object.keys(changesIn(input, meetup)).length > 0;
+
+/** Without a `clientId`, a double tap or a retry is known by its very same fields. */
+async function findEarlierTry(db, host, input, clientId) {
+  const hosted = db.selectFrom('meetups').selectAll().where('hostId', '=', host.id);
+  if (clientId) return hosted.where('clientId', '=', clientId).executeTakeFirst();
+  if (host.activeMeetupIds.length === 0) return undefined;
+  const rows = await hosted.where('id', 'in', host.activeMeetupIds).execute();
+  return rows.find((row) => !differs(input, row));
 }
 
 /** `fields` have passed `newMeetupSchema`. */
-export async function createMeetup(work, hostId, fields) {
+export async function createMeetup(work, hostId, { clientId, repeatOf, ...fields }) {
   const input = { ...DEFAULTS, ...fields };
   const { db, now } = work;
   const host = await readEligibility(db, await lockActiveUser(work, hostId), now);
-  const twin = await findTwin(db, hostId, host, input);
-  if (twin) return toMeetup(twin, now);
+  const earlier = await findEarlierTry(db, host, input, clientId);
+  if (earlier) return toMeetup(earlier, now);
 
   enforce(
     startRefusal(input.startAt, now) ??
@@ -51,9 +51,19 @@ export async function createMeetup(work, hostId, fields) {
     ...timeColumns(input, now),
     ...neighborhoodColumns(work, input, host.neighborhoods),
     hostId,
+    clientId,
     memberIds: [hostId],
     createdAt: new Date(now),
   });
   await admitToChat(work, meetup.id, hostId, 'created');
   return meetup;
+}
+
+/** A host who never got the answer may have typed more before saving again. */
+export async function createOrCatchUp({ inTransaction }, hostId, body) {
+  const meetup = await inTransaction((work) => createMeetup(work, hostId, body));
+  const { clientId, repeatOf, ...input } = { ...DEFAULTS, ...body };
+  if (!differs(input, meetup)) return meetup;
+  // Apart, since an edit may lock other users, and so must not start with the host's lock.
+  return inTransaction((work) => editMeetup(work, meetup.id, hostId, input));
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { joinRefusal } from '../../rules/joining.js';
-import { neighborhoodCovering } from '../../rules/neighborhood.js';
+import { isExpired, neighborhoodCovering } from '../../rules/neighborhood.js';
 import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
 import { readEligibility, readNeighborhoods } from './eligibility.js';
 import { refuse } from './refusals.js';
@@ -18,6 +18,8 @@ export async function readVisibleMeetup(db, meetupId, viewer) {
     .select([
       sql`(select state from participations
            where meetup_id = meetups.id and user_id = ${viewer.id})`.as('viewerState'),
+      sql`(select request_note from participations
+           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('requestNote'),
       sql`(select count(*) from participations
            where meetup_id = meetups.id and state = 'pending')`.as('pendingCount'),
       sql`array(select blocked_id from blocks
@@ -31,6 +33,13 @@ export async function readVisibleMeetup(db, meetupId, viewer) {
   return row;
 }
 
+/** The one that the meetup is in, or else the one on the host's profile. Never an expired one. */
+const neighborhoodToName = (neighborhoods, meetup, now) =>
+  neighborhoodCovering(neighborhoods, venueOf(meetup), now) ??
+  neighborhoods
+    .filter((one) => !isExpired(one, now))
+    .sort((a, b) => b.verifiedAt - a.verifiedAt)[0];
+
 export async function readMeetupDetail(db, meetupId, viewer, now) {
   const meetup = toMeetup(await readVisibleMeetup(db, meetupId, viewer), now);
   const [users, hostNeighborhoods] = await Promise.all([
@@ -43,8 +52,7 @@ export async function readMeetupDetail(db, meetupId, viewer, now) {
   ]);
   const userById = (id) => users.find((user) => user.id === id);
   const host = toPerson(userById(meetup.hostId));
-  const hostNeighborhood =
-    neighborhoodCovering(hostNeighborhoods, venueOf(meetup), now) ?? hostNeighborhoods[0];
+  const hostNeighborhood = neighborhoodToName(hostNeighborhoods, meetup, now);
   const isMember = meetup.memberIds.includes(viewer.id);
 
   return {
@@ -59,6 +67,7 @@ export async function readMeetupDetail(db, meetupId, viewer, now) {
         ? 'already_joined'
         : joinRefusal(meetup, await readEligibility(db, userById(viewer.id), now), now),
       blockedMemberIds: meetup.blockedMemberIds,
+      requestNote: meetup.requestNote ?? '',
     },
   };
 }

@@ -7,6 +7,7 @@ import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
 import { ageAndGender, readNeighborhoods } from './eligibility.js';
 import { lockHostedMeetup } from './locks.js';
 import { enforce, refuse } from './refusals.js';
+import { lockRequesters, settleRequests } from './requests.js';
 
 async function requireConditionsFitMembers({ db, now }, edited) {
   if (!areAgesInOrder(edited)) throw refuse('ages_reversed');
@@ -37,6 +38,7 @@ async function postNote(work, { id, hostId, note }) {
 
 /** `edit` has passed `meetupEditSchema`. */
 export async function editMeetup(work, meetupId, hostId, edit) {
+  if (edit.approvalRequired === false) await lockRequesters(work, meetupId, hostId);
   const meetup = await lockHostedMeetup(work, meetupId, hostId);
   const changes = changesIn(edit, meetup);
   const changed = (...fields) => fields.some((field) => field in changes);
@@ -63,5 +65,5 @@ export async function editMeetup(work, meetupId, hostId, edit) {
     await postSystemLine(work, meetupId, { event: 'place_changed', placeName: saved.placeName });
   }
   if (changed('note')) await postNote(work, saved);
-  return saved;
+  return changes.approvalRequired === false ? settleRequests(work, saved) : saved;
 }

@@ -1,39 +1,68 @@
 import { ageOn } from '../../rules/age.js';
+import { BARRED_STATES } from '../../rules/participation.js';
 import { standingOf } from '../../rules/standing.js';
 
-export const readNeighborhoods = (db, userId) =>
-  db.selectFrom('neighborhoods').selectAll().where('userId', '=', userId).orderBy('code').execute();
+const amongUsers = (userIds) => (eb) => eb('userId', '=', eb.fn.any(eb.val(userIds)));
+
+const selectNeighborhoods = (db, userIds) =>
+  db.selectFrom('neighborhoods').selectAll().where(amongUsers(userIds)).orderBy('code').execute();
+
+export const readNeighborhoods = (db, userId) => selectNeighborhoods(db, [userId]);
 
 export const ageAndGender = ({ birthDate, gender }, now) => ({
   age: ageOn(birthDate, now),
   gender,
 });
 
-/** The live meetups that a user is in, has asked to join, and may not join again. */
-export async function readMeetupIds(db, userId, now) {
-  const participations = await db
+function byUser(rows) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row.userId)) groups.set(row.userId, []);
+    groups.get(row.userId).push(row);
+  }
+  return (userId) => groups.get(userId) ?? [];
+}
+
+const readLiveParticipations = (db, userIds, now) =>
+  db
     .selectFrom('participations')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
-    .select(['meetupId', 'state'])
-    .where('userId', '=', userId)
+    .select(['userId', 'meetupId', 'state'])
+    .where(amongUsers(userIds))
     .where('endAt', '>', new Date(now))
     .where('cancelledAt', 'is', null)
     .where('hiddenAt', 'is', null)
     .execute();
+
+function toMeetupIds(participations) {
   const meetupIdsIn = (...states) =>
     participations.filter(({ state }) => states.includes(state)).map(({ meetupId }) => meetupId);
   return {
     activeMeetupIds: meetupIdsIn('joined'),
     pendingMeetupIds: meetupIdsIn('pending'),
-    barredMeetupIds: meetupIdsIn('rejected', 'removed'),
+    barredMeetupIds: meetupIdsIn(...BARRED_STATES),
   };
 }
 
-/** The person that `rules/joining.js` judges. The phone gets the same in `GET /api/me`. */
-export async function readEligibility(db, user, now) {
-  const [neighborhoods, meetupIds] = await Promise.all([
-    readNeighborhoods(db, user.id),
-    readMeetupIds(db, user.id, now),
+/** The live meetups that a user is in, has asked to join, and may not join again. */
+export const readMeetupIds = async (db, userId, now) =>
+  toMeetupIds(await readLiveParticipations(db, [userId], now));
+
+/** The people that `rules/joining.js` judges. The phone gets its own in `GET /api/me`. */
+export async function readEligibilities(db, users, now) {
+  const ids = users.map(({ id }) => id);
+  const [neighborhoodsOf, participationsOf] = await Promise.all([
+    selectNeighborhoods(db, ids).then(byUser),
+    readLiveParticipations(db, ids, now).then(byUser),
   ]);
-  return { ...ageAndGender(user, now), status: standingOf(user, now), neighborhoods, ...meetupIds };
+  return users.map((user) => ({
+    id: user.id,
+    ...ageAndGender(user, now),
+    status: standingOf(user, now),
+    neighborhoods: neighborhoodsOf(user.id),
+    ...toMeetupIds(participationsOf(user.id)),
+  }));
 }
+
+export const readEligibility = async (db, user, now) =>
+  (await readEligibilities(db, [user], now))[0];

@@ -1,15 +1,14 @@
 import { joinRefusal, STATUS_REFUSALS } from '../../rules/joining.js';
-import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
+import { removalRefusal } from '../../rules/participation.js';
 import { lockRows } from '../db/transactions.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
 import { lockHostedMeetup, requireHost } from './locks.js';
 import { enforce, refuse } from './refusals.js';
-import { endParticipation, readState, setRequestState, takeSeat } from './seats.js';
+import { grantRequest, readRequests } from './requests.js';
+import { endParticipation, readState, setRequestState } from './seats.js';
 
 // What a host does about guests. Each action is harmless when repeated.
-
-const MAX_REQUESTS_LISTED = 200;
 
 export async function listRequests(db, meetupId, hostId) {
   const meetup = await db
@@ -18,16 +17,7 @@ export async function listRequests(db, meetupId, hostId) {
     .where('id', '=', meetupId)
     .executeTakeFirst();
   requireHost(meetup, hostId);
-  const rows = await db
-    .selectFrom('participations')
-    .innerJoin('users', 'users.id', 'userId')
-    .select([...PERSON_COLUMNS, 'bio', 'updatedAt'])
-    .where('meetupId', '=', meetupId)
-    .where('state', '=', 'pending')
-    .orderBy('updatedAt')
-    .limit(MAX_REQUESTS_LISTED)
-    .execute();
-  return rows.map((row) => ({ ...toPerson(row), bio: row.bio, requestedAt: row.updatedAt }));
+  return readRequests(db, meetupId);
 }
 
 export async function approveRequest(work, meetupId, hostId, guestId) {
@@ -41,10 +31,7 @@ export async function approveRequest(work, meetupId, hostId, guestId) {
   // The guest's own reason (their age, a suspension) is not the host's to know.
   if (refusal) throw refuse(refusal === 'meetup_limit' ? 'guest_at_limit' : 'guest_cannot_join');
 
-  await takeSeat(work, meetup, guestId);
-  await notify(work, [guestId], { kind: 'request_approved', meetupId });
-  const otherGuests = meetup.memberIds.filter((id) => id !== hostId);
-  await notify(work, otherGuests, { kind: 'participant_joined', meetupId, actorId: guestId });
+  await grantRequest(work, meetup, guestId);
 }
 
 export async function rejectRequest(work, meetupId, hostId, guestId) {
@@ -62,5 +49,6 @@ export async function removeParticipant(work, meetupId, hostId, guestId) {
   const state = await readState(work.db, meetupId, guestId);
   if (state === 'removed') return;
   if (state !== 'joined') throw refuse('not_participant');
+  enforce(removalRefusal(meetup, work.now));
   await endParticipation(work, meetup, guestId, 'removed');
 }

@@ -4,7 +4,11 @@ import { personSchema } from '../accounts/publicProfile.js';
 import { done, idParams, listOf, timestamp } from '../http/schemas.js';
 import { approveRequest, listRequests, rejectRequest, removeParticipant } from './guests.js';
 
-const requestSchema = personSchema.extend({ bio: z.string(), requestedAt: timestamp });
+const requestSchema = personSchema.extend({
+  bio: z.string(),
+  note: z.string(),
+  requestedAt: timestamp,
+});
 const guestParams = idParams.extend({ userId: id });
 
 const ACTIONS = [

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { joinRefusal } from '../../rules/joining.js';
+import { participationIn } from '../../rules/participation.js';
 import { estrangedFrom } from '../auth/viewers.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
 import { lockActiveUser, lockMeetup } from './locks.js';
 import { enforce, refuse } from './refusals.js';
-import { endParticipation, readState, setRequestState, takeSeat } from './seats.js';
+import { endParticipation, readState, setRequestNote, setRequestState, takeSeat } from './seats.js';
 
 // Asked after the lock on the user, which a block takes too, so that none slips in between.
 async function areEstranged(db, userId, otherId) {
@@ -17,18 +17,21 @@ async function areEstranged(db, userId, otherId) {
   return estranged;
 }
 
-/** Takes a seat, or asks the host for one. Doing it twice changes nothing. */
-export async function joinMeetup(work, meetupId, userId) {
+/** Takes a seat, or asks the host for one. Doing it twice changes only the request's `note`. */
+export async function joinMeetup(work, meetupId, userId, request) {
+  const note = request?.note;
   const user = await lockActiveUser(work, userId);
   const meetup = await lockMeetup(work, meetupId);
   if (meetup.memberIds.includes(userId)) return;
   if (await areEstranged(work.db, userId, meetup.hostId)) throw refuse('meetup_unavailable');
   const person = await readEligibility(work.db, user, work.now);
-  if (meetup.approvalRequired && person.pendingMeetupIds.includes(meetupId)) return;
-  enforce(joinRefusal(meetup, person, work.now));
+  const { role, refusal } = participationIn(meetup, person, work.now);
+  enforce(refusal);
 
-  if (meetup.approvalRequired) {
-    await setRequestState(work, meetup, userId, 'pending');
+  if (role === 'waiting') {
+    if (note !== undefined) await setRequestNote(work, meetup, userId, note);
+  } else if (meetup.approvalRequired) {
+    await setRequestState(work, meetup, userId, 'pending', note);
     await notify(work, [meetup.hostId], { kind: 'join_requested', meetupId, actorId: userId });
   } else {
     await takeSeat(work, meetup, userId);

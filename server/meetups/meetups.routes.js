@@ -1,7 +1,11 @@
-import { meetupEditSchema, newMeetupSchema } from '../../rules/schemas/meetup.js';
+import {
+  joinRequestSchema,
+  meetupEditSchema,
+  newMeetupSchema,
+} from '../../rules/schemas/meetup.js';
 import { done, idParams } from '../http/schemas.js';
 import { cancelMeetup } from './closing.js';
-import { createMeetup } from './create.js';
+import { createOrCatchUp } from './create.js';
 import { readMeetupDetail } from './detail.js';
 import { editMeetup } from './edit.js';
 import { joinMeetup, leaveMeetup } from './join.js';
@@ -9,8 +13,10 @@ import { meetupDetailSchema } from './shapes.js';
 
 const response = { 200: meetupDetailSchema };
 
+const joinBody = joinRequestSchema.nullish();
+
 const ACTIONS = [
-  ['POST', '/join', 'active', 'Take a seat, or ask the host for one', joinMeetup],
+  ['POST', '/join', 'active', 'Take a seat, or ask the host for one', joinMeetup, joinBody],
   ['POST', '/cancel', 'member', 'Cancel a meetup that you host', cancelMeetup],
   ['PATCH', '', 'active', 'Edit a meetup that you host', editMeetup, meetupEditSchema],
 ];
@@ -29,7 +35,7 @@ export default async function meetupRoutes(api) {
     },
     async ({ viewer, body }) => {
       await spendCreate(viewer.id);
-      const { id } = await inTransaction((work) => createMeetup(work, viewer.id, body));
+      const { id } = await createOrCatchUp(api.services, viewer.id, body);
       return detailFor(viewer, id);
     }
   );

@@ -1,32 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { meetupScene, pathOf } from '../testing/meetupScene.js';
 import { MANGWON, meetupInput } from '../testing/people.js';
-import { startTestServer } from '../testing/startTestServer.js';
 
-let server;
-before(async () => (server = await startTestServer()));
-after(() => server.close());
-
-const people = (count, options) =>
-  Promise.all(Array.from({ length: count }, () => server.person(options)));
-const fromNow = (ms) => new Date(server.clock.now() + ms).toISOString();
-const pathOf = (meetup, suffix = '') => `/api/meetups/${meetup.id}${suffix}`;
-const joinRefusal = (person, meetup) => person.refusalOf('POST', pathOf(meetup, '/join'));
-const createRefusal = (person, overrides) =>
-  person.refusalOf('POST', '/api/meetups', meetupInput(server.clock.now(), overrides));
-
-const column = async (table, name, where) =>
-  (
-    await server.db
-      .selectFrom(table)
-      .select(name)
-      .where((eb) => eb.and(where))
-      .execute()
-  ).map((row) => row[name]);
-const notified = (person) => column('notifications', 'kind', { userId: person.id });
-const chatEvents = async (meetup) =>
-  (await column('messages', 'data', { meetupId: meetup.id })).map(({ event }) => event).sort();
+const { server, people, fromNow, createRefusal, notified, chatEvents } = await meetupScene();
 
 describe('hosting', () => {
   test('a new meetup is open, with its host in the first seat and no private field', async () => {
@@ -54,6 +32,38 @@ describe('hosting', () => {
     const startAt = fromNow(HOUR_MS);
     await host.host({ startAt, approvalRequired: true });
     assert.equal((await host.host({ startAt })).approvalRequired, false);
+  });
+
+  test('a save that is sent again under its clientId is one meetup, as last typed', async () => {
+    const [host, other] = await people(2);
+    const input = { startAt: fromNow(HOUR_MS), clientId: 'form-1' };
+    const [first] = await Promise.all([host.host({ ...input, minAge: 20 }), other.host(input)]);
+    const [second] = await Promise.all(
+      [1, 2].map(() => host.host({ ...input, description: '2층' }))
+    );
+    assert.deepEqual([second.id, second.description, second.minAge], [first.id, '2층', null]);
+    const found = async (id) => (await host.get(`/api/me/meetups?clientId=${id}`)).items;
+    assert.deepEqual([(await found('form-1'))[0].id, await found('form-2')], [first.id, []]);
+    const twin = await host.host({ ...input, description: '2층', clientId: 'form-2' });
+    assert.notEqual(twin.id, first.id);
+    await host.post(pathOf(first, '/cancel'));
+    assert.equal(await createRefusal(host, input), 'meetup_cancelled');
+  });
+
+  test("the detail names only an unexpired neighborhood of the host's", async () => {
+    const farAway = { ...MANGWON, code: '1100000000', name: '먼동', centerLat: 37.7 };
+    const [host, viewer] = await people(2, { neighborhoods: [MANGWON, farAway] });
+    const meetup = await host.host();
+    const named = [];
+    for (const { code } of [MANGWON, farAway, { code: '' }]) {
+      named.push((await viewer.get(pathOf(meetup))).host.neighborhoodName);
+      await server.db
+        .updateTable('neighborhoods')
+        .set({ expiresAt: new Date(server.clock.now()) })
+        .where((eb) => eb.and({ userId: host.id, code }))
+        .execute();
+    }
+    assert.deepEqual(named, [MANGWON.name, '먼동', null]);
   });
 
   test('each rule of a new meetup has its own refusal', async () => {
@@ -125,85 +135,5 @@ describe('editing', () => {
     assert.equal((await outsider.get(pathOf(meetup))).note, '');
     server.clock.advance(HOUR_MS);
     assert.equal(await host.refusalOf('PATCH', pathOf(meetup), { note: '끝' }), 'meetup_ended');
-  });
-});
-
-describe('joining', () => {
-  test('the last seat fills the meetup, and leaving opens it again', async () => {
-    const [host, guest, third] = await people(3);
-    const meetup = await host.host({ maxParticipants: 2 });
-    await guest.join(meetup);
-    assert.equal((await guest.join(meetup)).status, 'full');
-    assert.equal(await joinRefusal(third, meetup), 'meetup_full');
-    assert.equal(await host.refusalOf('POST', pathOf(meetup, '/leave')), 'host_cannot_leave');
-    await guest.post(pathOf(meetup, '/leave'));
-    assert.equal((await third.get(pathOf(meetup))).status, 'open');
-    assert.equal((await guest.join(meetup)).viewer.state, 'joined');
-    assert.deepEqual(await notified(host), ['participant_joined', 'participant_joined']);
-  });
-
-  test('the detail gives the reason that a join would be refused with', async () => {
-    const host = await server.person({ gender: 'f' });
-    const meetup = await host.host({ genderLimit: 'f', maxAge: 45 });
-    const farAway = { ...MANGWON, centerLat: MANGWON.centerLat + 0.05 };
-    for (const [options, code] of [
-      [{ gender: 'none' }, 'gender_condition'],
-      [{ gender: 'f', birthDate: '1960-01-01' }, 'age_condition'],
-      [{ gender: 'f', neighborhoods: [farAway] }, 'venue_too_far'],
-    ]) {
-      const person = await server.person(options);
-      assert.equal((await person.get(pathOf(meetup))).viewer.joinRefusal, code);
-      assert.equal(await joinRefusal(person, meetup), code);
-    }
-  });
-
-  test('someone removed or rejected cannot come back', async () => {
-    const [host, removed, rejected] = await people(3);
-    const meetup = await host.host({ approvalRequired: true });
-    await Promise.all([removed.join(meetup), rejected.join(meetup)]);
-    assert.equal((await host.get(pathOf(meetup, '/requests'))).items.length, 2);
-    await host.post(pathOf(meetup, `/requests/${removed.id}/approve`));
-    await host.post(pathOf(meetup, `/requests/${rejected.id}/reject`));
-    await host.delete(pathOf(meetup, `/participants/${removed.id}`));
-    for (const person of [removed, rejected]) {
-      await person.post(pathOf(meetup, '/leave'));
-      assert.equal(await joinRefusal(person, meetup), 'not_readmitted');
-    }
-    assert.deepEqual(await chatEvents(meetup), ['created', 'joined', 'left']);
-  });
-
-  test('a request does not count toward the limit, but its approval does', async () => {
-    const [host, guest] = await people(2);
-    const meetup = await host.host({ approvalRequired: true });
-    await guest.join(meetup);
-    for (const title of ['모임 하나', '모임 둘째', '모임 셋째']) await guest.host({ title });
-    const approve = pathOf(meetup, `/requests/${guest.id}/approve`);
-    assert.equal(await host.refusalOf('POST', approve), 'guest_at_limit');
-  });
-
-  test('members are reminded once, and requests lapse at the start', async () => {
-    const [host, requester, latecomer] = await people(3);
-    const meetup = await host.host({ approvalRequired: true });
-    await requester.join(meetup);
-    for (let round = 0; round < 2; round += 1) {
-      server.clock.advance(31 * MINUTE_MS);
-      await Promise.all([server.runJobs(), server.runJobs()]);
-    }
-    assert.deepEqual((await notified(host)).sort(), ['join_requested', 'meetup_reminder']);
-    assert.deepEqual(await notified(requester), ['request_rejected']);
-    assert.equal(await joinRefusal(latecomer, meetup), 'meetup_started');
-  });
-
-  test('my meetups are split into hosted and joined', async () => {
-    const [host, guest] = await people(2);
-    const [joined, hosted] = [await host.host(), await guest.host()];
-    await guest.join(joined);
-    for (const [role, meetup] of Object.entries({ hosted, joined })) {
-      const { items } = await guest.get(`/api/me/meetups?role=${role}`);
-      assert.deepEqual(
-        items.map(({ id }) => id),
-        [meetup.id]
-      );
-    }
   });
 });

@@ -1,7 +1,39 @@
+import { sql } from 'kysely';
 import * as z from 'zod';
+import { PAGE_SIZE } from '../../rules/limits.js';
+import { clientId } from '../../rules/schemas/fields.js';
+import { toPage } from '../http/paging.js';
 import { listOf } from '../http/schemas.js';
-import { meetupCursor, readMeetupPage } from './paging.js';
+import { meetupCursor } from './paging.js';
 import { meetupItemSchema, toMeetupItem } from './shapes.js';
+
+// One number to sort and page by. Counting the past down from far ahead puts it last, latest first.
+const rankAt = (now) => sql`floor(1000 * case
+  when cancelled_at is null and end_at > ${new Date(now)} then extract(epoch from start_at)
+  else 1e10 - extract(epoch from least(end_at, cancelled_at)) end)::float8`;
+
+async function readMyMeetups(db, userId, { role, clientId, cursor }, now) {
+  const found = await db
+    .selectFrom('participations')
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .selectAll('meetups')
+    .select(['state', rankAt(now).as('rank')])
+    .where('userId', '=', userId)
+    .where('state', 'in', ['joined', 'pending'])
+    .where('hiddenAt', 'is', null)
+    .$if(Boolean(role), (all) => all.where('hostId', role === 'hosted' ? '=' : '!=', userId))
+    .$if(Boolean(clientId), (all) => all.where((eb) => eb.and({ hostId: userId, clientId })))
+    .$if(Boolean(cursor), (all) =>
+      all.where(sql`(${rankAt(now)}, meetups.id) > (${cursor[0]}, ${cursor[1]})`)
+    )
+    .orderBy('rank')
+    .orderBy('meetups.id')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const { rows, next } = toPage(found, PAGE_SIZE, (row) => [row.rank, row.id]);
+  const toItem = (row) => ({ ...toMeetupItem(row, now), pending: row.state === 'pending' });
+  return { items: rows.map(toItem), next };
+}
 
 export default async function myMeetupRoutes(api) {
   const { db, clock } = api.services;
@@ -10,33 +42,17 @@ export default async function myMeetupRoutes(api) {
     '/api/me/meetups',
     {
       schema: {
-        summary:
-          'The meetups that the caller hosts, has joined or asks to join, latest start first',
+        summary: 'The meetups that the caller hosts, has joined or asks to join',
+        description:
+          'Those still to end, soonest first; then the ended and cancelled, latest first',
         querystring: z.object({
           role: z.enum(['hosted', 'joined']).optional(),
+          clientId: clientId.optional().describe('Finds out whether a save with it arrived'),
           cursor: meetupCursor,
         }),
         response: { 200: listOf(meetupItemSchema.extend({ pending: z.boolean() })) },
       },
     },
-    async ({ viewer, query: { role, cursor } }) => {
-      const mine = db
-        .selectFrom('participations')
-        .innerJoin('meetups', 'meetups.id', 'meetupId')
-        .selectAll('meetups')
-        .where('userId', '=', viewer.id)
-        .select('state')
-        .where('state', 'in', ['joined', 'pending'])
-        .where('hiddenAt', 'is', null)
-        .$if(Boolean(role), (all) =>
-          all.where('hostId', role === 'hosted' ? '=' : '!=', viewer.id)
-        );
-      const { rows, next } = await readMeetupPage(mine, cursor, 'desc');
-      const toItem = (row) => ({
-        ...toMeetupItem(row, clock.now()),
-        pending: row.state === 'pending',
-      });
-      return { items: rows.map(toItem), next };
-    }
+    ({ viewer, query }) => readMyMeetups(db, viewer.id, query, clock.now())
   );
 }

@@ -6,15 +6,14 @@ import { cursorOf, cursorTime, toPage } from '../http/paging.js';
 /** A meetup's place in a list is `[start, id]`, so a page can break inside a tie. */
 export const meetupCursor = cursorOf(cursorTime, id);
 
-/** One page of `query`'s meetups by start time, `asc` or `desc`, as `{ rows, next }`. */
-export async function readMeetupPage(query, cursor, direction = 'asc') {
-  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+/** One page of `query`'s meetups by start time, as `{ rows, next }`. */
+export async function readMeetupPage(query, cursor) {
   const found = await query
     .$if(Boolean(cursor), (page) =>
-      page.where(sql`(start_at, meetups.id) ${beyond} (${new Date(cursor[0])}, ${cursor[1]})`)
+      page.where(sql`(start_at, meetups.id) > (${new Date(cursor[0])}, ${cursor[1]})`)
     )
-    .orderBy('startAt', direction)
-    .orderBy('meetups.id', direction)
+    .orderBy('startAt')
+    .orderBy('meetups.id')
     .limit(PAGE_SIZE + 1)
     .execute();
   return toPage(found, PAGE_SIZE, (row) => [row.startAt, row.id]);

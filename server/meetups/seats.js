@@ -15,7 +15,7 @@ export async function readState(db, meetupId, userId) {
 }
 
 async function writeParticipation(work, meetupId, userId, columns) {
-  const values = { ...columns, updatedAt: new Date(work.now) };
+  const values = { requestNote: '', ...columns, updatedAt: new Date(work.now) };
   await work.db
     .insertInto('participations')
     .values({ meetupId, userId, ...values })
@@ -25,8 +25,19 @@ async function writeParticipation(work, meetupId, userId, columns) {
 }
 
 /** For a state that holds no seat, before or after. */
-export async function setRequestState(work, meetup, userId, state) {
-  await writeParticipation(work, meetup.id, userId, { state });
+export async function setRequestState(work, meetup, userId, state, requestNote = '') {
+  await writeParticipation(work, meetup.id, userId, { state, requestNote });
+  announceTouched(work, meetup);
+}
+
+/** Leaves the request's place in the order as it is. */
+export async function setRequestNote(work, meetup, userId, requestNote) {
+  await work.db
+    .updateTable('participations')
+    .set({ requestNote })
+    .where('meetupId', '=', meetup.id)
+    .where('userId', '=', userId)
+    .execute();
   announceTouched(work, meetup);
 }
 
@@ -41,8 +52,9 @@ export async function admitToChat(work, meetupId, userId, event) {
 }
 
 export async function takeSeat(work, meetup, userId) {
-  await updateMeetup(work, meetup, { memberIds: [...meetup.memberIds, userId] });
+  const seated = await updateMeetup(work, meetup, { memberIds: [...meetup.memberIds, userId] });
   await admitToChat(work, meetup.id, userId, 'joined');
+  return seated;
 }
 
 /** Ends a seat or a request. In the chat, a removal reads as leaving. */
@@ -59,11 +71,11 @@ export async function endParticipation(work, meetup, userId, state) {
   work.afterCommit(() => work.realtime.emitTo([userId], 'room:left', { meetupId: meetup.id }));
 }
 
-/** Rejects whatever is still pending, and returns who had asked. */
-export async function rejectPendingRequests(work, meetup) {
+/** Ends whatever is still pending, and returns who had asked. */
+export async function endPendingRequests(work, meetup, state) {
   const requests = await work.db
     .updateTable('participations')
-    .set({ state: 'rejected', updatedAt: new Date(work.now) })
+    .set({ state, requestNote: '', updatedAt: new Date(work.now) })
     .where('meetupId', '=', meetup.id)
     .where('state', '=', 'pending')
     .returning('userId')

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CATEGORIES, GENDER_LIMITS } from '../../rules/limits.js';
 import { MEETUP_STATUSES, statusOf } from '../../rules/meetupStatus.js';
+import { PARTICIPATION_STATES } from '../../rules/participation.js';
 import { id } from '../../rules/schemas/fields.js';
 import { personSchema } from '../accounts/publicProfile.js';
 import { timestamp } from '../http/schemas.js';
@@ -37,9 +38,10 @@ export const meetupDetailSchema = meetupItemSchema.extend({
   participants: z.array(personSchema),
   pendingCount: z.int().describe('0 for anyone but the host'),
   viewer: z.object({
-    state: z.enum(['pending', 'joined', 'rejected', 'left', 'removed']).nullable(),
+    state: z.enum(PARTICIPATION_STATES).nullable(),
     joinRefusal: z.string().nullable(),
     blockedMemberIds: z.array(id),
+    requestNote: z.string().describe('What a pending request says to the host'),
   }),
 });
 

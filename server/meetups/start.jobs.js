@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { REMINDER_LEAD_MS } from '../../rules/limits.js';
 import { notify } from '../notifications/notify.js';
 import { announceTouched } from './changes.js';
-import { rejectPendingRequests } from './seats.js';
+import { endPendingRequests } from './seats.js';
 
 const EVERY_MS = 5000;
 const BATCH = 50;
@@ -21,7 +21,7 @@ async function rejectUnansweredRequests(work) {
     .where('startAt', '<=', new Date(work.now))
     .execute();
   for (const meetup of meetups) {
-    const requesters = await rejectPendingRequests(work, meetup);
+    const requesters = await endPendingRequests(work, meetup, 'rejected');
     await notify(work, requesters, { kind: 'request_rejected', meetupId: meetup.id });
     announceTouched(work, meetup);
   }
