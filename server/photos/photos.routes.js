@@ -1,19 +1,19 @@
 import { meSchema, readMe } from '../accounts/me.js';
 import { lockOwnAccount } from '../accounts/users.js';
-import { sendError } from '../http/errors.js';
 import { idParams } from '../http/schemas.js';
 import { readPhoto, setPhoto } from './photos.js';
-import { MAX_UPLOAD_BYTES, refusePhoto, toPortrait } from './portrait.js';
+import { readPicture, squareOf } from './pictures.js';
+import { refusePhoto } from './refusals.js';
+import { acceptUploads } from './uploads.js';
 
 const UPLOADS_PER_USER = { count: 20, perSeconds: 3600 };
+const PORTRAIT = squareOf(512);
 
 export default async function photoRoutes(api) {
   const { services } = api;
   const spendUpload = services.defineLimit('photo', UPLOADS_PER_USER);
 
-  // Phones label a picked file wrongly or not at all, so only its bytes say what it is.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => body);
+  acceptUploads(api);
 
   async function changePhoto(userId, jpeg) {
     await services.inTransaction(async (work) => {
@@ -27,16 +27,16 @@ export default async function photoRoutes(api) {
     '/api/me/photo',
     {
       config: { access: 'active' },
-      bodyLimit: MAX_UPLOAD_BYTES,
-      onRequest: async ({ viewer }) => void (await spendUpload(viewer.id)),
-      errorHandler: (error, ...exchange) =>
-        sendError(error.statusCode === 413 ? refusePhoto('photo_too_large') : error, ...exchange),
       schema: {
         summary: "Set the profile photo. The body is the picture's bytes, at most 10 MB",
         response: { 200: meSchema },
       },
     },
-    async ({ viewer, body }) => changePhoto(viewer.id, await toPortrait(body))
+    async (request) => {
+      await spendUpload(request.viewer.id);
+      const { jpeg } = await readPicture(request, PORTRAIT);
+      return changePhoto(request.viewer.id, jpeg);
+    }
   );
 
   api.delete(

@@ -1,0 +1,48 @@
+// A program: `reencode.js FILE SIZE_AS_JSON` sends its parent `{ picture }` or `{ refusal }`.
+import sharp from 'sharp';
+
+const MAX_PIXELS = 64 * 2 ** 20;
+const MAX_SIDE_PX = 16_384;
+const MAX_DECODER_BYTES = 100 * 2 ** 20;
+
+const bytesPerPixel = ({ channels, depth }) => channels * (depth === 'uchar' ? 1 : 2);
+// Resizing keeps about this many rows of its input, in several copies.
+const STREAMED_ROWS = 2000;
+
+// What each decoder holds in memory, as measured. Only a plain JPEG or PNG is read row by row.
+const DECODER_BYTES = {
+  jpeg: ({ width, height, channels, isProgressive }) =>
+    isProgressive ? width * height * channels * 2 : 0,
+  png: (header) =>
+    header.width *
+    (Math.min(header.height, STREAMED_ROWS) + (header.isProgressive ? header.height : 0)) *
+    bytesPerPixel(header),
+  webp: ({ width, height }) => width * height * 6,
+  gif: ({ width, height }) => width * height * 10,
+  heif: (header) => header.width * header.height * (header.depth === 'uchar' ? 24 : 40),
+};
+
+async function reencode(file, size) {
+  const picture = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const header = await picture.metadata();
+  const { format, width, height } = header;
+  if (!DECODER_BYTES[format]) return { refusal: 'not_an_image' };
+  if (
+    width * height > MAX_PIXELS ||
+    Math.max(width, height) > MAX_SIDE_PX ||
+    DECODER_BYTES[format](header) > MAX_DECODER_BYTES
+  ) {
+    return { refusal: 'photo_too_large' };
+  }
+  const { data, info } = await picture
+    .resize(size)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true });
+  return { picture: { jpeg: data, width: info.width, height: info.height } };
+}
+
+sharp.cache(false);
+sharp.concurrency(1);
+const [file, size] = process.argv.slice(2);
+process.send(await reencode(file, JSON.parse(size)).catch(() => ({ refusal: 'not_an_image' })));
