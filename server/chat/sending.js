@@ -2,6 +2,7 @@ import { requireAccess } from '../auth/access.js';
 import { findEarlierTry } from './messages.js';
 import { requireSeat, requireWritable } from './membership.js';
 import { toMessage } from './shapes.js';
+import { createTextStore } from './storeTexts.js';
 import { createTextBatches } from './textBatches.js';
 
 const MAX_TRIES = 3;
@@ -9,7 +10,7 @@ const MAX_TRIES = 3;
 /** `sendText(claims, { meetupId, text, clientId })` stores, announces and returns a message. */
 export function createTextSender(services) {
   const { db, clock, authorize, realtime } = services;
-  const store = createTextBatches(services);
+  const store = createTextBatches(createTextStore(services));
 
   /**
    * The batch only says no. This finds the earlier try, or throws the reason. It returns null when
@@ -31,7 +32,7 @@ export function createTextSender(services) {
   }
 
   return async (claims, { meetupId, text, clientId }) => {
-    const send = { meetupId, senderId: claims.sub, clientId, text };
+    const send = { meetupId, senderId: claims.sub, sessionId: claims.sid, clientId, text };
     for (let tries = 0; tries < MAX_TRIES; tries++) {
       const stored = await store(send);
       if (stored) {

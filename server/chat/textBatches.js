@@ -1,94 +1,133 @@
-import { CompiledQuery } from 'kysely';
-import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
-import { tooManyRequests } from '../runtime/rateLimits.js';
-import { newMessageId } from './messages.js';
+import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
 
 const MAX_BATCH = 200;
 const MAX_WAITING = 10_000;
-const STORE = 'select store_texts($1::text::json, $2, $3, $4) as outcomes';
+// A batch that takes this long no longer keeps the next one waiting, unless several are stuck.
+const SLOW_BATCH_MS = 250;
+const MAX_RUNNING = 4;
+const MAX_LOCKED_PAUSE_MS = 100;
 
-// Bad data, a broken constraint, a deadlock or a room that stays locked: what one send can bring on its batch.
+// Bad data, a broken constraint, a deadlock or a lock: what one send can bring on its batch.
 const mayBeOneSendsFault = (error) => /^(22|23|40|55P03)/.test(error.code);
 
 /**
- * `store({ meetupId, senderId, clientId, text })` resolves, once committed, to
- * `{ message, recipients }`, or to null for a send that is refused or already stored.
+ * `store(send)` resolves, once committed, to that send's result from `storeTexts`.
  *
- * Sends that arrive while a batch is in the database share the next round trip and commit. One
- * batch runs at a time, which keeps each sender's order.
+ * Sends that arrive while a batch is in the database share the next round trip and commit. Each
+ * room has a queue of its own and is in one batch at a time, which keeps its order. A room that is
+ * locked waits here, holding neither a connection nor another room.
  */
-export function createTextBatches({ db, clock }) {
-  const plainDb = db.withoutPlugins();
-  const waiting = [];
-  let running = false;
+export function createTextBatches(storeTexts) {
+  const rooms = new Map();
+  const readyRooms = new Set();
+  let waitingCount = 0;
+  let runningCount = 0;
+  // The batch that the next one waits for.
+  let current = null;
+  let isScheduled = false;
 
-  async function commit(batch) {
-    const now = clock.now();
-    const sentAt = new Date(now).toISOString();
-    const sends = batch.map(({ send }, position) => ({ position, id: newMessageId(now), ...send }));
-    const { rows } = await plainDb.executeQuery(
-      CompiledQuery.raw(STORE, [
-        JSON.stringify(sends),
-        sends.map(({ meetupId }) => meetupId),
-        sentAt,
-        new Date(now - CHAT_OPEN_AFTER_END_MS).toISOString(),
-      ])
-    );
-    const results = batch.map(() => null);
-    for (const [position, seq, recipients] of rows[0].outcomes) {
-      const { id, meetupId, senderId, clientId, text } = sends[position];
-      const message = {
-        id,
-        meetupId,
-        seq,
-        changeSeq: seq,
-        kind: 'text',
-        senderId,
-        clientId,
-        text,
-        data: null,
-        hidden: false,
-        sentAt,
-      };
-      results[position] = { message, recipients };
-    }
-    // Announcing waits a turn, so that the database works on the next batch meanwhile.
-    setImmediate(() => batch.forEach(({ resolve }, position) => resolve(results[position])));
+  function schedule() {
+    if (isScheduled || current) return;
+    isScheduled = true;
+    setImmediate(() => {
+      isScheduled = false;
+      startBatch();
+    });
   }
 
-  async function settle(batch) {
+  /** Puts a room back in line, less the sends that have waited too long. */
+  function release(room) {
+    const cutoff = performance.now() - PATIENCE_MS;
+    while (room.queue[0]?.arrivedAt < cutoff) room.queue.shift().reject(serverBusy());
+    if (room.queue.length > 0) readyRooms.add(room);
+    else rooms.delete(room.id);
+  }
+
+  function releaseLater(room) {
+    room.pauseMs = Math.min(room.pauseMs * 2 || 1, MAX_LOCKED_PAUSE_MS);
+    setTimeout(() => {
+      release(room);
+      schedule();
+    }, room.pauseMs);
+  }
+
+  /** A repeat waits for the next batch, where it finds the first one stored. A suspect goes alone. */
+  function takeBatch() {
+    const batch = [];
+    const keys = new Set();
+    for (const room of readyRooms) {
+      while (room.queue.length > 0) {
+        const [{ send, isSuspect }] = room.queue;
+        const key = send.senderId + send.clientId;
+        if (keys.has(key) || (isSuspect && batch.length > 0)) break;
+        keys.add(key);
+        readyRooms.delete(room);
+        batch.push(room.queue.shift());
+        if (isSuspect || batch.length === MAX_BATCH) return batch;
+      }
+    }
+    return batch;
+  }
+
+  const putBack = (entries) => entries.toReversed().forEach((one) => one.room.queue.unshift(one));
+
+  /** Resolves to the rooms that were locked. */
+  async function commit(batch) {
     try {
-      await commit(batch);
+      const { results, lockedRoomIds } = await storeTexts(batch.map(({ send }) => send));
+      const isLocked = ({ room }) => lockedRoomIds.includes(room.id);
+      putBack(batch.filter(isLocked));
+      // Announcing waits a turn, so that the database works on the next batch meanwhile.
+      setImmediate(() => batch.forEach((one, at) => isLocked(one) || one.resolve(results[at])));
+      return lockedRoomIds;
     } catch (error) {
       if (batch.length > 1 && mayBeOneSendsFault(error)) {
-        for (const one of batch) await settle([one]);
+        putBack(batch.map((one) => ({ ...one, isSuspect: true })));
       } else {
         batch.forEach(({ reject }) => reject(error));
       }
+      return [];
     }
   }
 
-  /** A repeat starts the next batch, where it finds the first one stored. */
-  function takeBatch() {
-    const keys = new Set();
-    for (const { send } of waiting) {
-      const key = send.senderId + send.clientId;
-      if (keys.size === MAX_BATCH || keys.has(key)) break;
-      keys.add(key);
+  async function startBatch() {
+    if (current || runningCount === MAX_RUNNING || readyRooms.size === 0) return;
+    const batch = (current = takeBatch());
+    function letNextStart() {
+      if (current === batch) current = null;
+      startBatch();
     }
-    return waiting.splice(0, keys.size);
+    runningCount += 1;
+    const slowTimer = setTimeout(letNextStart, SLOW_BATCH_MS);
+    const lockedRoomIds = await commit(batch);
+    clearTimeout(slowTimer);
+    runningCount -= 1;
+    for (const room of new Set(batch.map((one) => one.room))) {
+      if (lockedRoomIds.includes(room.id)) releaseLater(room);
+      else release(room);
+    }
+    letNextStart();
   }
 
-  async function run() {
-    while (waiting.length > 0) await settle(takeBatch());
-    running = false;
+  function roomOf(id) {
+    if (!rooms.has(id)) {
+      rooms.set(id, { id, queue: [], pauseMs: 0 });
+      readyRooms.add(rooms.get(id));
+    }
+    return rooms.get(id);
   }
 
-  return (send) =>
-    new Promise((resolve, reject) => {
-      if (waiting.length >= MAX_WAITING) throw tooManyRequests(1000);
-      waiting.push({ send, resolve, reject });
-      if (!running) setImmediate(run);
-      running = true;
-    });
+  return async (send) => {
+    if (waitingCount >= MAX_WAITING) throw serverBusy();
+    waitingCount += 1;
+    try {
+      return await new Promise((resolve, reject) => {
+        const room = roomOf(send.meetupId);
+        room.queue.push({ send, room, resolve, reject, arrivedAt: performance.now() });
+        schedule();
+      });
+    } finally {
+      waitingCount -= 1;
+    }
+  };
 }

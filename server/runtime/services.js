@@ -3,6 +3,7 @@ import { createTokens } from '../auth/tokens.js';
 import { createAuthorizer } from '../auth/viewers.js';
 import { createAtlas } from '../boundaries/atlas.js';
 import { keepFirstFact } from '../db/facts.js';
+import { installFunctions } from '../db/functions.js';
 import { createTransactionRunner } from '../db/transactions.js';
 import { createRealtime } from '../realtime/realtime.js';
 import { createJobs } from './jobs.js';
@@ -13,9 +14,10 @@ import { connectRedis } from './redis.js';
 export async function createServices({ settings, db, clock, log }) {
   const secret =
     settings.secret ?? (await keepFirstFact(db, 'secret', randomBytes(32).toString('hex')));
+  const functions = await installFunctions(db);
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
-  const services = { settings, db, clock, log, secret, redis };
+  const services = { settings, db, clock, log, secret, functions, redis };
   services.tokens = createTokens(services);
   services.authorize = createAuthorizer(services);
   services.defineLimit = createLimitDefiner(settings, redis);
