@@ -23,6 +23,7 @@ export const TEXT_LENGTH = {
   placeAddress: { min: 0, max: 200 },
   hostNote: { min: 0, max: 100 },
   requestNote: { min: 0, max: 100 },
+  cancelReason: { min: 0, max: 100 },
   message: { min: 1, max: 1000 },
   reportNote: { min: 0, max: 300 },
 };

@@ -44,6 +44,10 @@ export const joinRequestSchema = z.object({
   note: text(TEXT_LENGTH.requestNote).optional().describe('For the host, if they must approve'),
 });
 
+export const cancellationSchema = z.object({
+  reason: text(TEXT_LENGTH.cancelReason).optional().describe('For guests and requesters'),
+});
+
 export const meetupEditSchema = meetupFields
   .extend({ note: text(TEXT_LENGTH.hostNote) })
   .partial()

@@ -41,6 +41,7 @@ export default async function accountRoutes(api) {
         body: profileEditSchema.extend({
           birthDate: profileSchema.shape.birthDate.optional().describe('Refused if it differs'),
           notificationSettings: notificationSettingsSchema.partial().optional(),
+          language: meSchema.shape.language.optional(),
         }),
         response,
       },

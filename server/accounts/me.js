@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { GENDERS } from '../../rules/limits.js';
-import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
+import { LANGUAGES, NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { id } from '../../rules/schemas/fields.js';
 import { requireAccess } from '../auth/access.js';
 import { timestamp } from '../http/schemas.js';
@@ -25,6 +25,7 @@ export const meSchema = personSchema.extend({
   sanctions: z.array(sanctionSchema),
   neighborhoods: z.array(neighborhoodSchema),
   notificationSettings: notificationSettingsSchema,
+  language: z.enum(LANGUAGES).describe('Of the text messages that bring urgent news'),
   activeMeetupIds: z.array(id),
   pendingMeetupIds: z.array(id),
   barredMeetupIds: z.array(id),

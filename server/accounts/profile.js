@@ -8,13 +8,13 @@ import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './u
 
 export async function editProfile(work, userId, edit) {
   const user = await lockOwnAccount(work, userId);
-  const { nickname, bio, birthDate, gender } = { ...user, ...edit };
+  const { nickname, bio, birthDate, gender, language } = { ...user, ...edit };
   if (nickname !== user.nickname || bio !== user.bio) requireAccess('active', user, work.now);
   // Meetups admit people by age and gender, so neither can be changed to get in.
   if (birthDate !== user.birthDate) throw refuseAccount('birth_date_fixed');
   if (gender !== user.gender && user.gender !== 'none') throw refuseAccount('gender_fixed');
   const notificationSettings = { ...user.notificationSettings, ...edit.notificationSettings };
-  await updateUser(work.db, userId, { nickname, bio, gender, notificationSettings });
+  await updateUser(work.db, userId, { nickname, bio, gender, language, notificationSettings });
   announceAccountChange(work, userId);
 }
 

@@ -1,29 +1,35 @@
 import { refuseSignIn } from './refusals.js';
 
-const GATEWAY_TIMEOUT_MS = 8000;
+export const GATEWAY_TIMEOUT_MS = 8000;
 
-/** Hands `{ to, text, code }` to the operator's gateway. Any 2xx answer means it is on its way. */
-export async function textCode({ settings, log }, phone, code) {
-  const { smsGatewayUrl, smsGatewayToken } = settings;
-  const text = `[번개] 인증번호 ${code} (Beongae code). 다른 사람에게 알려주지 마세요.`;
-  let failure;
+/**
+ * Hands `{ to, text, code? }` to the operator's gateway, where any 2xx answer means that it is on
+ * its way. Resolves to null then, and else to what to log. Every try of one text has the same `key`.
+ */
+export async function sendText({ smsGatewayUrl, smsGatewayToken }, message, key) {
   try {
     const response = await fetch(smsGatewayUrl, {
       method: 'POST',
       headers: {
         'content-type': 'application/json',
         ...(smsGatewayToken && { authorization: `Bearer ${smsGatewayToken}` }),
+        ...(key && { 'idempotency-key': key }),
       },
-      body: JSON.stringify({ to: phone, text, code }),
+      body: JSON.stringify(message),
       redirect: 'manual',
       signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
     });
     await response.body?.cancel();
-    if (response.ok) return;
-    failure = { status: response.status };
+    return response.ok ? null : { status: response.status };
   } catch (error) {
-    failure = { err: error.cause ?? error };
+    return { err: error.cause ?? error };
   }
+}
+
+export async function textCode({ settings, log }, phone, code) {
+  const text = `[번개] 인증번호 ${code} (Beongae code). 다른 사람에게 알려주지 마세요.`;
+  const failure = await sendText(settings, { to: phone, text, code });
+  if (!failure) return;
   log.warn(failure, 'the SMS gateway did not take a sign-in code');
   throw refuseSignIn('sms_failed');
 }

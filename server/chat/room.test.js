@@ -41,7 +41,7 @@ test('a proposal is answered live, by newcomers too, and confirmed as an edit', 
   const { meetup, proposals } = await newcomer.chat();
   assert.deepEqual([{ ...meetup, ...plan }, proposals], [meetup, []]);
   const lines = (await newcomer.history()).items.map((line) => line.data.event);
-  assert.deepEqual(lines, ['joined', 'time_changed', 'place_changed']);
+  assert.deepEqual(lines, ['joined', 'plan_changed']);
   assert.equal(await guest.refusalOf('PUT', `${at}/vote`, { vote: 'yes' }), 'proposal_closed');
 });
 

@@ -1,7 +1,7 @@
 import { appendMessage } from './messages.js';
 import { updateSeat } from './membership.js';
 
-const PLAN_CHANGES = ['time_changed', 'place_changed'];
+const movesPlan = ({ event, to }) => event === 'plan_changed' && (to.startAt || to.placeName);
 
 // "Arrived" was said of the old plan.
 const clearArrivals = (db, meetupId) =>
@@ -18,7 +18,7 @@ const clearArrivals = (db, meetupId) =>
  */
 export async function postSystemLine(work, meetupId, data, written = {}) {
   const line = await appendMessage(work, 'system', { meetupId, kind: 'system', data, ...written });
-  if (PLAN_CHANGES.includes(data.event)) await clearArrivals(work.db, meetupId);
+  if (movesPlan(data)) await clearArrivals(work.db, meetupId);
   if (data.event === 'left') await updateSeat(work.db, meetupId, data.userId, { arrival: null });
   return line;
 }

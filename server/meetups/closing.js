@@ -1,23 +1,24 @@
 import { announceAccountChange } from '../accounts/users.js';
-import { postSystemLine } from '../chat/systemLines.js';
-import { notify } from '../notifications/notify.js';
 import { updateMeetup } from './changes.js';
-import { lockHostedMeetup } from './locks.js';
+import { lockActiveUser, lockHostedMeetup } from './locks.js';
+import { tellOfCancellation } from './news.js';
 import { refuse } from './refusals.js';
 import { endPendingRequests } from './seats.js';
 
-export async function cancelLockedMeetup(work, meetup) {
+/** `reason` is a string, even an empty one, only when it is the host who cancels. */
+export async function cancelLockedMeetup(work, meetup, reason) {
   const cancelled = await updateMeetup(work, meetup, { cancelledAt: new Date(work.now) });
-  await postSystemLine(work, meetup.id, { event: 'cancelled' });
-  const requesters = await endPendingRequests(work, meetup, 'rejected');
-  const guests = meetup.memberIds.filter((id) => id !== meetup.hostId);
-  await notify(work, [...guests, ...requesters], { kind: 'meetup_cancelled', meetupId: meetup.id });
+  await tellOfCancellation(work, meetup, reason);
+  await endPendingRequests(work, meetup, 'rejected');
   announceAccountChange(work, ...meetup.memberIds);
   return cancelled;
 }
 
-export async function cancelMeetup(work, meetupId, hostId) {
+export async function cancelMeetup(work, meetupId, hostId, cancellation) {
+  const reason = cancellation?.reason ?? '';
+  // A suspended host may cancel, but not write to the guests.
+  if (reason) await lockActiveUser(work, hostId);
   const meetup = await lockHostedMeetup(work, meetupId, hostId);
   if (meetup.status === 'ended') throw refuse('meetup_ended');
-  if (meetup.status !== 'cancelled') await cancelLockedMeetup(work, meetup);
+  if (meetup.status !== 'cancelled') await cancelLockedMeetup(work, meetup, reason);
 }

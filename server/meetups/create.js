@@ -3,7 +3,7 @@ import { conditionRefusal, limitRefusal } from '../../rules/joining.js';
 import { venueRefusal } from '../../rules/neighborhood.js';
 import { changesIn, startRefusal } from '../../rules/planning.js';
 import { insertMeetup } from './changes.js';
-import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
+import { firstReminderColumns, neighborhoodColumns, timeColumns } from './derivedColumns.js';
 import { editMeetup } from './edit.js';
 import { readEligibility } from './eligibility.js';
 import { lockActiveUser } from './locks.js';
@@ -48,7 +48,8 @@ export async function createMeetup(work, hostId, { clientId, repeatOf, ...fields
 
   const meetup = await insertMeetup(work, {
     ...input,
-    ...timeColumns(input, now),
+    ...timeColumns(input),
+    ...firstReminderColumns(input, now),
     ...neighborhoodColumns(work, input, host.neighborhoods),
     hostId,
     clientId,

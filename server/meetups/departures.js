@@ -1,6 +1,8 @@
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { notify } from '../notifications/notify.js';
 import { cancelLockedMeetup } from './closing.js';
 import { lockMeetups } from './locks.js';
+import { tellOfLeaving, tellOfLostSeat } from './news.js';
 import { endParticipation } from './seats.js';
 
 const participationsInForce = (db) =>
@@ -31,10 +33,14 @@ export async function withdrawEverywhere(work, userId) {
     const mustCancel = meetup.hostId === userId && !meetup.cancelledAt && meetup.endAt > work.now;
     const current = mustCancel ? await cancelLockedMeetup(work, meetup) : meetup;
     await endParticipation(work, current, userId, 'left');
+    await tellOfLeaving(work, current, userId);
   }
 }
 
-/** For a block: neither stays the other's guest before the start. The caller locked both. */
+/**
+ * For a block by `userId`: neither stays the other's guest before the start. The other hears what
+ * they would of a removal, a rejection or a leaving. The caller locked both.
+ */
 export async function separate(work, userId, otherId) {
   const meetups = await lockMeetupsOf(
     work,
@@ -45,6 +51,12 @@ export async function separate(work, userId, otherId) {
       .where('startAt', '>', new Date(work.now))
   );
   for (const meetup of meetups) {
-    await endParticipation(work, meetup, meetup.hostId === userId ? otherId : userId, 'left');
+    const guestId = meetup.hostId === userId ? otherId : userId;
+    await endParticipation(work, meetup, guestId, 'left');
+    await tellOfLostSeat(work, meetup, guestId);
+    if (guestId === userId) await tellOfLeaving(work, meetup, guestId);
+    else if (!meetup.memberIds.includes(guestId)) {
+      await notify(work, [guestId], { kind: 'request_rejected', meetupId: meetup.id });
+    }
   }
 }

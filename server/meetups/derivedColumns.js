@@ -4,12 +4,15 @@ import { endOf } from '../../rules/meetupStatus.js';
 import { neighborhoodCovering } from '../../rules/neighborhood.js';
 import { toMs } from '../../rules/time.js';
 
-export function timeColumns(meetup, now) {
-  const startAt = new Date(meetup.startAt);
-  // Whoever sets a time less than 30 minutes off needs no reminder of it.
-  const reminder = toMs(startAt) - now <= REMINDER_LEAD_MS ? { remindedFor: startAt } : {};
-  return { startAt, endAt: new Date(endOf(meetup)), ...reminder };
-}
+export const timeColumns = (meetup) => ({
+  startAt: new Date(meetup.startAt),
+  endAt: new Date(endOf(meetup)),
+});
+
+/** Whoever hosts or joins a meetup less than 30 minutes off needs no reminder of it. */
+export const firstReminderColumns = ({ startAt }, now) => ({
+  remindedFor: toMs(startAt) - now <= REMINDER_LEAD_MS ? new Date(startAt) : null,
+});
 
 /** A venue in no dong, on a pier say, is named after the host's neighborhood. */
 export function neighborhoodColumns({ atlas, now }, meetup, hostNeighborhoods) {

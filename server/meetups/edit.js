@@ -6,6 +6,7 @@ import { updateMeetup } from './changes.js';
 import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
 import { ageAndGender, readNeighborhoods } from './eligibility.js';
 import { lockHostedMeetup } from './locks.js';
+import { tellOfPlanChange } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { lockRequesters, settleRequests } from './requests.js';
 
@@ -51,19 +52,15 @@ export async function editMeetup(work, meetupId, hostId, edit) {
 
   const saved = await updateMeetup(work, meetup, {
     ...changes,
-    ...(changed('startAt', 'durationMin') && timeColumns(edited, work.now)),
+    ...(changed('startAt', 'durationMin') && timeColumns(edited)),
+    ...(changed('startAt') && { remindedFor: null }),
     ...(changed('placeLat', 'placeLng') && {
       ...neighborhoodColumns(work, edited, neighborhoods),
       // The old address would lead people to the old place.
       placeAddress: edit.placeAddress ?? '',
     }),
   });
-  if (changed('startAt')) {
-    await postSystemLine(work, meetupId, { event: 'time_changed', startAt: saved.startAt });
-  }
-  if (changed('placeName', 'placeLat', 'placeLng')) {
-    await postSystemLine(work, meetupId, { event: 'place_changed', placeName: saved.placeName });
-  }
+  await tellOfPlanChange(work, meetup, saved);
   if (changed('note')) await postNote(work, saved);
   return changes.approvalRequired === false ? settleRequests(work, saved) : saved;
 }

@@ -4,6 +4,7 @@ import { lockRows } from '../db/transactions.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
 import { lockHostedMeetup, requireHost } from './locks.js';
+import { tellOfLostSeat } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { grantRequest, readRequests } from './requests.js';
 import { endParticipation, readState, setRequestState } from './seats.js';
@@ -51,4 +52,5 @@ export async function removeParticipant(work, meetupId, hostId, guestId) {
   if (state !== 'joined') throw refuse('not_participant');
   enforce(removalRefusal(meetup, work.now));
   await endParticipation(work, meetup, guestId, 'removed');
+  await tellOfLostSeat(work, meetup, guestId);
 }

@@ -5,6 +5,7 @@ import { updateMeetup } from './changes.js';
 import { cancelLockedMeetup } from './closing.js';
 import { readMeetupIds } from './eligibility.js';
 import { lockMeetup } from './locks.js';
+import { tellOfHiding, tellOfLeaving, tellOfLostSeat, tellOfRestoring } from './news.js';
 import { endParticipation } from './seats.js';
 
 async function membersAtLimit({ db, now }, { memberIds }) {
@@ -26,15 +27,22 @@ async function showAgain(work, hidden) {
   }
   for (const id of overbooked) {
     await endParticipation(work, meetup, id, 'left');
+    await tellOfLostSeat(work, meetup, id);
+    await tellOfLeaving(work, meetup, id);
     meetup = await lockMeetup(work, meetup.id);
   }
+  await tellOfRestoring(work, meetup);
 }
 
 /** A moderator's action, and its undoing. The caller locked the meetup's members. */
-export async function setMeetupHidden(work, meetupId, hidden) {
+export async function setMeetupHidden(work, meetupId, hidden, reason) {
   const meetup = await lockMeetup(work, meetupId);
   if (hidden === Boolean(meetup.hiddenAt)) return;
-  if (hidden) await updateMeetup(work, meetup, { hiddenAt: new Date(work.now) });
-  else await showAgain(work, meetup);
+  if (hidden) {
+    await updateMeetup(work, meetup, { hiddenAt: new Date(work.now) });
+    await tellOfHiding(work, meetup, reason);
+  } else {
+    await showAgain(work, meetup);
+  }
   announceAccountChange(work, ...meetup.memberIds);
 }

@@ -4,6 +4,7 @@ import { estrangedFrom } from '../auth/viewers.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
 import { lockActiveUser, lockMeetup } from './locks.js';
+import { tellOfLeaving } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { endParticipation, readState, setRequestNote, setRequestState, takeSeat } from './seats.js';
 
@@ -45,4 +46,5 @@ export async function leaveMeetup(work, meetupId, userId) {
   if (meetup.hostId === userId) throw refuse('host_cannot_leave');
   if ((await readState(work.db, meetupId, userId)) === null) throw refuse('not_participant');
   await endParticipation(work, meetup, userId, 'left');
+  await tellOfLeaving(work, meetup, userId);
 }

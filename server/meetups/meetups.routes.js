@@ -1,4 +1,5 @@
 import {
+  cancellationSchema,
   joinRequestSchema,
   meetupEditSchema,
   newMeetupSchema,
@@ -14,10 +15,11 @@ import { meetupDetailSchema } from './shapes.js';
 const response = { 200: meetupDetailSchema };
 
 const joinBody = joinRequestSchema.nullish();
+const cancelBody = cancellationSchema.nullish();
 
 const ACTIONS = [
   ['POST', '/join', 'active', 'Take a seat, or ask the host for one', joinMeetup, joinBody],
-  ['POST', '/cancel', 'member', 'Cancel a meetup that you host', cancelMeetup],
+  ['POST', '/cancel', 'member', 'Cancel a meetup that you host', cancelMeetup, cancelBody],
   ['PATCH', '', 'active', 'Edit a meetup that you host', editMeetup, meetupEditSchema],
 ];
 

@@ -106,7 +106,7 @@ describe('editing', () => {
     await host.patch(pathOf(meetup), { ...input, title: '제목만 바꿔요' });
     assert.deepEqual(await chatEvents(meetup), ['created']);
     await host.patch(pathOf(meetup), { startAt: fromNow(HOUR_MS), placeName: '옆 가게' });
-    assert.deepEqual(await chatEvents(meetup), ['created', 'place_changed', 'time_changed']);
+    assert.deepEqual(await chatEvents(meetup), ['created', 'plan_changed']);
   });
 
   test('an edit cannot push a member out', async () => {

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-import { REMINDER_LEAD_MS } from '../../rules/limits.js';
 import { notify } from '../notifications/notify.js';
 import { announceTouched } from './changes.js';
 import { endPendingRequests } from './seats.js';
@@ -28,30 +26,9 @@ async function rejectUnansweredRequests(work) {
   return meetups.length;
 }
 
-async function remindMembers(work) {
-  const meetups = await claimMeetups(work.db)
-    .where('startAt', '>', new Date(work.now))
-    .where('startAt', '<=', new Date(work.now + REMINDER_LEAD_MS))
-    .where('cancelledAt', 'is', null)
-    .where('hiddenAt', 'is', null)
-    .whereRef('remindedFor', 'is distinct from', 'startAt')
-    .execute();
-  for (const { id, memberIds } of meetups) {
-    await work.db
-      .updateTable('meetups')
-      .set({ remindedFor: sql`start_at` })
-      .where('id', '=', id)
-      .execute();
-    await notify(work, memberIds, { kind: 'meetup_reminder', meetupId: id });
-  }
-  return meetups.length;
-}
-
 export default async function startJobs(api) {
   const { jobs, inTransaction } = api.services;
-  for (const runBatch of [rejectUnansweredRequests, remindMembers]) {
-    jobs.add(runBatch.name, EVERY_MS, async () => {
-      while ((await inTransaction(runBatch)) === BATCH);
-    });
-  }
+  jobs.add('reject unanswered requests', EVERY_MS, async () => {
+    while ((await inTransaction(rejectUnansweredRequests)) === BATCH);
+  });
 }

@@ -4,6 +4,7 @@ import { setMeetupHidden } from '../meetups/hiding.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
 import { forgetDevices } from '../notifications/devices.js';
 import { readPhoto, setPhoto } from '../photos/photos.js';
+import { tellAuthor } from './hiddenContent.js';
 import { sanctionedStanding } from './sanctions.js';
 
 /** Hiding a profile clears its bio and photo. An undo puts back what has not been replaced. */
@@ -29,9 +30,13 @@ async function applyHides(work, report, account) {
     .where('undoneAt', 'is', null)
     .executeTakeFirst();
   const hidden = hide !== undefined;
-  if (report.targetType === 'meetup') await setMeetupHidden(work, report.targetId, hidden);
-  else if (report.targetType === 'message') await setMessageHidden(work, report.targetId, hidden);
+  if (report.targetType === 'meetup') {
+    await setMeetupHidden(work, report.targetId, hidden, report.reason);
+    return;
+  }
+  if (report.targetType === 'message') await setMessageHidden(work, report.targetId, hidden);
   else await setProfileHidden(work, report, account, hidden);
+  if (account?.id === report.subjectId) await tellAuthor(work, report, account, hidden);
 }
 
 async function applySanctions(work, account) {

@@ -47,7 +47,11 @@ describe('blocks', () => {
         [blocked.id]
       );
       assert.deepEqual((await blocked.get('/api/blocks')).items, []);
-      assert.deepEqual((await guest.get('/api/notifications')).items, []);
+      const { items } = await guest.get('/api/notifications');
+      assert.deepEqual(
+        items.map(({ kind, actor }) => [kind, actor]),
+        [['seat_lost', null]]
+      );
       assert.equal((await blocked.get(`/api/users/${blocker.id}`)).blocked, false);
       assert.equal((await blocker.get(`/api/users/${blocked.id}`)).blocked, true);
 

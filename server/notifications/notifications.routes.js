@@ -5,7 +5,7 @@ import { cursorOf, cursorTime } from '../http/paging.js';
 import { done, listOf } from '../http/schemas.js';
 import { forgetDevices, registerDevice } from './devices.js';
 import { listNotifications, markSeen } from './inbox.js';
-import { notificationSchema } from './shapes.js';
+import { agendaSchema, notificationSchema } from './shapes.js';
 
 const deviceToken = z.string().regex(/^[!-~]{1,1024}$/);
 
@@ -21,7 +21,7 @@ export default async function notificationRoutes(api) {
           unseen: z.stringbool().optional(),
           cursor: cursorOf(cursorTime, id),
         }),
-        response: { 200: listOf(notificationSchema) },
+        response: { 200: listOf(notificationSchema).extend({ agenda: agendaSchema }) },
       },
     },
     ({ viewer, query }) => listNotifications(services, viewer.id, query)
@@ -46,8 +46,11 @@ export default async function notificationRoutes(api) {
   action(
     'POST',
     '/api/notifications/seen',
-    { summary: 'Mark notifications as shown', body: z.object({ ids: z.array(id).max(500) }) },
-    ({ db }, userId, { ids }) => markSeen(db, userId, ids)
+    {
+      summary: 'Mark notifications as shown, and with `read` as opened too',
+      body: z.object({ ids: z.array(id).max(500), read: z.boolean().optional() }),
+    },
+    ({ db }, userId, marks) => markSeen(db, userId, marks)
   );
 
   action(

@@ -1,19 +1,46 @@
 import { sql } from 'kysely';
-import { SETTING_OF_KIND } from '../../rules/notifications.js';
-import { toNotification, withWords } from './shapes.js';
+import { kindsReplacedBy, SETTING_OF_KIND, URGENT_KINDS } from '../../rules/notifications.js';
+import { toNotification } from './shapes.js';
+import { queueTexts } from './textQueue.js';
+import { selectTrueNotifications } from './truth.js';
 
-/** Stores one event for each user who wants its kind, and tells their open apps on commit. */
-export async function notify(work, userIds, { kind, meetupId, actorId = null }) {
-  if (userIds.length === 0) return;
+/** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
+export async function notifyEach(work, recipients, { kind, actorId = null, data = null }) {
+  if (recipients.length === 0) return [];
+  const userIds = recipients.map(({ userId }) => userId);
+  const meetupIds = recipients.map(({ meetupId }) => meetupId);
+  // A row that is being marked seen is left in place: waiting for it could deadlock.
   const { rows } = await sql`
-    with stored as (
-      insert into notifications (user_id, kind, meetup_id, actor_id, created_at)
-      select id, ${kind}, ${meetupId}, ${actorId}, ${new Date(work.now)} from users
-      where id = any(${userIds}) and status in ('active', 'suspended')
+    with recipient as (
+      select distinct * from unnest(${userIds}::uuid[], ${meetupIds}::uuid[]) as one(user_id, meetup_id)
+    ), replaced as (
+      delete from notifications where id = any(array(
+        select id from notifications join recipient using (meetup_id, user_id)
+        where kind = any(${kindsReplacedBy(kind)}) and actor_id is not distinct from ${actorId}
+        for update of notifications skip locked))
+    ), stored as (
+      insert into notifications (user_id, kind, meetup_id, actor_id, data, created_at)
+      select user_id, ${kind}, meetup_id, ${actorId}, ${data}::jsonb, ${new Date(work.now)}
+      from recipient join users on users.id = user_id
+      where status in ('active', 'suspended')
         and notification_settings ->> ${SETTING_OF_KIND[kind]}::text is distinct from 'false'
       returning *)
-    ${withWords(sql`stored`)}`.execute(work.db);
+    ${selectTrueNotifications(sql`stored`, work.now)}`.execute(work.db);
+  if (URGENT_KINDS.includes(kind)) await queueTexts(work, rows);
   work.afterCommit(() => {
     for (const row of rows) work.realtime.emitTo([row.userId], 'notification', toNotification(row));
   });
+  return rows.map(({ userId }) => userId);
 }
+
+/**
+ * Stores a notification for each user who wants its kind, in place of their earlier one on that
+ * topic, and tells their open apps on commit. Call it after the change that it tells of.
+ * Resolves to the ids of those told.
+ */
+export const notify = (work, userIds, { meetupId = null, ...event }) =>
+  notifyEach(
+    work,
+    userIds.map((userId) => ({ userId, meetupId })),
+    event
+  );

@@ -1,38 +1,60 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
+import { REPORT_REASONS } from '../../rules/limits.js';
 import { SETTING_OF_KIND } from '../../rules/notifications.js';
-import { id } from '../../rules/schemas/fields.js';
+import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema, toPerson } from '../accounts/publicProfile.js';
 import { timestamp } from '../http/schemas.js';
+
+const planSchema = z
+  .object({
+    startAt: instant,
+    durationMin: z.int(),
+    placeName: z.string(),
+    placeLat: z.number(),
+    placeLng: z.number(),
+  })
+  .partial();
 
 export const notificationSchema = z.object({
   id: id.describe("For a chat message, the message's id"),
   kind: z.enum(Object.keys(SETTING_OF_KIND)),
-  meetupId: id,
-  meetupTitle: z.string(),
-  startAt: timestamp,
-  actor: personSchema.nullable().describe('Who joined, asked or wrote'),
-  text: z.string().nullable().describe("A room's latest unread message"),
-  seen: z.boolean(),
+  meetupId: id.nullable().describe('Null for a hidden profile'),
+  meetupTitle: z.string().describe('Empty once the meetup is hidden'),
+  hostId: id.nullable(),
+  startAt: timestamp.nullable(),
+  actor: personSchema.nullable().describe('Who joined, left, asked, invited, wrote or is late'),
+  text: z.string().nullable().describe("A room's latest unread message, or why the host cancelled"),
+  change: z.object({ from: planSchema, to: planSchema }).nullable().describe('What was edited'),
+  reason: z.enum(REPORT_REASONS).nullable().describe('Why it was hidden, for its author only'),
+  seen: z.boolean().describe('Shown once, or no longer worth showing'),
+  read: z.boolean().describe('Opened, or dealt with'),
   createdAt: timestamp,
 });
 
-/**
- * A notification stores only ids. Its words are looked up on every read, so that nothing hidden,
- * blocked or purged lingers in it. `events` is SQL for rows shaped like `notifications`.
- */
-export const withWords = (events) => sql`
-  select event.*, meetups.title as meetup_title, meetups.start_at,
-    (select json_build_object('id', id, 'nickname', nickname, 'photoId', photo_id,
-        'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
-      from users where id = event.actor_id) as actor
-  from ${events} as event join meetups on meetups.id = event.meetup_id
-  where meetups.hidden_at is null
-    and not exists (
-      select from blocks where blocker_id = event.user_id and blocked_id = event.actor_id)`;
+export const agendaSchema = z
+  .array(
+    z.object({
+      meetupId: id,
+      meetupTitle: z.string(),
+      startAt: timestamp,
+      waitingCount: z.int().describe('Unanswered join requests. 0 for anyone but the host'),
+    })
+  )
+  .describe("The caller's meetups that have yet to start");
 
-export const toNotification = ({ userId, actorId, actor, text = null, ...event }) => ({
-  ...event,
-  text,
-  actor: actor && toPerson(actor),
+/** `row` comes from `selectTrueNotifications`. */
+export const toNotification = (row) => ({
+  id: row.id,
+  kind: row.kind,
+  meetupId: row.meetupId,
+  meetupTitle: row.meetupTitle,
+  hostId: row.hostId,
+  startAt: row.startAt,
+  actor: row.actor && toPerson(row.actor),
+  text: row.text ?? row.lineText,
+  change: row.data?.change ?? null,
+  reason: row.data?.reason ?? null,
+  seen: row.seen || row.settled,
+  read: row.read || row.settled,
+  createdAt: row.createdAt,
 });

@@ -31,6 +31,11 @@ const SETTINGS = {
   secret: ['SECRET', 'at least 32 characters', z.string().min(32).optional()],
   smsGatewayUrl: ['SMS_GATEWAY_URL', 'an http(s) URL', url(/^https?$/)],
   smsGatewayToken: ['SMS_GATEWAY_TOKEN', 'text', z.string().optional()],
+  noticeTextsPerDay: [
+    'NOTICE_TEXTS_PER_DAY',
+    'a whole number',
+    z.coerce.number().int().min(0).default(2000),
+  ],
   operatorContact: ['OPERATOR_CONTACT', 'text', z.string().optional()],
   publicUrl: ['PUBLIC_URL', 'an http(s) URL', url(/^https?$/)],
   mapTileUrl: [

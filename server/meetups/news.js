@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { isLive } from '../../rules/meetupStatus.js';
+import { planChangeOf } from '../../rules/planChange.js';
+import { postSystemLine } from '../chat/systemLines.js';
+import { notify } from '../notifications/notify.js';
+
+// Who is told of a change to a meetup. The meetup is locked, and the change is already written.
+
+/** Guests and requesters, and those who hold a notification of `alsoToldOf` about the meetup. */
+async function readAudience(db, { id, hostId }, alsoToldOf = null) {
+  const { rows } = await sql`
+    select user_id from participations where meetup_id = ${id} and state in ('joined', 'pending')
+    union select user_id from notifications
+    where meetup_id = ${id} and kind = ${alsoToldOf}`.execute(db);
+  return rows.map(({ userId }) => userId).filter((userId) => userId !== hostId);
+}
+
+/** One line and one notification for an edit, and neither if when and where stay the same. */
+export async function tellOfPlanChange(work, before, after) {
+  const change = planChangeOf(before, after);
+  if (!change) return;
+  // The typed part is the text too, which is what a report keeps.
+  const written = { senderId: after.hostId, text: change.to.placeName ?? '' };
+  await postSystemLine(work, after.id, { event: 'plan_changed', ...change }, written);
+  const event = { kind: 'plan_changed', meetupId: after.id, data: { change } };
+  await notify(work, await readAudience(work.db, after), event);
+}
+
+/**
+ * Call it while the requests are still pending. `reason` is a string when the host cancels. It is
+ * kept only in the chat's line, where it can be reported and hidden.
+ */
+export async function tellOfCancellation(work, meetup, reason) {
+  const written = reason === undefined ? {} : { senderId: meetup.hostId, text: reason };
+  const line = await postSystemLine(work, meetup.id, { event: 'cancelled' }, written);
+  const audience = await readAudience(work.db, meetup);
+  await notify(work, reason === undefined ? [meetup.hostId, ...audience] : audience, {
+    kind: 'meetup_cancelled',
+    meetupId: meetup.id,
+    data: { lineId: line.id },
+  });
+}
+
+/** Hiding withholds the news of an earlier cancellation, so whoever had that gets this. */
+export async function tellOfHiding(work, meetup, reason) {
+  const event = { kind: 'meetup_hidden', meetupId: meetup.id };
+  await notify(work, await readAudience(work.db, meetup, 'meetup_cancelled'), event);
+  await notify(work, [meetup.hostId], { ...event, data: { reason } });
+}
+
+export async function tellOfRestoring(work, meetup) {
+  const audience = [meetup.hostId, ...(await readAudience(work.db, meetup))];
+  await notify(work, audience, { kind: 'meetup_restored', meetupId: meetup.id });
+}
+
+// In the two below, `meetup` is as it was while the guest still had the seat.
+const heldLiveSeat = ({ now }, meetup, guestId) =>
+  guestId !== meetup.hostId && meetup.memberIds.includes(guestId) && isLive(meetup, now);
+
+export async function tellOfLeaving(work, meetup, guestId) {
+  if (!heldLiveSeat(work, meetup, guestId)) return;
+  const event = { kind: 'participant_left', meetupId: meetup.id, actorId: guestId };
+  await notify(work, [meetup.hostId], event);
+}
+
+/** It names no actor and no cause, so a block reads as a removal does. */
+export async function tellOfLostSeat(work, meetup, guestId) {
+  if (!heldLiveSeat(work, meetup, guestId)) return;
+  await notify(work, [guestId], { kind: 'seat_lost', meetupId: meetup.id });
+}

@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import { REMINDER_LEAD_MS } from '../../rules/limits.js';
+
+// A notification stores ids, and is held against the present on every read. So nothing hidden,
+// blocked or purged lingers in it, and no change has to remember to take one back.
+
+const isMember = (userId) => sql`${sql.ref(userId)} = any(meetups.member_ids)`;
+const seatOf = (userId, column) => sql`(select ${sql.ref(column)} from participations
+  where meetup_id = event.meetup_id and user_id = ${sql.ref(userId)})`;
+
+const isOn = sql`meetups.cancelled_at is null`;
+const isInvolved = sql`${seatOf('event.user_id', 'state')} in ('joined', 'pending')`;
+const isOffered = sql`${isOn} and not exists (select from blocks
+  where (blocker_id = event.user_id and blocked_id = meetups.host_id)
+    or (blocker_id = meetups.host_id and blocked_id = event.user_id))`;
+
+/** What must hold for a kind not to mislead. */
+const trueWhile = (now) => ({
+  participant_joined: isMember('event.actor_id'),
+  participant_left: sql`not ${isMember('event.actor_id')}`,
+  participant_late: sql`${seatOf('event.actor_id', 'arrival')} = 'late'`,
+  join_requested: sql`${seatOf('event.actor_id', 'state')} <> 'left'`,
+  request_approved: sql`${isOn} and ${isMember('event.user_id')}`,
+  request_rejected: sql`not ${isInvolved}`,
+  seat_lost: sql`not ${isInvolved}`,
+  meetup_reminder: sql`${isOn} and ${isMember('event.user_id')} and meetups.end_at > ${now}
+    and meetups.start_at - event.created_at <= ${`${REMINDER_LEAD_MS} milliseconds`}::interval`,
+  meetup_hidden: sql`meetups.hidden_at is not null`,
+  meetup_restored: isOn,
+  seat_opened: isOffered,
+  meetup_nearby: isOffered,
+  invited: isOffered,
+});
+
+/** What must hold for a kind to ask for attention. Otherwise it is settled, and only history. */
+function newsWhile(now) {
+  const canBeTaken = sql`meetups.start_at > ${now} and not ${isMember('event.user_id')}
+    and cardinality(meetups.member_ids) < meetups.max_participants`;
+  return {
+    join_requested: sql`${seatOf('event.actor_id', 'state')} = 'pending'`,
+    plan_changed: sql`${isOn} and ${isInvolved}`,
+    seat_opened: canBeTaken,
+    meetup_nearby: canBeTaken,
+    invited: canBeTaken,
+  };
+}
+
+function byKind(conditions) {
+  const cases = Object.entries(conditions).map(
+    ([kind, condition]) => sql`when ${sql.lit(kind)} then (${condition}) is true`
+  );
+  return sql`case event.kind ${sql.join(cases, sql` `)} else true end`;
+}
+
+/** Those of `events` that are still true, with their words. It ends in a `where` clause. */
+export const selectTrueNotifications = (events, now) => sql`
+  select event.*, meetups.start_at, meetups.host_id,
+    coalesce(case when meetups.hidden_at is null then meetups.title end, '') as meetup_title,
+    not ${byKind(newsWhile(new Date(now)))} as settled,
+    (select json_build_object('id', id, 'nickname', nickname, 'photoId', photo_id,
+        'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
+      from users where id = event.actor_id) as actor,
+    (select nullif(text, '') from messages
+      where id = (event.data ->> 'lineId')::uuid and not hidden) as line_text
+  from ${events} as event left join meetups on meetups.id = event.meetup_id
+  where (meetups.hidden_at is null or event.kind in ('meetup_hidden', 'content_hidden'))
+    and ${byKind(trueWhile(new Date(now)))}
+    and not exists (
+      select from blocks where blocker_id = event.user_id and blocked_id = event.actor_id)`;
