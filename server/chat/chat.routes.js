@@ -5,6 +5,7 @@ import { id } from '../../rules/schemas/fields.js';
 import { cursorOf, cursorTime, digits } from '../http/paging.js';
 import { idParams, listOf } from '../http/schemas.js';
 import { toMeetupItem } from '../meetups/shapes.js';
+import { notify } from '../notifications/notify.js';
 import { listChats, readChat } from './chatList.js';
 import { readHistory } from './history.js';
 import { refuseChat } from './refusals.js';
@@ -82,6 +83,14 @@ export default async function chatRoutes(api) {
           throw refuseChat('arrival_not_open');
         }
         await updateSeat(work.db, params.id, viewer.id, body);
+        if (body.arrival === 'late' && seat.arrival !== 'late') {
+          const others = seat.memberIds.filter((memberId) => memberId !== viewer.id);
+          await notify(work, others, {
+            kind: 'participant_late',
+            meetupId: seat.id,
+            actorId: viewer.id,
+          });
+        }
         return seat.memberIds;
       });
       realtime.emitTo(memberIds, 'meetup:touched', { meetupId: params.id });

@@ -8,13 +8,13 @@ import { refuseChat } from './refusals.js';
 export const isSeated = sql`participations.state = 'joined'
   and participations.user_id = any(meetups.member_ids)`;
 
-/** The meetup's row with the member's `joinedSeq`, or undefined for anyone else. */
+/** The meetup's row with the member's `joinedSeq` and `arrival`, or undefined for anyone else. */
 export const findSeat = (db, meetupId, userId) =>
   db
     .selectFrom('meetups')
     .innerJoin('participations', 'participations.meetupId', 'meetups.id')
     .selectAll('meetups')
-    .select('participations.joinedSeq')
+    .select(['participations.joinedSeq', 'participations.arrival'])
     .where('meetups.id', '=', meetupId)
     .where('participations.userId', '=', userId)
     .where(isSeated)
