@@ -19,6 +19,17 @@ export function distanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
+export const latDegrees = (km) => km / EARTH_RADIUS_KM / RADIANS;
+export const lngDegrees = (km, lat) => latDegrees(km) / Math.cos(lat * RADIANS);
+
+/** The box that reaches `km` north, south, east and west of `point`. */
+export const boxAround = ({ lat, lng }, km) => ({
+  minLat: lat - latDegrees(km),
+  maxLat: lat + latDegrees(km),
+  minLng: lng - lngDegrees(km, lat),
+  maxLng: lng + lngDegrees(km, lat),
+});
+
 export const isNearby = (from, to) => distanceKm(from, to) <= NEARBY_KM;
 
 /** The only distance that is ever shown: up to the next half kilometre. */
@@ -26,9 +37,9 @@ export const roundedKm = (km) => Math.max(0.5, Math.ceil(km * 2) / 2);
 
 /** A box that holds every point within 3 km of any point in `bounds`. */
 export function reachOf({ minLat, minLng, maxLat, maxLng }) {
-  const latMargin = NEARBY_KM / EARTH_RADIUS_KM / RADIANS;
+  const latMargin = latDegrees(NEARBY_KM);
   // A degree of longitude is shortest at the northern edge.
-  const lngMargin = latMargin / Math.cos((maxLat + latMargin) * RADIANS);
+  const lngMargin = lngDegrees(NEARBY_KM, maxLat + latMargin);
   return {
     minLat: minLat - latMargin,
     minLng: minLng - lngMargin,

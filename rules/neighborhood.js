@@ -1,4 +1,4 @@
-import { centerOf, isNearby } from './distance.js';
+import { centerOf, distanceKm, isNearby } from './distance.js';
 import { toMs } from './time.js';
 
 export const isExpired = (neighborhood, now) => toMs(neighborhood.expiresAt) <= now;
@@ -14,3 +14,15 @@ export function venueRefusal(neighborhoods, venue, now) {
   const wouldCover = neighborhoods.some((one) => isNearby(centerOf(one), venue));
   return wouldCover ? 'neighborhood_expired' : 'venue_too_far';
 }
+
+/** A dong's own centre, which has no `id`, and those of its parts. */
+export const centersOf = ({ centerLat, centerLng, parts = [] }) => [
+  { centerLat, centerLng },
+  ...parts,
+];
+
+/** The centre of `dong` that someone standing at `point` verifies. */
+export const nearestCenter = (dong, point) =>
+  centersOf(dong).reduce((a, b) =>
+    distanceKm(centerOf(b), point) < distanceKm(centerOf(a), point) ? b : a
+  );

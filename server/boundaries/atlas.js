@@ -1,6 +1,7 @@
-import { boxContains, reachOf } from '../../rules/distance.js';
+import { boxContains, centerOf, reachOf } from '../../rules/distance.js';
 import { geometryContains } from '../../rules/tiles.js';
 import { readEdition } from './editions.js';
+import { partsOf } from './parts.js';
 
 const CHECK_EVERY_MS = 5000;
 
@@ -8,16 +9,23 @@ const CHECK_EVERY_MS = 5000;
 function indexDongs(edition, rows) {
   const byCode = new Map();
   const byTile = new Map();
-  const outlines = [];
-  for (const { bounds, tiles, geometry, ...properties } of rows) {
+  const outlines = new Map();
+  for (const { bounds, tiles, geometry, importNumber, ...properties } of rows) {
     const dong = { ...properties, reach: reachOf(bounds), retired: geometry === null };
     byCode.set(dong.code, dong);
     if (dong.retired) continue;
     const outline = { dong, properties, bounds, geometry };
-    outlines.push(outline);
+    outlines.set(dong.code, outline);
     for (const tile of tiles) byTile.set(tile, [...(byTile.get(tile) ?? []), outline]);
   }
-  return { edition, byCode, byTile, outlines, dongs: [...byCode.values()] };
+  return {
+    edition,
+    byCode,
+    byTile,
+    outlines,
+    outlineList: [...outlines.values()],
+    dongs: [...byCode.values()],
+  };
 }
 
 const loadDongs = (db) =>
@@ -27,12 +35,24 @@ const loadDongs = (db) =>
     .execute(async (snapshot) =>
       indexDongs(
         await readEdition(snapshot),
-        await snapshot.selectFrom('dongs').selectAll().orderBy('code').execute()
+        await snapshot
+          .selectFrom('dongs')
+          .selectAll()
+          .orderBy('importNumber', 'desc')
+          .orderBy('code')
+          .execute()
       )
     );
 
-const featureJson = ({ properties, geometry }) =>
-  `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":${geometry}}`;
+// Worked out when first asked for: a dong takes milliseconds, and the country seconds.
+const partsOfOutline = (outline) =>
+  (outline.parts ??= partsOf(JSON.parse(outline.geometry), centerOf(outline.dong)));
+
+function featureJson(outline) {
+  const parts = partsOfOutline(outline);
+  const properties = JSON.stringify({ ...outline.properties, ...(parts.length > 0 && { parts }) });
+  return `{"type":"Feature","properties":${properties},"geometry":${outline.geometry}}`;
+}
 
 /**
  * The dongs, in memory. A dong is `{ code, name, district, centerLat, centerLng, reach, retired }`.
@@ -50,8 +70,9 @@ export async function createAtlas({ db, jobs }) {
     refresh,
     edition: () => index.edition,
     dongByCode: (code) => index.byCode.get(code),
+    partsOf: (code) => (index.outlines.has(code) ? partsOfOutline(index.outlines.get(code)) : []),
     dongAt: (point) =>
-      index.outlines.find(
+      index.outlineList.find(
         ({ bounds, geometry }) =>
           boxContains(bounds, point) && geometryContains(JSON.parse(geometry), point)
       )?.dong,

@@ -14,6 +14,10 @@ const tileSchema = z.object({
         district: z.string(),
         centerLat: latitude,
         centerLng: longitude,
+        parts: z
+          .array(z.object({ id: z.string(), centerLat: latitude, centerLng: longitude }))
+          .optional()
+          .describe('Further centres, of a dong that reaches over 2 km from its own'),
       }),
       geometry: z.object({
         type: z.literal('MultiPolygon'),
@@ -33,7 +37,8 @@ export default async function boundaryRoutes(api) {
       // Without a token, the tile that someone stands in is tied to no account.
       config: { access: 'public' },
       schema: {
-        summary: 'Every dong that touches a 0.1° tile, as GeoJSON',
+        summary:
+          'Every dong that touches a 0.1° tile, as GeoJSON. Where two overlap, the first counts',
         params: z.object({
           tile: z.string().regex(TILE_PATTERN).describe('floor(lat×10)_floor(lng×10)'),
         }),

@@ -8,6 +8,7 @@ import iconv from 'iconv-lite';
 import { centerOf } from '../../rules/distance.js';
 import { DAY_MS } from '../../rules/time.js';
 import { findDong, tileOf } from '../../rules/tiles.js';
+import { collection, feature, file, ring } from '../testing/outlines.js';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { downloadBoundaries } from './download.js';
@@ -19,17 +20,6 @@ let server;
 before(async () => (server = await startTestServer({ env: { RATE_LIMIT_SCALE: '1' } })));
 after(() => server.close());
 
-/** A ring from pairs of digits, each hundredths of a degree east and north of 126.9, 37.5. */
-const ring = (corners) =>
-  corners.split(' ').map(([east, north]) => [126.9 + east / 100, 37.5 + north / 100]);
-
-const feature = (adm_cd2, rings = [ring('04 14 16 06 04')], properties) => ({
-  type: 'Feature',
-  properties: { adm_cd2, adm_nm: '서울특별시 마포구 새동', sggnm: '마포구', ...properties },
-  geometry: { type: 'Polygon', coordinates: rings },
-});
-const collection = (...features) => JSON.stringify({ type: 'FeatureCollection', features });
-const file = (text, name = 'new.geojson') => ({ name, bytes: Buffer.from(text) });
 const GOOD = collection(feature('1100000001'));
 
 const verify = (person, code, more) =>
@@ -101,6 +91,7 @@ test('a fault in any file is named, and changes nothing', async () => {
     [GOOD.slice(0, -9), /cut short/],
     [collection(), /no features/],
     [gzipSync(GOOD), /gzip/],
+    [GOOD.replace('새동', '\u0301\u0323'.repeat(60_000)), /over 200 characters in adm_nm/],
   ];
   for (const [text, cause] of faults) {
     await assert.rejects(storeEdition(server.db, [file(GOOD), file(text, 'bad.json')]), cause);
@@ -170,7 +161,11 @@ test('a third dong must replace one, and a sixth new dong must wait a day', asyn
 test('a running node takes up a new edition, in which retired codes go on working', async () => {
   const [host, guest] = [await server.person(), await server.person()];
   const meetup = await host.host();
-  assert.deepEqual(await storeEdition(server.db, [file(GOOD)]), { stored: 1, retired: 18 });
+  assert.deepEqual(await storeEdition(server.db, [file(GOOD)]), {
+    stored: 1,
+    retired: 18,
+    kept: 0,
+  });
   assert.equal(await storeEdition(server.db, [file(GOOD, 'renamed.json')]), null);
   await server.runJobs();
 
@@ -184,5 +179,5 @@ test('a running node takes up a new edition, in which retired codes go on workin
   }
   await guest.join(meetup);
   assert.equal(await verify(guest, MANGWON.code), 'dong_not_found');
-  assert.deepEqual(await storeSampleMap(server.db), { stored: 18, retired: 1 });
+  assert.deepEqual(await storeSampleMap(server.db), { stored: 18, retired: 1, kept: 0 });
 });

@@ -1,18 +1,26 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { readFact, writeFact } from '../db/facts.js';
+import { coveredBy } from './coverage.js';
 import { parseDongs } from './parseDongs.js';
 
+// The name of the whole map, and of the files that were imported last.
 const EDITION_FACT = 'boundariesEdition';
+const LAST_IMPORT_FACT = 'boundariesLastImport';
+// Phones keep a tile for as long as its edition lasts. Raise this when a tile's content changes.
+const TILE_FORMAT = 2;
 const ROWS_PER_INSERT = 200;
 
 const digest = (data) => createHash('sha256').update(data).digest('hex');
+const nameOf = (values) => digest(String(values)).slice(0, 16);
 
-/** An edition is named after its files' contents, whatever their names and order. */
-export const editionOf = (files) =>
-  digest(String(files.map(({ bytes }) => digest(bytes)).sort())).slice(0, 16);
+/** Files are named after their contents, whatever their names and order. */
+export const editionOf = (files) => nameOf(files.map(({ bytes }) => digest(bytes)).sort());
 
-export const readEdition = (db) => readFact(db, EDITION_FACT);
+export async function readEdition(db) {
+  const edition = await readFact(db, EDITION_FACT);
+  return edition && `${edition}.${TILE_FORMAT}`;
+}
 
 export const isSampleEdition = (edition) => edition?.startsWith('sample') ?? false;
 
@@ -21,39 +29,53 @@ export async function hasRealBoundaries(db) {
   return edition !== undefined && !isSampleEdition(edition);
 }
 
-async function replaceDongs(db, dongs) {
-  const codes = dongs.map(({ code }) => code);
-  await db
-    .deleteFrom('dongs')
-    .where(sql`code = any(${codes})`)
+const isImported = async (db, { name, replace }) =>
+  (await readFact(db, EDITION_FACT)) === name ||
+  (!replace && (await readFact(db, LAST_IMPORT_FACT)) === name);
+
+const hasCodeOf = (dongs) => sql`code = any(${dongs.map(({ code }) => code)})`;
+
+async function storeDongs(db, dongs, replace) {
+  await db.deleteFrom('dongs').where(hasCodeOf(dongs)).execute();
+  const others = await db
+    .selectFrom('dongs')
+    .selectAll()
+    .where('geometry', 'is not', null)
     .execute();
-  const retired = await db
+  const retired = replace ? others : coveredBy(dongs, others);
+  await db
     .updateTable('dongs')
     .set({ geometry: null, tiles: '[]' })
-    .where('geometry', 'is not', null)
-    .returning('code')
+    .where(hasCodeOf(retired))
     .execute();
-  for (let start = 0; start < dongs.length; start += ROWS_PER_INSERT) {
+  const importNumber = Math.max(0, ...others.map((dong) => dong.importNumber)) + 1;
+  const rows = dongs.map((dong) => ({ ...dong, importNumber }));
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     await db
       .insertInto('dongs')
-      .values(dongs.slice(start, start + ROWS_PER_INSERT))
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
       .execute();
   }
-  return { stored: dongs.length, retired: retired.length };
+  return { stored: dongs.length, retired: retired.length, kept: others.length - retired.length };
 }
 
 /**
- * Makes `files` (each `{ name, bytes }`) the current edition, all or nothing. Returns
- * `{ stored, retired }`, or null when they already are.
+ * Lays `files` (each `{ name, bytes }`) over the stored map, all or nothing; with `replace` they
+ * become the whole map. Counts the dongs as `{ stored, retired, kept }`, or returns null when the
+ * files are already imported.
  */
-export async function storeEdition(db, files, edition = editionOf(files)) {
-  if ((await readEdition(db)) === edition) return null;
+export async function storeEdition(db, files, { replace = false, name = editionOf(files) } = {}) {
+  if (await isImported(db, { name, replace })) return null;
   const dongs = parseDongs(files);
   return db.transaction().execute(async (transaction) => {
     // Of two nodes that start together, the second waits here and then finds the work done.
     await sql`lock table dongs in exclusive mode`.execute(transaction);
-    if ((await readEdition(transaction)) === edition) return null;
-    await writeFact(transaction, EDITION_FACT, edition);
-    return replaceDongs(transaction, dongs);
+    if (await isImported(transaction, { name, replace })) return null;
+    const before = await readFact(transaction, EDITION_FACT);
+    // Nothing of the sample map's invented outlines may stay beside real ones.
+    const counts = await storeDongs(transaction, dongs, replace || isSampleEdition(before));
+    await writeFact(transaction, EDITION_FACT, counts.kept === 0 ? name : nameOf([before, name]));
+    await writeFact(transaction, LAST_IMPORT_FACT, name);
+    return counts;
   });
 }

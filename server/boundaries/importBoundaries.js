@@ -1,8 +1,10 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { readFact, writeFact } from '../db/facts.js';
 import { OperatorError } from '../runtime/OperatorError.js';
-import { storeEdition } from './editions.js';
+import { editionOf, storeEdition } from './editions.js';
 
+const SETTING_FACT = 'boundariesSetting';
 const GEOJSON_NAME = /^[^.].*\.(geo)?json$/i;
 
 async function filesAt(location) {
@@ -12,10 +14,23 @@ async function filesAt(location) {
   return names.map((name) => path.join(location, name));
 }
 
-/** Stores GeoJSON files, and folders of them, as one edition. */
-export async function importBoundaries(db, locations) {
+async function readFiles(locations) {
   const names = new Set((await Promise.all(locations.map(filesAt))).flat());
   const files = [];
   for (const name of names) files.push({ name, bytes: await readFile(name) });
-  return storeEdition(db, files);
+  return files;
+}
+
+/** Stores GeoJSON files, and folders of them. Takes `storeEdition`'s options. */
+export const importBoundaries = async (db, locations, options) =>
+  storeEdition(db, await readFiles(locations), options);
+
+/** Imports what BOUNDARIES names only when that has changed, so a restart undoes no later import. */
+export async function importChangedBoundaries(db, location) {
+  const files = await readFiles([location]);
+  const name = editionOf(files);
+  if ((await readFact(db, SETTING_FACT)) === name) return null;
+  const counts = await storeEdition(db, files, { name });
+  await writeFact(db, SETTING_FACT, name);
+  return counts;
 }

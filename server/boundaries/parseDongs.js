@@ -8,6 +8,9 @@ import { binaryKindOf, encodingOf } from '../importing/encoding.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { describeShape } from './shape.js';
 
+// Checked before cleaning, whose time grows with the square of a run of combining marks.
+const MAX_PROPERTY_LENGTH = 200;
+
 const isListOf = (isItem, least) => (value) =>
   Array.isArray(value) && value.length >= least && value.every(isItem);
 const isPolygon = isListOf(isListOf(isListOf(Number.isFinite, 2), 3), 1);
@@ -34,12 +37,16 @@ function readFeatures({ name, bytes }) {
 }
 
 // Tools that pass through a shapefile write property names in capitals.
-function textProperties(feature) {
-  const entries = Object.entries(feature?.properties ?? {});
-  return Object.fromEntries(
-    entries.map(([key, value]) => [key.toLowerCase(), cleanText(String(value ?? ''))])
-  );
+function textProperty(feature, name, where) {
+  const [, value] =
+    Object.entries(feature?.properties ?? {}).find(([key]) => key.toLowerCase() === name) ?? [];
+  const text = ['string', 'number'].includes(typeof value) ? String(value) : '';
+  if (text.length <= MAX_PROPERTY_LENGTH) return cleanText(text);
+  throw new OperatorError(`${where} has over ${MAX_PROPERTY_LENGTH} characters in ${name}.`);
 }
+
+// The source writes a city's district as one word: 수원시팔달구.
+const spaced = (district) => district.replace(/^(.+시)(\S+구)$/, '$1 $2');
 
 function outlineFault(geometry) {
   if (!outlineSchema.safeParse(geometry).success) return 'no valid Polygon or MultiPolygon';
@@ -51,19 +58,21 @@ function outlineFault(geometry) {
 }
 
 function readDong(feature, where) {
-  const { adm_cd2: code, adm_nm: fullName, sggnm: district } = textProperties(feature);
+  const [code, fullName, district] = ['adm_cd2', 'adm_nm', 'sggnm'].map((name) =>
+    textProperty(feature, name, where)
+  );
   const refuse = (fault) =>
     new OperatorError(`${where}${fullName ? ` (${fullName})` : ''} has ${fault}.`);
   const fault = outlineFault(feature?.geometry);
   if (fault) throw refuse(fault);
   if (!dongCode.safeParse(code).success) throw refuse('no 10-digit code in the property adm_cd2');
   if (!fullName) throw refuse('no name in the property adm_nm');
-  if (/[\ufffd\0]/.test(fullName)) throw refuse('a name with damaged characters');
+  if (/[\ufffd\0]/.test(fullName + district)) throw refuse('a name with damaged characters');
   const words = fullName.split(/\s+/);
   return {
     code,
     name: words.at(-1),
-    district: district || (words.at(-2) ?? ''),
+    district: spaced(district || (words.at(-2) ?? '')),
     ...describeShape(feature.geometry),
   };
 }

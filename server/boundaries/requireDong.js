@@ -6,3 +6,9 @@ export function requireDong(atlas, code, { allowRetired = true } = {}) {
   if (dong && (allowRetired || !dong.retired)) return dong;
   throw new Refusal(404, 'dong_not_found', 'There is no dong with this code.');
 }
+
+export function requirePart(atlas, code, partId) {
+  const part = atlas.partsOf(code).find(({ id }) => id === partId);
+  if (part) return part;
+  throw new Refusal(404, 'dong_not_found', 'This dong has no such part in the current edition.');
+}

@@ -6,7 +6,8 @@ const files = [
   { name: 'the sample map', bytes: readFileSync(new URL('./sampleMap.geojson', import.meta.url)) },
 ];
 
-export const storeSampleMap = (db) => storeEdition(db, files, `sample-${editionOf(files)}`);
+export const storeSampleMap = (db) =>
+  storeEdition(db, files, { replace: true, name: `sample-${editionOf(files)}` });
 
 /** The sample map's dongs by name, each `{ code, name, centerLat, centerLng }`. */
 export const sampleDongs = () =>

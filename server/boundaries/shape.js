@@ -5,10 +5,10 @@ import { boundsOf, boxOfTile, polygonContains, polygonsOf, tilesOfBox } from '..
 const LABEL_PRECISION_DEGREES = 0.0001;
 
 // Six decimals are 11 cm.
-const round = (degrees) => Math.round(degrees * 1e6) / 1e6;
+export const roundDegrees = (degrees) => Math.round(degrees * 1e6) / 1e6;
 
 function tidyRing(ring) {
-  const points = ring.map(([lng, lat]) => [round(lng), round(lat)]);
+  const points = ring.map(([lng, lat]) => [roundDegrees(lng), roundDegrees(lat)]);
   const isClosed = String(points[0]) === String(points.at(-1));
   return isClosed ? points : [...points, points[0]];
 }
@@ -26,16 +26,19 @@ function measure(rings) {
     lat += (fromY + toY) * slice;
   }
   const centroid = { lat: originLat + lat / (3 * area), lng: originLng + lng / (3 * area) };
-  return { rings, area: Math.abs(area), centroid };
+  return { rings, area: Math.abs(area) / 2, centroid };
 }
 
-/** The centroid of the largest part or, where that falls outside, its innermost point. */
+/** In square degrees, holes included. */
+export const areaOf = (polygons) => polygons.reduce((sum, rings) => sum + measure(rings).area, 0);
+
+/** The centroid of the largest piece or, where that falls outside, its innermost point. */
 function centerWithin(polygons) {
   const { rings, centroid } = polygons.map(measure).reduce((a, b) => (b.area > a.area ? b : a));
   const [lng, lat] = polygonContains(rings, centroid)
     ? [centroid.lng, centroid.lat]
     : polylabel(rings, LABEL_PRECISION_DEGREES);
-  return { centerLat: round(lat), centerLng: round(lng) };
+  return { centerLat: roundDegrees(lat), centerLng: roundDegrees(lng) };
 }
 
 function tilesTouching(geometry, bounds) {

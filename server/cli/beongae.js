@@ -39,8 +39,9 @@ const importing = program.command('import').description('load public data');
 
 importing
   .command('boundaries')
-  .description('replace the dong boundaries, all or nothing')
+  .description('load dong boundaries for the ground that they cover, all or nothing')
   .argument('[PATH...]', 'GeoJSON files or folders; with none, download the nationwide edition')
+  .option('--replace', 'retire every dong that these files lack, wherever it is')
   .action(run('./importBoundaries.js', 'importBoundariesCommand'));
 
 importing

@@ -1,29 +1,34 @@
 import { downloadBoundaries } from '../boundaries/download.js';
 import { hasRealBoundaries, storeEdition } from '../boundaries/editions.js';
-import { importBoundaries } from '../boundaries/importBoundaries.js';
+import { importBoundaries, importChangedBoundaries } from '../boundaries/importBoundaries.js';
 import { storeSampleMap } from '../boundaries/sampleMap.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { withEnvironment } from './environment.js';
 
-function describe({ stored, retired }) {
-  const retirement = retired > 0 ? ` Retired ${retired} that this edition lacks.` : '';
-  return `Imported ${stored} dongs.${retirement}`;
+function describe({ stored, retired, kept }) {
+  return [
+    `Imported ${stored} dongs.`,
+    retired > 0 && `Retired ${retired} that they replace.`,
+    kept > 0 && `Kept ${kept} whose ground they do not cover.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-const importDownload = async ({ db, settings }) =>
-  storeEdition(db, [await downloadBoundaries(settings.boundariesUrl)]);
+const importDownload = async ({ db, settings }, options) =>
+  storeEdition(db, [await downloadBoundaries(settings.boundariesUrl)], options);
 
-export const importBoundariesCommand = (paths) =>
+export const importBoundariesCommand = (paths, { replace }) =>
   withEnvironment(async (environment) => {
     const outcome = await (paths.length > 0
-      ? importBoundaries(environment.db, paths)
-      : importDownload(environment));
+      ? importBoundaries(environment.db, paths, { replace })
+      : importDownload(environment, { replace }));
     console.log(outcome ? describe(outcome) : 'These boundaries are already imported.');
   });
 
-/** Imports BOUNDARIES, if it is set and differs from what is stored. */
+/** Imports BOUNDARIES, if it is set and has changed. */
 export async function applyBoundariesSetting({ db, settings }) {
-  const outcome = settings.boundaries && (await importBoundaries(db, [settings.boundaries]));
+  const outcome = settings.boundaries && (await importChangedBoundaries(db, settings.boundaries));
   if (outcome) console.log(describe(outcome));
 }
 

@@ -15,6 +15,11 @@ export default async function neighborhoodRoutes(api) {
         body: z.object({
           code: dongCode,
           accuracyM: z.number().min(0).describe('Of the fix, in metres. Checked, and not stored.'),
+          part: z
+            .string()
+            .max(16)
+            .nullish()
+            .describe("The id of one of the dong's parts. Absent: its own centre"),
           replace: dongCode.nullish().describe('The neighborhood to drop for a new one'),
         }),
         response: { 200: neighborhoodSchema },

@@ -7,6 +7,7 @@ export const neighborhoodSchema = z.object({
   userId: id,
   code: dongCode,
   name: z.string(),
+  district: z.string(),
   centerLat: latitude,
   centerLng: longitude,
   verifiedAt: timestamp,

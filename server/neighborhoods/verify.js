@@ -1,3 +1,4 @@
+import { centerOf, distanceKm } from '../../rules/distance.js';
 import {
   MAX_ACCURACY_M,
   MAX_NEIGHBORHOODS,
@@ -6,8 +7,11 @@ import {
 } from '../../rules/limits.js';
 import { DAY_MS } from '../../rules/time.js';
 import { announceAccountChange, lockOwnAccount, updateUser } from '../accounts/users.js';
-import { requireDong } from '../boundaries/requireDong.js';
+import { requireDong, requirePart } from '../boundaries/requireDong.js';
 import { defineRefusals } from '../runtime/Refusal.js';
+
+// A new edition may shift a centre a little. Parts are much further apart than this.
+const SAME_CENTER_KM = 1;
 
 const refuse = defineRefusals({
   accuracy_too_low: [422, `The position must be accurate to ${MAX_ACCURACY_M} m or better.`],
@@ -28,29 +32,34 @@ async function countNewDong({ db, now, settings }, user) {
   await updateUser(db, user.id, { newNeighborhoodTimes: JSON.stringify([...times, now]) });
 }
 
-/** Adds a dong to the user's neighborhoods, in place of `replace` if given, or renews it. */
-export async function verifyNeighborhood(work, userId, { code, accuracyM, replace }) {
+/** Adds a dong to the user's neighborhoods, in place of `replace` if given, or renews or moves it. */
+export async function verifyNeighborhood(work, userId, { code, part, accuracyM, replace }) {
   const { db, now, atlas } = work;
   if (accuracyM > MAX_ACCURACY_M) throw refuse('accuracy_too_low');
   const dong = requireDong(atlas, code, { allowRetired: false });
+  const center = part ? requirePart(atlas, code, part) : dong;
 
   const user = await lockOwnAccount(work, userId);
   const held = await db
     .selectFrom('neighborhoods')
-    .select('code')
+    .selectAll()
     .where('userId', '=', userId)
     .execute();
-  if (!held.some((one) => one.code === code)) {
+  const renewed = held.find((one) => one.code === code);
+  if (!renewed) {
     const kept = held.filter((one) => one.code !== replace);
     if (kept.length >= MAX_NEIGHBORHOODS) throw refuse('neighborhood_limit');
     await countNewDong(work, user);
     if (replace) await dropNeighborhood(db, userId, replace);
+  } else if (distanceKm(centerOf(renewed), centerOf(center)) > SAME_CENTER_KM) {
+    await countNewDong(work, user);
   }
 
   const verified = {
     name: dong.name,
-    centerLat: dong.centerLat,
-    centerLng: dong.centerLng,
+    district: dong.district,
+    centerLat: center.centerLat,
+    centerLng: center.centerLng,
     verifiedAt: new Date(now),
     expiresAt: new Date(now + NEIGHBORHOOD_LIFETIME_MS),
   };

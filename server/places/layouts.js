@@ -52,8 +52,12 @@ const LAYOUTS = {
   other: (name) => ({ name, kind: 'other' }),
 };
 
+// No known heading is this long, and normalizing a long run of combining marks takes seconds.
+const MAX_HEADING_LENGTH = 100;
+
 const plainHeading = (heading) =>
   heading
+    .slice(0, MAX_HEADING_LENGTH)
     .normalize('NFC')
     .toLowerCase()
     .replace(/\(wgs ?84\)|[^\p{L}\p{N}]/gu, '');

@@ -1,36 +1,70 @@
 import * as z from 'zod';
-import { centerOf } from '../../rules/distance.js';
+import { centerOf, venueOf } from '../../rules/distance.js';
 import { TEXT_LENGTH } from '../../rules/limits.js';
-import { dongCode, id, latitude, longitude, text } from '../../rules/schemas/fields.js';
+import { neighborhoodCovering } from '../../rules/neighborhood.js';
+import { dongCode, text } from '../../rules/schemas/fields.js';
 import { requireDong } from '../boundaries/requireDong.js';
-import { listOf } from '../http/schemas.js';
-import { PLACE_KINDS } from './kinds.js';
+import { requireSeat } from '../chat/membership.js';
+import { idParams, listOf } from '../http/schemas.js';
+import { readNeighborhoods } from '../meetups/eligibility.js';
+import { readHostRange } from '../neighborhoods/hostRange.js';
+import { recentVenues } from './recentVenues.js';
 import { searchPlaces } from './search.js';
+import { placeSchema } from './shapes.js';
 
-const placeSchema = z.object({
-  id,
-  name: z.string(),
-  kind: z.enum(PLACE_KINDS),
-  address: z.string(),
-  lat: latitude,
-  lng: longitude,
-});
+const q = text(TEXT_LENGTH.placeAddress);
 
 export default async function placeRoutes(api) {
-  const { db, atlas } = api.services;
+  const { db, atlas, clock } = api.services;
 
   api.get(
     '/api/places',
     {
       schema: {
-        summary: 'Places by part of a name or its initial consonants, nearest to a dong first',
-        querystring: z.object({ q: text({ ...TEXT_LENGTH.placeName, min: 0 }), area: dongCode }),
+        summary: 'Places by name, initial consonants, station exit or address',
+        querystring: z.object({
+          q,
+          area: dongCode.describe("Nearest is from the caller's centre there, or else the dong's"),
+        }),
         response: { 200: listOf(placeSchema) },
       },
     },
-    async ({ query }) => {
+    async ({ query, viewer }) => {
       const dong = requireDong(atlas, query.area);
-      return { items: await searchPlaces(db, query.q, centerOf(dong)), next: null };
+      const held = (await readNeighborhoods(db, viewer.id)).find(({ code }) => code === dong.code);
+      return { items: await searchPlaces(db, query.q, centerOf(held ?? dong)), next: null };
     }
+  );
+
+  api.get(
+    '/api/meetups/:id/places',
+    {
+      schema: {
+        summary: "The same search from a meetup's venue, marked with the host's range",
+        params: idParams,
+        querystring: z.object({ q }),
+        response: { 200: listOf(placeSchema.extend({ inHostRange: z.boolean() })) },
+      },
+    },
+    async ({ params, query, viewer }) => {
+      const meetup = await requireSeat(db, params.id, viewer.id);
+      const [places, range] = await Promise.all([
+        searchPlaces(db, query.q, venueOf(meetup)),
+        readHostRange(api.services, meetup, viewer.id),
+      ]);
+      const isInRange = (place) => Boolean(neighborhoodCovering(range, place, clock.now()));
+      return { items: places.map((one) => ({ ...one, inHostRange: isInRange(one) })), next: null };
+    }
+  );
+
+  api.get(
+    '/api/me/venues',
+    {
+      schema: {
+        summary: "The venues of the caller's latest meetups",
+        response: { 200: listOf(placeSchema.omit({ id: true, kind: true })) },
+      },
+    },
+    async ({ viewer }) => ({ items: await recentVenues(db, viewer.id), next: null })
   );
 }

@@ -99,6 +99,7 @@ test('skipped rows are listed with their line and reason', async () => {
     '쉼,표,37.5,126.9',
     '도쿄,35.7,139.7',
     ',37.5,126.9',
+    `a${'\u0301\u0323'.repeat(15_000)},37.5,126.9`,
   ];
   const [{ added, firstSkips }] = await importText(['도서관명,위도,경도', ...rows].join('\r\n'));
   assert.equal(added, 1);
@@ -107,6 +108,7 @@ test('skipped rows are listed with their line and reason', async () => {
     { line: 6, reason: '4 columns where the header has 3' },
     { line: 7, reason: 'coordinates outside Korea: 35.7, 139.7' },
     { line: 8, reason: 'no name' },
+    { line: 9, reason: 'a cell of over 1000 characters' },
   ]);
 });
 
@@ -116,6 +118,8 @@ test('a file that cannot be read is refused by its cause, and nothing is importe
     ['상호명,경도\n카페,126.9', /no column for latitude/],
     ['상호명,위도,경도\n"카페,37.5,126.9\n식당,37.5,126.9', /quote that is never closed/],
     ['PK\x03\x04\x14\x00', /Excel workbook/],
+    [`name,lat,lng\na${'\u0301\u0323'.repeat(60_000)},37.5,126.9`, /row of over 64 KB/],
+    ['\u0301\u0323'.repeat(15_000), /no column for name/],
     ['', /is empty/],
   ];
   for (const [text, cause] of faults) {
@@ -124,9 +128,9 @@ test('a file that cannot be read is refused by its cause, and nothing is importe
   assert.deepEqual(await search('유령'), []);
 });
 
-test('search takes a name as people type it, nearest first, with a station once', async () => {
+test('search takes a name as people type it, with a station first and once', async () => {
   for (const q of ['합정', 'ㅎㅈ', '합저', '합ㅈ', ' 합 정 ', '합정'.normalize('NFD')]) {
-    assert.deepEqual(await namesFor(q), ['별커피합정점', '합정역'], q);
+    assert.deepEqual(await namesFor(q), ['합정역', '별커피합정점'], q);
   }
   assert.deepEqual(await namesFor('합정역'), ['합정역']);
   assert.deepEqual(await namesFor('광흥창역'), ['광흥창역(서강)']);
@@ -136,12 +140,85 @@ test('search takes a name as people type it, nearest first, with a station once'
   for (const q of ['', '%', "':* | _", '없는곳']) assert.deepEqual(await search(q), []);
 });
 
-test('a station is found behind a full page of nearer shops', async () => {
+test('a station or park that is named comes before a full page of nearer shops', async () => {
   const shops = Array.from({ length: 40 }, (_, n) => `합정분식 ${n}호,37.553,${126.9 + n / 1e4}`);
-  await importText(['상호명,위도,경도', ...shops].join('\n'));
+  await importText(
+    ['상호명,위도,경도', ...shops].join('\n'),
+    '공원명,위도,경도\n합정나루공원,37.546,126.912'
+  );
   const names = await namesFor('합정');
-  assert.equal(names.length, 21);
-  assert.equal(names.at(-1), '합정역');
+  assert.equal(names.length, 22);
+  assert.deepEqual(names.slice(0, 2), ['합정역', '합정나루공원']);
+  assert.deepEqual((await namesFor('ㅎㅈ')).slice(0, 2), names.slice(0, 2));
+});
+
+test('an exit stays in the name of its station, at every key of typing it', async () => {
+  const typed = ['2', '2ㅂ', '2버', '2번', '2번 ㅊ', '2번 출', '2번 출구', '2번출구 앞', 'exit 2'];
+  for (const q of [...typed.map((rest) => `합정역 ${rest}`), '합정 2번 출구', '합정역2번출구']) {
+    assert.equal((await namesFor(q))[0], '합정역 2번 출구', q);
+  }
+  assert.deepEqual(await namesFor('광흥창역 10-1번 출구'), ['광흥창역 10-1번 출구']);
+});
+
+test('an address finds its places', async () => {
+  await importText(`상호명,도로명주소,위도,경도
+가집,서울특별시 마포구 월드컵로 74,37.556,126.91
+나집,"서울특별시 마포구 월드컵로 74, 2층",37.557,126.912
+다집,서울특별시 마포구 월드컵로 745,37.558,126.92
+라집,서울특별시 마포구 월드컵로13길 74(망원동),37.556,126.91
+마집,서울특별시 마포구 망원동 57-1,37.556,126.91`);
+  for (const q of ['월드컵로 74', '월드컵로74', '서울 마포구 월드컵로 74, 3층 (서교동)']) {
+    assert.deepEqual(await namesFor(q), ['가집', '나집'], q);
+  }
+  assert.deepEqual(await namesFor('월드컵로 13길 74'), ['라집']);
+  assert.deepEqual(await namesFor('망원동 57-1번지'), ['마집']);
+  assert.equal((await namesFor('월드컵로')).length, 4);
+});
+
+test('no query is a server error', async () => {
+  const piece = fc.oneof(
+    fc.constantFrom(...'합정역로길번출구ㅎㅘㅄ27 -(,\'\\:*&{}"%İ㎒ﬃ\u0301\u1112', ' exit '),
+    fc.string({ unit: 'binary', maxLength: 2 })
+  );
+  const query = fc
+    .tuple(fc.array(piece, { maxLength: 12 }), fc.constantFrom(1, 1, 5, 16, 60))
+    .map(([pieces, times]) => pieces.join('').repeat(times));
+  for (const q of [...fc.sample(query, { seed: 1, numRuns: 150 }), '뷁'.repeat(200)]) {
+    const address = `/api/places?${new URLSearchParams({ q, area: MANGWON.code })}`;
+    assert.ok([undefined, 'invalid_input'].includes(await person.refusalOf('GET', address)), q);
+  }
+});
+
+test('a map gets each station and park around a dong once, and other places thinned', async () => {
+  const layer = async (name) =>
+    (await person.get(`/api/landmarks?area=${MANGWON.code}&layer=${name}`)).items;
+  assert.deepEqual(
+    (await layer('wide')).map(({ name }) => name),
+    ['합정역', '광흥창역', '샛별 어린이공원', '합정나루공원']
+  );
+  const close = (await layer('close')).map(({ name }) => name);
+  assert.ok(close.includes('똠얌집') && !close.includes('별커피 해운대점'));
+  const shops = close.filter((name) => name.startsWith('합정분식')).length;
+  assert.ok(shops > 3 && shops < 10, `${shops} of 40 shops along 350 m`);
+});
+
+test('recent venues are those of my meetups, latest first, once each, and never a hidden one', async () => {
+  const [host, guest] = [await server.person(), await server.person()];
+  const at = (placeName, hours) => ({
+    placeName,
+    startAt: new Date(server.clock.now() + hours * 3_600_000).toISOString(),
+  });
+  const venuesOf = async (one) => (await one.get('/api/me/venues')).items.map(({ name }) => name);
+  await guest.join(await host.host(at('시장', 1)));
+  const hidden = await host.host(at('공원', 3));
+  await host.host(at('시장', 5));
+  assert.deepEqual([await venuesOf(host), await venuesOf(guest)], [['시장', '공원'], ['시장']]);
+  await server.db
+    .updateTable('meetups')
+    .set({ hiddenAt: new Date() })
+    .where('id', '=', hidden.id)
+    .execute();
+  assert.deepEqual(await venuesOf(host), ['시장']);
 });
 
 test('any part of a name matches it, and the index lets that match through', () => {

@@ -5,6 +5,8 @@ import { coordinateFault } from '../importing/coordinates.js';
 // What R, pandas, databases and spreadsheets write in an empty cell.
 const EMPTY = /^(NA|N\/A|#N\/A|NaN|nan|NULL|null|None|\\N|-)$/;
 const NUMBER = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
+// Checked before cleaning, whose time grows with the square of a run of combining marks.
+const MAX_CELL_LENGTH = 1000;
 
 function cleanCell(cell = '') {
   const text = cleanText(cell.replace(/\u200b/g, '').replace(/[\s\p{Cc}]+/gu, ' '));
@@ -35,6 +37,9 @@ export function readPlace(cells, { columns, nameField, describe, width, namedWid
   // A stray or lost separator shifts every later cell into the wrong column.
   if (cells.length < namedWidth || cells.slice(width).some((cell) => cell.trim() !== '')) {
     return { fault: `${cells.length} columns where the header has ${width}` };
+  }
+  if (Object.values(columns).some((index) => cells[index]?.length > MAX_CELL_LENGTH)) {
+    return { fault: `a cell of over ${MAX_CELL_LENGTH} characters` };
   }
   const field = (name) => cleanCell(cells[columns[name]]);
   const listedName = field(nameField);

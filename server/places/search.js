@@ -1,83 +1,72 @@
-import { sql } from 'kysely';
 import { distanceKm } from '../../rules/distance.js';
-import { FRAGMENT_LENGTH, searchTerm } from './spelling.js';
-import { spotOf } from './spot.js';
+import { TEXT_LENGTH } from '../../rules/limits.js';
+import { addressesHolding, namesHolding, parksNamed, stationsStartingWith } from './matching.js';
+import { addressIn, exitIn } from './queryParts.js';
+import { baseName, withoutRepeats } from './repeats.js';
+import { searchTerm } from './spelling.js';
 
-const MATCHES = 20;
-const STATION_MATCHES = 4;
 const STATION_WITHIN_KM = 10;
-const NEAREST_PLACES = 10_000;
-// Lists repeat a station for each line, and a shop with slightly different coordinates.
-const SAME_STATION_KM = 1;
-const SAME_PLACE_KM = 0.05;
+const PARK_WITHIN_KM = 4;
+// About three syllables. Fewer turn up inside the names of unrelated parks.
+const KEYS_TO_MATCH_INSIDE = 7;
 
-const distanceFrom = (origin) => sql`spot <-> ${spotOf(origin)}::text::point`;
-const positionOf = ({ column, keys }) => sql`strpos(${sql.ref(column)}, ${keys})`;
+const nearestFirst = (places, origin) =>
+  places.sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b));
 
-const containsAll = (terms) =>
-  sql.join(
-    terms.map((term) => sql`${positionOf(term)} > 0`),
-    sql` and `
+/** One that is named in full comes first, from any distance. */
+async function stationsNamed(db, term, origin) {
+  const stations = nearestFirst(await stationsStartingWith(db, term, origin), origin);
+  const isNamedInFull = (station) =>
+    term.column === 'spelling' &&
+    [term.keys, `${term.keys}ㅇㅕㄱ`].includes(searchTerm(baseName(station)).keys);
+  return withoutRepeats([
+    ...stations.filter(isNamedInFull).slice(0, 1),
+    ...stations.filter((station) => distanceKm(origin, station) < STATION_WITHIN_KM),
+  ]);
+}
+
+async function stationExits(db, text, origin) {
+  const { station = '', exit } = exitIn(text) ?? {};
+  const term = searchTerm(station);
+  const stations = term ? await stationsNamed(db, term, origin) : [];
+  return stations.map((one) => ({ ...one, name: `${baseName(one)} ${exit}번 출구` }));
+}
+
+async function parks(db, term, origin) {
+  const anywhere = term.column === 'spelling' && term.keys.length >= KEYS_TO_MATCH_INSIDE;
+  return nearestFirst(
+    await parksNamed(db, term, origin, { withinKm: PARK_WITHIN_KM, anywhere }),
+    origin
   );
-
-async function placesWithIds(db, ids) {
-  const { rows } = await sql`
-    select id, name, kind, address, lat, lng from places where id = any(array(${ids}))`.execute(db);
-  return rows;
 }
 
-/** Walks outward and stops at a full page, which is quick for a common term. */
-const amongNearest = (terms, origin) => sql`
-  select id from (
-    select id, spelling, initials from places
-    order by ${distanceFrom(origin)} limit ${sql.lit(NEAREST_PLACES)}
-  ) as nearest
-  where ${containsAll(terms)} limit ${sql.lit(MATCHES)}`;
-
-// A prefix holds only letters and digits, so it needs no escaping.
-const toLexeme = (prefix) => `'${prefix}'${[...prefix].length < FRAGMENT_LENGTH ? ':*' : ''}`;
-
-/** Sorts every match in the country, which is quick for a rare term. */
-function amongAll(terms, origin) {
-  const query = terms.flatMap(({ prefixes }) => prefixes.map(toLexeme)).join(' & ');
-  return sql`
-    with matches as materialized (
-      select id, spot from places
-      where fragments @@ ${query}::text::tsquery and ${containsAll(terms)}
-    )
-    select id from matches order by ${distanceFrom(origin)} limit ${sql.lit(MATCHES)}`;
+async function byName(db, text, term, origin) {
+  const places = await namesHolding(db, [term], origin);
+  const words = text.split(' ').map(searchTerm).filter(Boolean);
+  const tryWords = places.length === 0 && words.length > 1;
+  return nearestFirst(tryWords ? await namesHolding(db, words, origin) : places, origin);
 }
 
-/** 합정 must find the station, however many nearer shops are named after it. */
-const stationsStartingWith = (term, origin) => sql`
-  with matches as materialized (
-    select id, spot from places where kind = 'station' and ${positionOf(term)} = 1
-  )
-  select id from matches order by ${distanceFrom(origin)} limit ${sql.lit(STATION_MATCHES)}`;
+const byAddress = async (db, words, origin) =>
+  nearestFirst(await addressesHolding(db, words, origin), origin);
 
-async function nearestMatches(db, terms, origin) {
-  const near = await placesWithIds(db, amongNearest(terms, origin));
-  return near.length === MATCHES ? near : placesWithIds(db, amongAll(terms, origin));
-}
-
-function isSamePlace(a, b) {
-  const km = distanceKm(a, b);
-  if (a.kind !== 'station' || b.kind !== 'station') return a.name === b.name && km < SAME_PLACE_KM;
-  return a.name.split('(')[0] === b.name.split('(')[0] && km < SAME_STATION_KM;
-}
-
-/** The places nearest to `origin` whose name holds `text` or, failing that, each of its words. */
-export async function searchPlaces(db, text, origin) {
+/**
+ * The places that `typed` may mean: the stations and parks that it names, the places at its
+ * address, those whose name holds it, and those on its road. Each group is nearest first.
+ */
+export async function searchPlaces(db, typed, origin) {
+  const text = typed.replace(/\s+/g, ' ');
   const term = searchTerm(text);
   if (!term) return [];
-  const words = text.split(/\s+/).map(searchTerm).filter(Boolean);
-  const [matches, stations] = await Promise.all([
-    nearestMatches(db, [term], origin),
-    placesWithIds(db, stationsStartingWith(term, origin)),
+  const { street, number } = addressIn(text) ?? {};
+  const couldBeName = text.length <= TEXT_LENGTH.placeName.max;
+  const groups = await Promise.all([
+    stationExits(db, text, origin),
+    stationsNamed(db, term, origin),
+    parks(db, term, origin),
+    number ? byAddress(db, [street, number], origin) : [],
+    couldBeName ? byName(db, text, term, origin) : [],
+    street && !number ? byAddress(db, [street], origin) : [],
   ]);
-  const tryWords = matches.length === 0 && words.length > 1;
-  const places = tryWords ? await nearestMatches(db, words, origin) : matches;
-  return [...places, ...stations.filter((one) => distanceKm(origin, one) < STATION_WITHIN_KM)]
-    .sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b))
-    .filter((place, index, all) => all.findIndex((other) => isSamePlace(place, other)) === index);
+  return withoutRepeats(groups.flat());
 }

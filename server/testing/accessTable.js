@@ -83,6 +83,9 @@ export function accessTable(scene) {
     'POST /api/notifications/seen': [accounts, { body: { ids: [proposalId] } }],
 
     'GET /api/places': [accounts, { query: `q=a&${area}` }],
+    'GET /api/landmarks': [accounts, { query: area }],
+    'GET /api/me/venues': [accounts],
+    'GET /api/meetups/:id/places': [seated, { query: 'q=a' }],
     'GET /api/meetups': [accounts, { query: area }],
     'POST /api/meetups': [active(accounts), { body: meetupInput(now) }],
     'GET /api/meetups/:id': [unblocked],
