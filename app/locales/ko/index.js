@@ -5,5 +5,6 @@ import common from './common.json';
 import errors from './errors.json';
 import meetup from './meetup.json';
 import nearby from './nearby.json';
+import news from './news.json';
 
-export default { account, auth, chat, common, errors, meetup, nearby };
+export default { account, auth, chat, common, errors, meetup, nearby, news };

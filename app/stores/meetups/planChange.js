@@ -1,0 +1,37 @@
+import i18next from 'i18next';
+import { seoulDate } from '../../../rules/seoulTime.js';
+import { formatDayAndTime, formatMinutes, formatTime } from '../../utils/time';
+
+const word = (key, values) => i18next.t(`news.plan.${key}`, { replace: values });
+
+function times({ from, to }, now) {
+  const isSameDay = seoulDate(from.startAt) === seoulDate(to.startAt);
+  const later = isSameDay ? formatTime(to.startAt) : formatDayAndTime(to.startAt, now);
+  return [formatDayAndTime(from.startAt, now), later];
+}
+
+function places({ from, to }) {
+  const isSameName = from.placeName === to.placeName;
+  return [from.placeName, isSameName ? word('pinMoved') : to.placeName];
+}
+
+const durations = ({ from, to }) => [from.durationMin, to.durationMin].map(formatMinutes);
+
+const PARTS = [
+  ['time', 'startAt', times],
+  ['place', 'placeName', places],
+  ['duration', 'durationMin', durations],
+];
+
+/** What an edit changed, as `{ field, label, from, to }` in words. `change` is `{ from, to }`. */
+export const planChangeRows = (change, now) =>
+  PARTS.filter(([, key]) => key in change.to).map(([field, , describe]) => {
+    const [from, to] = describe(change, now);
+    return { field, label: word(field), from, to };
+  });
+
+/** "Time: Today, 7:00 PM → 7:15 PM · Place: …" */
+export const planChangeText = (change, now) =>
+  planChangeRows(change, now)
+    .map((row) => word('row', row))
+    .join(' · ');
