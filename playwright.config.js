@@ -11,8 +11,6 @@ export default defineConfig({
   globalSetup: './e2e/browser/support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -17,7 +17,9 @@ test('an older page arrives without moving what is on screen', async ({ server, 
   let releasePage;
   const held = new Promise((resolve) => (releasePage = resolve));
   const holdOlderPages = (page) =>
-    page.route(/messages\?.*before=/, (request) => held.then(() => request.continue()));
+    page.route(/messages\?.*latest=true.*cursor=/, (request) =>
+      held.then(() => request.continue())
+    );
   const page = await openApp({ as: guest, path, beforeLoad: holdOlderPages });
   await expect(messageOf(page, 'line 120')).toBeInViewport();
 

@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../../server/testing/startTestServer.js';
 import { openPhone } from './browser.js';
+import { watchInterceptions } from './interceptions.js';
 
 export { expect };
 export { PHONE, SMALL_PHONE, setFix } from './browser.js';
@@ -17,22 +18,32 @@ export const test = base.extend({
     await server.close();
   },
 
-  /** `await openApp({ as, fix, language, path })`, as `openPhone`. An uncaught error fails the test. */
+  /**
+   * `await openApp({ as, fix, language, path })`, as `openPhone`. An uncaught error fails the test,
+   * and so does an intercepted route that is never hit.
+   */
   openApp: async ({ browser, server }, provide) => {
     const pages = [];
     const uncaught = [];
+    const unhit = new Set();
     await provide((options = {}) =>
       openPhone(browser, server.url, {
         ...options,
         beforeLoad: (page) => {
           pages.push(page);
+          watchInterceptions(page, unhit);
           page.on('pageerror', (error) => uncaught.push(error.stack));
           return options.beforeLoad?.(page);
         },
       })
     );
-    await Promise.all(pages.map((page) => page.context().close()));
-    expect(uncaught).toEqual([]);
+    try {
+      expect(uncaught).toEqual([]);
+      // A socket may dial only after the test's last check.
+      await expect.poll(() => [...unhit]).toEqual([]);
+    } finally {
+      await Promise.all(pages.map((page) => page.context().close()));
+    }
   },
 });
 
