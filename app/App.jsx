@@ -7,6 +7,7 @@ import { useAppFonts } from './assets/useAppFonts';
 import CrashBoundary from './components/common/CrashBoundary';
 import { KeyboardProvider } from './components/common/keyboard';
 import PhoneColumn from './components/common/PhoneColumn';
+import TapShield from './components/common/TapShield';
 import ToastHost from './components/common/ToastHost';
 import './locales';
 import RootNavigator from './navigation/RootNavigator';
@@ -19,18 +20,21 @@ export default function App() {
   useEffect(() => startApp(), []);
 
   return (
-    <PhoneColumn>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme}>
-              <CrashBoundary>{fontsReady && <RootNavigator />}</CrashBoundary>
-            </PaperProvider>
-            <ToastHost />
-          </QueryClientProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-      <StatusBar style="dark" />
-    </PhoneColumn>
+    <>
+      <PhoneColumn>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <QueryClientProvider client={queryClient}>
+              <PaperProvider theme={paperTheme}>
+                <CrashBoundary>{fontsReady && <RootNavigator />}</CrashBoundary>
+              </PaperProvider>
+              <ToastHost />
+            </QueryClientProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+        <StatusBar style="dark" />
+      </PhoneColumn>
+      <TapShield />
+    </>
   );
 }

@@ -45,6 +45,20 @@ export const tones = {
   solid: { color: colors.onPrimary, tint: colors.primary },
 };
 
+/** A letter and its ground, for an avatar with no photo: one for each seat of a full meetup. */
+export const avatarTones = [
+  { color: '#4338CA', tint: '#E0E3FF' },
+  { color: '#126832', tint: '#D3F0DC' },
+  { color: '#B42323', tint: '#FDDEDE' },
+  { color: '#0B6068', tint: '#CDEFF1' },
+  { color: '#9A4200', tint: '#FFE1C4' },
+  { color: '#842A9D', tint: '#F1DCF9' },
+  { color: '#665500', tint: '#F7EFAF' },
+  { color: '#0F58A8', tint: '#D2E8FD' },
+  { color: '#FFFFFF', tint: '#B8326E' },
+  { color: '#FFFFFF', tint: '#566070' },
+];
+
 export const categoryLooks = {
   restaurant: { icon: 'silverware-fork-knife', color: '#C62828', tint: '#FDECEC' },
   cafe: { icon: 'coffee', color: '#955700', tint: '#FFF1DC' },

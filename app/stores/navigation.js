@@ -3,6 +3,14 @@ import { createNavigationContainerRef, StackActions } from '@react-navigation/na
 /** The member's navigator, for code outside a screen, such as a tapped notification. */
 export const navigationRef = createNavigationContainerRef();
 
+const askers = new Set();
+
+/** Until the returned function is called, `ask(open)` decides whether `openRoute` goes ahead. */
+export function askBeforeOpening(ask) {
+  askers.add(ask);
+  return () => askers.delete(ask);
+}
+
 /** Opens a screen over the present one, unless it is showing. A launch by a tap waits until ready. */
 export function openRoute({ name, params }) {
   if (!navigationRef.isReady()) {
@@ -11,7 +19,10 @@ export function openRoute({ name, params }) {
       openRoute({ name, params });
     });
   } else if (!isShowing({ name, params })) {
-    navigationRef.dispatch(StackActions.push(name, params));
+    const open = () => navigationRef.dispatch(StackActions.push(name, params));
+    const ask = [...askers].at(-1);
+    if (ask) ask(open);
+    else open();
   }
 }
 

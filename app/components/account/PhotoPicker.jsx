@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { pickPhoto } from '../../stores/session/photo';
 import { colors, pressedStyle, radius, spacing } from '../../theme';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
 import Field from '../common/Field';
 import Icon from '../common/Icon';
+import Tappable from '../common/Tappable';
 
 /**
  * Picks a photo without uploading it. `value` is null or has a `uri`; hand a picked one to
@@ -21,7 +22,7 @@ export default function PhotoPicker({ value, onChange, nickname, error }) {
 
   return (
     <Field error={picking.isError ? t('account.photo.unreadable') : error} style={styles.field}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t(value ? 'account.photo.change' : 'account.photo.add')}
         onPress={() => picking.mutate()}
@@ -34,7 +35,7 @@ export default function PhotoPicker({ value, onChange, nickname, error }) {
             <Icon name="camera" size={18} color="onPrimary" />
           )}
         </View>
-      </Pressable>
+      </Tappable>
       {value ? (
         <Button
           small

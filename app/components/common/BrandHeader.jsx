@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../stores/session/session';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import Avatar from './Avatar';
 import Wordmark from './Wordmark';
+import Tappable from './Tappable';
 
 /** The tabs' header: the wordmark, and the member's avatar, which leads to My page. */
 export default function BrandHeader() {
@@ -15,13 +16,13 @@ export default function BrandHeader() {
   return (
     <View style={styles.header}>
       <Wordmark />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('common.myProfile')}
         onPress={() => navigation.navigate('MyPage')}
         style={({ pressed }) => pressed && pressedStyle}>
         <Avatar user={me} size={sizes.touch} />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

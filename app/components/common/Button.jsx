@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, sizes, spacing, textGrowth } from '../../theme';
 import Icon from './Icon';
+import { useGuardedPress } from './tapGuard';
 import Text from './Text';
 
 const VARIANTS = {
@@ -26,8 +27,10 @@ export default function Button({
   disabled = false,
   icon,
   style,
+  onPress,
   ...button
 }) {
+  const press = useGuardedPress(onPress, { meaning: `${label} ${loading}` });
   const { ink, ground, edge } = VARIANTS[variant];
   const color = disabled ? colors.muted : ink;
   const look = {
@@ -42,6 +45,7 @@ export default function Button({
       role="button"
       aria-busy={loading}
       disabled={disabled || loading}
+      onPress={press}
       style={[styles.button, look, style]}
       {...button}>
       <View style={styles.content}>

@@ -1,11 +1,12 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, pressedStyle, radius, shadows, spacing } from '../../theme';
+import Tappable from './Tappable';
 
 /** A white card; a button when it has `onPress`. */
 export default function Card({ style, ...card }) {
   if (!card.onPress) return <View style={[styles.card, style]} {...card} />;
   return (
-    <Pressable
+    <Tappable
       role="button"
       style={({ pressed }) => [styles.card, style, pressed && pressedStyle]}
       {...card}

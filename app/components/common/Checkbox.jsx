@@ -1,13 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import Field from './Field';
 import Icon from './Icon';
+import Tappable from './Tappable';
 import Text from './Text';
 
 export default function Checkbox({ label, checked, onChange, error, style }) {
   return (
     <Field error={error} style={style}>
-      <Pressable
+      <Tappable
         role="checkbox"
         aria-checked={checked}
         onPress={() => onChange(!checked)}
@@ -19,7 +20,7 @@ export default function Checkbox({ label, checked, onChange, error, style }) {
         <Text variant="small" style={styles.label}>
           {label}
         </Text>
-      </Pressable>
+      </Tappable>
     </Field>
   );
 }

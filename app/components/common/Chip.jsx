@@ -1,8 +1,9 @@
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { colors, fonts, pressedStyle, radius, sizes, spacing, typography } from '../../theme';
 import Icon from './Icon';
 import { useTextGrowth } from './Pinned';
+import Tappable from './Tappable';
 
 // A browser takes aria-pressed on a toggle button; the phones know only "selected".
 const SELECTED_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
@@ -12,7 +13,7 @@ export default function Chip({ label, selected, icon, small = false, style, ...p
   const growth = useTextGrowth();
   const color = selected ? colors.onPrimary : colors.textSoft;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       {...{ [SELECTED_PROP]: selected }}
@@ -36,7 +37,7 @@ export default function Chip({ label, selected, icon, small = false, style, ...p
           {label}
         </PaperChip>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -27,6 +27,7 @@ export default function ConfirmDialog({
       <ScrollView
         ref={dialog}
         role="alertdialog"
+        aria-modal
         aria-label={title}
         contentContainerStyle={styles.content}>
         <Text variant="heading">{title}</Text>

@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '../../stores/leaveWarning';
+import { askBeforeOpening } from '../../stores/navigation';
 import ConfirmDialog from './ConfirmDialog';
 
 export function DiscardDialog(dialog) {
@@ -18,18 +19,30 @@ export function DiscardDialog(dialog) {
   );
 }
 
-/** Asks before a screen with `unsaved` input is left, by any way back or by a reload. */
-export default function DiscardGuard({ unsaved }) {
+/**
+ * Asks before a screen with `unsaved` input is left, by any way back or by a reload. With
+ * `onDiscard`, which drops that input, it also asks before a banner opens another screen.
+ */
+export default function DiscardGuard({ unsaved, onDiscard }) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(unsaved, ({ data }) => setHeldAction(data.action));
+  const [held, setHeld] = useState(null);
+  usePreventRemove(unsaved, ({ data }) => setHeld({ go: () => navigation.dispatch(data.action) }));
   useLeaveWarning(unsaved);
 
+  const holdsBanners = unsaved && Boolean(onDiscard);
+  useFocusEffect(
+    useCallback(
+      () => (holdsBanners ? askBeforeOpening((go) => setHeld({ go })) : undefined),
+      [holdsBanners]
+    )
+  );
+
+  function discard() {
+    held.go();
+    onDiscard?.();
+  }
+
   return (
-    <DiscardDialog
-      visible={Boolean(heldAction)}
-      onConfirm={() => navigation.dispatch(heldAction)}
-      onClose={() => setHeldAction(null)}
-    />
+    <DiscardDialog visible={Boolean(held)} onConfirm={discard} onClose={() => setHeld(null)} />
   );
 }

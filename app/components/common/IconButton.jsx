@@ -1,11 +1,12 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, pressedStyle, radius, sizes } from '../../theme';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 /** A 44 px round target. `label` is what a screen reader says; `filled` makes it indigo. */
 export default function IconButton({ icon, label, size, color, filled, style, ...pressable }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       style={({ pressed }) => [
@@ -17,7 +18,7 @@ export default function IconButton({ icon, label, size, color, filled, style, ..
       ]}
       {...pressable}>
       <Icon name={icon} size={size} color={color ?? (filled ? 'onPrimary' : 'text')} />
-    </Pressable>
+    </Tappable>
   );
 }
 

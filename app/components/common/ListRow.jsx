@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import Icon from './Icon';
+import Tappable from './Tappable';
 import Text from './Text';
 
 // At twice its size, a long word would break in two between the icon and the chevron.
@@ -51,12 +52,12 @@ export default function ListRow({
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       style={({ pressed }) => [styles.row, style, (pressed || row.disabled) && pressedStyle]}
       {...row}>
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 

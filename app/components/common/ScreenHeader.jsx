@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../theme';
 import IconButton from './IconButton';
+import Tappable from './Tappable';
 import Text from './Text';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -37,12 +38,12 @@ export default function ScreenHeader({ title, subtitle, right, onBack, onTitlePr
         onPress={onBack ?? (() => navigation.goBack())}
       />
       {onTitlePress ? (
-        <Pressable
+        <Tappable
           role="link"
           onPress={onTitlePress}
           style={({ pressed }) => [styles.titles, pressed && pressedStyle]}>
           {titles}
-        </Pressable>
+        </Tappable>
       ) : (
         <View style={styles.titles}>{titles}</View>
       )}

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, pressedStyle, radius, shadows, sizes, spacing } from '../../theme';
+import Tappable from './Tappable';
 import Text from './Text';
 
 /** One of a few `options`, each `{ value, label }`. `label` names the group for screen readers. */
@@ -9,7 +10,7 @@ export default function Segmented({ options, value, onChange, label, disabled, s
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="radio"
             aria-checked={chosen}
@@ -24,7 +25,7 @@ export default function Segmented({ options, value, onChange, label, disabled, s
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

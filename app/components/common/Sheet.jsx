@@ -1,32 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
+import DiscardGuard, { DiscardDialog } from './DiscardGuard';
 import IconButton from './IconButton';
 import KeyboardSafe from './KeyboardSafe';
 import Overlay from './Overlay';
 import Pinned from './Pinned';
+import Tappable from './Tappable';
 import Text from './Text';
 import { useDialogKeys } from './useDialogKeys';
 
-/**
- * A bottom sheet that stays above the keyboard. `tall` gives it the full height; turn `scroll` off
- * when it holds a list or a map of its own.
- */
-export default function Sheet({ visible, onClose, title, footer, tall, scroll = true, children }) {
+function OpenSheet({ onClose, title, footer, tall, scroll = true, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const dialog = useDialogKeys(onClose);
-  if (!visible) return null;
 
   return (
     <Overlay onClose={onClose} style={styles.modal} contentContainerStyle={styles.frame}>
       <KeyboardSafe style={styles.dock}>
         {/* On iOS the frame takes every tap, so none reaches Paper's backdrop behind it. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           ref={dialog}
           role="dialog"
+          aria-modal
           aria-label={title ?? t('common.more')}
           style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
           <Pinned>
@@ -49,6 +48,27 @@ export default function Sheet({ visible, onClose, title, footer, tall, scroll = 
       </KeyboardSafe>
     </Overlay>
   );
+}
+
+/** Asks before its input is lost: by closing the sheet, by Back, or by a tap on a banner. */
+function InputSheet({ unsaved, onClose, ...sheet }) {
+  const [closing, setClosing] = useState(false);
+  return (
+    <>
+      <OpenSheet {...sheet} onClose={unsaved ? () => setClosing(true) : onClose} />
+      <DiscardGuard unsaved={unsaved} onDiscard={onClose} />
+      <DiscardDialog visible={closing} onConfirm={onClose} onClose={() => setClosing(false)} />
+    </>
+  );
+}
+
+/**
+ * A bottom sheet that stays above the keyboard. `tall` gives it the full height; turn `scroll` off
+ * when it holds a list or a map of its own. One that takes input says whether it is `unsaved`.
+ */
+export default function Sheet({ visible, ...sheet }) {
+  if (!visible) return null;
+  return 'unsaved' in sheet ? <InputSheet {...sheet} /> : <OpenSheet {...sheet} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,17 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useToastCoversHeader } from '../../stores/toast';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import Icon from './Icon';
 import Pinned from './Pinned';
+import Tappable from './Tappable';
 import Text from './Text';
 
 function ToastCard({ isVisible, icon, color, text1, text2, onPress }) {
   if (!isVisible) return null;
   return (
-    <Pressable role="alert" onPress={onPress} style={styles.card}>
+    <Tappable role="alert" onPress={onPress} style={styles.card}>
       <Icon name={icon} size={22} color={color} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={text2 ? 1 : undefined}>
@@ -22,7 +23,7 @@ function ToastCard({ isVisible, icon, color, text1, text2, onPress }) {
           </Text>
         ) : null}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

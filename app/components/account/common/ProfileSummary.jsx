@@ -5,6 +5,7 @@ import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
+import UserText from '../../common/UserText';
 
 /** A person's photo, name, manner score and bio, then `children`. */
 export default function ProfileSummary({ user, children }) {
@@ -21,7 +22,7 @@ export default function ProfileSummary({ user, children }) {
           </View>
         </View>
       </View>
-      {user.bio ? <Text color="textSoft">{user.bio}</Text> : null}
+      {user.bio ? <UserText color="textSoft" foldAfter={5} text={user.bio} /> : null}
       {children}
     </Card>
   );

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { showError } from '../../../stores/toast';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { splitLinks } from '../../../stores/chat/links';
 import Icon from '../../common/Icon';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import MenuTarget from './MenuTarget';
 
@@ -34,7 +35,7 @@ export function TextBubble({ text, mine, onMenu }) {
 export function WithheldBubble({ icon, text, onShow }) {
   const { t } = useTranslation();
   return (
-    <Pressable
+    <Tappable
       role={onShow && 'button'}
       disabled={!onShow}
       onPress={onShow}
@@ -50,7 +51,7 @@ export function WithheldBubble({ icon, text, onShow }) {
           </Text>
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useChats } from '../../../stores/chat/chat';
 import { useClock } from '../../../stores/clock';
@@ -12,6 +12,7 @@ import CategoryTile from '../../common/CategoryTile';
 import CountBadge from '../../common/CountBadge';
 import Icon from '../../common/Icon';
 import Pinned from '../../common/Pinned';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 /** What needs the member's attention comes first: a failed message, then a draft. */
@@ -48,7 +49,7 @@ function ChatListRow({ chat, past }) {
   ];
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('MeetupChat', { meetupId })}
@@ -81,7 +82,7 @@ function ChatListRow({ chat, past }) {
           <CountBadge count={unreadCount} />
         </View>
       </Pinned>
-    </Pressable>
+    </Tappable>
   );
 }
 

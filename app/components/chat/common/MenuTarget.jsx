@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { pressedStyle } from '../../../theme';
+import Tappable from '../../common/Tappable';
 
 /** Calls `onMenu` on a long press, a right click, the menu key or a screen reader's action. */
 export default function MenuTarget({ onMenu, style, ...pressable }) {
   const { t } = useTranslation();
   return (
-    <Pressable
+    <Tappable
       role="group"
       onLongPress={onMenu}
       onContextMenu={(event) => {

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import Avatar from '../../common/Avatar';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import { TextBubble, WithheldBubble } from './Bubbles';
 import { DeliveryMark, FailedActions } from './Delivery';
@@ -17,13 +18,13 @@ function SenderAvatar({ person }) {
   const navigation = useNavigation();
   if (!isPresent(person)) return <Avatar size={AVATAR_SIZE} />;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('chat.profileOf', { name: person.nickname })}
       onPress={() => navigation.navigate('UserProfile', { userId: person.id })}
       style={({ pressed }) => [styles.avatarTarget, pressed && pressedStyle]}>
       <Avatar user={person} size={AVATAR_SIZE} />
-    </Pressable>
+    </Tappable>
   );
 }
 

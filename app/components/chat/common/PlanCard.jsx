@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isLive, isUpcoming, statusOf } from '../../../../rules/meetupStatus.js';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useNow } from '../../../stores/clock';
@@ -9,6 +9,7 @@ import { arrivalSummaryOf, timeBeside } from '../../../stores/chat/chatWording';
 import Countdown from '../../common/Countdown';
 import Icon from '../../common/Icon';
 import Pinned from '../../common/Pinned';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 /** Pinned above the messages: when, where, the host's note and who is on the way. */
@@ -29,7 +30,7 @@ export default function PlanCard({ chat, onPress }) {
 
   return (
     <Pinned>
-      <Pressable
+      <Tappable
         testID="plan"
         role="button"
         accessibilityHint={t('chat.plan.open')}
@@ -58,7 +59,7 @@ export default function PlanCard({ chat, onPress }) {
             {t(`chat.plan.status.${status}`)}
           </Text>
         )}
-      </Pressable>
+      </Tappable>
     </Pinned>
   );
 }

@@ -103,8 +103,18 @@ export default function LeafletMap(props) {
       ) : null}
       {interactive && (
         <View style={styles.zoom}>
-          <IconButton icon="plus" label={t('nearby.map.zoomIn')} onPress={() => map.zoomIn()} />
-          <IconButton icon="minus" label={t('nearby.map.zoomOut')} onPress={() => map.zoomOut()} />
+          <IconButton
+            repeats
+            icon="plus"
+            label={t('nearby.map.zoomIn')}
+            onPress={() => map.zoomIn()}
+          />
+          <IconButton
+            repeats
+            icon="minus"
+            label={t('nearby.map.zoomOut')}
+            onPress={() => map.zoomOut()}
+          />
         </View>
       )}
     </>

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, pressedStyle, radius, sizes } from '../../../theme';
 import Field from '../../common/Field';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 /** One row of `startGrid`, as radio buttons in `columns`. */
@@ -9,7 +10,7 @@ export default function TimeCells({ label, unlabelled, cells, columns, wording, 
     <Field label={unlabelled ? null : label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {cells.map(({ from, at, selected, disabled }) => (
-          <Pressable
+          <Tappable
             key={from}
             role="radio"
             aria-checked={selected}
@@ -29,7 +30,7 @@ export default function TimeCells({ label, unlabelled, cells, columns, wording, 
                 {wording(from)}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </Field>

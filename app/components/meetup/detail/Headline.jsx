@@ -6,6 +6,7 @@ import Badge from '../../common/Badge';
 import CategoryTile from '../../common/CategoryTile';
 import Countdown from '../../common/Countdown';
 import Text from '../../common/Text';
+import UserText from '../../common/UserText';
 
 const STATUS_TONES = { open: 'success', full: 'warning', ongoing: 'primary', cancelled: 'danger' };
 
@@ -41,9 +42,7 @@ export default function Headline({ meetup, now }) {
         {meetup.title}
       </Text>
       {meetup.description ? (
-        <Text selectable color="textSoft">
-          {meetup.description}
-        </Text>
+        <UserText selectable color="textSoft" foldAfter={12} text={meetup.description} />
       ) : null}
     </View>
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, pressedStyle, radius, sizes } from '../../../theme';
 import Avatar from '../../common/Avatar';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 const SEAT_SIZE = 36;
@@ -17,13 +18,13 @@ function Seat({ person, taken }) {
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={person.nickname}
       onPress={() => navigation.push('UserProfile', { userId: person.id })}
       style={({ pressed }) => [styles.seat, pressed && pressedStyle]}>
       <Avatar user={person} size={SEAT_SIZE} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../../rules/limits.js';
 import { categoryLooks, colors, pressedStyle, radius, spacing } from '../../../theme';
 import Icon from '../../common/Icon';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 export default function CategoryGrid({ label, value, onChange }) {
@@ -13,7 +14,7 @@ export default function CategoryGrid({ label, value, onChange }) {
         const { icon, color, tint } = categoryLooks[category];
         const chosen = category === value;
         return (
-          <Pressable
+          <Tappable
             key={category}
             role="radio"
             aria-checked={chosen}
@@ -27,7 +28,7 @@ export default function CategoryGrid({ label, value, onChange }) {
             <Text variant={chosen ? 'badge' : 'tiny'} color={chosen ? color : 'textSoft'}>
               {t(`common.categories.${category}`)}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -10,6 +10,7 @@ export default function Stepper({ value, text, onChange, min, max, step, less, m
     <Field {...field}>
       <View style={fieldBox}>
         <IconButton
+          repeats
           icon="minus"
           size={20}
           color="primary"
@@ -21,6 +22,7 @@ export default function Stepper({ value, text, onChange, min, max, step, less, m
           {text}
         </Text>
         <IconButton
+          repeats
           icon="plus"
           size={20}
           color="primary"

@@ -8,7 +8,7 @@ import { pair, spacing } from '../../../theme';
 import { formatAgo } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import Text from '../../common/Text';
+import UserText from '../../common/UserText';
 import ConfirmAction from '../ConfirmAction';
 import PersonRow from '../common/PersonRow';
 
@@ -29,9 +29,7 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
     <Card role="group" aria-label={name} style={styles.card}>
       <PersonRow person={request} subtitle={formatAgo(request.requestedAt, now)} />
       {request.bio ? (
-        <Text variant="small" color="textSoft">
-          {request.bio}
-        </Text>
+        <UserText variant="small" color="textSoft" foldAfter={3} text={request.bio} />
       ) : null}
       <View style={pair.row}>
         <Button

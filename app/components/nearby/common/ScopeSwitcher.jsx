@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { chooseScope } from '../../../stores/nearby/browsing';
 import { serverNow } from '../../../stores/clock';
 import { locate, useLocation } from '../../../stores/nearby/location';
@@ -11,6 +11,7 @@ import { validityLabel } from '../../../stores/nearby/nearbyLabels';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Sheet from '../../common/Sheet';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import DemoSpotButton from '../../neighborhood/DemoSpotButton';
 import LocationProblem from '../../neighborhood/LocationProblem';
@@ -90,7 +91,7 @@ export default function ScopeSwitcher({ scope }) {
 
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('nearby.scope.switch', { name })}
         onPress={() => setOpen(true)}
@@ -104,7 +105,7 @@ export default function ScopeSwitcher({ scope }) {
           {name}
         </Text>
         <Icon name="chevron-down" />
-      </Pressable>
+      </Tappable>
       <Sheet visible={open} title={t('nearby.scope.title')} onClose={close}>
         <Choices scope={scope} onClose={close} />
       </Sheet>

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SLIP_PX, useShieldedPoint } from './tapGuard';
+
+const SHIELD_MS = 500;
+
+/** An unseen square that lies over the last tap for a moment. The rest of the screen takes taps. */
+export default function TapShield() {
+  const point = useShieldedPoint();
+
+  useEffect(() => {
+    if (!point) return undefined;
+    const timer = setTimeout(() => useShieldedPoint.setState(null, true), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, [point]);
+
+  if (!point) return null;
+  return (
+    <View
+      aria-hidden
+      testID="tap-shield"
+      collapsable={false}
+      // Or a browser would take the focus from the field that the first tap gave it to.
+      onMouseDown={(event) => event.preventDefault()}
+      style={[styles.shield, { left: point.x - SLIP_PX, top: point.y - SLIP_PX }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: {
+    position: 'absolute',
+    width: 2 * SLIP_PX,
+    height: 2 * SLIP_PX,
+    ...Platform.select({ web: { touchAction: 'manipulation', userSelect: 'none' } }),
+  },
+});
