@@ -41,6 +41,17 @@ export function canJoin(meetup, me, now) {
   return role === 'outsider' && refusal === null;
 }
 
+/** Why `me` cannot ask to be told when a seat opens, or null. */
+export function seatAlertRefusal(meetup, me, now) {
+  const refusal = joinRefusal(meetup, me, now);
+  if (refusal === 'meetup_full') return null;
+  return refusal ?? 'seat_free';
+}
+
+/** A lapsed neighborhood or a full diary is no bar here: they can be mended once a seat opens. */
+export const couldTakeFreedSeat = (meetup, me, now) =>
+  seatAlertRefusal({ ...meetup, participantCount: meetup.maxParticipants }, me, now) === null;
+
 /** Why the host can no longer remove a guest, or null. A past meetup is the guest's history. */
 export const removalRefusal = (meetup, now) =>
   isLive(meetup, now) ? null : STATUS_REFUSALS[statusOf(meetup, now)];

@@ -2,6 +2,8 @@ import { venueOf } from '../../rules/distance.js';
 import { conditionRefusal, limitRefusal } from '../../rules/joining.js';
 import { venueRefusal } from '../../rules/neighborhood.js';
 import { changesIn, startRefusal } from '../../rules/planning.js';
+import { inviteFormerMembers } from '../alerts/invitations.js';
+import { queueAnnouncement } from '../alerts/nearbyAlerts.js';
 import { insertMeetup } from './changes.js';
 import { firstReminderColumns, neighborhoodColumns, timeColumns } from './derivedColumns.js';
 import { editMeetup } from './edit.js';
@@ -57,6 +59,8 @@ export async function createMeetup(work, hostId, { clientId, repeatOf, ...fields
     createdAt: new Date(now),
   });
   await admitToChat(work, meetup.id, hostId, 'created');
+  if (repeatOf) await inviteFormerMembers(work, meetup, repeatOf);
+  await queueAnnouncement(work, meetup);
   return meetup;
 }
 

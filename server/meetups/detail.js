@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { joinRefusal } from '../../rules/joining.js';
+import { isUpcoming } from '../../rules/meetupStatus.js';
 import { isExpired, neighborhoodCovering } from '../../rules/neighborhood.js';
 import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
 import { readEligibility, readNeighborhoods } from './eligibility.js';
@@ -20,6 +21,8 @@ export async function readVisibleMeetup(db, meetupId, viewer) {
            where meetup_id = meetups.id and user_id = ${viewer.id})`.as('viewerState'),
       sql`(select request_note from participations
            where meetup_id = meetups.id and user_id = ${viewer.id})`.as('requestNote'),
+      sql`exists(select from seat_alerts
+           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('seatAlert'),
       sql`(select count(*) from participations
            where meetup_id = meetups.id and state = 'pending')`.as('pendingCount'),
       sql`array(select blocked_id from blocks
@@ -67,6 +70,7 @@ export async function readMeetupDetail(db, meetupId, viewer, now) {
         ? 'already_joined'
         : joinRefusal(meetup, await readEligibility(db, userById(viewer.id), now), now),
       blockedMemberIds: meetup.blockedMemberIds,
+      seatAlert: meetup.seatAlert && isUpcoming(meetup, now),
       requestNote: meetup.requestNote ?? '',
     },
   };

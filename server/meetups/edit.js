@@ -1,6 +1,7 @@
 import { areAgesInOrder } from '../../rules/age.js';
 import { conditionRefusal } from '../../rules/joining.js';
 import { changesIn, editRefusal } from '../../rules/planning.js';
+import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../chat/systemLines.js';
 import { updateMeetup } from './changes.js';
 import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
@@ -62,5 +63,7 @@ export async function editMeetup(work, meetupId, hostId, edit) {
   });
   await tellOfPlanChange(work, meetup, saved);
   if (changed('note')) await postNote(work, saved);
-  return changes.approvalRequired === false ? settleRequests(work, saved) : saved;
+  const settled = changes.approvalRequired === false ? await settleRequests(work, saved) : saved;
+  await tellOfFreedSeat(work, meetup, settled);
+  return settled;
 }

@@ -1,6 +1,7 @@
 import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
 import { announceAccountChange } from '../accounts/users.js';
+import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { updateMeetup } from './changes.js';
 import { cancelLockedMeetup } from './closing.js';
 import { readMeetupIds } from './eligibility.js';
@@ -32,6 +33,7 @@ async function showAgain(work, hidden) {
     meetup = await lockMeetup(work, meetup.id);
   }
   await tellOfRestoring(work, meetup);
+  await tellOfFreedSeat(work, hidden, meetup);
 }
 
 /** A moderator's action, and its undoing. The caller locked the meetup's members. */

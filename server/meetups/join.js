@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { participationIn } from '../../rules/participation.js';
+import { dropSeatAlert } from '../alerts/seatAlerts.js';
 import { estrangedFrom } from '../auth/viewers.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
@@ -28,6 +29,7 @@ export async function joinMeetup(work, meetupId, userId, request) {
   const person = await readEligibility(work.db, user, work.now);
   const { role, refusal } = participationIn(meetup, person, work.now);
   enforce(refusal);
+  await dropSeatAlert(work.db, meetupId, userId);
 
   if (role === 'waiting') {
     if (note !== undefined) await setRequestNote(work, meetup, userId, note);

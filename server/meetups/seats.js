@@ -1,4 +1,5 @@
 import { announceAccountChange } from '../accounts/users.js';
+import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../chat/systemLines.js';
 import { announceTouched, updateMeetup } from './changes.js';
 
@@ -65,9 +66,11 @@ export async function endParticipation(work, meetup, userId, state) {
     if (isPending) await setRequestState(work, meetup, userId, state);
     return;
   }
-  await updateMeetup(work, meetup, { memberIds: meetup.memberIds.filter((id) => id !== userId) });
+  const memberIds = meetup.memberIds.filter((id) => id !== userId);
+  const vacated = await updateMeetup(work, meetup, { memberIds });
   await writeParticipation(work, meetup.id, userId, { state });
   await postSystemLine(work, meetup.id, { event: 'left', userId });
+  await tellOfFreedSeat(work, meetup, vacated);
   work.afterCommit(() => work.realtime.emitTo([userId], 'room:left', { meetupId: meetup.id }));
 }
 

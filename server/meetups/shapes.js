@@ -41,6 +41,7 @@ export const meetupDetailSchema = meetupItemSchema.extend({
     state: z.enum(PARTICIPATION_STATES).nullable(),
     joinRefusal: z.string().nullable(),
     blockedMemberIds: z.array(id),
+    seatAlert: z.boolean().describe('Whether the caller is told when a seat opens'),
     requestNote: z.string().describe('What a pending request says to the host'),
   }),
 });

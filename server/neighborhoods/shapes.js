@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CATEGORIES } from '../../rules/limits.js';
 import { dongCode, id, latitude, longitude } from '../../rules/schemas/fields.js';
 import { timestamp } from '../http/schemas.js';
 
@@ -12,4 +13,8 @@ export const neighborhoodSchema = z.object({
   centerLng: longitude,
   verifiedAt: timestamp,
   expiresAt: timestamp,
+  alertCategories: z
+    .array(z.enum(CATEGORIES))
+    .nullable()
+    .describe('Of its alert. Null: off. Empty: all'),
 });

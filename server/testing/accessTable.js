@@ -77,6 +77,8 @@ export function accessTable(scene) {
     'DELETE /api/me/devices': [accounts, { query: 'token=device' }],
     'POST /api/me/neighborhoods': [accounts, { body: { code: MANGWON.code, accuracyM: 20 } }],
     'DELETE /api/me/neighborhoods/:code': [accounts, { params: { code: MANGWON.code } }],
+    'PUT /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
+    'DELETE /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
     'GET /api/me/meetups': [accounts],
     'GET /api/users/:id': [accounts, bystander],
     'GET /api/notifications': [accounts],
@@ -94,6 +96,15 @@ export function accessTable(scene) {
     'POST /api/meetups/:id/leave': [
       { ...seated, pending: ok, host: 'host_cannot_leave', others: 'not_participant' },
     ],
+    'PUT /api/meetups/:id/seat-alert': [
+      active({
+        ...unblocked,
+        member: 'already_joined',
+        host: 'already_joined',
+        others: 'seat_free',
+      }),
+    ],
+    'DELETE /api/meetups/:id/seat-alert': [unblocked],
     'POST /api/meetups/:id/cancel': [hostOnly],
     'GET /api/meetups/:id/requests': [hostOnly],
     'POST /api/meetups/:id/requests/:userId/approve': [active(hostOnly), request],

@@ -13,7 +13,8 @@ export default [
 
   // Null is off, and an empty list is every category. On this row, the alert follows the
   // neighborhood's centre and goes when the neighborhood does.
-  `alter table neighborhoods add column alert_categories text[]`,
+  `alter table neighborhoods add column alert_categories text[],
+    add column alert_since timestamptz`,
   `create index neighborhoods_with_alerts on neighborhoods (center_lat, center_lng)
     where alert_categories is not null`,
 

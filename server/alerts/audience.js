@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { ALERTS_PER_DAY } from '../../rules/limits.js';
+import { DAY_MS } from '../../rules/time.js';
+import { readEligibilities } from '../meetups/eligibility.js';
+import { notify } from '../notifications/notify.js';
+
+// Judging a crowd in steps lets other requests in between.
+const PEOPLE_PER_STEP = 1000;
+
+/** Tells those of `rows` (each with a `userId`) who can see the meetup and pass a rule's `test`. */
+export async function notifyThoseWho(work, meetup, rows, test, event) {
+  const { db, now } = work;
+  const { id: meetupId, hostId } = meetup;
+  const userIds = [...new Set(rows.map(({ userId }) => userId))];
+  for (let from = 0; from < userIds.length; from += PEOPLE_PER_STEP) {
+    const users = await sql`
+      select id, birth_date, gender, status, suspended_until from users
+      where id = any(${userIds.slice(from, from + PEOPLE_PER_STEP)})
+        and status in ('active', 'suspended')
+        and not exists (select from blocks where blocker_id = ${hostId} and blocked_id = users.id)
+        and not exists (select from blocks where blocked_id = ${hostId} and blocker_id = users.id)
+      `.execute(db);
+    const people = await readEligibilities(db, users.rows, now);
+    const audience = people.filter((person) => test(meetup, person, now)).map(({ id }) => id);
+    await notify(work, audience, { ...event, meetupId });
+  }
+}
+
+/** SQL: the user in `column` got less than a day's share of the notifications that `which` picks. */
+export const isUnderDailyLimit = (column, which, now) => sql`(
+  select count(*) from notifications
+  where notifications.user_id = ${sql.ref(column)} and ${which}
+    and notifications.created_at > ${new Date(now - DAY_MS)}) < ${ALERTS_PER_DAY}`;

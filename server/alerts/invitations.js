@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import { canJoin, repeatRefusal } from '../../rules/participation.js';
+import { enforce, refuse } from '../meetups/refusals.js';
+import { toMeetup } from '../meetups/shapes.js';
+import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
+
+/** Invites to `meetup` those who were with its host in the past meetup `repeatOf`. */
+export async function inviteFormerMembers(work, meetup, repeatOf) {
+  const { db, now } = work;
+  const { hostId } = meetup;
+  const past = await db
+    .selectFrom('meetups')
+    .selectAll()
+    .where('id', '=', repeatOf)
+    .executeTakeFirst();
+  // One answer for every outsider, so that it tells nothing of a block or a hidden meetup.
+  if (!past?.memberIds.includes(hostId)) throw refuse('meetup_unavailable');
+  enforce(repeatRefusal(toMeetup(past, now), now));
+
+  const fromThisHost = sql`kind = 'invited' and actor_id = ${hostId}`;
+  const members = await db
+    .selectFrom('users')
+    .select('id as userId')
+    .where('id', 'in', past.memberIds)
+    .where(isUnderDailyLimit('users.id', fromThisHost, now))
+    .execute();
+  await notifyThoseWho(work, meetup, members, canJoin, { kind: 'invited', actorId: hostId });
+}

@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import { centerOf, isNearby, reachOf, venueOf } from '../../rules/distance.js';
+import { canJoin } from '../../rules/participation.js';
+import { announceAccountChange } from '../accounts/users.js';
+import { refuse } from '../meetups/refusals.js';
+import { toMeetup } from '../meetups/shapes.js';
+import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
+
+/** `categories` is null to turn the alert off, and empty for all of them. */
+export async function setNearbyAlert(work, userId, code, categories) {
+  const held = await work.db
+    .updateTable('neighborhoods')
+    .set({
+      alertCategories: categories && [...new Set(categories)],
+      alertSince: categories && new Date(work.now),
+    })
+    .where('userId', '=', userId)
+    .where('code', '=', code)
+    .returning('id')
+    .executeTakeFirst();
+  if (categories && !held) throw refuse('neighborhood_not_held');
+  announceAccountChange(work, userId);
+}
+
+/** Creating only queues the meetup, so it takes no longer among thousands of alerts. */
+export const queueAnnouncement = ({ db }, { id }) =>
+  db.insertInto('unannouncedMeetups').values({ meetupId: id }).execute();
+
+async function readSubscribers({ db, now }, meetup) {
+  const { lat, lng } = venueOf(meetup);
+  const box = reachOf({ minLat: lat, maxLat: lat, minLng: lng, maxLng: lng });
+  const { rows } = await sql`
+    select user_id, center_lat, center_lng from neighborhoods
+    where alert_categories is not null
+      and center_lat between ${box.minLat} and ${box.maxLat}
+      and center_lng between ${box.minLng} and ${box.maxLng}
+      and (alert_categories = '{}' or ${meetup.category} = any(alert_categories))
+      and alert_since <= ${meetup.createdAt} and expires_at > ${new Date(now)}
+      and ${isUnderDailyLimit('neighborhoods.user_id', sql`kind = 'meetup_nearby'`, now)}
+      and not exists (
+        select from notifications
+        where user_id = neighborhoods.user_id and meetup_id = ${meetup.id} and kind = 'invited')
+    `.execute(db);
+  return rows.filter((row) => isNearby(centerOf(row), { lat, lng }));
+}
+
+/** Announces the oldest meetup in the queue, and returns whether there was one. */
+export async function announceNextMeetup(work) {
+  const { db, now } = work;
+  // One node at a time, or two meetups could each be someone's fifth of the day.
+  const { rows } = await sql`
+    select pg_try_advisory_xact_lock(hashtext('announce meetups')) as my_turn`.execute(db);
+  if (!rows[0].myTurn) return false;
+  const row = await db
+    .selectFrom('unannouncedMeetups')
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .selectAll('meetups')
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!row) return false;
+
+  const meetup = toMeetup(row, now);
+  await db.deleteFrom('unannouncedMeetups').where('meetupId', '=', meetup.id).execute();
+  const subscribers = await readSubscribers(work, meetup);
+  await notifyThoseWho(work, meetup, subscribers, canJoin, { kind: 'meetup_nearby' });
+  return true;
+}

@@ -1,0 +1,36 @@
+import { couldTakeFreedSeat } from '../../rules/participation.js';
+import { notifyThoseWho } from './audience.js';
+
+export const addSeatAlert = (db, meetupId, userId) =>
+  db
+    .insertInto('seatAlerts')
+    .values({ meetupId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const dropSeatAlert = (db, meetupId, userId) =>
+  db
+    .deleteFrom('seatAlerts')
+    .where('meetupId', '=', meetupId)
+    .where('userId', '=', userId)
+    .execute();
+
+/** Everyone who asked hears at once. Their alerts stay, since only one of them gets the seat. */
+export async function tellOfFreedSeat(work, before, after) {
+  if (before.status === 'open' || after.status !== 'open') return;
+  const alerts = await work.db
+    .selectFrom('seatAlerts')
+    .select('userId')
+    .where('meetupId', '=', after.id)
+    .execute();
+  await notifyThoseWho(work, after, alerts, couldTakeFreedSeat, { kind: 'seat_opened' });
+}
+
+export const dropLapsedSeatAlerts = (db, now) =>
+  db
+    .deleteFrom('seatAlerts')
+    .using(['meetups', 'users'])
+    .whereRef('meetups.id', '=', 'meetupId')
+    .whereRef('users.id', '=', 'userId')
+    .where((eb) => eb('startAt', '<=', new Date(now)).or('users.status', '=', 'deleted'))
+    .execute();
