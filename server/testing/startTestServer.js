@@ -18,18 +18,27 @@ function createTestClock() {
   };
 }
 
+async function openWithMap(settings, log) {
+  const db = settings.databaseUrl ? await openDatabase(settings, log) : await openTestDatabase();
+  await (settings.boundaries ? importBoundaries(db, [settings.boundaries]) : storeSampleMap(db));
+  return db;
+}
+
 /**
  * The real server on a free loopback port, as the demo without samples, with loose rate limits.
  * `env` holds settings; without `DATABASE_URL` there, the database is in memory.
  * The map is `env.BOUNDARIES`, or else the sample. `prepare(db)` runs before the server starts.
+ * `db` is a database to serve as it is, and `now` where the clock starts.
  */
-export async function startTestServer({ env, demo = true, samples = false, prepare } = {}) {
+export async function startTestServer(options = {}) {
+  const { env, demo = true, samples = false, prepare, now } = options;
   const settings = {
     ...readSettings({ PORT: '0', RATE_LIMIT_SCALE: '1000', ...env }),
     demo,
     samples,
   };
   const clock = createTestClock();
+  if (now) clock.set(now);
   const logLines = [];
   const log = createLog('debug', {
     write(line) {
@@ -37,8 +46,7 @@ export async function startTestServer({ env, demo = true, samples = false, prepa
       if (JSON.parse(line).level >= 50) process.stderr.write(line);
     },
   });
-  const db = settings.databaseUrl ? await openDatabase(settings, log) : await openTestDatabase();
-  await (settings.boundaries ? importBoundaries(db, [settings.boundaries]) : storeSampleMap(db));
+  const db = options.db ?? (await openWithMap(settings, log));
   await prepare?.(db);
 
   let node = await startServer({ settings, db, clock, log });
