@@ -13,19 +13,19 @@ export const REPORT_REASONS = [
   'other',
 ];
 
-/** In characters as a person sees them. */
+/** In characters as a person sees them. Unless `multiline`, a line break becomes a space. */
 export const TEXT_LENGTH = {
   nickname: { min: 2, max: 12 },
-  bio: { min: 0, max: 100 },
+  bio: { min: 0, max: 100, multiline: true },
   title: { min: 4, max: 40 },
-  description: { min: 0, max: 500 },
+  description: { min: 0, max: 500, multiline: true },
   placeName: { min: 1, max: 60 },
   placeAddress: { min: 0, max: 200 },
   hostNote: { min: 0, max: 100 },
   requestNote: { min: 0, max: 100 },
   cancelReason: { min: 0, max: 100 },
-  message: { min: 1, max: 1000 },
-  reportNote: { min: 0, max: 300 },
+  message: { min: 1, max: 1000, multiline: true },
+  reportNote: { min: 0, max: 300, multiline: true },
 };
 
 export const CODE_LENGTH = 6;

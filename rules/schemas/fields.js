@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { cleanText, textFault } from '../text.js';
+import { cleanLine, cleanText, textFault } from '../text.js';
 
 // An issue's message is a code, which the app words in the user's language.
 const CODES = { too_small: 'too_small', too_big: 'too_large' };
@@ -7,15 +7,20 @@ z.config({
   customError: (issue) => (issue.input == null ? 'required' : (CODES[issue.code] ?? 'invalid')),
 });
 
+/** A zod check from a function that gives a fault's code, or null. A fault ends the checks. */
+export const checkWith =
+  (faultOf) =>
+  ({ value, issues }) => {
+    const fault = faultOf(value);
+    if (fault) issues.push({ code: 'custom', message: fault, input: value });
+  };
+
 /** Typed text, cleaned, of `length` characters as a person counts them. */
 export const text = (length) =>
   z
     .string()
-    .overwrite(cleanText)
-    .check(({ value, issues }) => {
-      const fault = textFault(value, length);
-      if (fault) issues.push({ code: 'custom', message: fault, input: value });
-    })
+    .overwrite(length.multiline ? cleanText : cleanLine)
+    .check(checkWith((value) => textFault(value, length)))
     .describe(`${length.min} to ${length.max} characters, after NFC and trimming`);
 
 export const wholeNumber = ({ min, max }) => z.int().min(min).max(max);

@@ -1,9 +1,17 @@
 import * as z from 'zod';
 import { GENDERS, TEXT_LENGTH } from '../limits.js';
-import { text } from './fields.js';
+import { nicknameFault } from '../nickname.js';
+import { cleanText } from '../text.js';
+import { checkWith, text } from './fields.js';
+
+const nickname = z
+  .string()
+  .check(checkWith(nicknameFault))
+  .overwrite(cleanText)
+  .describe(text(TEXT_LENGTH.nickname).description);
 
 const editableFields = z.object({
-  nickname: text(TEXT_LENGTH.nickname),
+  nickname,
   gender: z.enum(GENDERS).optional(),
   bio: text(TEXT_LENGTH.bio).optional(),
 });
