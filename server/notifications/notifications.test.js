@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { sendAs } from '../testing/accounts.js';
+import { reportOn, ruleOn, sendAs } from '../testing/accounts.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { NOTIFICATION_LIFETIME_MS } from './inbox.js';
 import { notify } from './notify.js';
@@ -13,6 +13,13 @@ after(() => server.close());
 const inboxOf = async (person, query = '') =>
   (await person.get(`/api/notifications${query}`)).items;
 const kindsOf = async (person, query) => (await inboxOf(person, query)).map(({ kind }) => kind);
+
+/** Resolves to the function that undoes it. */
+async function hide(reporter, targetType, target) {
+  const moderator = await server.person({ role: 'moderator' });
+  const { id } = await ruleOn(moderator, await reportOn(reporter, targetType, target), 'hide');
+  return () => moderator.post(`/api/moderation/reports/${id}/undo`);
+}
 
 async function roomOfThree() {
   const [host, reader, other] = [
@@ -46,6 +53,8 @@ test('an open app hears what the list holds, and only its owner marks it seen', 
   await host.post('/api/notifications/seen', { ids: [heard.id] });
   assert.deepEqual(await inboxOf(host, '?unseen=true'), []);
   assert.deepEqual(await inboxOf(host), [{ ...heard, seen: true }]);
+  await host.post('/api/notifications/seen', { ids: [heard.id], read: true });
+  assert.deepEqual(await inboxOf(host), [{ ...heard, seen: true, read: true }]);
 });
 
 test('an unread room is one notification, shown once for each latest message', async () => {
@@ -101,6 +110,93 @@ test('a reminder is void after leaving, or a move to a later time', async () => 
   server.clock.advance(31 * MINUTE_MS);
   await server.runJobs();
   assert.deepEqual(await kindsOf(reader), ['meetup_reminder', 'plan_changed']);
+});
+
+test('a start moved to within 30 minutes is reminded of, unless the meetup is hidden', async () => {
+  const [moved, hidden] = [await roomOfThree(), await roomOfThree()];
+  const startAt = new Date(server.clock.now() + 16 * MINUTE_MS).toISOString();
+  await hide(hidden.other, 'meetup', hidden.meetup);
+  await moved.host.patch(moved.path, { startAt });
+  await server.runJobs();
+  assert.deepEqual(await kindsOf(moved.reader), ['meetup_reminder', 'plan_changed']);
+  assert.ok((await kindsOf(moved.host)).includes('meetup_reminder'));
+  server.clock.advance(31 * MINUTE_MS);
+  await server.runJobs();
+  assert.deepEqual(await kindsOf(hidden.reader), ['meetup_hidden']);
+});
+
+test('an edit is one notification and one line, old and new', async () => {
+  const { host, reader, meetup, path } = await roomOfThree();
+  const startAt = new Date(server.clock.now() + 2 * HOUR_MS).toISOString();
+  await host.patch(path, { startAt, placeName: '옆 가게', title: '제목도 바꿔요' });
+  const { placeName, placeLat, placeLng } = meetup;
+  const change = {
+    from: { startAt: meetup.startAt, placeName, placeLat, placeLng },
+    to: { startAt, placeName: '옆 가게', placeLat, placeLng },
+  };
+  assert.deepEqual((await inboxOf(reader)).map((one) => one.change), [change]);
+  const [, ...lines] = (await reader.get(`${path}/messages`)).items;
+  assert.deepEqual(lines.map(({ data }) => data), [{ event: 'plan_changed', ...change }]);
+});
+
+test("a cancellation's reason goes when it is hidden, and only its author hears why", async () => {
+  const { host, reader, other, path } = await roomOfThree();
+  const cancel = (reason) => host.refusalOf('POST', `${path}/cancel`, { reason });
+  assert.ok(await cancel('가'.repeat(101)));
+  assert.equal(await cancel(' 비가 와요 '), undefined);
+  const line = (await reader.get(`${path}/messages`)).items.at(-1);
+  const newest = async (person) => {
+    const [{ kind, text, reason }] = await inboxOf(person);
+    return [kind, text, reason];
+  };
+  assert.deepEqual(await newest(reader), ['meetup_cancelled', '비가 와요', null]);
+  const undo = await hide(other, 'message', line);
+  assert.deepEqual(await newest(reader), ['meetup_cancelled', null, null]);
+  assert.deepEqual(await newest(host), ['content_hidden', null, 'spam']);
+  await undo();
+  assert.ok(!(await kindsOf(host)).includes('content_hidden'));
+});
+
+test('a hidden meetup leaves no words in the inbox, and only its host hears why', async () => {
+  const { host, reader, other, meetup, path } = await roomOfThree();
+  await host.patch(path, { placeName: '나쁜 말' });
+  await hide(other, 'meetup', meetup);
+  const told = async (person) =>
+    (await inboxOf(person)).map(({ kind, meetupTitle, reason }) => [kind, meetupTitle, reason]);
+  assert.deepEqual(await told(reader), [['meetup_hidden', '', null]]);
+  assert.deepEqual(await told(host), [['meetup_hidden', '', 'spam']]);
+});
+
+test('of someone who keeps leaving and joining, only the latest is kept', async () => {
+  const { host, reader, other, meetup, path } = await roomOfThree();
+  for (let count = 0; count < 3; count++) {
+    await reader.join(meetup);
+    await reader.post(`${path}/leave`);
+  }
+  assert.deepEqual(
+    (await inboxOf(host)).map(({ kind, actor }) => [kind, actor.id]),
+    [['participant_left', reader.id], ['participant_joined', other.id]]
+  );
+  assert.deepEqual(await kindsOf(other), []);
+});
+
+test('a request counts as waiting until it is answered, and its approval goes with the seat', async () => {
+  const [host, first, second] = [await server.person(), await server.person(), await server.person()];
+  const meetup = await host.host({ approvalRequired: true });
+  const path = `/api/meetups/${meetup.id}`;
+  const waitingFor = async (person) =>
+    (await person.get('/api/notifications')).agenda.map(({ waitingCount }) => waitingCount);
+  await Promise.all([first.join(meetup), second.join(meetup)]);
+  assert.deepEqual(await Promise.all([host, first].map(waitingFor)), [[2], []]);
+  await host.post(`${path}/requests/${first.id}/approve`);
+  assert.deepEqual(await Promise.all([host, first].map(waitingFor)), [[1], [0]]);
+  await second.post(`${path}/leave`);
+  assert.deepEqual(
+    (await inboxOf(host)).map(({ actor, read }) => [actor.id, read]),
+    [[first.id, true]]
+  );
+  await host.delete(`${path}/participants/${first.id}`);
+  assert.deepEqual(await kindsOf(first), ['seat_lost']);
 });
 
 test('pages break inside a tie, and a week later nothing is kept', async () => {

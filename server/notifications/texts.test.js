@@ -1,0 +1,212 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import { LANGUAGES, URGENT_KINDS } from '../../rules/notifications.js';
+import { planChangeOf } from '../../rules/planChange.js';
+import { fromSeoulWallClock, nextSeoulMidnight } from '../../rules/seoulTime.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { eventually } from '../testing/caller.js';
+import { startTestServer } from '../testing/startTestServer.js';
+import { seeAll, startTextingServer } from '../testing/urgentTexts.js';
+import { textFor } from './textWording.js';
+
+const service = await startTextingServer();
+const { server, gateway, pass, textsTo } = service;
+after(service.close);
+
+const UNSEEN_MS = MINUTE_MS + 1000;
+let midnight;
+const at = (hours) => new Date(midnight + hours * HOUR_MS).toISOString();
+
+// Each test starts at 18:00 in Seoul, on a day of its own.
+beforeEach(() => {
+  midnight = nextSeoulMidnight(server.clock.now());
+  server.clock.set(at(18));
+});
+
+async function seatGuest(fields, { on = server, guest } = {}) {
+  const host = await on.person();
+  const meetup = await host.host({ startAt: at(19.25), ...fields });
+  const path = `/api/meetups/${meetup.id}`;
+  const seated = guest ?? (await on.person());
+  await seated.join(meetup);
+  return {
+    guest: seated,
+    host,
+    path,
+    edit: (changes) => host.patch(path, changes),
+    cancel: (body) => host.post(`${path}/cancel`, body),
+  };
+}
+
+test('a text goes after a minute unseen, once, with no code and no typed word', async () => {
+  const { guest, cancel } = await seatGuest();
+  await cancel({ reason: '비가 와요' });
+  await pass(30_000);
+  assert.deepEqual(textsTo(guest), []);
+  await pass(31_000);
+  await pass(10 * MINUTE_MS);
+  const sent = gateway.texts.filter(({ to }) => to === guest.phone);
+  assert.deepEqual(JSON.parse(JSON.stringify(sent)), [
+    { to: guest.phone, text: '[번개] 오늘 19:15 모임이 취소됐어요' },
+  ]);
+});
+
+test("it is in the account's language, and can be turned off", async () => {
+  const { guest, cancel, path } = await seatGuest();
+  const unwilling = await server.person();
+  await unwilling.post(`${path}/join`);
+  await guest.patch('/api/me', { language: 'en' });
+  await cancel();
+  await unwilling.patch('/api/me', { notificationSettings: { texts: false } });
+  await pass(UNSEEN_MS);
+  assert.deepEqual(textsTo(guest), ['[Beongae] Your meetup (today 19:15) was cancelled']);
+  assert.deepEqual(textsTo(unwilling), []);
+});
+
+test('news of a later meetup waits until 3 hours before, unless it is seen by then', async () => {
+  const [missed, seen] = [await seatGuest({ startAt: at(23) }), await seatGuest({ startAt: at(23) })];
+  await Promise.all([missed.cancel(), seen.cancel()]);
+  await pass(2 * HOUR_MS - MINUTE_MS);
+  assert.deepEqual(textsTo(missed.guest), []);
+  await seeAll(seen.guest);
+  await pass(MINUTE_MS);
+  assert.deepEqual([textsTo(missed.guest).length, textsTo(seen.guest).length], [1, 0]);
+});
+
+test('only the latest state is sent, under the start that the guest last knew', async () => {
+  const moved = await seatGuest();
+  await moved.edit({ startAt: at(20) });
+  await moved.edit({ startAt: at(24 + 19) });
+  const movedCloser = await seatGuest({ startAt: at(24 + 19) });
+  await movedCloser.edit({ startAt: at(20), placeName: '옆 가게' });
+  const movedAndCancelled = await seatGuest();
+  await movedAndCancelled.edit({ startAt: at(24 + 19) });
+  await movedAndCancelled.cancel();
+  const movedBack = await seatGuest();
+  await movedBack.edit({ startAt: at(20) });
+  await movedBack.edit({ startAt: at(19.25) });
+  const removed = await seatGuest({ approvalRequired: true });
+  await removed.host.post(`${removed.path}/requests/${removed.guest.id}/approve`);
+  await removed.host.delete(`${removed.path}/participants/${removed.guest.id}`);
+  const left = await seatGuest();
+  await left.edit({ durationMin: 90 });
+  await left.guest.post(`${left.path}/leave`);
+
+  await pass(UNSEEN_MS);
+  await pass(23 * HOUR_MS);
+  assert.deepEqual(
+    [moved, movedCloser, movedAndCancelled, movedBack, removed, left].map(({ guest }) => textsTo(guest)),
+    [
+      ['[번개] 오늘 19:15 모임 시간이 바뀌었어요: 내일 19:00'],
+      ['[번개] 내일 19:00 모임 시간과 장소가 바뀌었어요: 오늘 20:00, 장소는 앱에서 확인'],
+      ['[번개] 오늘 19:15 모임이 취소됐어요'],
+      [],
+      ['[번개] 오늘 19:15 모임에 더 이상 참여할 수 없어요'],
+      [],
+    ]
+  );
+});
+
+test('3 a meetup and 6 a day, and a cancellation gets through both', async () => {
+  const first = await seatGuest();
+  const { guest } = first;
+  const all = [first, await seatGuest({}, { guest }), await seatGuest({}, { guest })];
+  const counts = [];
+  for (const editing of [[first], [first], [first], [first], all, all]) {
+    for (const { edit } of editing) await edit({ placeName: `가게 ${counts.length}` });
+    await pass(UNSEEN_MS);
+    counts.push(textsTo(guest).length);
+  }
+  assert.deepEqual(counts, [1, 2, 3, 3, 5, 6]);
+  await first.cancel();
+  await pass(UNSEEN_MS);
+  assert.match(textsTo(guest)[6], /취소/);
+});
+
+test('a refused text is tried again, but not after the meetup', async () => {
+  const refuseNext = () => gateway.answerNextWith((response) => response.writeHead(503).end());
+  for (const [waitMs, tries] of [
+    [MINUTE_MS, 2],
+    [3 * HOUR_MS, 1],
+  ]) {
+    const { guest, cancel } = await seatGuest();
+    await cancel();
+    refuseNext();
+    await pass(UNSEEN_MS);
+    await pass(waitMs);
+    await pass(MINUTE_MS);
+    assert.equal(textsTo(guest).length, tries);
+  }
+});
+
+test('a gateway that hangs delays no reminder', async () => {
+  const [cancelled, soon] = [await seatGuest(), await seatGuest()];
+  await cancelled.cancel();
+  const held = new Promise((resolve) => gateway.answerNextWith(resolve));
+  server.clock.advance(UNSEEN_MS);
+  await server.runJobs();
+  const response = await held;
+  await soon.edit({ startAt: at(18.4) });
+  await server.runJobs();
+  const { items } = await soon.guest.get('/api/notifications');
+  assert.equal(items[0].kind, 'meetup_reminder');
+  assert.equal(response.destroyed, false);
+  response.end();
+  await pass(0);
+});
+
+test('NOTICE_TEXTS_PER_DAY caps the news of a day, and no sign-in code', async (t) => {
+  const capped = await startTextingServer({ NOTICE_TEXTS_PER_DAY: '2' });
+  t.after(capped.close);
+  async function cancelThree() {
+    const startAt = new Date(capped.server.clock.now() + HOUR_MS).toISOString();
+    for (let count = 0; count < 3; count++) {
+      await (await seatGuest({ startAt }, { on: capped.server })).cancel();
+    }
+    await capped.pass(UNSEEN_MS);
+  }
+  await cancelThree();
+  await capped.server.caller().post('/api/auth/code', { phone: '010-2345-6789' });
+  await capped.pass(DAY_MS);
+  await cancelThree();
+  assert.deepEqual(
+    capped.gateway.texts.map((one) => 'code' in one),
+    [false, false, true, false, false]
+  );
+});
+
+test('the demo sends none, and logs the text without the number', async (t) => {
+  const demo = await startTestServer({ env: { SMS_GATEWAY_URL: gateway.url } });
+  t.after(() => demo.close());
+  demo.clock.set(at(18));
+  const { guest, cancel } = await seatGuest({}, { on: demo });
+  await cancel();
+  demo.clock.advance(UNSEEN_MS);
+  await demo.runJobs();
+  await eventually(() => demo.logLines.join().includes('오늘 19:15 모임이 취소됐어요'));
+  assert.ok(!demo.logLines.join().includes(guest.phone));
+  assert.deepEqual(textsTo(guest), []);
+});
+
+test('every text fits the 90 bytes of a Korean SMS, and holds no place name', () => {
+  const now = fromSeoulWallClock('2027-12-24T18:00').valueOf();
+  const plan = fc.record({
+    startAt: fc.constantFrom(0, 1, 5).map((days) => new Date(now + days * DAY_MS + HOUR_MS)),
+    durationMin: fc.constantFrom(30, 240),
+    placeName: fc.constantFrom('TYPED 1', 'TYPED 2'),
+  });
+  const kinds = fc.subarray(URGENT_KINDS, { minLength: 1, maxLength: 2 });
+  fc.assert(
+    fc.property(plan, plan, kinds, fc.constantFrom(...LANGUAGES), (before, after, told, language) => {
+      const data = { change: planChangeOf(before, after) };
+      const news = told.map((kind) => ({ kind, data: kind === 'plan_changed' ? data : null }));
+      const text = textFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
+      const bytes = iconv.encode(text, 'euc-kr');
+      assert.equal(iconv.decode(bytes, 'euc-kr'), text);
+      assert.ok(bytes.length <= 90 && !/TYPED|undefined/.test(text), text);
+    }),
+    { seed: 12, numRuns: 2000 }
+  );
+});

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { sendDueTexts } from '../notifications/texts.js';
+import { eventually } from './caller.js';
+import { startSmsGateway } from './smsGateway.js';
+import { startTestServer } from './startTestServer.js';
+
+/** A real service with a gateway on loopback. `textsTo(person)` lists what that was asked to send. */
+export async function startTextingServer(env) {
+  const gateway = await startSmsGateway();
+  const server = await startTestServer({ demo: false, env: { SMS_GATEWAY_URL: gateway.url, ...env } });
+
+  // The server's own job may have claimed some first.
+  async function isSettled() {
+    await sendDueTexts(server.services);
+    const { rows } = await sql`select from notice_texts where due_at is not null
+      and (due_at <= ${new Date(server.clock.now())} or sent_at is not null)`.execute(server.db);
+    return rows.length === 0;
+  }
+
+  return {
+    server,
+    gateway,
+    textsTo: ({ phone }) => gateway.texts.filter(({ to }) => to === phone).map(({ text }) => text),
+    /** Moves the clock on, and resolves once every text that is due has had its try. */
+    async pass(ms) {
+      server.clock.advance(ms);
+      await eventually(isSettled, 'the texts that are due');
+    },
+    close: () => server.close().finally(gateway.close),
+  };
+}
+
+export const unseenBy = async (person) =>
+  (await person.get('/api/notifications?unseen=true')).items;
+
+/** As an open app does. */
+export async function seeAll(person) {
+  const ids = (await unseenBy(person)).map(({ id }) => id);
+  await person.post('/api/notifications/seen', { ids });
+}
