@@ -134,9 +134,15 @@ test('an edit is one notification and one line, old and new', async () => {
     from: { startAt: meetup.startAt, placeName, placeLat, placeLng },
     to: { startAt, placeName: '옆 가게', placeLat, placeLng },
   };
-  assert.deepEqual((await inboxOf(reader)).map((one) => one.change), [change]);
+  assert.deepEqual(
+    (await inboxOf(reader)).map((one) => one.change),
+    [change]
+  );
   const [, ...lines] = (await reader.get(`${path}/messages`)).items;
-  assert.deepEqual(lines.map(({ data }) => data), [{ event: 'plan_changed', ...change }]);
+  assert.deepEqual(
+    lines.map(({ data }) => data),
+    [{ event: 'plan_changed', ...change }]
+  );
 });
 
 test("a cancellation's reason goes when it is hidden, and only its author hears why", async () => {
@@ -175,13 +181,20 @@ test('of someone who keeps leaving and joining, only the latest is kept', async 
   }
   assert.deepEqual(
     (await inboxOf(host)).map(({ kind, actor }) => [kind, actor.id]),
-    [['participant_left', reader.id], ['participant_joined', other.id]]
+    [
+      ['participant_left', reader.id],
+      ['participant_joined', other.id],
+    ]
   );
   assert.deepEqual(await kindsOf(other), []);
 });
 
 test('a request counts as waiting until it is answered, and its approval goes with the seat', async () => {
-  const [host, first, second] = [await server.person(), await server.person(), await server.person()];
+  const [host, first, second] = [
+    await server.person(),
+    await server.person(),
+    await server.person(),
+  ];
   const meetup = await host.host({ approvalRequired: true });
   const path = `/api/meetups/${meetup.id}`;
   const waitingFor = async (person) =>

@@ -56,10 +56,14 @@ async function readDueCases(db, now) {
   return rows;
 }
 
+/** Oldest first. One that is no longer news still says since when its owner has been behind. */
 async function readUnseen(db, ids, now) {
-  const { rows } = await sql`${selectTrueNotifications(sql`notifications`, now)}
-    and event.id = any(${ids}) and not event.seen order by event.created_at`.execute(db);
-  return rows.filter(({ settled }) => !settled);
+  const unseen = sql`(select * from notifications where id = any(${ids}) and not seen)`;
+  const { rows } = await sql`
+    select one.id, one.kind, one.data, told.settled is false as is_news
+    from ${unseen} as one left join (${selectTrueNotifications(unseen, now)}) as told using (id)
+    order by one.created_at`.execute(db);
+  return rows;
 }
 
 /** A try that died with its node is about to be made again, and is not counted twice. */
@@ -95,13 +99,13 @@ export async function claimTexts({ db, now, settings, log }) {
   const dropped = [];
 
   for (const { ids, dueIds, ...one } of cases) {
-    const news = unseen.filter(({ id }) => ids.includes(id));
-    const isDue = news.some(({ id }) => dueIds.includes(id));
-    const text = isDue && one.isWanted && toMs(one.endAt) > now && textFor(news, one, now);
+    const missed = unseen.filter(({ id }) => ids.includes(id));
+    const isDue = missed.some(({ id }) => dueIds.includes(id));
+    const text = isDue && one.isWanted && toMs(one.endAt) > now && textFor(missed, one, now);
     const claimedNow = texts.filter(({ to }) => to === one.phone).length;
     const isAllowed = text && (one.cancelledAt || isWithinOwnCaps(one, claimedNow));
     if (isAllowed && texts.length < allowance) {
-      texts.push({ id: news.at(-1).id, ids, to: one.phone, text });
+      texts.push({ id: missed.at(-1).id, ids, to: one.phone, text });
       continue;
     }
     if (isAllowed) log.warn('NOTICE_TEXTS_PER_DAY is used up, so an urgent text was not sent');

@@ -38,23 +38,22 @@ function subjectOf(kinds, change) {
   const ending = ENDINGS.find((kind) => kinds.includes(kind));
   if (ending) return ending;
   if (kinds.includes('request_approved')) return change ? 'approvedAndChanged' : 'approved';
-  if (change?.to.startAt) return change.to.placeName ? 'timeAndPlace' : 'time';
-  return change && (change.to.placeName ? 'place' : 'duration');
+  if (!change || !kinds.includes('plan_changed')) return null;
+  if (change.to.startAt) return change.to.placeName ? 'timeAndPlace' : 'time';
+  return change.to.placeName ? 'place' : 'duration';
 }
 
 /**
- * The one text for someone's unseen `news` (oldest first) of a meetup, which it names by the start
- * that they last knew. Null when the edits undid each other.
+ * The one text for the notifications that someone `missed` (oldest first) of a meetup, which it
+ * names by the start that they last knew. Null when none is news, or the edits undid each other.
  */
-export function textFor(news, { language, ...meetup }, now) {
-  const known = Object.assign(
-    { ...meetup },
-    ...news.map(({ data }) => data?.change?.from).reverse()
+export function textFor(missed, { language, ...meetup }, now) {
+  const known = missed.reduceRight(
+    (plan, { data }) => ({ ...plan, ...data?.change?.from }),
+    meetup
   );
-  const subject = subjectOf(
-    news.map(({ kind }) => kind),
-    planChangeOf(known, meetup)
-  );
+  const kinds = missed.filter(({ isNews }) => isNews).map(({ kind }) => kind);
+  const subject = subjectOf(kinds, planChangeOf(known, meetup));
   if (!subject) return null;
   const words = WORDS[language];
   const write = (at) => {

@@ -66,7 +66,10 @@ test("it is in the account's language, and can be turned off", async () => {
 });
 
 test('news of a later meetup waits until 3 hours before, unless it is seen by then', async () => {
-  const [missed, seen] = [await seatGuest({ startAt: at(23) }), await seatGuest({ startAt: at(23) })];
+  const [missed, seen] = [
+    await seatGuest({ startAt: at(23) }),
+    await seatGuest({ startAt: at(23) }),
+  ];
   await Promise.all([missed.cancel(), seen.cancel()]);
   await pass(2 * HOUR_MS - MINUTE_MS);
   assert.deepEqual(textsTo(missed.guest), []);
@@ -97,7 +100,9 @@ test('only the latest state is sent, under the start that the guest last knew', 
   await pass(UNSEEN_MS);
   await pass(23 * HOUR_MS);
   assert.deepEqual(
-    [moved, movedCloser, movedAndCancelled, movedBack, removed, left].map(({ guest }) => textsTo(guest)),
+    [moved, movedCloser, movedAndCancelled, movedBack, removed, left].map(({ guest }) =>
+      textsTo(guest)
+    ),
     [
       ['[번개] 오늘 19:15 모임 시간이 바뀌었어요: 내일 19:00'],
       ['[번개] 내일 19:00 모임 시간과 장소가 바뀌었어요: 오늘 20:00, 장소는 앱에서 확인'],
@@ -199,14 +204,24 @@ test('every text fits the 90 bytes of a Korean SMS, and holds no place name', ()
   });
   const kinds = fc.subarray(URGENT_KINDS, { minLength: 1, maxLength: 2 });
   fc.assert(
-    fc.property(plan, plan, kinds, fc.constantFrom(...LANGUAGES), (before, after, told, language) => {
-      const data = { change: planChangeOf(before, after) };
-      const news = told.map((kind) => ({ kind, data: kind === 'plan_changed' ? data : null }));
-      const text = textFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
-      const bytes = iconv.encode(text, 'euc-kr');
-      assert.equal(iconv.decode(bytes, 'euc-kr'), text);
-      assert.ok(bytes.length <= 90 && !/TYPED|undefined/.test(text), text);
-    }),
+    fc.property(
+      plan,
+      plan,
+      kinds,
+      fc.constantFrom(...LANGUAGES),
+      (before, after, told, language) => {
+        const data = { change: planChangeOf(before, after) };
+        const news = told.map((kind) => ({
+          kind,
+          isNews: true,
+          data: kind === 'plan_changed' ? data : null,
+        }));
+        const text = textFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
+        const bytes = iconv.encode(text, 'euc-kr');
+        assert.equal(iconv.decode(bytes, 'euc-kr'), text);
+        assert.ok(bytes.length <= 90 && !/TYPED|undefined/.test(text), text);
+      }
+    ),
     { seed: 12, numRuns: 2000 }
   );
 });

@@ -20,24 +20,34 @@ async function setScene() {
   for (const role of ROLES) scene[role] = await server.person();
   const meetup = await scene.host.host({ approvalRequired: true });
   const path = `/api/meetups/${meetup.id}`;
-  const answer = (role, verdict) => scene.host.post(`${path}/requests/${scene[role].id}/${verdict}`);
+  const answer = (role, verdict) =>
+    scene.host.post(`${path}/requests/${scene[role].id}/${verdict}`);
   for (const role of ['guest', 'other', 'requester']) await scene[role].join(meetup);
   for (const role of ['guest', 'other']) await answer(role, 'approve');
   return { ...scene, meetup, path, answer };
 }
 
-const edit = (changes) => ({ host, path }) => host.patch(path, changes());
-const block = (blocker, blocked) => (scene) => scene[blocker].put(`/api/blocks/${scene[blocked].id}`);
+const edit =
+  (changes) =>
+  ({ host, path }) =>
+    host.patch(path, changes());
+const block = (blocker, blocked) => (scene) =>
+  scene[blocker].put(`/api/blocks/${scene[blocked].id}`);
 const hostLeaves = ({ host }) => host.delete('/api/me');
 const remove = ({ host, guest, path }) => host.delete(`${path}/participants/${guest.id}`);
 const cancel = ({ host, path }) => host.post(`${path}/cancel`);
 const leave = (role) => (scene) => scene[role].post(`${scene.path}/leave`);
-const arrive = (arrival) => ({ guest, meetup }) => guest.put(`/api/chats/${meetup.id}/arrival`, { arrival });
+const arrive =
+  (arrival) =>
+  ({ guest, meetup }) =>
+    guest.put(`/api/chats/${meetup.id}/arrival`, { arrival });
 
-const rule = (targetType, target, ...types) => async (scene) => {
-  scene.report = await reportOn(scene.other, targetType, scene[target]);
-  for (const type of types) await ruleOn(moderator, scene.report, type);
-};
+const rule =
+  (targetType, target, ...types) =>
+  async (scene) => {
+    scene.report = await reportOn(scene.other, targetType, scene[target]);
+    for (const type of types) await ruleOn(moderator, scene.report, type);
+  };
 const undo = ({ report }) => moderator.post(`/api/moderation/reports/${report.id}/undo`);
 const write = async (scene) => (scene.message = await sendAs(scene.guest, scene.meetup, '안녕'));
 
@@ -98,7 +108,10 @@ const TABLE = {
     { before: write },
   ],
   "a guest's profile is hidden": [rule('user', 'guest', 'hide'), { guest: 'content_hidden' }],
-  'someone asks to join': [({ outsider, meetup }) => outsider.join(meetup), { host: 'join_requested' }],
+  'someone asks to join': [
+    ({ outsider, meetup }) => outsider.join(meetup),
+    { host: 'join_requested' },
+  ],
   'someone joins': [
     ({ outsider, meetup }) => outsider.join(meetup),
     { ...everyone('participant_joined'), host: 'participant_joined' },
@@ -112,7 +125,10 @@ const TABLE = {
     edit(() => ({ approvalRequired: false })),
     { requester: 'request_approved', guest: 'participant_joined', other: 'participant_joined' },
   ],
-  'the host rejects': [({ answer }) => answer('requester', 'reject'), { requester: 'request_rejected' }],
+  'the host rejects': [
+    ({ answer }) => answer('requester', 'reject'),
+    { requester: 'request_rejected' },
+  ],
   'the host blocks the requester': [block('host', 'requester'), { requester: 'request_rejected' }],
   'the requester withdraws': [leave('requester'), {}],
   'the requester blocks the host': [block('requester', 'host'), {}],
@@ -122,11 +138,18 @@ const TABLE = {
     { host: 'participant_left' },
     { gone: 'guest' },
   ],
-  'a guest is banned': [rule('user', 'guest', 'ban'), { host: 'participant_left' }, { gone: 'guest' }],
+  'a guest is banned': [
+    rule('user', 'guest', 'ban'),
+    { host: 'participant_left' },
+    { gone: 'guest' },
+  ],
   'a guest leaves a cancelled meetup': [leave('guest'), {}, { before: cancel }],
   'the host removes a guest': [remove, { guest: 'seat_lost' }],
   'the host blocks a guest': [block('host', 'guest'), { guest: 'seat_lost' }],
-  'a guest blocks the host': [block('guest', 'host'), { guest: 'seat_lost', host: 'participant_left' }],
+  'a guest blocks the host': [
+    block('guest', 'host'),
+    { guest: 'seat_lost', host: 'participant_left' },
+  ],
   'a guest is late': [arrive('late'), { host: 'participant_late', other: 'participant_late' }],
   'a guest is on the way': [arrive('on_my_way'), {}],
   'a guest writes': [write, { host: 'chat_message', other: 'chat_message' }],
@@ -157,6 +180,7 @@ const TABLE = {
 /** Plays a row, with `prepare(people)` just before it happens, and returns who is left by role. */
 async function play([act, , { before, gone } = {}], prepare) {
   const scene = await setScene();
+  await seeAll(scene.host);
   await before?.(scene);
   const people = ROLES.filter((role) => role !== gone).map((role) => [role, scene[role]]);
   await server.runJobs();
@@ -168,16 +192,18 @@ async function play([act, , { before, gone } = {}], prepare) {
 }
 
 const listOf = (kind) => (kind ? [kind] : []);
+const isUrgent = (kind) => URGENT_KINDS.includes(kind);
 const kindsOf = (notifications) => notifications.map(({ kind }) => kind);
 
 for (const [name, row] of Object.entries(TABLE)) {
   const [, told, { passing } = {}] = row;
 
-  test(`${name}: an open app hears it, and gets no text`, async (t) => {
+  test(`${name}: an open app hears it, a closed one finds it and is texted if it is urgent`, async (t) => {
     const people = await play(row, async (person) => {
       person.socket = await person.connect();
       t.after(() => person.socket.close());
     });
+    await pass(MINUTE_MS + 1000);
     for (const [role, person] of people) {
       // The answer comes after everything that was announced before it.
       await person.socket.emitWithAck('join_room', { meetupId: randomUUID() });
@@ -186,19 +212,17 @@ for (const [name, row] of Object.entries(TABLE)) {
         return event === 'notification' && payload.kind !== passing ? [payload.kind] : [];
       });
       assert.deepEqual(heard, listOf(told[role]), role);
-      await seeAll(person);
+      assert.deepEqual(kindsOf(await unseenBy(person)), heard, role);
+      assert.equal(textsTo(person).length, isUrgent(told[role]) ? 1 : 0, role);
     }
-    await pass(MINUTE_MS + 1000);
-    assert.deepEqual(people.flatMap(([, person]) => textsTo(person)), []);
   });
 
-  test(`${name}: a closed app finds it, and is texted if it is urgent`, async () => {
-    const people = await play(row);
+  if (!Object.values(told).some(isUrgent)) continue;
+  test(`${name}: whoever saw it in an open app gets no text`, async () => {
+    const people = (await play(row)).map(([, person]) => person);
+    await Promise.all(people.map(seeAll));
     await pass(MINUTE_MS + 1000);
-    for (const [role, person] of people) {
-      assert.deepEqual(kindsOf(await unseenBy(person)), listOf(told[role]), role);
-      assert.equal(textsTo(person).length, URGENT_KINDS.includes(told[role]) ? 1 : 0, role);
-    }
+    assert.deepEqual(people.flatMap(textsTo), []);
   });
 }
 

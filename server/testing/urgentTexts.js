@@ -7,7 +7,10 @@ import { startTestServer } from './startTestServer.js';
 /** A real service with a gateway on loopback. `textsTo(person)` lists what that was asked to send. */
 export async function startTextingServer(env) {
   const gateway = await startSmsGateway();
-  const server = await startTestServer({ demo: false, env: { SMS_GATEWAY_URL: gateway.url, ...env } });
+  const server = await startTestServer({
+    demo: false,
+    env: { SMS_GATEWAY_URL: gateway.url, ...env },
+  });
 
   // The server's own job may have claimed some first.
   async function isSettled() {
