@@ -1,6 +1,9 @@
 import { centerOf, distanceKm, isNearby } from './distance.js';
 import { toMs } from './time.js';
 
+/** No point of a dong is further than this from one of its centres. */
+export const PART_RADIUS_KM = 2;
+
 export const isExpired = (neighborhood, now) => toMs(neighborhood.expiresAt) <= now;
 
 /** The unexpired neighborhood that lets its holder host or join at `venue`, if there is one. */
@@ -26,3 +29,6 @@ export const nearestCenter = (dong, point) =>
   centersOf(dong).reduce((a, b) =>
     distanceKm(centerOf(b), point) < distanceKm(centerOf(a), point) ? b : a
   );
+
+/** A new edition may shift a centre a little. Those of two parts are much further apart. */
+export const isSamePart = (a, b) => distanceKm(centerOf(a), centerOf(b)) < PART_RADIUS_KM / 2;

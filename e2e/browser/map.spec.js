@@ -70,7 +70,7 @@ test("if Leaflet's code cannot be fetched, outlines and pins still draw", async 
     path: '/map',
     beforeLoad: (fresh) => fresh.route(/LeafletMap.*\.js/, (route) => route.abort()),
   });
-  await expect(page.getByTestId('map').locator('svg').getByText('합정동')).toBeVisible();
+  await expect(page.getByTestId('map').getByText('합정동')).toBeVisible();
   await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
   await tap(page, meetup.title);
   await expect(page).toHaveURL(new RegExp(meetup.id));

@@ -92,7 +92,7 @@ test('a neighborhood is renewed from its nudge, replaced and removed', async ({
   await expectAccessible(page);
   await tap(page, 'Replace one with where I am');
   await tap(page, 'Verify');
-  await page.getByRole('button', { name: 'Replace 연남동' }).click();
+  await page.getByRole('button', { name: /^Replace.* 연남동/ }).click();
   await expect.poll(() => namesHeldBy(me)).toEqual(['망원1동', '합정동']);
 
   const mangwon = page.getByRole('group', { name: '망원1동', exact: true });

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { distanceKm, latDegrees, lngDegrees } from '../../rules/distance.js';
+import { PART_RADIUS_KM } from '../../rules/neighborhood.js';
 import { geometryContains, polygonsOf } from '../../rules/tiles.js';
 import { pointsAlong, pointsInside } from './ground.js';
 import { roundDegrees } from './shape.js';
 
-const PART_RADIUS_KM = 2;
 const STEP_KM = 0.1;
 // No ground is more than 121 m from a sample. The rest allows for measuring on a flat map.
 const COVERED_STEPS = (PART_RADIUS_KM - 0.14) / STEP_KM;

@@ -1,17 +1,14 @@
-import { centerOf, distanceKm } from '../../rules/distance.js';
 import {
   MAX_ACCURACY_M,
   MAX_NEIGHBORHOODS,
   NEIGHBORHOOD_LIFETIME_MS,
   NEW_NEIGHBORHOODS_PER_DAY,
 } from '../../rules/limits.js';
+import { isSamePart } from '../../rules/neighborhood.js';
 import { DAY_MS } from '../../rules/time.js';
 import { announceAccountChange, lockOwnAccount, updateUser } from '../accounts/users.js';
 import { requireDong, requirePart } from '../boundaries/requireDong.js';
 import { defineRefusals } from '../runtime/Refusal.js';
-
-// A new edition may shift a centre a little. Parts are much further apart than this.
-const SAME_CENTER_KM = 1;
 
 const refuse = defineRefusals({
   accuracy_too_low: [422, `The position must be accurate to ${MAX_ACCURACY_M} m or better.`],
@@ -51,7 +48,7 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
     if (kept.length >= MAX_NEIGHBORHOODS) throw refuse('neighborhood_limit');
     await countNewDong(work, user);
     if (replace) await dropNeighborhood(db, userId, replace);
-  } else if (distanceKm(centerOf(renewed), centerOf(center)) > SAME_CENTER_KM) {
+  } else if (!isSamePart(renewed, center)) {
     await countNewDong(work, user);
   }
 

@@ -10,13 +10,14 @@ const PANNING_REACH_KM = 4;
 const MAX_REACH_KM = 7;
 
 /**
- * The app's one map. It loads and draws the dong boundaries by itself. A point is `{ lat, lng }`.
+ * The app's one map. It loads and draws boundaries and landmarks by itself. A point is `{ lat, lng }`.
  *
  * center          The point to show; the map moves when it changes. Never pass the GPS fix: it
  *                 decides which tiles are fetched, and the map provider sees the viewport.
  * spanKm          How much the shorter side covers.
- * around          Points whose surroundings get boundaries; the first `center` by default.
+ * around          Points whose surroundings get boundaries; `center` by default.
  * highlightCodes  Dongs to fill.
+ * areaCodes       Dongs whose landmarks are named where no provider draws; those filled by default.
  * circles         `{ lat, lng, radiusKm }` each.
  * pins            `{ id, lat, lng, category?, label? }` each. Close pins gather into a count.
  * userDot         `{ lat, lng, accuracyM? }`, drawn on this phone only.
@@ -24,7 +25,6 @@ const MAX_REACH_KM = 7;
  * label           What a screen reader calls it.
  * onPinPress      Gets the ids of the pin, or of all the pins in a count.
  * onPress         Gets the point that was tapped.
- * onCenterChange  Gets the middle of the map after each move.
  * style           Must give it a size.
  */
 export default function AreaMap({
@@ -32,6 +32,7 @@ export default function AreaMap({
   spanKm = 2,
   around,
   highlightCodes = NONE,
+  areaCodes = highlightCodes,
   circles = NONE,
   pins = NONE,
   interactive = false,
@@ -39,14 +40,13 @@ export default function AreaMap({
   style,
   ...surface
 }) {
-  const [firstCenter] = useState(center);
   const [size, setSize] = useState(null);
   const [zoom, setZoom] = useState(null);
-  const markers = useMarkers(pins, zoom);
+  const markers = useMarkers(pins, zoom, surface.userDot);
 
-  // A map that pans may be handed its own centre back, and panning must fetch nothing.
+  // Panning must fetch nothing.
   const boundaries = useBoundariesAround(
-    around ?? [interactive ? firstCenter : center],
+    around ?? [center],
     Math.min(MAX_REACH_KM, interactive ? Math.max(PANNING_REACH_KM, spanKm * 0.75) : spanKm)
   );
   const codes = highlightCodes.join();
@@ -68,6 +68,7 @@ export default function AreaMap({
       {size && (
         <MapSurface
           {...{ center, spanKm, size, boundaries, highlighted, circles, markers, interactive }}
+          areaCodes={areaCodes}
           onZoomChange={setZoom}
           {...surface}
         />

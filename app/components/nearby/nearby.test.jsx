@@ -157,7 +157,7 @@ describe('verification', () => {
     });
     await screen.findByText('You are in 마포구');
     press('Verify');
-    fireEvent.press(await screen.findByText('Replace 합정동'));
+    fireEvent.press(await screen.findByText('Replace 마포구 합정동'));
     await screen.findByText(/5 new neighborhoods a day/);
     expect(bodiesSent(requests)).toEqual([{ code: dong.code, accuracyM: 25, replace: '2' }]);
   });

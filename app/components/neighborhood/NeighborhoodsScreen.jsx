@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_NEIGHBORHOODS } from '../../../rules/limits.js';
+import { dongName } from '../../stores/nearby/nearbyLabels';
 import { useRemoveNeighborhood } from '../../stores/nearby/neighborhoods';
 import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
@@ -48,6 +49,7 @@ export default function NeighborhoodsScreen({ navigation }) {
           <NeighborhoodCard
             key={neighborhood.code}
             neighborhood={neighborhood}
+            name={dongName(neighborhood, neighborhoods)}
             onRenew={() => navigation.navigate('VerifyNeighborhood', { renew: neighborhood.code })}
             onRemove={() => setRemoving(neighborhood)}
           />
@@ -56,7 +58,9 @@ export default function NeighborhoodsScreen({ navigation }) {
       <ConfirmDialog
         danger
         visible={removing !== null}
-        title={t('nearby.neighborhoods.removeTitle', { name: removing?.name })}
+        title={t('nearby.neighborhoods.removeTitle', {
+          name: removing && dongName(removing, neighborhoods),
+        })}
         message={t('nearby.neighborhoods.removeHint')}
         confirmLabel={t('nearby.neighborhoods.remove')}
         loading={remove.isPending}

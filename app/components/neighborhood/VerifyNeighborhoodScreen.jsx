@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { locate, useLocation } from '../../stores/nearby/location';
+import { dongName } from '../../stores/nearby/nearbyLabels';
 import { useVerificationProblem } from '../../stores/nearby/neighborhoods';
 import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
@@ -44,7 +45,7 @@ export default function VerifyNeighborhoodScreen({ navigation, route }) {
             <Notice
               tone="warning"
               icon="information-outline"
-              text={t('nearby.verify.elsewhere', { name: elsewhere.name })}
+              text={t('nearby.verify.elsewhere', { name: dongName(elsewhere, [dong]) })}
               style={styles.elsewhere}
             />
           )}

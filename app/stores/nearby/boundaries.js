@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
+import { boxAround } from '../../../rules/distance.js';
 import { findDong, tileOf, tilesOfBox } from '../../../rules/tiles.js';
 import { fetchTile } from '../../api/boundaries';
 import { openDownloadCache } from '../../caching/downloadCache';
-import { boxAround } from './mapView';
 import { queryClient } from '../queryClient';
 import { useServerConfig } from '../serverConfig';
 import { useSession } from '../session/session';
@@ -29,7 +29,9 @@ const tileQuery = (tile, edition) => ({
 /** The boundary (a GeoJSON feature) of the dong at `point`. The server hears only of its tile. */
 export async function findBoundary(point) {
   const { boundariesEdition } = useServerConfig.getState();
-  return findDong(await queryClient.fetchQuery(tileQuery(tileOf(point), boundariesEdition)), point);
+  const tile = await queryClient.fetchQuery(tileQuery(tileOf(point), boundariesEdition));
+  const isOutdated = useServerConfig.getState().boundariesEdition !== boundariesEdition;
+  return isOutdated ? findBoundary(point) : findDong(tile, point);
 }
 
 function eachDongOnce(results) {

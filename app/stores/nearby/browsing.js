@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import { accountStorage } from '../../caching/storage';
 import {
   defaultFilters,
   filterRows,
@@ -13,6 +14,7 @@ import { useAreaLists } from './areaLists';
 import { useBlockedIds } from '../safety/blocks';
 import { useNow } from '../clock';
 import { useLocation } from './location';
+import { isRough } from './verification';
 import { useMe } from '../session/session';
 
 const initial = { choice: null, filters: defaultFilters };
@@ -22,7 +24,23 @@ export const useBrowsing = create(() => initial);
 export const chooseScope = (choice) => useBrowsing.setState({ choice });
 export const setFilters = (changes) =>
   useBrowsing.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
-export const startBrowsing = () => () => useBrowsing.setState(initial);
+
+/** The switcher's choice outlasts a relaunch. The filters do not. */
+export function startBrowsing(accountId) {
+  const storage = accountStorage(accountId);
+  let running = true;
+  storage.get('scope').then((choice) => {
+    if (running && choice && useBrowsing.getState().choice === null) chooseScope(choice);
+  });
+  const unsubscribe = useBrowsing.subscribe(({ choice }, before) => {
+    if (choice !== before.choice) storage.set('scope', choice).catch(() => {});
+  });
+  return () => {
+    running = false;
+    unsubscribe();
+    useBrowsing.setState(initial);
+  };
+}
 
 const hasRows = (list) => list?.knownUntil > -Infinity;
 
@@ -39,10 +57,10 @@ function useScope() {
   );
 }
 
-/** The unrounded distance to `point` as Home measures it, or null with nowhere to measure from. */
+/** The unrounded distance to `point` as Home measures it, or null with no exact origin. */
 export function useDistanceKm(point) {
   const { origins } = useScope();
-  return origins.length > 0 ? nearestKm(origins, point) : null;
+  return origins.length > 0 && !origins.some(isRough) ? nearestKm(origins, point) : null;
 }
 
 /** The filtered `rows` for the scope, and how far their lists have loaded. */

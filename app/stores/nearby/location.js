@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { nearestCenter } from '../../../rules/neighborhood.js';
 import { accountStorage } from '../../caching/storage';
 import { onAppResume } from '../../device/appState';
 import { openLocationSettings, readFix } from '../../device/location';
@@ -12,13 +13,14 @@ export { openLocationSettings };
 
 const DEMO_ACCURACY_M = 25;
 const nowhere = { fix: null, dong: null, boundary: null, failure: null };
-const initial = { ...nowhere, locating: false, demoSpot: null };
+const initial = { ...nowhere, locating: false, wasFound: false, demoSpot: null };
 
 /**
  * Where the user is, held in memory only. `fix` is `{ lat, lng, accuracyM, … }`: never send or
  * store it, or anything but `dong` that follows from it. `dong` is `{ code, name, district,
- * centerLat, centerLng }`, and `boundary` its GeoJSON feature. Without a dong, `failure` says why:
- * denied, blocked, services_off, timeout, offline or outside.
+ * part?, centerLat, centerLng }`, with the centre of the part that the user is in, and `boundary`
+ * its GeoJSON feature. Without a dong, `failure` says why: denied, blocked, services_off, timeout,
+ * offline or outside. `wasFound` says that there has been one since the app started.
  */
 export const useLocation = create(() => initial);
 
@@ -40,7 +42,9 @@ async function findPlace(mine) {
   try {
     const boundary = await findBoundary(fix);
     if (!boundary) return { failure: 'outside' };
-    return { fix: { ...fix, stale }, boundary, dong: boundary.properties };
+    const { id: part, ...center } = nearestCenter(boundary.properties, fix);
+    const dong = { ...boundary.properties, ...center, part };
+    return { fix: { ...fix, stale }, boundary, dong, wasFound: true };
   } catch {
     return { failure: 'offline' };
   }

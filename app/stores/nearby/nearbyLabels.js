@@ -26,3 +26,12 @@ export function validityLabel(neighborhood, now) {
   const count = daysLeft(neighborhood, now);
   return count === 0 ? word('neighborhoods.expired') : word('neighborhoods.daysLeft', { count });
 }
+
+/** "강남구 신사동" */
+export const nameWithDistrict = ({ district, name }) => [district, name].filter(Boolean).join(' ');
+
+/** A dong's name, with its district only when another of `others` has that name too. */
+export const dongName = (dong, others) =>
+  others.some((other) => other?.name === dong.name && other.code !== dong.code)
+    ? nameWithDistrict(dong)
+    : dong.name;

@@ -5,6 +5,7 @@ import { useOnline } from '../live/connection';
 import { isCurrent, locate, useLocation } from './location';
 import { queryClient } from '../queryClient';
 import { refreshMe } from '../session/session';
+import { refreshServerConfig } from '../serverConfig';
 import { showError } from '../toast';
 
 /** What stands between the user and verifying the current dong: a key of `nearby.problems`. */
@@ -26,13 +27,17 @@ async function verify({ code, replace }) {
   if (!shown || !isCurrent(shown)) await locate({ ask: true });
   const { fix, dong } = useLocation.getState();
   if (dong?.code !== code || fixProblem(fix)) return false;
-  await postNeighborhood({ code, accuracyM: Math.ceil(fix.accuracyM), replace });
+  await postNeighborhood({ code, part: dong.part, accuracyM: Math.ceil(fix.accuracyM), replace });
   await refreshAccount();
   return true;
 }
 
+// The dong or its part is from an older edition. Hearing of the new one finds the dong again.
+const takeUpNewEdition = ({ code }) =>
+  code === 'dong_not_found' && refreshServerConfig().catch(() => {});
+
 /** A mutation that takes `{ code, replace? }`. */
-export const useVerify = () => useMutation({ mutationFn: verify });
+export const useVerify = () => useMutation({ mutationFn: verify, onError: takeUpNewEdition });
 
 export const useRemoveNeighborhood = () =>
   useMutation({ mutationFn: deleteNeighborhood, onSuccess: refreshAccount, onError: showError });

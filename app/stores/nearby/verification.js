@@ -3,6 +3,8 @@ import { DAY_MS, MINUTE_MS, toMs } from '../../../rules/time.js';
 
 const FRESH_MS = 2 * MINUTE_MS;
 const NUDGE_DAYS = 3;
+// Distances are shown in steps of this size.
+const ROUGH_FROM_M = 500;
 
 /** A fix is stamped by the phone's clock or by the satellites', so either of `clocks` may vouch. */
 export const isFresh = (fix, clocks) =>
@@ -16,6 +18,8 @@ export function fixProblem(fix) {
   return fix.accuracyM <= MAX_ACCURACY_M ? null : 'inaccurate';
 }
 
+export const isRough = (fix) => fix.approximate || fix.accuracyM > ROUGH_FROM_M;
+
 /** Rounded up, so it is 0 only once the neighborhood has expired. */
 export function daysLeft({ expiresAt }, now) {
   // A screen's clock ticks in steps, so it can lie just before a fresh verification.
@@ -24,3 +28,12 @@ export function daysLeft({ expiresAt }, now) {
 }
 
 export const needsRenewal = (neighborhood, now) => daysLeft(neighborhood, now) <= NUDGE_DAYS;
+
+/** Those to renew. First comes the one that can be renewed from `hereCode`, then the older. */
+export const dueForRenewal = (neighborhoods, hereCode, now) =>
+  neighborhoods
+    .filter((one) => needsRenewal(one, now))
+    .sort(
+      (a, b) =>
+        (b.code === hereCode) - (a.code === hereCode) || toMs(a.expiresAt) - toMs(b.expiresAt)
+    );

@@ -1,19 +1,10 @@
 import L from 'leaflet';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { centerOf } from '../../../../rules/distance.js';
-import { colors, sizes, typography } from '../../../theme';
-import { namesThatFit } from '../../../stores/nearby/mapView';
-
-const NAME_STYLE = {
-  ...typography.tiny,
-  fontSize: 11,
-  lineHeight: `${sizes.touch}px`,
-  color: colors.muted,
-  whiteSpace: 'nowrap',
-  display: 'flex',
-  justifyContent: 'center',
-};
+import { pxPerKmAt } from '../../../stores/nearby/mapView';
+import { sizes } from '../../../theme';
+import MapLabel from './MapLabel';
+import { useMapLabels } from './useMapLabels';
 
 const paint = ({ stroke, strokeWidth, fill }) => ({
   color: stroke,
@@ -30,7 +21,8 @@ function show(map, layer) {
 }
 
 export function StreetTiles({ map, url }) {
-  useEffect(() => show(map, L.tileLayer(url)), [map, url]);
+  // OpenStreetMap refuses a request without a Referer, and the page sends none by itself.
+  useEffect(() => show(map, L.tileLayer(url, { referrerPolicy: 'origin' })), [map, url]);
   return null;
 }
 
@@ -66,24 +58,22 @@ export function Placed({
   return createPortal(children, html);
 }
 
-export const DongNames = memo(function DongNames({ map, features }) {
-  const [, setMoves] = useState(0);
+const viewOf = (map) => ({
+  pxPerKm: pxPerKmAt(map.getZoom(), map.getCenter().lat),
+  toPixel: (point) => map.latLngToContainerPoint(point),
+});
+
+export function Labels({ map, ...surface }) {
+  const [view, setView] = useState(() => viewOf(map));
   useEffect(() => {
-    const redraw = () => setMoves((moves) => moves + 1);
+    const redraw = () => setView(viewOf(map));
     map.on('moveend', redraw);
     return () => map.off('moveend', redraw);
   }, [map]);
 
-  const { x: width, y: height } = map.getSize();
-  const names = features.map(({ properties }) => ({
-    ...properties,
-    ...map.latLngToContainerPoint(centerOf(properties)),
-  }));
-  return namesThatFit(names, { width, height }).map((dong) => (
-    <Placed key={dong.code} map={map} point={centerOf(dong)} zIndexOffset={-1000}>
-      <span aria-hidden style={NAME_STYLE}>
-        {dong.name}
-      </span>
+  return useMapLabels(surface, view).map((label) => (
+    <Placed key={label.key} map={map} point={label} zIndexOffset={-1000}>
+      <MapLabel label={label} />
     </Placed>
   ));
-});
+}

@@ -2,13 +2,14 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { lngDegrees } from '../../../../rules/distance.js';
 import { useServerConfig } from '../../../stores/serverConfig';
-import { colors, shadows, spacing } from '../../../theme';
-import { lngDegrees, zoomOf } from '../../../stores/nearby/mapView';
-import IconButton from '../../common/IconButton';
+import { colors, spacing } from '../../../theme';
+import { zoomOf } from '../../../stores/nearby/mapView';
 import Text from '../../common/Text';
-import { Circles, DongNames, Outlines, Placed, StreetTiles } from './LeafletLayers';
+import { Circles, Labels, Outlines, Placed, StreetTiles } from './LeafletLayers';
+import MapControls from './MapControls';
 import { circlesToDraw, mapLook } from './mapLook';
 import { MapMarker, UserDot } from './MapMarker';
 import { useRecenter } from './useRecenter';
@@ -18,7 +19,7 @@ const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: colors.c
 
 const toPoint = ({ lat, lng }) => ({ lat, lng });
 
-/** The browser's map. It needs no tile server: the named boundaries are its ground. */
+/** The browser's map. It needs no tile server: boundaries and landmarks are its ground. */
 export default function LeafletMap(props) {
   const { center, spanKm, size, boundaries, userDot, interactive } = props;
   const { t } = useTranslation();
@@ -28,16 +29,11 @@ export default function LeafletMap(props) {
   const [map, setMap] = useState(null);
 
   const zoom = zoomOf(lngDegrees(spanKm, center.lat), Math.min(size.width, size.height));
-  const noteCenter = useRecenter(center, spanKm, () =>
-    map?.setView(center, zoom, { animate: false })
-  );
+  const recenter = () => map?.setView(center, zoom, { animate: false });
+  useRecenter(center, spanKm, recenter);
 
   const onTap = useEffectEvent(({ latlng }) => props.onPress?.(toPoint(latlng)));
-  const onMoved = useEffectEvent(({ target }) => {
-    noteCenter(toPoint(target.getCenter()));
-    props.onZoomChange(target.getZoom());
-    props.onCenterChange?.(toPoint(target.getCenter()));
-  });
+  const onMoved = useEffectEvent(({ target }) => props.onZoomChange(target.getZoom()));
   const open = useEffectEvent(() => {
     props.onZoomChange(zoom);
     return L.map(element.current, {
@@ -72,16 +68,12 @@ export default function LeafletMap(props) {
       <div ref={element} style={CANVAS} />
       {map && (
         <>
-          {tileUrl ? (
-            <StreetTiles map={map} url={tileUrl} />
-          ) : (
-            <DongNames map={map} features={boundaries} />
-          )}
+          {tileUrl ? <StreetTiles map={map} url={tileUrl} /> : <Labels map={map} {...props} />}
           <Outlines map={map} features={boundaries} look={mapLook.boundary} />
           <Outlines map={map} features={props.highlighted} look={mapLook.highlight} />
           <Circles map={map} circles={circlesToDraw(props.circles, userDot)} />
           {userDot && (
-            <Placed map={map} point={userDot} zIndexOffset={-500}>
+            <Placed map={map} point={userDot} zIndexOffset={1000}>
               <UserDot label={t('nearby.map.you')} />
             </Placed>
           )}
@@ -101,22 +93,7 @@ export default function LeafletMap(props) {
           {attribution}
         </Text>
       ) : null}
-      {interactive && (
-        <View style={styles.zoom}>
-          <IconButton
-            repeats
-            icon="plus"
-            label={t('nearby.map.zoomIn')}
-            onPress={() => map.zoomIn()}
-          />
-          <IconButton
-            repeats
-            icon="minus"
-            label={t('nearby.map.zoomOut')}
-            onPress={() => map.zoomOut()}
-          />
-        </View>
-      )}
+      {interactive && <MapControls onRecenter={recenter} onZoom={(step) => map?.zoomIn(step)} />}
     </>
   );
 }
@@ -128,15 +105,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.card,
-  },
-  zoom: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: spacing.md,
-    backgroundColor: colors.card,
-    ...shadows.card,
   },
 });

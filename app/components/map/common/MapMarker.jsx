@@ -48,12 +48,11 @@ const styles = StyleSheet.create({
   target: { ...round, width: sizes.touch, height: sizes.touch },
   inert: { pointerEvents: 'none' },
   disc: { ...ringed, minWidth: 34, height: 34, paddingHorizontal: 3, borderWidth: 2 },
-  // Wider than a pin, so that it shows around one that covers the dot.
   halo: {
     ...round,
     position: 'absolute',
-    width: 58,
-    height: 58,
+    width: sizes.touch,
+    height: sizes.touch,
     backgroundColor: colors.mapHighlight,
   },
   dot: { ...ringed, width: 20, height: 20, borderWidth: 3, backgroundColor: colors.primary },

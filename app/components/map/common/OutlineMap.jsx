@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
-import { centerOf } from '../../../../rules/distance.js';
-import { colors, sizes, typography } from '../../../theme';
-import {
-  flatProjection,
-  lngDegrees,
-  namesThatFit,
-  outlinesOf,
-  zoomOf,
-} from '../../../stores/nearby/mapView';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { lngDegrees } from '../../../../rules/distance.js';
+import { flatProjection, outlinesOf, zoomOf } from '../../../stores/nearby/mapView';
+import { sizes } from '../../../theme';
+import MapControls from './MapControls';
+import MapLabel from './MapLabel';
 import { circlesToDraw, mapLook } from './mapLook';
 import { MapMarker, UserDot } from './MapMarker';
+import { useMapLabels } from './useMapLabels';
+import { useRecenter } from './useRecenter';
+
+const SPAN_KM = { min: 0.3, max: 30 };
 
 const pathOf = (features, toPixel) =>
   features
@@ -21,38 +21,34 @@ const pathOf = (features, toPixel) =>
     .map((corners) => `M${corners.join('L')}Z`)
     .join('');
 
-/** The boundaries as a drawing, where no map can run. It cannot pan, so a tap moves its centre. */
+/** The map as a drawing, where no other can run. It cannot pan, so it zooms on the last tap. */
 export default function OutlineMap(props) {
-  const { center, spanKm, size, boundaries, userDot, onZoomChange, onCenterChange } = props;
+  const { center, spanKm, size, boundaries, userDot, onZoomChange } = props;
   const { t } = useTranslation();
-  const [moved, setMoved] = useState(null);
-  const stillMoved = moved?.from.lat === center.lat && moved.from.lng === center.lng;
-  const { pxPerKm, toPixel, toPoint } = flatProjection(
-    stillMoved ? moved.to : center,
-    spanKm,
-    size
-  );
+  const [view, setView] = useState({ center, spanKm });
+  const recenter = () => setView({ center, spanKm });
+  useRecenter(center, spanKm, recenter);
+  const { pxPerKm, toPixel, toPoint } = flatProjection(view.center, view.spanKm, size);
+  const labels = useMapLabels(props, { pxPerKm, toPixel });
 
   const zoom = zoomOf(lngDegrees(1, center.lat), pxPerKm);
   useEffect(() => onZoomChange(zoom), [zoom, onZoomChange]);
 
   function press({ nativeEvent: { locationX, locationY, offsetX, offsetY } }) {
-    const point = toPoint({ x: locationX ?? offsetX, y: locationY ?? offsetY });
-    props.onPress?.(point);
-    if (!onCenterChange) return;
-    setMoved({ from: center, to: point });
-    onCenterChange(point);
+    const tapped = toPoint({ x: locationX ?? offsetX, y: locationY ?? offsetY });
+    setView({ ...view, tapped });
+    props.onPress(tapped);
   }
+  const zoomBy = (step) =>
+    setView({
+      center: view.tapped ?? view.center,
+      spanKm: Math.min(SPAN_KM.max, Math.max(SPAN_KM.min, view.spanKm / 2 ** step)),
+    });
 
   function placed(point) {
     const { x, y } = toPixel(point);
     return [styles.marker, { left: x - sizes.touch / 2, top: y - sizes.touch / 2 }];
   }
-
-  const names = boundaries.map(({ properties }) => ({
-    ...properties,
-    ...toPixel(centerOf(properties)),
-  }));
 
   return (
     <>
@@ -63,29 +59,30 @@ export default function OutlineMap(props) {
           const { x, y } = toPixel(circle);
           return <Circle key={index} cx={x} cy={y} r={circle.radiusKm * pxPerKm} {...look} />;
         })}
-        {namesThatFit(names, size).map(({ code, name, x, y }) => (
-          <Text key={code} x={x} y={y} fill={colors.muted} textAnchor="middle" {...typography.tiny}>
-            {name}
-          </Text>
-        ))}
       </Svg>
-      {(props.onPress || onCenterChange) && (
+      {labels.map((label) => (
+        <View key={label.key} style={placed(label)}>
+          <MapLabel label={label} />
+        </View>
+      ))}
+      {props.onPress && (
         <Pressable
           aria-label={t('nearby.map.choose')}
           onPress={press}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {userDot && (
-        <View style={placed(userDot)}>
-          <UserDot label={t('nearby.map.you')} />
-        </View>
-      )}
       {props.markers.map((marker) => (
         <View key={marker.key} style={placed(marker)}>
           <MapMarker marker={marker} onPress={props.onPinPress} />
         </View>
       ))}
+      {userDot && (
+        <View style={placed(userDot)}>
+          <UserDot label={t('nearby.map.you')} />
+        </View>
+      )}
+      {props.interactive && <MapControls onRecenter={recenter} onZoom={zoomBy} />}
     </>
   );
 }

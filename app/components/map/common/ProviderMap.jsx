@@ -2,8 +2,10 @@ import { Fragment, memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
+import { latDegrees, lngDegrees } from '../../../../rules/distance.js';
 import { useIsInView } from '../../../stores/inView';
-import { latDegrees, lngDegrees, outlinesOf, zoomOf } from '../../../stores/nearby/mapView';
+import { outlinesOf, zoomOf } from '../../../stores/nearby/mapView';
+import MapControls from './MapControls';
 import { circlesToDraw, mapLook } from './mapLook';
 import { markerImageOf, userDotImage } from './markerImages';
 import { useRecenter } from './useRecenter';
@@ -101,43 +103,45 @@ export default function ProviderMap(props) {
   const map = useRef(null);
   const inView = useIsInView();
   const [region, setRegion] = useState(() => regionOf(center, spanKm));
-  const noteCenter = useRecenter(center, spanKm, () => {
+  function recenter() {
     setRegion(regionOf(center, spanKm));
     map.current?.animateToRegion(regionOf(center, spanKm));
-  });
+  }
+  useRecenter(center, spanKm, recenter);
 
   const firstZoom = zoomOf(lngDegrees(spanKm, center.lat), Math.min(size.width, size.height));
   useEffect(() => onZoomChange((zoom) => zoom ?? firstZoom), [firstZoom, onZoomChange]);
 
   function settle(shown) {
     if (IS_ANDROID) setRegion(shown);
-    noteCenter(toPoint(shown));
     onZoomChange(zoomOf(shown.longitudeDelta, size.width));
-    props.onCenterChange?.(toPoint(shown));
   }
   const press = ({ nativeEvent }) => props.onPress?.(toPoint(nativeEvent.coordinate));
 
   // Android's map mixes up shapes that change out of view, so it opens anew where it was left.
   if (IS_ANDROID && !inView) return null;
   return (
-    <MapView
-      ref={map}
-      style={StyleSheet.absoluteFill}
-      pointerEvents={interactive || props.onPress ? 'auto' : 'none'}
-      initialRegion={region}
-      scrollEnabled={interactive}
-      zoomEnabled={interactive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsUserLocation={false}
-      userInterfaceStyle="light"
-      onRegionChangeComplete={settle}
-      onPress={press}
-      // Google reports a tap on a shop's label, the likeliest place for a pin, only here.
-      onPoiClick={press}>
-      <Shapes {...props} />
-    </MapView>
+    <>
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        pointerEvents={interactive || props.onPress ? 'auto' : 'none'}
+        initialRegion={region}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsUserLocation={false}
+        userInterfaceStyle="light"
+        onRegionChangeComplete={settle}
+        onPress={press}
+        // Google reports a tap on a shop's label, the likeliest place for a pin, only here.
+        onPoiClick={press}>
+        <Shapes {...props} />
+      </MapView>
+      {interactive && <MapControls onRecenter={recenter} />}
+    </>
   );
 }

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Supercluster from 'supercluster';
+import { clearOf, pxPerKmAt } from '../../../stores/nearby/mapView';
 
 const WORLD = [-180, -85, 180, 85];
 // Beyond any zoom that a map offers, so pins at one venue always stay one count.
 const MAX_ZOOM = 22;
+// Half a count and half the user's dot.
+const CLEAR_OF_DOT_PX = 30;
 
 const toFeature = (pin) => ({
   type: 'Feature',
@@ -12,8 +15,11 @@ const toFeature = (pin) => ({
   geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
 });
 
-/** The pins as drawn at `zoom`: `{ key, ids, lat, lng, label, category? }` each. */
-export function useMarkers(pins, zoom) {
+/**
+ * The pins as drawn at `zoom`: `{ key, ids, lat, lng, label, category? }` each. A count marks no
+ * exact point, so it steps aside for `userDot`.
+ */
+export function useMarkers(pins, zoom, userDot) {
   const { t } = useTranslation();
   const level = zoom === null ? null : Math.min(MAX_ZOOM, Math.round(zoom));
   const index = useMemo(
@@ -22,7 +28,7 @@ export function useMarkers(pins, zoom) {
     [pins]
   );
 
-  return useMemo(() => {
+  const markers = useMemo(() => {
     if (level === null) return [];
     return index.getClusters(WORLD, level).map(({ properties, geometry }) => {
       if (!properties.cluster) return { ...properties, key: properties.id, ids: [properties.id] };
@@ -32,4 +38,12 @@ export function useMarkers(pins, zoom) {
       return { key: `${ids[0]}+${ids.length}`, ids, lat, lng, label };
     });
   }, [index, level, t]);
+
+  if (!userDot) return markers;
+  const pxPerKm = pxPerKmAt(zoom, userDot.lat);
+  return markers.map((marker) =>
+    marker.ids.length > 1
+      ? { ...marker, ...clearOf(marker, userDot, CLEAR_OF_DOT_PX, pxPerKm) }
+      : marker
+  );
 }

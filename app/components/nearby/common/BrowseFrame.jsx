@@ -16,6 +16,7 @@ import OfflineBanner from '../../common/OfflineBanner';
 import Screen from '../../common/Screen';
 import DemoSpotButton from '../../neighborhood/DemoSpotButton';
 import FilterBar from './FilterBar';
+import OriginNotice from './OriginNotice';
 
 function Freshness({ loadedAt, error }) {
   const { t } = useTranslation();
@@ -64,6 +65,7 @@ export default function BrowseFrame({ nearby, children }) {
     <Screen inTab header={<BrandHeader />}>
       <FilterBar scope={nearby.scope} filters={nearby.filters} />
       <Freshness loadedAt={nearby.loadedAt} error={nearby.error} />
+      <OriginNotice scope={nearby.scope} style={styles.notice} />
       {nearby.scope.areas.length > 0 ? children : <NowhereToBrowse />}
     </Screen>
   );

@@ -37,6 +37,8 @@ export default function MeetupMap({ nearby }) {
   const centers = scope.areas.map(centerOf);
   const listed = gathered ? rows.filter(({ id }) => gathered.has(id)) : [];
   const closeSheet = () => setGathered(null);
+  // Once empty the sheet is closed, and stays so if its meetups come back.
+  if (gathered && listed.length === 0) closeSheet();
 
   function open(ids) {
     if (ids.length > 1) setGathered(new Set(ids));
@@ -51,6 +53,7 @@ export default function MeetupMap({ nearby }) {
         {...viewOfAreas(centers, scope.id === 'here' ? boundary : null)}
         around={centers}
         highlightCodes={neighborhoods.map(({ code }) => code)}
+        areaCodes={scope.areas.map(({ code }) => code)}
         circles={scope.origins.map(({ lat, lng }) => ({ lat, lng, radiusKm: NEARBY_KM }))}
         pins={pins}
         userDot={fix}

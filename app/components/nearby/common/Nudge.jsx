@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MINUTE_MS } from '../../../../rules/time.js';
 import { useNow } from '../../../stores/clock';
+import { useLocation } from '../../../stores/nearby/location';
+import { dongName } from '../../../stores/nearby/nearbyLabels';
 import { useMe } from '../../../stores/session/session';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/time';
-import { daysLeft, needsRenewal } from '../../../stores/nearby/verification';
+import { daysLeft, dueForRenewal } from '../../../stores/nearby/verification';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 
@@ -15,6 +17,7 @@ export default function Nudge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { neighborhoods, status, suspendedUntil } = useMe();
+  const hereCode = useLocation((location) => location.dong?.code);
   const now = useNow(MINUTE_MS);
 
   if (status === 'suspended') {
@@ -22,26 +25,32 @@ export default function Nudge() {
     return <Notice tone="danger" text={text} style={styles.nudge} />;
   }
 
-  const due = neighborhoods.find((one) => needsRenewal(one, now));
-  if (!due && neighborhoods.length > 0) return null;
-  const count = due && daysLeft(due, now);
-  const reason = due ? (count > 0 ? 'expiring' : 'expired') : 'unverified';
-
-  return (
-    <Notice
-      tone={due ? 'warning' : 'primary'}
-      text={t(`nearby.nudge.${reason}`, { name: due?.name, count })}
-      right={
-        <Button
-          small
-          variant="text"
-          label={t(due ? 'nearby.verify.renew' : 'nearby.verify.verify')}
-          onPress={() => navigation.navigate('VerifyNeighborhood', { renew: due?.code })}
-        />
-      }
-      style={styles.nudge}
+  const toVerify = (label, renew) => (
+    <Button
+      small
+      variant="text"
+      label={label}
+      onPress={() => navigation.navigate('VerifyNeighborhood', { renew })}
     />
   );
+  if (neighborhoods.length === 0) {
+    const verify = toVerify(t('nearby.verify.verify'));
+    return <Notice text={t('nearby.nudge.unverified')} right={verify} style={styles.nudge} />;
+  }
+
+  return dueForRenewal(neighborhoods, hereCode, now).map((due) => {
+    const count = daysLeft(due, now);
+    const name = dongName(due, neighborhoods);
+    return (
+      <Notice
+        key={due.code}
+        tone="warning"
+        text={t(count > 0 ? 'nearby.nudge.expiring' : 'nearby.nudge.expired', { name, count })}
+        right={toVerify(t('nearby.verify.renew'), due.code)}
+        style={styles.nudge}
+      />
+    );
+  });
 }
 
 const styles = StyleSheet.create({ nudge: { marginBottom: spacing.md } });

@@ -7,7 +7,7 @@ import { serverNow } from '../../../stores/clock';
 import { locate, useLocation } from '../../../stores/nearby/location';
 import { useMe } from '../../../stores/session/session';
 import { pressedStyle, sizes, spacing } from '../../../theme';
-import { validityLabel } from '../../../stores/nearby/nearbyLabels';
+import { dongName, validityLabel } from '../../../stores/nearby/nearbyLabels';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Sheet from '../../common/Sheet';
@@ -16,9 +16,9 @@ import Text from '../../common/Text';
 import DemoSpotButton from '../../neighborhood/DemoSpotButton';
 import LocationProblem from '../../neighborhood/LocationProblem';
 
-function nameOf({ id, areas }, t) {
+function nameOf({ id, areas }, neighborhoods, t) {
   if (id === 'here') return t('nearby.scope.here');
-  if (areas.length === 1) return areas[0].name;
+  if (areas.length === 1) return dongName(areas[0], neighborhoods);
   return t(areas.length === 0 ? 'nearby.scope.none' : 'nearby.scope.both');
 }
 
@@ -55,7 +55,7 @@ function Choices({ scope, onClose }) {
         {...option('here')}
         icon="crosshairs-gps"
         title={t('nearby.scope.here')}
-        subtitle={dong?.name ?? (locating && t('nearby.scope.locating'))}
+        subtitle={dong ? dongName(dong, neighborhoods) : locating && t('nearby.scope.locating')}
         onPress={chooseHere}
       />
       {neighborhoods.map((one) => (
@@ -63,7 +63,7 @@ function Choices({ scope, onClose }) {
           key={one.code}
           {...option(one.code)}
           icon="home-outline"
-          title={one.name}
+          title={dongName(one, neighborhoods)}
           subtitle={validityLabel(one, serverNow())}
         />
       ))}
@@ -87,7 +87,7 @@ export default function ScopeSwitcher({ scope }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const name = nameOf(scope, t);
+  const name = nameOf(scope, useMe().neighborhoods, t);
 
   return (
     <>

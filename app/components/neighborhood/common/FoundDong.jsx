@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { centerOf } from '../../../../rules/distance.js';
 import { MAX_NEIGHBORHOODS } from '../../../../rules/limits.js';
+import { isSamePart } from '../../../../rules/neighborhood.js';
 import { useLocation } from '../../../stores/nearby/location';
 import { useMe } from '../../../stores/session/session';
 import { radius, spacing } from '../../../theme';
-import { outlinesOf, spanToHold } from '../../../stores/nearby/mapView';
+import { spanOfPart } from '../../../stores/nearby/mapView';
 import ListRow from '../../common/ListRow';
 import Text from '../../common/Text';
 import AreaMap from '../../map/AreaMap';
@@ -15,7 +16,8 @@ const MAP_SHARE_OF_HEIGHT = 0.38;
 const MARGIN_AROUND_DONG = 1.4;
 
 function slotText(t, neighborhoods, dong) {
-  if (neighborhoods.some(({ code }) => code === dong.code)) return t('nearby.verify.renews');
+  const held = neighborhoods.find(({ code }) => code === dong.code);
+  if (held) return t(isSamePart(held, dong) ? 'nearby.verify.renews' : 'nearby.verify.movesPart');
   if (neighborhoods.length >= MAX_NEIGHBORHOODS) return t('nearby.verify.replaces');
   return t('nearby.verify.slot', { position: neighborhoods.length + 1 });
 }
@@ -34,7 +36,7 @@ export default function FoundDong() {
         <AreaMap
           label={t('nearby.verify.map', { name: dong.name })}
           center={center}
-          spanKm={spanToHold(center, outlinesOf(boundary).flat(2)) * MARGIN_AROUND_DONG}
+          spanKm={spanOfPart(center, boundary) * MARGIN_AROUND_DONG}
           highlightCodes={[dong.code]}
           userDot={fix}
           style={[styles.map, { height: height * MAP_SHARE_OF_HEIGHT }]}
@@ -52,6 +54,13 @@ export default function FoundDong() {
         title={t('nearby.verify.accuracy', { meters: Math.ceil(fix.accuracyM) })}
         subtitle={t('nearby.verify.accuracyHint')}
       />
+      {dong.parts && (
+        <ListRow
+          icon="map-marker-radius-outline"
+          title={t('nearby.verify.part', { name: dong.name })}
+          subtitle={t('nearby.verify.partHint')}
+        />
+      )}
       <ListRow
         icon="shield-check-outline"
         title={t('nearby.verify.privacy')}

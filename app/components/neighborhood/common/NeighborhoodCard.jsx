@@ -15,11 +15,11 @@ import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
 import AreaMap from '../../map/AreaMap';
 
-export default function NeighborhoodCard({ neighborhood, onRenew, onRemove }) {
+export default function NeighborhoodCard({ neighborhood, name, onRenew, onRemove }) {
   const { t } = useTranslation();
   const now = useNow();
   const online = useOnline();
-  const { code, name, verifiedAt } = neighborhood;
+  const { code, verifiedAt } = neighborhood;
   const center = centerOf(neighborhood);
   const urgent = needsRenewal(neighborhood, now);
   const tone = isExpired(neighborhood, now) ? 'danger' : urgent ? 'warning' : 'success';

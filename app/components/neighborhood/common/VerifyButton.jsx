@@ -6,7 +6,7 @@ import { useVerify } from '../../../stores/nearby/neighborhoods';
 import { useMe } from '../../../stores/session/session';
 import { showToast } from '../../../stores/toast';
 import { errorText } from '../../../utils/errors';
-import { validityLabel } from '../../../stores/nearby/nearbyLabels';
+import { dongName, nameWithDistrict, validityLabel } from '../../../stores/nearby/nearbyLabels';
 import ActionSheet from '../../common/ActionSheet';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
@@ -42,11 +42,11 @@ export default function VerifyButton({ dong, locating, onVerified }) {
       />
       <ActionSheet
         visible={replacing}
-        title={t('nearby.verify.replaceTitle', { name: dong.name })}
+        title={t('nearby.verify.replaceTitle', { name: dongName(dong, neighborhoods) })}
         actions={neighborhoods.map((one) => ({
           icon: 'swap-horizontal',
-          label: t('nearby.verify.replace', { name: one.name }),
-          subtitle: validityLabel(one, now),
+          label: t('nearby.verify.replace', { name: nameWithDistrict(one) }),
+          subtitle: `${validityLabel(one, now)} · ${t('nearby.verify.replaceHint')}`,
           onPress: () => submit(one.code),
         }))}
         onClose={() => setReplacing(false)}
