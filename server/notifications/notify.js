@@ -10,14 +10,17 @@ export async function notifyEach(work, recipients, { kind, actorId = null, data 
   const userIds = recipients.map(({ userId }) => userId);
   const meetupIds = recipients.map(({ meetupId }) => meetupId);
   // A row that is being marked seen is left in place: waiting for it could deadlock.
+  // As a plain join, statistics from before a burst would have every row meet every recipient.
   const { rows } = await sql`
     with recipient as (
       select distinct * from unnest(${userIds}::uuid[], ${meetupIds}::uuid[]) as one(user_id, meetup_id)
     ), replaced as (
       delete from notifications where id = any(array(
-        select id from notifications join recipient using (meetup_id, user_id)
-        where kind = any(${kindsReplacedBy(kind)}) and actor_id is not distinct from ${actorId}
-        for update of notifications skip locked))
+        select earlier.id from recipient cross join lateral (
+          select id from notifications
+          where user_id = recipient.user_id and meetup_id = recipient.meetup_id
+            and kind = any(${kindsReplacedBy(kind)}) and actor_id is not distinct from ${actorId}
+          for update skip locked) earlier))
     ), stored as (
       insert into notifications (user_id, kind, meetup_id, actor_id, data, created_at)
       select user_id, ${kind}, meetup_id, ${actorId}, ${data}::jsonb, ${new Date(work.now)}
