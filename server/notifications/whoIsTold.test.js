@@ -180,7 +180,7 @@ const TABLE = {
 /** Plays a row, with `prepare(people)` just before it happens, and returns who is left by role. */
 async function play([act, , { before, gone } = {}], prepare) {
   const scene = await setScene();
-  await seeAll(scene.host);
+  await Promise.all(ROLES.map((role) => seeAll(scene[role])));
   await before?.(scene);
   const people = ROLES.filter((role) => role !== gone).map((role) => [role, scene[role]]);
   await server.runJobs();
