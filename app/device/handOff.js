@@ -1,14 +1,4 @@
-import { Platform, Share } from 'react-native';
-
-// Android reads the label between parentheses, which encodeURIComponent leaves as they are.
-const geoLabel = (name) => encodeURIComponent(name).replace(/\(/g, '%28').replace(/\)/g, '%29');
-
-/** Opens Apple Maps on an iPhone, and whichever maps app the user prefers on Android. */
-export const mapsUrl = ({ name, lat, lng }) =>
-  Platform.select({
-    ios: `https://maps.apple.com/?ll=${lat},${lng}&q=${encodeURIComponent(name)}`,
-    android: `geo:${lat},${lng}?q=${lat},${lng}(${geoLabel(name)})`,
-  });
+import { Share } from 'react-native';
 
 export const canShare = () => true;
 

@@ -1,7 +1,3 @@
-// A browser has no maps app of its own.
-export const mapsUrl = ({ lat, lng }) =>
-  `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
-
 export const canShare = () => 'share' in navigator;
 
 export const shareLink = (content) =>

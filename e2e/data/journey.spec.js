@@ -66,7 +66,8 @@ test('two new neighbors verify, meet and chat, and it all outlives a restart', a
     await field(host, 'Title').fill(TITLE);
     await button(host, 'In 1 h').click();
     await pickPlace(host, '망원', '망원역');
-    await field(host, 'Where').fill('망원역 2번 출구');
+    await button(host, 'Add an exit or floor to the name').click();
+    await field(host, 'Rename this place').fill('망원역 2번 출구');
     await field(host, 'Description').fill(
       '한 시간만 가볍게 이야기해요. 처음 오시는 분도 환영합니다.'
     );

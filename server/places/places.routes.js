@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { centerOf, venueOf } from '../../rules/distance.js';
-import { TEXT_LENGTH } from '../../rules/limits.js';
 import { neighborhoodCovering } from '../../rules/neighborhood.js';
-import { dongCode, text } from '../../rules/schemas/fields.js';
+import { dongCode } from '../../rules/schemas/fields.js';
+import { placeQuery as q } from '../../rules/schemas/place.js';
 import { requireDong } from '../boundaries/requireDong.js';
 import { requireSeat } from '../chat/membership.js';
 import { idParams, listOf } from '../http/schemas.js';
@@ -11,8 +11,6 @@ import { readHostRange } from '../neighborhoods/hostRange.js';
 import { recentVenues } from './recentVenues.js';
 import { searchPlaces } from './search.js';
 import { placeSchema } from './shapes.js';
-
-const q = text(TEXT_LENGTH.placeAddress);
 
 export default async function placeRoutes(api) {
   const { db, atlas, clock } = api.services;

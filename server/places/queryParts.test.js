@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { TEXT_LENGTH } from '../../rules/limits.js';
-import { text } from '../../rules/schemas/fields.js';
+import { placeQuery } from '../../rules/schemas/place.js';
 import { addressIn, exitIn } from './queryParts.js';
 import { searchColumns, searchTerm } from './spelling.js';
 
@@ -16,7 +15,6 @@ test('a name is taken for neither an exit nor an address', () => {
 
 // The bound is on processor time and far above the usual, so it catches only runaway work.
 test('the parsers neither throw nor stall on the longest texts that a search accepts', () => {
-  const query = text(TEXT_LENGTH.placeAddress);
   const piece = fc.constantFrom(
     ...'가역로길번출ㅄ2 -(a\u0301\u0323\u1112\u1161ｱ😀',
     ' exit ',
@@ -27,7 +25,7 @@ test('the parsers neither throw nor stall on the longest texts that a search acc
     .map(([pieces, times]) => pieces.join('').repeat(times));
   const accepted = fc
     .sample(fc.array(run, { minLength: 1, maxLength: 3 }), { seed: 1, numRuns: 1500 })
-    .flatMap((runs) => query.safeParse(runs.join('')).data ?? []);
+    .flatMap((runs) => placeQuery.safeParse(runs.join('')).data ?? []);
   assert.ok(accepted.length > 200);
   for (const typed of accepted) {
     const start = cpuMs();

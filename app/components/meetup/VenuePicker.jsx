@@ -1,21 +1,12 @@
-/**
- * A form field for a venue: place search or a map pin, then a name that can be edited.
- *
- * - `value`: `{ placeName, placeAddress, placeLat, placeLng }`, or null. Check it with
- *   `venueFields` of rules/schemas/meetup.js, since the name can be emptied.
- * - `onChange(venue)`
- * - `ranged`: true by default. It marks what lies beyond the signed-in member's neighborhoods,
- *   which can still be picked. Turn it off for a guest's proposal: the host's neighborhoods count.
- * - `label`: defaults to "Where".
- * - `error`: a worded error.
- */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { venueOf } from '../../../rules/distance.js';
+import { TEXT_LENGTH } from '../../../rules/limits.js';
 import { venueRefusal } from '../../../rules/neighborhood.js';
 import { useNow } from '../../stores/clock';
 import { useMe } from '../../stores/session/session';
+import { spacing } from '../../theme';
 import { errorText } from '../../utils/errors';
 import Button from '../common/Button';
 import Field from '../common/Field';
@@ -23,51 +14,70 @@ import TextField from '../common/TextField';
 import PickerButton from './common/PickerButton';
 import VenueSheet from './common/VenueSheet';
 
-export default function VenuePicker({ value, onChange, ranged = true, label, error }) {
+/**
+ * A form field for a venue, by place search or a map pin. Renaming is a step of its own, so that
+ * typing another place's name is not taken for moving there.
+ *
+ * value   `{ placeName, placeAddress, placeLat, placeLng }`, or null. Its name can be emptied.
+ * meetup  The meetup that a place is proposed for. Then its host's range counts, not the user's.
+ * error   Already worded.
+ */
+export default function VenuePicker({ value, onChange, meetup, error }) {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
   const [picking, setPicking] = useState(false);
   const [moved, setMoved] = useState(false);
+  const [renaming, setRenaming] = useState(false);
 
-  const title = label ?? t('meetup.venue.label');
-  const refusalAt = (point) => (ranged ? venueRefusal(me.neighborhoods, point, now) : null);
+  const asGuestOf = meetup && meetup.hostId !== me.id ? meetup : null;
+  const refusalAt = (point) => (asGuestOf ? null : venueRefusal(me.neighborhoods, point, now));
   // A venue that the meetup already has stays valid, whatever became of the neighborhoods.
   const refusal = value && moved && refusalAt(venueOf(value));
+  const fault = error || (refusal && errorText(refusal));
   const open = () => setPicking(true);
 
   function pick(venue) {
     setPicking(false);
     setMoved(true);
+    setRenaming(false);
     onChange(venue);
   }
 
+  const action = (label, onPress) => <Button small variant="text" {...{ label, onPress }} />;
+  const choice = value
+    ? {
+        title: value.placeName,
+        subtitle: value.placeAddress,
+        right: action(t('meetup.venue.change'), open),
+      }
+    : { title: t('meetup.venue.choose'), onPress: open };
+
   return (
     <View>
-      {value ? (
+      <Field label={t('meetup.venue.label')} error={fault}>
+        <PickerButton icon="map-marker-outline" invalid={Boolean(fault)} {...choice} />
+      </Field>
+      {value && !renaming && (
+        <View style={styles.rename}>
+          {action(t('meetup.venue.rename'), () => setRenaming(true))}
+        </View>
+      )}
+      {value && renaming && (
         <TextField
-          label={title}
-          icon="map-marker-outline"
+          autoFocus
+          label={t('meetup.venue.renameLabel')}
+          hint={t('meetup.venue.renameHint')}
+          maxLength={TEXT_LENGTH.placeName.max}
           value={value.placeName}
           onChangeText={(placeName) => onChange({ ...value, placeName })}
-          hint={[value.placeAddress, t('meetup.venue.renameHint')].filter(Boolean).join('\n')}
-          error={error || (refusal && errorText(refusal))}
-          right={<Button small variant="text" label={t('meetup.venue.change')} onPress={open} />}
+          style={styles.newName}
         />
-      ) : (
-        <Field label={title} error={error}>
-          <PickerButton
-            icon="map-marker-outline"
-            title={t('meetup.venue.choose')}
-            invalid={Boolean(error)}
-            onPress={open}
-          />
-        </Field>
       )}
       <VenueSheet
         visible={picking}
-        neighborhoods={me.neighborhoods}
-        ranged={ranged}
+        present={value ?? meetup}
+        asGuestOf={asGuestOf}
         refusalAt={refusalAt}
         onPick={pick}
         onClose={() => setPicking(false)}
@@ -75,3 +85,8 @@ export default function VenuePicker({ value, onChange, ranged = true, label, err
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rename: { alignItems: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+  newName: { marginTop: spacing.md },
+});

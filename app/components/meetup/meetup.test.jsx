@@ -94,6 +94,7 @@ describe('the detail', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue();
     await showDetail(detail());
     await press('Open in maps');
+    await press(/Apple Maps|Another maps app/);
     await press('Share');
 
     const mapsUrl = Platform.select({
@@ -101,6 +102,19 @@ describe('the detail', () => {
       android: /^geo:37\.556,126\.91\?q=37\.556,126\.91\([^()]+\)$/,
     });
     expect(openURL).toHaveBeenCalledWith(expect.stringMatching(mapsUrl));
+
+    // Without the app, its site opens.
+    openURL.mockClear().mockRejectedValueOnce(new Error('No app for this link'));
+    for (const app of ['Naver Map', 'KakaoMap']) {
+      await press('Open in maps');
+      await press(app);
+    }
+    const name = encodeURIComponent(item.placeName);
+    expect(openURL.mock.calls.flat()).toEqual([
+      expect.stringContaining(`nmap://place?lat=37.556&lng=126.91&name=${name}&appname=`),
+      `https://map.naver.com/?lng=126.91&lat=37.556&title=${name}`,
+      'kakaomap://look?p=37.556,126.91',
+    ]);
     expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^퇴근.*\/m\/m1$/s) });
   });
 });
@@ -109,7 +123,11 @@ test('the form creates a meetup from a title and a searched place', async () => 
   const place = { id: 'p', name: '망원역', kind: 'station', address: '', lat: 37.556, lng: 126.91 };
   const { requests, currentRoute } = await renderScreen(MeetupFormScreen, {
     me,
-    api: { 'GET /places': { items: [place] }, 'POST /meetups': detail() },
+    api: {
+      'GET /me/venues': { items: [] },
+      'GET /places': { items: [place] },
+      'POST /meetups': detail(),
+    },
   });
   await type('Title', item.title);
   await press(/(AM|PM)$/);

@@ -1,7 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import i18next from 'i18next';
-import { Linking } from 'react-native';
-import { canShare, mapsUrl, shareLink } from '../../device/handOff';
+import { canShare, shareLink } from '../../device/handOff';
 import { formatLongDay, formatTime } from '../../utils/time';
 import { absoluteUrl, useServerConfig } from '../serverConfig';
 import { showError, showToast } from '../toast';
@@ -17,11 +16,6 @@ export const copyAddress = ({ placeAddress, placeLat, placeLng }) =>
   copyText(
     placeAddress || `${placeLat.toFixed(6)}, ${placeLng.toFixed(6)}`,
     'meetup.detail.addressCopied'
-  );
-
-export const openInMaps = ({ placeName, placeLat, placeLng }) =>
-  Linking.openURL(mapsUrl({ name: placeName, lat: placeLat, lng: placeLng })).catch(() =>
-    showError('no_maps_app')
   );
 
 export function shareMeetup({ id, title, startAt, placeName }) {

@@ -15,6 +15,9 @@ function places({ from, to }) {
   return [from.placeName, isSameName ? word('pinMoved') : to.placeName];
 }
 
+const isRenaming = ({ from, to }) =>
+  'placeLat' in to && from.placeLat === to.placeLat && from.placeLng === to.placeLng;
+
 const durations = ({ from, to }) => [from.durationMin, to.durationMin].map(formatMinutes);
 
 const PARTS = [
@@ -27,7 +30,8 @@ const PARTS = [
 export const planChangeRows = (change, now) =>
   PARTS.filter(([, key]) => key in change.to).map(([field, , describe]) => {
     const [from, to] = describe(change, now);
-    return { field, label: word(field), from, to };
+    const label = word(field === 'place' && isRenaming(change) ? 'renamed' : field);
+    return { field, label, from, to };
   });
 
 /** "Time: Today, 7:00 PM → 7:15 PM · Place: …" */

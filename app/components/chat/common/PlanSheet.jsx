@@ -4,7 +4,7 @@ import { endOf, isLive } from '../../../../rules/meetupStatus.js';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
-import { copyAddress, openInMaps } from '../../../stores/meetups/meetupSharing';
+import { copyAddress } from '../../../stores/meetups/meetupSharing';
 import { useMe } from '../../../stores/session/session';
 import { colors, pair, spacing } from '../../../theme';
 import { answerableProposals } from '../../../stores/chat/chatTimeline';
@@ -15,6 +15,7 @@ import IconButton from '../../common/IconButton';
 import ListRow from '../../common/ListRow';
 import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
+import OpenInMapsButton from '../../map/OpenInMapsButton';
 import ProposalCard from './ProposalCard';
 
 function NoteRow({ meetup, onEdit, onReport }) {
@@ -69,13 +70,7 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
         <NoteRow meetup={meetup} onEdit={onEditNote} onReport={onReport} />
       </View>
       <View style={pair.row}>
-        <Button
-          small
-          variant="outline"
-          label={t('meetup.detail.openInMaps')}
-          onPress={() => openInMaps(meetup)}
-          style={pair.half}
-        />
+        <OpenInMapsButton meetup={meetup} variant="outline" style={pair.half} />
         <Button
           small
           variant="outline"

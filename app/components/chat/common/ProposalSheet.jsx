@@ -7,7 +7,6 @@ import { MINUTE_MS, toMs } from '../../../../rules/time.js';
 import { useChatAction } from '../../../stores/chat/chatRoom';
 import { useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
-import { useMe } from '../../../stores/session/session';
 import { errorText } from '../../../utils/errors';
 import { formatMinutes } from '../../../utils/time';
 import Button from '../../common/Button';
@@ -44,7 +43,6 @@ function DelayChips({ from, value, onChange }) {
 export default function ProposalSheet({ meetup, subject, onSubjectChange, ...sheet }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const isHost = useMe()?.id === meetup.hostId;
   const timeCanChange = useClock((now) => isUpcoming(meetup, now));
   const [picked, setPicked] = useState({});
 
@@ -100,7 +98,7 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
       {asksPlace && (
         <VenuePicker
           value={venue}
-          ranged={isHost}
+          meetup={meetup}
           error={nameFault && errorText(nameFault, TEXT_LENGTH.placeName)}
           onChange={(next) => pick({ venue: next })}
         />

@@ -16,13 +16,14 @@ import AreaMap from '../../map/AreaMap';
 const SPAN_KM = NEARBY_KM * 2.2;
 
 /**
- * `pin` is `{ point, name, isPublic }`. Until it is moved, the point is the centre of `area` and
- * never the user's own position, which is often their home.
+ * `pin` is `{ point, name, isPublic }`. Until it is moved, the point is `start`: the present venue
+ * or a centre, and never the user's own position, which is often their home.
  */
-export default function PinPlacer({ area, areaSwitch, allowed, pin, onChange, refusalAt, onPick }) {
+export default function PinPlacer(props) {
+  const { start, area, areaSwitch, allowed, pin, onChange, refusalAt, onPick } = props;
   const { t } = useTranslation();
   const [tried, setTried] = useState(false);
-  const { lat, lng } = pin.point ?? centerOf(area);
+  const { lat, lng, address = '' } = pin.point ?? start;
   const pins = useMemo(() => [{ id: 'venue', lat, lng }], [lat, lng]);
   const refusal = refusalAt({ lat, lng });
   const name = venueFields.placeName.safeParse(pin.name);
@@ -30,7 +31,7 @@ export default function PinPlacer({ area, areaSwitch, allowed, pin, onChange, re
   function confirm() {
     setTried(true);
     if (!name.success || !pin.isPublic) return;
-    onPick({ placeName: name.data, placeAddress: '', placeLat: lat, placeLng: lng });
+    onPick({ placeName: name.data, placeAddress: address, placeLat: lat, placeLng: lng });
   }
 
   return (
@@ -43,7 +44,7 @@ export default function PinPlacer({ area, areaSwitch, allowed, pin, onChange, re
         <AreaMap
           interactive
           label={t('meetup.venue.pinMap')}
-          center={centerOf(area)}
+          center={start}
           around={[centerOf(area)]}
           spanKm={SPAN_KM}
           highlightCodes={[area.code]}

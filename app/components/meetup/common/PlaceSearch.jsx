@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { centerOf, distanceKm } from '../../../../rules/distance.js';
-import { usePlaceSearch } from '../../../stores/meetups/placeSearch';
+import { usePlaceSearch, useRecentVenues } from '../../../stores/meetups/placeSearch';
 import { formatDistance } from '../../../stores/nearby/nearbyLabels';
 import Badge from '../../common/Badge';
 import EmptyState from '../../common/EmptyState';
@@ -10,21 +10,15 @@ import ListRow from '../../common/ListRow';
 import LoadingState from '../../common/LoadingState';
 import Text from '../../common/Text';
 import TextField from '../../common/TextField';
+import { iconOfPlace } from '../../map/placeIcons';
 
-const KIND_ICONS = {
-  station: 'subway-variant',
-  park: 'tree-outline',
-  library: 'bookshelf',
-  cafe: 'coffee-outline',
-  restaurant: 'silverware-fork-knife',
-  bar: 'glass-mug-variant',
-  study: 'book-open-page-variant-outline',
-  sport: 'run',
-};
-
-function PlaceRow({ place, area, outOfRange, onPick }) {
+function PlaceRow({ place, icon = iconOfPlace(place), area, refusalAt, onPick }) {
   const { t } = useTranslation();
   const { name, address, lat, lng } = place;
+  const outOfRange =
+    place.inHostRange === false
+      ? t('meetup.venue.outOfHostRange')
+      : refusalAt(place) && t('meetup.venue.outOfRange');
   const distance = (
     <Text variant="caption" color="muted">
       {formatDistance(distanceKm(centerOf(area), place))}
@@ -32,10 +26,10 @@ function PlaceRow({ place, area, outOfRange, onPick }) {
   );
   return (
     <ListRow
-      icon={KIND_ICONS[place.kind] ?? 'map-marker-outline'}
+      icon={icon}
       title={name}
       subtitle={address}
-      right={outOfRange ? <Badge tone="warning" label={t('meetup.venue.outOfRange')} /> : distance}
+      right={outOfRange ? <Badge tone="warning" label={outOfRange} /> : distance}
       onPress={() =>
         onPick({ placeName: name, placeAddress: address, placeLat: lat, placeLng: lng })
       }
@@ -43,16 +37,33 @@ function PlaceRow({ place, area, outOfRange, onPick }) {
   );
 }
 
-function Results({ typed, area, refusalAt, onPick, onUsePin }) {
+// A guest gets no recent venues: only a search can say what is in the host's range.
+function BeforeTyping({ asGuestOf, ...row }) {
   const { t } = useTranslation();
-  const { data: places, error, refetch } = usePlaceSearch(typed, area.code);
-  const pinInstead = { label: t('meetup.venue.usePin'), variant: 'secondary', onPress: onUsePin };
-
-  if (typed.trim() === '') {
+  const recent = useRecentVenues(!asGuestOf);
+  if (recent.length === 0) {
     return (
       <EmptyState title={t('meetup.venue.searchTitle')} message={t('meetup.venue.searchHint')} />
     );
   }
+  return (
+    <>
+      <Text role="heading" variant="label" color="muted">
+        {t('meetup.venue.recent')}
+      </Text>
+      {recent.map((place, index) => (
+        <PlaceRow key={index} place={place} icon="history" {...row} />
+      ))}
+    </>
+  );
+}
+
+function Results({ typed, asGuestOf, onUsePin, ...row }) {
+  const { t } = useTranslation();
+  const { data: places, error, refetch } = usePlaceSearch(typed, row.area, asGuestOf?.id);
+  const pinInstead = { label: t('meetup.venue.usePin'), variant: 'secondary', onPress: onUsePin };
+
+  if (typed.trim() === '') return <BeforeTyping asGuestOf={asGuestOf} {...row} />;
   if (error && !places) return <ErrorState error={error} onRetry={refetch} />;
   if (!places) return <LoadingState />;
   if (places.length === 0) {
@@ -64,15 +75,7 @@ function Results({ typed, area, refusalAt, onPick, onUsePin }) {
       />
     );
   }
-  return places.map((place) => (
-    <PlaceRow
-      key={place.id}
-      place={place}
-      area={area}
-      outOfRange={Boolean(refusalAt(place))}
-      onPick={onPick}
-    />
-  ));
+  return places.map((place) => <PlaceRow key={place.id + place.name} place={place} {...row} />);
 }
 
 export default function PlaceSearch({ onType, areaSwitch, ...results }) {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isExpired } from '../../../../rules/neighborhood.js';
+import { centerOf, venueOf } from '../../../../rules/distance.js';
+import { isExpired, neighborhoodCovering } from '../../../../rules/neighborhood.js';
 import { serverNow } from '../../../stores/clock';
 import { useLocation } from '../../../stores/nearby/location';
+import { dongName } from '../../../stores/nearby/nearbyLabels';
+import { useMe } from '../../../stores/session/session';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import Segmented from '../../common/Segmented';
@@ -11,17 +14,37 @@ import PinPlacer from './PinPlacer';
 import PlaceSearch from './PlaceSearch';
 
 const WAYS = ['search', 'pin'];
+const NEW_PIN = { point: null, name: '', isPublic: false };
 
-/** It stays mounted while closed, so a stray tap outside loses nothing that was typed. */
-export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, ...sheet }) {
+// A guest is not told where the host's centres are, so they look around the venue.
+const areaOfVenue = ({ neighborhoodCode, placeLat, placeLng }) => ({
+  code: neighborhoodCode,
+  centerLat: placeLat,
+  centerLng: placeLng,
+});
+
+/**
+ * It stays mounted while closed, so a stray tap outside loses nothing that was typed. `present` is
+ * the venue so far, if any, and `asGuestOf` the meetup when the user is not its host.
+ */
+export default function VenueSheet({ present, asGuestOf, refusalAt, onPick, ...sheet }) {
   const { t } = useTranslation();
+  const { neighborhoods } = useMe();
   const [way, setWay] = useState('search');
-  const [areaCode, setAreaCode] = useState(() => useLocation.getState().dong?.code);
+  const [hereCode] = useState(() => useLocation.getState().dong?.code);
+  const [switchedTo, setSwitchedTo] = useState(null);
   const [typed, setTyped] = useState('');
-  const [pin, setPin] = useState({ point: null, name: '', isPublic: false });
+  const [pin, setPin] = useState(NEW_PIN);
 
-  const unexpired = neighborhoods.filter((one) => !isExpired(one, serverNow()));
-  const area = unexpired.find(({ code }) => code === areaCode) ?? unexpired[0] ?? neighborhoods[0];
+  const allowed = asGuestOf ? [] : neighborhoods.filter((one) => !isExpired(one, serverNow()));
+  const withCode = (code) => allowed.find((one) => one.code === code);
+  const area = asGuestOf
+    ? areaOfVenue(asGuestOf)
+    : (withCode(switchedTo) ??
+      (present && neighborhoodCovering(allowed, venueOf(present), serverNow())) ??
+      withCode(hereCode) ??
+      allowed[0] ??
+      neighborhoods[0]);
   const frame = { ...sheet, tall: true, scroll: false, title: t('meetup.venue.choose') };
 
   if (!area) {
@@ -32,22 +55,31 @@ export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, .
     );
   }
 
-  const otherArea = unexpired.find((one) => one !== area);
+  const otherArea = allowed.find((one) => one !== area);
   function switchArea() {
-    setAreaCode(otherArea.code);
-    setPin({ ...pin, point: null });
+    setSwitchedTo(otherArea.code);
+    setPin({ ...pin, point: null, isPublic: false });
   }
+  const [name, other] = otherArea ? [area, otherArea].map((one) => dongName(one, allowed)) : [];
   const areaSwitch = otherArea && (
     <Button
       small
       variant="text"
       icon="swap-horizontal"
-      label={area.name}
-      accessibilityLabel={t('meetup.venue.switchArea', { name: area.name, other: otherArea.name })}
+      label={name}
+      accessibilityLabel={t('meetup.venue.switchArea', { name, other })}
       onPress={switchArea}
     />
   );
-  const shared = { area, areaSwitch, refusalAt, onPick };
+
+  function pick(venue) {
+    setSwitchedTo(null);
+    setPin(NEW_PIN);
+    onPick(venue);
+  }
+  const shared = { area, areaSwitch, refusalAt, onPick: pick };
+  const { placeLat: lat, placeLng: lng, placeAddress: address } = present ?? {};
+  const start = present && !switchedTo ? { lat, lng, address } : centerOf(area);
 
   return (
     <Sheet {...frame}>
@@ -58,9 +90,15 @@ export default function VenueSheet({ neighborhoods, ranged, refusalAt, onPick, .
         onChange={setWay}
       />
       {way === 'search' ? (
-        <PlaceSearch {...shared} typed={typed} onType={setTyped} onUsePin={() => setWay('pin')} />
+        <PlaceSearch
+          {...shared}
+          asGuestOf={asGuestOf}
+          typed={typed}
+          onType={setTyped}
+          onUsePin={() => setWay('pin')}
+        />
       ) : (
-        <PinPlacer {...shared} allowed={ranged ? unexpired : []} pin={pin} onChange={setPin} />
+        <PinPlacer {...shared} start={start} allowed={allowed} pin={pin} onChange={setPin} />
       )}
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { venueOf } from '../../../../rules/distance.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
 import { useDistanceKm } from '../../../stores/nearby/browsing';
-import { copyAddress, openInMaps, shareMeetup } from '../../../stores/meetups/meetupSharing';
+import { copyAddress, shareMeetup } from '../../../stores/meetups/meetupSharing';
 import { mapFrame, spacing } from '../../../theme';
 import { conditionLabels, formatDistance } from '../../../stores/nearby/nearbyLabels';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../../utils/time';
@@ -12,8 +12,9 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
 import AreaMap from '../../map/AreaMap';
+import OpenInMapsButton from '../../map/OpenInMapsButton';
 
-const LINKS = { openInMaps, copyAddress, share: shareMeetup };
+const LINKS = { copyAddress, share: shareMeetup };
 
 function VenueMap({ meetup: { id, placeLat: lat, placeLng: lng, ...meetup } }) {
   const { t } = useTranslation();
@@ -60,6 +61,7 @@ export default function FactsCard({ meetup, now }) {
       />
       <VenueMap meetup={meetup} />
       <View style={styles.links}>
+        <OpenInMapsButton meetup={meetup} variant="text" style={styles.link} />
         {Object.entries(LINKS).map(([name, follow]) => (
           <Button
             key={name}
