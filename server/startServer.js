@@ -3,11 +3,8 @@ import { createServices } from './runtime/services.js';
 
 const DRAIN_MS = 10_000;
 
-/** Starts one node on an open database. `close()` drains it, and leaves the database open. */
-export async function startServer({ settings, db, log, clock = Date }) {
-  const { services, disconnect } = await createServices({ settings, db, clock, log });
-  const { io } = services.realtime;
-  const http = await createHttpServer(services);
+/** Serves the API and the socket on one port, and returns the function that drains them. */
+function joinServers(http, { realtime: { io }, jobs }) {
   const connections = new Set();
   http.server.on('connection', (connection) => {
     connections.add(connection);
@@ -15,22 +12,33 @@ export async function startServer({ settings, db, log, clock = Date }) {
   });
   io.attach(http.server);
 
-  async function close() {
+  return async () => {
     const cutOff = setTimeout(() => connections.forEach((one) => one.destroy()), DRAIN_MS);
     const closing = http.close();
     // Closing the transport, unlike a disconnect, tells phones to reconnect.
     io.engine.close();
-    await Promise.all([closing, services.jobs.stop()]);
+    await Promise.all([closing, jobs.stop()]);
     clearTimeout(cutOff);
-    disconnect();
+  };
+}
+
+/** Starts one node on an open database. `close()` drains it, and leaves the database open. */
+export async function startServer({ settings, db, log, clock = Date }) {
+  const closers = [];
+  const onClose = (closer) => closers.push(closer);
+  async function close() {
+    while (closers.length > 0) await closers.pop()();
   }
 
   try {
+    const services = await createServices({ settings, db, clock, log }, onClose);
+    const http = await createHttpServer(services);
+    onClose(joinServers(http, services));
     await http.listen({ port: settings.port, host: settings.host });
+    services.jobs.start();
+    return { url: http.listeningOrigin, http, services, close };
   } catch (error) {
     await close();
     throw error;
   }
-  services.jobs.start();
-  return { url: http.listeningOrigin, http, services, close };
 }

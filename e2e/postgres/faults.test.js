@@ -7,10 +7,12 @@ import { inChat } from '../../server/testing/chatRoom.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 import { startNodes, startTraffic } from './traffic.js';
 
+const NODE_COUNT = Number(process.env.NODES ?? 2);
+
 let postgres, redis, cluster;
 before(async () => {
   [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
-  cluster = await startNodes(2, {
+  cluster = await startNodes(NODE_COUNT, {
     DATABASE_URL: await postgres.createDatabase(),
     REDIS_URL: redis.url,
   });

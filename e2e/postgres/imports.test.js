@@ -7,7 +7,7 @@ import { after, before, test } from 'node:test';
 import { createCaller } from '../../server/testing/caller.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { launchBeongae, runBeongae } from '../../server/testing/processes.js';
-import { startPostgres } from '../../server/testing/realServices.js';
+import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 
 const BOUNDARIES = path.join(import.meta.dirname, '../../server/boundaries/sampleMap.geojson');
 
@@ -56,7 +56,14 @@ test('import boundaries downloads when given no path, and fails when it cannot',
 
 test('two nodes that start at once import once, and a demo then refuses their database', async (t) => {
   const DATABASE_URL = await postgres.createDatabase();
-  const env = { DATABASE_URL, BOUNDARIES, SMS_GATEWAY_URL: 'http://127.0.0.1:9/' };
+  const redis = await startRedis();
+  t.after(redis.stop);
+  const env = {
+    DATABASE_URL,
+    REDIS_URL: redis.url,
+    BOUNDARIES,
+    SMS_GATEWAY_URL: 'http://127.0.0.1:9/',
+  };
   const nodes = await Promise.all([launchBeongae(['serve'], env), launchBeongae(['serve'], env)]);
   t.after(() => Promise.all(nodes.map(({ stop }) => stop())));
   assert.equal(nodes.filter(({ output }) => output().includes('Imported')).length, 1);

@@ -5,10 +5,11 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
+import pg from 'pg';
 import { createCaller, eventually } from '../../server/testing/caller.js';
 import { MANGWON, meetupInput } from '../../server/testing/people.js';
 import { freePort, launchBeongae, runBeongae } from '../../server/testing/processes.js';
-import { startPostgres } from '../../server/testing/realServices.js';
+import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 
 const BOUNDARIES = path.join(import.meta.dirname, '../../server/boundaries/sampleMap.geojson');
 const PHONE = '010-2345-6789';
@@ -59,6 +60,40 @@ test('serve refuses a database that a demo has used', async () => {
   const { code, output } = await runBeongae(['serve'], env);
   assert.equal(code, 1);
   assert.match(output, /demo has used/);
+});
+
+test('a second node is refused unless both have Redis', async (t) => {
+  const redis = await startRedis();
+  t.after(redis.stop);
+  const lone = await completeSettings();
+  const linked = { ...lone, REDIS_URL: redis.url };
+  for (const [running, refused] of [
+    [lone, [lone, linked]],
+    [linked, [lone]],
+  ]) {
+    const first = await launchBeongae(['serve'], running);
+    const seconds = await Promise.all(
+      refused.map((env) => runBeongae(['serve'], { ...env, PORT: '0' }))
+    ).finally(() => first.stop('SIGKILL'));
+    for (const { code, output } of seconds) {
+      assert.equal(code, 1);
+      assert.match(output, /^Another node .* REDIS_URL .*\n$/);
+    }
+  }
+});
+
+test('a database that a newer version has upgraded is refused in plain words', async () => {
+  const env = await completeSettings();
+  await runBeongae(['import', 'boundaries', BOUNDARIES], env);
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  await client.query("insert into kysely_migration values ('999-future', '2099-01-01T00:00:00Z')");
+  await client.end();
+  for (const command of [['serve'], ['moderator', 'grant', PHONE]]) {
+    const { code, output } = await runBeongae(command, env);
+    assert.equal(code, 1);
+    assert.match(output, /^A newer Beongae .*999-future.* Install the newer version .*\n$/);
+  }
 });
 
 test('a real server has no demo, keeps its metrics private, and tells when its database is down', async (t) => {

@@ -39,12 +39,13 @@ export async function startNodes(count, settings) {
  */
 export async function startTraffic({ nodes, db, person }) {
   const urls = nodes.map(({ url }) => url);
+  const startingAt = (first) => [...urls.slice(first), ...urls.slice(0, first)];
   const people = await Promise.all(Array.from({ length: 7 }, () => person()));
   const [host, , , removed, ...rivals] = people;
   const meetup = await host.host({ maxParticipants: SEATS });
   for (const guest of people.slice(1, 4)) await guest.join(meetup);
   const phones = await Promise.all(
-    people.map((one, index) => startPhone(one, index % 2 ? urls.toReversed() : urls))
+    people.map((one, index) => startPhone(one, startingAt(index % urls.length)))
   );
   const seatCounts = new Set();
   let isRunning = true;

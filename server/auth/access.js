@@ -29,6 +29,8 @@ export function requireAccess(level, user, now) {
   if (level === 'moderator' && user.role !== 'moderator') throw refuseAccess('moderators_only');
 }
 
+export const hasExpired = (claims, now) => claims.exp * 1000 <= now;
+
 export function requireUnexpired(claims, now) {
-  if (claims.exp * 1000 <= now) throw refuseAccess('session_expired');
+  if (hasExpired(claims, now)) throw refuseAccess('session_expired');
 }

@@ -19,6 +19,7 @@ async function inspect(settings) {
   if (!settings.databaseUrl) faults.push(NO_DATABASE);
   else {
     environment = await openEnvironment(settings).catch((error) => {
+      if (error instanceof OperatorError) throw error;
       faults.push(`PostgreSQL at DATABASE_URL cannot be used: ${error.message || error.code}.`);
     });
   }

@@ -3,11 +3,14 @@ import { migrate } from './migrate.js';
 import { openPostgresPool } from './postgresPool.js';
 
 /** Code says `startAt` where SQL says `start_at`. Keys inside JSON columns are left alone. */
-export async function migratedDatabase(pool) {
-  const db = new Kysely({
+export const queryBuilderOn = (pool) =>
+  new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+export async function migratedDatabase(pool) {
+  const db = queryBuilderOn(pool);
   try {
     await migrate(db);
   } catch (error) {

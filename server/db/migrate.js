@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Migrator, sql } from 'kysely';
+import { OperatorError } from '../runtime/OperatorError.js';
 
 export const MIGRATIONS_FOLDER = new URL('./migrations/', import.meta.url);
 
@@ -21,5 +22,13 @@ async function getMigrations() {
 export async function migrate(db) {
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
+  const [, unknown] = error?.message.match(/executed migration (\S+) is missing/) ?? [];
+  if (unknown) {
+    throw new OperatorError(
+      `A newer Beongae has upgraded this database (migration ${unknown}), and this version ` +
+        'cannot use it. Install the newer version here too, or restore a backup from before the ' +
+        'upgrade. Nothing was changed.'
+    );
+  }
   if (error) throw error;
 }

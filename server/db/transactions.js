@@ -1,23 +1,80 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Mutex, Semaphore } from 'async-mutex';
+import { sql } from 'kysely';
+import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
+
+// Fewer than the pool has, so that reads always find a connection.
+const MAX_OPEN = 8;
+const MAX_RETRYING = 3;
+const FIRST_LOCK_WAIT_MS = 25;
+const LATER_LOCK_WAIT_MS = 100;
+const PAUSE_MS = 25;
+
+const metHeldLock = (error) => error.code === '55P03';
+
+/** `inLine(key, task)` runs the tasks of one key one at a time, in order. */
+function createLines() {
+  const lines = new Map();
+  return async (key, task) => {
+    const line = lines.get(key) ?? new Mutex();
+    lines.set(key, line);
+    try {
+      return await line.runExclusive(task);
+    } finally {
+      if (!line.isLocked()) lines.delete(key);
+    }
+  };
+}
+
 /**
  * `inTransaction(async (work) => …)` commits what the callback does through `work.db`, then runs
  * what it handed to `work.afterCommit`, so nobody hears of a change that was rolled back.
  * `work` also carries the services, and `now`.
  *
+ * A transaction that meets a held lock is rolled back, and waits without a connection, in line with
+ * the others that want those rows. So the callback may run again, and does only database work.
+ *
  * Lock users before meetups, and several of one kind in id order: then nothing deadlocks.
  */
-export const createTransactionRunner = (services) => async (callback) => {
-  const announcements = [];
-  const result = await services.db.transaction().execute((db) =>
-    callback({
-      ...services,
-      db,
-      now: services.clock.now(),
-      afterCommit: (announce) => announcements.push(announce),
-    })
-  );
-  for (const announce of announcements) announce();
-  return result;
-};
+export function createTransactionRunner(services) {
+  const open = new Semaphore(MAX_OPEN);
+  const retrying = new Semaphore(MAX_RETRYING);
+  const inLine = createLines();
+
+  async function attempt(callback, deadline, lockWaitMs) {
+    const announcements = [];
+    const result = await open.runExclusive(() => {
+      if (performance.now() > deadline) throw serverBusy();
+      return services.db.transaction().execute(async (db) => {
+        await sql`set local lock_timeout = ${sql.lit(lockWaitMs)}`.execute(db);
+        return callback({
+          ...services,
+          db,
+          now: services.clock.now(),
+          afterCommit: (announce) => announcements.push(announce),
+        });
+      });
+    });
+    for (const announce of announcements) announce();
+    return result;
+  }
+
+  return async (callback) => {
+    const deadline = performance.now() + PATIENCE_MS;
+    const retry = () =>
+      retrying.runExclusive(() => attempt(callback, deadline, LATER_LOCK_WAIT_MS));
+    let outcome = attempt(callback, deadline, FIRST_LOCK_WAIT_MS);
+    for (;;) {
+      try {
+        return await outcome;
+      } catch (error) {
+        if (!metHeldLock(error)) throw error;
+        // The pause lets others have the rows that this one holds while it waits.
+        outcome = sleep(PAUSE_MS).then(() => inLine(error.wantedRows, retry));
+      }
+    }
+  };
+}
 
 /** Locks rows against other writers, but not against the foreign keys that point at them. */
 export const lockRows = (db, table, ids) =>
@@ -27,4 +84,7 @@ export const lockRows = (db, table, ids) =>
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
     .orderBy('id')
     .forNoKeyUpdate()
-    .execute();
+    .execute()
+    .catch((error) => {
+      throw Object.assign(error, { wantedRows: `${table} ${ids}` });
+    });

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
 import { isSampleEdition, readEdition } from '../boundaries/editions.js';
+import { createHealthCheck } from '../runtime/health.js';
 import { Refusal } from '../runtime/Refusal.js';
 import { timestamp } from './schemas.js';
 
@@ -19,20 +19,20 @@ const configSchema = z.object({
 
 export default async function serviceRoutes(api) {
   const { db, settings, clock } = api.services;
+  const canWrite = createHealthCheck(api.services);
 
   api.get(
     '/api/health',
     {
       config,
       schema: {
-        summary: '200 while the database answers',
+        summary: '200 while the database takes writes',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
     async () => {
-      await sql`select 1`.execute(db).catch(() => {
-        throw new Refusal(503, 'server_error', 'The database does not answer.');
-      });
+      if (!(await canWrite()))
+        throw new Refusal(503, 'server_error', 'The database takes no writes.');
       return { status: 'ok' };
     }
   );

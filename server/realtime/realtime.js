@@ -1,31 +1,14 @@
-import { createAdapter } from '@socket.io/redis-adapter';
 import { Server } from 'socket.io';
 import { asRefusal } from '../runtime/Refusal.js';
+import { shareThroughRedis } from './acrossNodes.js';
 import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
 import { cutOffWhenBehind } from './slowReaders.js';
 
-const RESYNC_DELAY_MS = 2500;
 // Several devices that each reconnect every few seconds stay under it.
 const CONNECTIONS_PER_USER = { count: 120, perSeconds: 60 };
 
 export const userRoom = (userId) => `user:${userId}`;
-
-function shareThroughRedis(io, bus, redis, subscriber) {
-  io.adapter(createAdapter(redis, subscriber));
-  // Redis keeps nothing for a subscriber that was away, so this node's phones must catch up.
-  // The second call comes once the other nodes are back too and have sent what they held.
-  const resync = () => {
-    bus.publishLocally('resync');
-    io.local.emit('resync');
-  };
-  subscriber.once('ready', () =>
-    subscriber.on('ready', () => {
-      resync();
-      setTimeout(resync, RESYNC_DELAY_MS).unref();
-    })
-  );
-}
 
 /**
  * Each socket sits in its user's room. Whoever announces something names the recipients, from

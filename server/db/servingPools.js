@@ -1,0 +1,60 @@
+import pg from 'pg';
+import { queryBuilderOn } from './database.js';
+import { openPostgresPool } from './postgresPool.js';
+
+const GENERAL_CONNECTIONS = 11;
+const URGENT_CONNECTIONS = 5;
+
+const TIME_LIMITS = {
+  statement_timeout: 5000,
+  lock_timeout: 2000,
+  // So that a node that is paused or cut off in mid-transaction gives up its locks.
+  idle_in_transaction_session_timeout: 5000,
+};
+// A backend that is stopped enforces none of the above.
+const SILENCE_LIMIT_MS = 6000;
+
+// A full disk, an I/O error, and a database that is read-only.
+const CANNOT_WRITE = ['53100', '58030', '25006'];
+
+/**
+ * The connections that a running node works on, where nothing may wait for long. `urgentDb` is for
+ * storing texts and for the health check, so that no other work can leave them without one.
+ * `lastWriteFaultAt()` is on the clock of `performance.now()`.
+ */
+export function openServingPools(databaseUrl, log) {
+  let writeFaultAt = -Infinity;
+
+  class Client extends pg.Client {
+    async query(...args) {
+      // pg's own `query_timeout` would hand the stuck connection to the next caller.
+      const hangUp = setTimeout(() => this.end(), SILENCE_LIMIT_MS);
+      try {
+        return await super.query(...args);
+      } catch (error) {
+        if (CANNOT_WRITE.includes(error.code)) writeFaultAt = performance.now();
+        throw error;
+      } finally {
+        clearTimeout(hangUp);
+      }
+    }
+  }
+
+  const [db, urgentDb] = [GENERAL_CONNECTIONS, URGENT_CONNECTIONS].map((max) =>
+    queryBuilderOn(openPostgresPool(databaseUrl, log, { Client, max, ...TIME_LIMITS }))
+  );
+  return {
+    db,
+    urgentDb,
+    lastWriteFaultAt: () => writeFaultAt,
+    close: () => Promise.all([db.destroy(), urgentDb.destroy()]),
+  };
+}
+
+/** The embedded database has one connection, which everything shares. */
+export const shareEmbedded = (db) => ({
+  db,
+  urgentDb: db,
+  lastWriteFaultAt: () => -Infinity,
+  close() {},
+});
