@@ -17,9 +17,9 @@ const BOUNDARIES = fileURLToPath(
 const SEATS = 5;
 
 /** Server processes on one database, and a way to put people in it. */
-export async function startNodes(count, settings) {
+export async function startNodes(count, settings, command = ['demo', '--empty']) {
   const env = { SECRET, BOUNDARIES, RATE_LIMIT_SCALE: '1000', ...settings };
-  const launch = (PORT) => launchBeongae(['demo', '--empty'], { ...env, PORT });
+  const launch = (PORT) => launchBeongae(command, { ...env, PORT });
   const nodes = await Promise.all(Array.from({ length: count }, () => launch()));
   const db = await openDatabase({ databaseUrl: env.DATABASE_URL }, createLog('silent'));
   const tokens = createTokens({ secret: SECRET, clock: Date });
