@@ -9,19 +9,40 @@ const icon = (name) => `./assets/icons/${name}.png`;
 
 // Libraries and Expo's template ask for these, and the app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
-  'CAMERA',
   'RECORD_AUDIO',
   'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
 ].map((name) => `android.permission.${name}`);
 
+// What the server keeps about a user, in Apple's terms. A neighborhood is a coarse location.
+const COLLECTED_DATA = [
+  'PhoneNumber',
+  'Name',
+  'UserID',
+  'DeviceID',
+  'CoarseLocation',
+  'EmailsOrTextMessages',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'OtherDataTypes',
+].map((type) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+}));
+
+// A shared link, https://HOST/m/ID, opens the app. The server vouches for that in /.well-known.
+const linkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).hostname] : [];
+
+const purposes = englishTexts.ios;
+
 export default {
   name: 'Beongae',
   slug: 'beongae',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'beongae',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -36,6 +57,8 @@ export default {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: COLLECTED_DATA },
   },
   android: {
     package: APP_ID,
@@ -46,31 +69,45 @@ export default {
       monochromeImage: icon('mark'),
       backgroundColor: INDIGO,
     },
+    // Without it, Android 12 and later may ring a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/m/' }],
+    })),
   },
   web: { bundler: 'metro', output: 'single', favicon: icon('favicon') },
   plugins: [
     // First in the list runs last, after the plugins whose work it trims.
     './prebuildPlugin.cjs',
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
+    'expo-background-task',
     ['expo-splash-screen', { image: icon('splash'), imageWidth: 180, backgroundColor: PAGE }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-notifications', { icon: icon('notification'), color: INDIGO }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // App Store Connect wants a purpose for what a library links, even if the app never asks.
+    ['expo-secure-store', { faceIDPermission: purposes.NSFaceIDUsageDescription }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: purposes.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: purposes.NSMotionUsageDescription,
       },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
+        photosPermission: purposes.NSPhotoLibraryUsageDescription,
+        cameraPermission: purposes.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],

@@ -6,10 +6,20 @@ function requireApiUrl({ extra }) {
   }
 }
 
+// Android 9 and earlier need it to take a photo. No later one should be asked for it.
+function limitStoragePermission({ manifest }) {
+  const { $: permission } = manifest['uses-permission'].find(
+    ({ $ }) => $['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE'
+  );
+  permission['android:maxSdkVersion'] = '28';
+  permission['tools:replace'] = 'android:maxSdkVersion';
+}
+
 // Runs only in `expo prebuild`: Expo Go and the web build find the server by themselves.
 module.exports = function prebuildPlugin(config) {
   const checked = withAndroidManifest(config, (android) => {
     requireApiUrl(android);
+    limitStoragePermission(android.modResults);
     return android;
   });
   return withEntitlementsPlist(checked, (ios) => {

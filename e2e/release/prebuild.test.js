@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { APP, ROOT, tool } from '../../scripts/lib/run.js';
+import { purposesNeeded } from './linkedFrameworks.js';
 
 // On a copy, since prebuild rewrites package.json and would replace a developer's own projects.
 const project = mkdtempSync(path.join(tmpdir(), 'beongae-prebuild-'));
@@ -32,6 +33,7 @@ const prebuild = (settings) =>
 const read = (file) => readFileSync(path.join(project, file), 'utf8');
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
 const infoPlist = () => read('ios/Beongae/Info.plist');
+const entitlements = () => read('ios/Beongae/Beongae.entitlements');
 
 before(() => {
   for (const file of COPIED) {
@@ -43,7 +45,7 @@ before(() => {
 });
 after(() => rmSync(project, { recursive: true }));
 
-test('Android asks only for the network, foreground location and vibration', () => {
+test('Android asks only for what the app uses', () => {
   const asked = [...manifest().matchAll(/<uses-permission [^>]*?permission\.(\w+)"[^>]*>/g)]
     .filter(([tag]) => !tag.includes('tools:node="remove"'))
     .map(([, name]) => name);
@@ -51,24 +53,61 @@ test('Android asks only for the network, foreground location and vibration', () 
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'INTERNET',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
-  assert.match(manifest(), /permission\.CAMERA" tools:node="remove"/);
+  assert.match(manifest(), /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  assert.match(manifest(), /permission\.RECORD_AUDIO" tools:node="remove"/);
+  // expo-image-picker's own manifest asks for it, as Gradle merges them.
+  assert.doesNotMatch(manifest(), /permission\.CAMERA" tools:node="remove"/);
 });
 
-test('iOS asks only for foreground location and photos, in both languages', () => {
-  const asked = infoPlist().match(/NS\w+UsageDescription/g);
-  assert.deepEqual(asked.sort(), [
-    'NSLocationWhenInUseUsageDescription',
-    'NSPhotoLibraryUsageDescription',
-  ]);
+test('iOS has a purpose, in both languages, for all that its libraries link, and no other', async () => {
+  const declared = infoPlist()
+    .match(/NS\w+UsageDescription/g)
+    .sort();
+  assert.deepEqual(declared, await purposesNeeded());
   const texts = (language) => read(`ios/Beongae/Supporting/${language}.lproj/InfoPlist.strings`);
-  for (const key of asked) {
-    assert.match(texts('en'), new RegExp(`${key}"? = "Beongae uses`));
+  for (const key of declared) {
+    assert.match(infoPlist(), new RegExp(`${key}</key>\\s*<string>Beongae `));
+    assert.match(texts('en'), new RegExp(`${key}"? = "Beongae `));
     assert.match(texts('ko'), new RegExp(`${key}"? = "[가-힣]`));
   }
-  assert.doesNotMatch(infoPlist(), /UIBackgroundModes/);
-  assert.doesNotMatch(read('ios/Beongae/Beongae.entitlements'), /aps-environment/);
+});
+
+test('iOS has the scene life cycle and the background task, and no push', () => {
+  assert.match(infoPlist(), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+  assert.match(read('ios/Beongae/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  const modes = infoPlist().match(/UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s)[1];
+  assert.match(modes, /processing/);
+  assert.doesNotMatch(modes, /location|remote-notification|audio/);
+  assert.match(infoPlist(), /BGTaskSchedulerPermittedIdentifiers/);
+  assert.doesNotMatch(entitlements(), /aps-environment/);
+});
+
+test('the privacy manifest declares what the server keeps, and no tracking', () => {
+  const privacy = read('ios/Beongae/PrivacyInfo.xcprivacy');
+  for (const type of ['PhoneNumber', 'CoarseLocation', 'PhotosorVideos', 'EmailsOrTextMessages']) {
+    assert.match(privacy, new RegExp(`<string>NSPrivacyCollectedDataType${type}<`));
+  }
+  assert.doesNotMatch(privacy, /PreciseLocation|Tracking<\/key>\s*<true/);
+  assert.match(
+    read('ios/Beongae.xcodeproj/project.pbxproj'),
+    /PrivacyInfo\.xcprivacy in Resources/
+  );
+});
+
+test("both open the server's shared links", () => {
+  assert.match(entitlements(), /<string>applinks:beongae\.example\.org</);
+  const filter = manifest().match(
+    /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s
+  )[0];
+  assert.match(
+    filter,
+    /scheme="https" android:host="beongae\.example\.org" android:pathPrefix="\/m\/"/
+  );
+  assert.match(filter, /category\.BROWSABLE/);
 });
 
 test('neither app speaks plain HTTP to the internet', () => {
