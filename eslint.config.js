@@ -30,6 +30,8 @@ const importDirections = [
   ...privateParts,
 ];
 
+const HERMES_LACKS_IT = "The phones' engine, Hermes, lacks it.";
+
 // Node and browsers have these, so only a phone would show the crash.
 const missingFromHermes = [
   { property: 'toSorted' },
@@ -37,11 +39,23 @@ const missingFromHermes = [
   { property: 'toWellFormed' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'crypto' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Iterator' },
   ...['Segmenter', 'ListFormat', 'RelativeTimeFormat', 'DisplayNames'].map((property) => ({
     object: 'Intl',
     property,
   })),
-].map((feature) => ({ ...feature, message: "The phones' engine, Hermes, lacks it." }));
+].map((feature) => ({ ...feature, message: HERMES_LACKS_IT }));
+
+// Arrays have most of these names too, so only a call on what is plainly an iterator is caught.
+const ITERATOR_HELPERS = 'map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find';
+const iteratorHelper = {
+  selector:
+    `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object` +
+    '[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message: `${HERMES_LACKS_IT} Spread the iterator into an array first.`,
+};
 
 export default defineConfig([
   globalIgnores(['app/{dist,generated,ios,android}', '**/.expo', '.data', 'test-results']),
@@ -71,7 +85,10 @@ export default defineConfig([
   {
     files: ['{app,rules}/**/*.{js,jsx}'],
     ignores: ['**/*.{test,web}.*'],
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-syntax': ['error', iteratorHelper],
+    },
   },
   {
     files: ['app/stores/*/sync/**'],
