@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { ensureInstalled } from './lib/install.js';
-import { APP, say, startNode, tool } from './lib/run.js';
+import { APP, PIPED, say, startNode, tool } from './lib/run.js';
 
 await ensureInstalled();
 // Imported only now, because they need the packages.
@@ -16,7 +16,7 @@ const failures = [];
 /** Runs one check. Its output is held until it ends, so that checks do not print over each other. */
 async function check(name, args, options) {
   const startedAt = Date.now();
-  const child = startNode(args, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+  const child = startNode(args, { stdio: PIPED, ...options });
   const output = [];
   child.stdout.on('data', (chunk) => output.push(chunk));
   child.stderr.on('data', (chunk) => output.push(chunk));

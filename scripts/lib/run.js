@@ -11,7 +11,7 @@ export const tool = (file, ...args) => [path.join(ROOT, 'node_modules', file), .
 
 /** Progress goes to stderr, which leaves stdout to `npm pack --json` and the like. */
 export const say = (line) => console.error(line);
-export const TO_STDERR = ['ignore', 2, 2];
+export const PIPED = ['ignore', 'pipe', 'pipe'];
 
 export const startNode = (args, { env, ...options } = {}) =>
   spawn(process.execPath, args, {
@@ -27,7 +27,19 @@ export async function finished(child) {
   if (code !== 0) process.exit(code ?? 1);
 }
 
-/** Starts Expo's CLI in the app's folder. It needs no account, and calls no Expo service. */
+/** As `finished`, for a child whose output is piped. Shows progress, and that output on failure. */
+export async function finishedQuietly(what, child) {
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => output.push(part));
+  process.stderr.write(what);
+  const progress = setInterval(() => process.stderr.write('.'), 2000);
+  const [code] = await once(child, 'close');
+  clearInterval(progress);
+  say(code === 0 ? ' done' : ` failed:\n${Buffer.concat(output)}`);
+  if (code !== 0) process.exit(code ?? 1);
+}
+
+/** Starts Expo's CLI in the app's folder. By default it needs no account, and calls no service. */
 export const startExpo = (args, { env, ...options } = {}) =>
   startNode(tool('expo/bin/cli', ...args), {
     cwd: APP,

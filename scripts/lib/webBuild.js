@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
-import { APP, finished, ROOT, say, startExpo, TO_STDERR } from './run.js';
+import { APP, finishedQuietly, PIPED, ROOT, startExpo } from './run.js';
 import { subsetWebIcons } from './webIcons.js';
 
 const DIST = path.join(APP, 'dist');
@@ -37,10 +37,10 @@ export async function ensureWebBuild() {
   const built = existsSync(FINGERPRINT) && existsSync(path.join(DIST, 'index.html'));
   if (built && (await readFile(FINGERPRINT, 'utf8')) === fingerprint) return;
 
-  say('Building the web app…');
   const env = { WEB_ICONS: await subsetWebIcons() };
   await writeFile(FINGERPRINT, 'unfinished');
-  await finished(startExpo(['export', '--platform', 'web'], { env, stdio: TO_STDERR }));
+  const expo = startExpo(['export', '--platform', 'web'], { env, stdio: PIPED });
+  await finishedQuietly('Building the web app', expo);
   const texts = await glob('**/*.{js,css,html,ttf}', { cwd: DIST, absolute: true });
   await Promise.all(texts.map(precompress));
   await writeFile(FINGERPRINT, fingerprint);
