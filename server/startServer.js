@@ -1,4 +1,7 @@
+import { openServingPools } from './db/servingPools.js';
 import { createHttpServer } from './http/httpServer.js';
+import { closeStaleSockets } from './realtime/staleSockets.js';
+import { holdNodeLock } from './runtime/nodeLock.js';
 import { createServices } from './runtime/services.js';
 
 const DRAIN_MS = 10_000;
@@ -25,15 +28,24 @@ function joinServers(http, { realtime: { io }, jobs }) {
 /** Starts one node on an open database. `close()` drains it, and leaves the database open. */
 export async function startServer({ settings, db, log, clock = Date }) {
   const closers = [];
-  const onClose = (closer) => closers.push(closer);
   async function close() {
     while (closers.length > 0) await closers.pop()();
   }
 
   try {
-    const services = await createServices({ settings, db, clock, log }, onClose);
+    const serving = settings.databaseUrl && openServingPools(settings.databaseUrl, log);
+    if (serving) closers.push(serving.close);
+    const { services, disconnect } = await createServices({
+      settings,
+      db,
+      pools: serving?.pools,
+      clock,
+      log,
+    });
+    closers.push(disconnect, closeStaleSockets(services));
+    if (serving) closers.push(await holdNodeLock(services));
     const http = await createHttpServer(services);
-    onClose(joinServers(http, services));
+    closers.push(joinServers(http, services));
     await http.listen({ port: settings.port, host: settings.host });
     services.jobs.start();
     return { url: http.listeningOrigin, http, services, close };

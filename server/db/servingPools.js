@@ -40,21 +40,24 @@ export function openServingPools(databaseUrl, log) {
     }
   }
 
-  const [db, urgentDb] = [GENERAL_CONNECTIONS, URGENT_CONNECTIONS].map((max) =>
-    queryBuilderOn(openPostgresPool(databaseUrl, log, { Client, max, ...TIME_LIMITS }))
-  );
+  const open = (max) => openPostgresPool(databaseUrl, log, { Client, max, ...TIME_LIMITS });
+  const general = open(GENERAL_CONNECTIONS);
+  const [db, urgentDb] = [general, open(URGENT_CONNECTIONS)].map(queryBuilderOn);
   return {
-    db,
-    urgentDb,
-    lastWriteFaultAt: () => writeFaultAt,
+    pools: {
+      db,
+      urgentDb,
+      lastWriteFaultAt: () => writeFaultAt,
+      isDatabaseBehind: () => general.waitingCount > 0,
+    },
     close: () => Promise.all([db.destroy(), urgentDb.destroy()]),
   };
 }
 
-/** The embedded database has one connection, which everything shares. */
-export const shareEmbedded = (db) => ({
+/** For the embedded database, which has one connection, and for an operator's command. */
+export const sharing = (db) => ({
   db,
   urgentDb: db,
   lastWriteFaultAt: () => -Infinity,
-  close() {},
+  isDatabaseBehind: () => false,
 });
