@@ -5,7 +5,15 @@ import { venueFields } from './meetup.js';
 
 const clientId = z.string().regex(/^[!-~]{1,64}$/);
 
-export const sendSchema = z.object({ meetupId: id, text: text(TEXT_LENGTH.message), clientId });
+const sendFields = { clientId, replyToId: id.nullish() };
+
+export const sendSchema = z.object({
+  meetupId: id,
+  text: text(TEXT_LENGTH.message),
+  ...sendFields,
+});
+
+export const photoSendSchema = z.object(sendFields);
 
 const VENUE_PARTS = ['placeName', 'placeLat', 'placeLng'];
 

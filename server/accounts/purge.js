@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/time.js';
+import { erasePhotosOf } from '../chat/erasure.js';
 import { isInForce } from '../moderation/sanctions.js';
 
 // Long enough to rule on open reports, and far enough inside the promised 30 days for an outage.
@@ -18,7 +19,8 @@ const BLANK_PROFILE = {
 };
 
 /** Purges some of the accounts that are due, and returns how many. */
-export async function purgeDeletedAccounts({ db, now }) {
+export async function purgeDeletedAccounts(work) {
+  const { db, now } = work;
   const due = db
     .selectFrom('users')
     .select('id')
@@ -35,6 +37,7 @@ export async function purgeDeletedAccounts({ db, now }) {
     .execute();
   const ids = purged.map(({ id }) => id);
   if (ids.length === 0) return 0;
+  await erasePhotosOf(work, ids);
   for (const table of ['neighborhoods', 'photos', 'notifications']) {
     await db.deleteFrom(table).where('userId', 'in', ids).execute();
   }

@@ -60,6 +60,7 @@ const scene = {
   proposalId: (
     await member.post(`${path}/proposals`, { startAt: inMs(2 * HOUR_MS), clientId: 'p' })
   ).id,
+  photoMessageId: (await member.post(`${path}/photos?clientId=photo`, picture)).id,
   reportId: (await reportOn(member, 'user', bystander)).id,
 };
 await server.caller().post('/api/auth/code', { phone: scene.phone });

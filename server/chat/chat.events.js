@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { MAX_CHECKED_PAGES } from '../../rules/chat.js';
 import { sendSchema } from '../../rules/schemas/chat.js';
 import { id } from '../../rules/schemas/fields.js';
+import { createChatList } from './chatList.js';
 import { refuseChat } from './refusals.js';
 import { isSeated, requireSeat, requireWritable } from './membership.js';
 import { createTextSender } from './sending.js';
@@ -11,6 +13,10 @@ const SEND_LIMIT = { count: 60, perSeconds: 20 };
 const TYPING_LIMIT = { count: 120, perSeconds: 60 };
 
 const room = z.object({ meetupId: id });
+const checkSchema = z.object({
+  current: z.boolean().default(false),
+  pages: z.int().min(1).max(MAX_CHECKED_PAGES).default(1),
+});
 
 /** A read position only moves forward, and never past the newest message. */
 async function advanceRead(db, { meetupId, seq }, userId) {
@@ -26,6 +32,11 @@ async function advanceRead(db, { meetupId, seq }, userId) {
 export default async function chatEvents({ services }) {
   const { db, clock, realtime } = services;
   const sendText = createTextSender(services);
+  const chats = createChatList(services);
+
+  realtime.on('rooms:check', { schema: checkSchema }, (scope, { userId }) =>
+    chats.check(userId, scope)
+  );
 
   // The socket already hears its user's rooms. The head tells the phone whether it is behind.
   realtime.on('join_room', { schema: room }, async ({ meetupId }, { userId }) => {

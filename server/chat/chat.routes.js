@@ -6,7 +6,7 @@ import { cursorOf, cursorTime, digits } from '../http/paging.js';
 import { idParams, listOf } from '../http/schemas.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 import { notify } from '../notifications/notify.js';
-import { listChats, readChat } from './chatList.js';
+import { createChatList } from './chatList.js';
 import { readHistory } from './history.js';
 import { refuseChat } from './refusals.js';
 import { lockSeat, requireSeat, updateSeat } from './membership.js';
@@ -35,6 +35,7 @@ export default async function chatRoutes(api) {
   const { services } = api;
   const { db, inTransaction, realtime, defineLimit } = services;
   const spendArrival = defineLimit('arrival', ARRIVAL_LIMIT);
+  const chats = createChatList(services);
   const oneChat = { params: idParams, response: { 200: chatSchema } };
 
   api.get('/api/chats', {
@@ -46,12 +47,14 @@ export default async function chatRoutes(api) {
       }),
       response: { 200: listOf(chatSchema) },
     },
-    handler: ({ viewer, query }) => listChats(services, viewer.id, query),
+    // Checking 20 rooms against the schema would take longer than reading them. A test does it.
+    serializerCompiler: () => JSON.stringify,
+    handler: ({ viewer, query }) => chats.list(viewer.id, query),
   });
 
   api.get('/api/chats/:id', {
     schema: { summary: "Read a chat's plan, members and open proposals", ...oneChat },
-    handler: ({ viewer, params }) => readChat(services, params.id, viewer.id),
+    handler: ({ viewer, params }) => chats.read(params.id, viewer.id),
   });
 
   api.patch('/api/chats/:id', {
@@ -64,7 +67,7 @@ export default async function chatRoutes(api) {
       await requireSeat(db, params.id, viewer.id);
       await updateSeat(db, params.id, viewer.id, body);
       realtime.emitTo([viewer.id], 'meetup:touched', { meetupId: params.id });
-      return readChat(services, params.id, viewer.id);
+      return chats.read(params.id, viewer.id);
     },
   });
 
@@ -94,7 +97,7 @@ export default async function chatRoutes(api) {
         return seat.memberIds;
       });
       realtime.emitTo(memberIds, 'meetup:touched', { meetupId: params.id });
-      return readChat(services, params.id, viewer.id);
+      return chats.read(params.id, viewer.id);
     },
   });
 

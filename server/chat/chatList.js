@@ -1,90 +1,99 @@
-import { sql } from 'kysely';
-import { MAX_LISTED_PROPOSALS, MAX_UNREAD_COUNT } from '../../rules/chat.js';
+import { CompiledQuery } from 'kysely';
+import {
+  CHATS_PER_PAGE,
+  MAX_LISTED_PROPOSALS,
+  MAX_UNREAD_COUNT,
+  NEWS_EVENTS,
+  proposalStateOf,
+} from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { toPerson } from '../accounts/publicProfile.js';
 import { toPage } from '../http/paging.js';
-import { toMeetup } from '../meetups/shapes.js';
+import { toMeetupItem } from '../meetups/shapes.js';
 import { refuseChat } from './refusals.js';
-import { isSeated } from './membership.js';
-import { toMessage } from './shapes.js';
+import { jsonToMessage } from './shapes.js';
 
-const CHATS_PER_PAGE = 20;
 const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, placeLng: 0, note: '' };
 
-const liveUntil = sql`least(end_at, cancelled_at, hidden_at)::timestamptz(3)`;
-
-const messageColumns = sql`id, meetup_id as "meetupId", seq, change_seq as "changeSeq", kind,
-  sender_id as "senderId", client_id as "clientId", text, data, hidden, sent_at as "sentAt"`;
-
-/**
- * One statement, so that the count and the last message agree with `headSeq`: the phone counts
- * on from there. The page is chosen first, and only its rooms' messages are touched.
- */
-async function selectChats(db, userId, condition, limit) {
-  const { rows } = await sql`
-    with page as materialized (
-      select meetups.id, joined_seq, read_seq, muted, updated_at as joined_at,
-        ${liveUntil} as live_until
-      from participations join meetups on meetups.id = meetup_id
-      where user_id = ${userId} and ${isSeated} and ${condition}
-      order by live_until desc, meetups.id desc limit ${limit})
-    select meetups.*, page.joined_seq, page.read_seq, page.muted, page.live_until,
-      (select json_agg(seat) from (
-        select users.id, nickname, photo_id as "photoId", manner_score as "mannerScore", status,
-          is_sample as "isSample", joined_seq as "joinedSeq", read_seq as "readSeq", arrival
-        from participations join users on users.id = user_id
-        where meetup_id = page.id and joined_seq > 0
-          and (state = 'joined' or updated_at >= page.joined_at or user_id in (
-            select sender_id from messages where meetup_id = page.id and kind = 'proposal'))) seat) as seats,
-      (select to_json(newest) from (
-        select ${messageColumns} from messages
-        where meetup_id = page.id and seq >= page.joined_seq
-        order by seq desc limit 1) newest) as last_message,
-      (select coalesce(json_agg(proposal order by seq), '[]') from (
-        select ${messageColumns} from messages
-        where meetup_id = page.id and kind = 'proposal' and not hidden and data->>'state' = 'open'
-        order by seq desc limit ${MAX_LISTED_PROPOSALS}) proposal) as proposals,
-      (select count(*)::integer from (
-        select from messages
-        where meetup_id = page.id and seq > page.read_seq and kind <> 'system' and not hidden
-          and (sender_id is null or sender_id <> all(
-            array(select blocked_id from blocks where blocker_id = ${userId}) || ${userId}::uuid))
-        order by seq limit ${MAX_UNREAD_COUNT}) unread) as unread_count
-    from page join meetups using (id)
-    order by page.live_until desc, page.id desc`.execute(db);
-  return rows;
+function toRoomMeetup(row, now) {
+  const { memberIds, cancelledAt, hiddenAt, ...meetup } = row;
+  const { status, participantCount } = toMeetupItem(row, now);
+  const derived = { status, participantCount, startAt: new Date(row.startAt) };
+  return Object.assign(meetup, derived, hiddenAt && WITHHELD);
 }
 
-/** Holds more than `chatSchema`, which picks what is sent. */
-function toChat(row, now) {
-  const meetup = toMeetup(row, now);
+function toMember(seats, memberId) {
+  const { id, joinedSeq, readSeq, arrival } = seats.find((seat) => seat.id === memberId);
+  return { id, joinedSeq, readSeq, arrival };
+}
+
+/** Exactly `chatSchema`, so that it can be sent as it is. */
+function toChat({ meetupId, headSeq, readSeq, stamp, rest }, now) {
+  const meetup = toRoomMeetup(rest.meetup, now);
   return {
-    ...row,
-    meetupId: row.id,
-    meetup: row.hiddenAt ? { ...meetup, ...WITHHELD } : meetup,
-    members: row.memberIds.map((memberId) => row.seats.find(({ id }) => id === memberId)),
-    people: Object.fromEntries(row.seats.map((seat) => [seat.id, toPerson(seat)])),
-    proposals: row.proposals.map(toMessage),
-    lastMessage: row.lastMessage && toMessage(row.lastMessage),
+    meetupId,
+    meetup,
+    members: rest.meetup.memberIds.map((memberId) => toMember(rest.seats, memberId)),
+    people: Object.fromEntries(rest.seats.map((seat) => [seat.id, toPerson(seat)])),
+    proposals: (rest.proposals ?? [])
+      .map(jsonToMessage)
+      .filter((proposal) => proposalStateOf(proposal, meetup, now) === 'open'),
+    lastMessage: rest.lastMessage && jsonToMessage(rest.lastMessage),
+    unreadCount: rest.unreadCount,
+    headSeq,
+    joinedSeq: rest.joinedSeq,
+    readSeq,
+    muted: rest.muted,
+    liveUntil: new Date(rest.liveUntil),
+    stamp,
   };
 }
 
-export async function readChat({ db, clock }, meetupId, userId) {
-  const [row] = await selectChats(db, userId, sql`meetup_id = ${meetupId}`, 1);
-  if (!row) throw refuseChat('not_member');
-  return toChat(row, clock.now());
-}
+/** A member's chats, by `db/functions/read_chats.sql`. */
+export function createChatList({ db, clock, functions }) {
+  const statement = `select ${functions.read_chats}($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) as chats`;
+  const plainDb = db.withoutPlugins();
 
-export async function listChats({ db, clock }, userId, { current, cursor }) {
-  const now = clock.now();
-  const conditions = [
-    sql`true`,
-    current &&
-      sql`cancelled_at is null and hidden_at is null
-        and end_at > ${new Date(now - CHAT_OPEN_AFTER_END_MS)}`,
-    cursor && sql`(${liveUntil}, meetups.id) < (${new Date(cursor[0])}, ${cursor[1]}::uuid)`,
-  ].filter(Boolean);
-  const found = await selectChats(db, userId, sql.join(conditions, sql` and `), CHATS_PER_PAGE + 1);
-  const { rows, next } = toPage(found, CHATS_PER_PAGE, (row) => [row.liveUntil, row.id]);
-  return { items: rows.map((row) => toChat(row, now)), next };
+  async function select(userId, { brief = false, meetupId = null, current, cursor, limit }) {
+    const { rows } = await plainDb.executeQuery(
+      CompiledQuery.raw(statement, [
+        userId,
+        brief,
+        meetupId,
+        current ? new Date(clock.now() - CHAT_OPEN_AFTER_END_MS) : null,
+        ...(cursor ? [new Date(cursor[0]), cursor[1]] : [null, null]),
+        limit,
+        NEWS_EVENTS,
+        MAX_LISTED_PROPOSALS,
+        MAX_UNREAD_COUNT,
+      ])
+    );
+    return rows[0].chats;
+  }
+
+  return {
+    async read(meetupId, userId) {
+      const [row] = await select(userId, { meetupId, limit: 1 });
+      if (!row) throw refuseChat('not_member');
+      return toChat(row, clock.now());
+    },
+
+    async list(userId, query) {
+      const found = await select(userId, { ...query, limit: CHATS_PER_PAGE + 1 });
+      const chats = found.map((row) => toChat(row, clock.now()));
+      const { rows, next } = toPage(chats, CHATS_PER_PAGE, (chat) => [
+        chat.liveUntil,
+        chat.meetupId,
+      ]);
+      return { items: rows, next };
+    },
+
+    /** What a phone compares its copies with, for as many rooms as it has listed. */
+    async check(userId, { current, pages }) {
+      const limit = pages * CHATS_PER_PAGE;
+      const found = await select(userId, { brief: true, current, limit: limit + 1 });
+      const rooms = found.slice(0, limit).map(({ rest, ...marks }) => marks);
+      return { rooms, hasMore: found.length > limit };
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isOpenProposal } from '../../rules/chat.js';
+import { requireSeat } from './membership.js';
 import { refuseChat } from './refusals.js';
 import { toMessage } from './shapes.js';
 
@@ -12,6 +13,38 @@ export function newMessageId(now) {
 
 export const findMessage = (db, messageId) =>
   db.selectFrom('messages').selectAll().where('id', '=', messageId).executeTakeFirst();
+
+/** A member reads from their own join onward, plus the note and the open proposals. */
+export const mayRead = (seat, row) =>
+  row.meetupId === seat.id &&
+  (row.seq >= seat.joinedSeq || row.id === seat.noteMessageId || isOpenProposal(toMessage(row)));
+
+/** The stored row, content included even if withheld, of a message that `seat` may read. */
+export async function requireMessage(db, seat, messageId) {
+  const row = await findMessage(db, messageId);
+  if (!row || !mayRead(seat, row)) throw refuseChat('message_not_found');
+  return row;
+}
+
+/** A reply holds only an id, so any message of its room will do: each reader looks it up. */
+export async function requireQuotable(db, { meetupId, replyToId }) {
+  if (replyToId && (await findMessage(db, replyToId))?.meetupId !== meetupId) {
+    throw refuseChat('message_not_found');
+  }
+}
+
+export async function readQuoted(db, meetupId, userId, ids) {
+  const seat = await requireSeat(db, meetupId, userId);
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where('seq', '<=', seat.headSeq)
+    .orderBy('seq')
+    .execute();
+  const items = rows.filter((row) => mayRead(seat, row)).map(toMessage);
+  return { items, next: null, headSeq: seat.headSeq };
+}
 
 /** The message that an earlier try of this request stored, if there was one. */
 export async function findEarlierTry(db, { meetupId, senderId, clientId }, kind) {
@@ -26,11 +59,11 @@ export async function findEarlierTry(db, { meetupId, senderId, clientId }, kind)
 }
 
 /** The members who may see a stored message: those who were there, or all for an open proposal. */
-async function audienceOf(db, row) {
+async function audienceOf(db, message) {
   const { rows } = await sql`
     select user_id from participations join meetups on meetups.id = meetup_id
-    where meetup_id = ${row.meetupId} and user_id = any(member_ids)
-      and (joined_seq <= ${row.seq} or ${isOpenProposal(row)})`.execute(db);
+    where meetup_id = ${message.meetupId} and user_id = any(member_ids)
+      and (joined_seq <= ${message.seq} or ${isOpenProposal(message)})`.execute(db);
   return rows.map(({ userId }) => userId);
 }
 
@@ -42,7 +75,7 @@ const takeSeq = (db, meetupId) =>
     .returning(['headSeq', 'memberIds'])
     .executeTakeFirstOrThrow();
 
-/** Stores a system line or a proposal, and announces it as `event`. Texts come by `textBatches`. */
+/** Stores a message, and announces it as `event`. Texts come by `textBatches` instead. */
 export async function appendMessage(work, event, values) {
   const { headSeq, memberIds } = await takeSeq(work.db, values.meetupId);
   const row = await work.db
@@ -70,10 +103,33 @@ export async function changeMessage(work, before, values) {
     .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  const [former, message] = [before, after].map(toMessage);
   // Whoever could see a proposal while it was open also hears how it closed.
-  const audience = await audienceOf(work.db, isOpenProposal(before) ? before : after);
-  const message = toMessage(after);
+  const audience = await audienceOf(work.db, isOpenProposal(former) ? former : message);
   const event = message.hidden ? 'message:hidden' : 'message:changed';
   work.afterCommit(() => work.realtime.emitTo(audience, event, message));
   return message;
+}
+
+/**
+ * Changes every message that meets `condition` in these locked rooms, under one new number a room.
+ * Members are only told to look, since there may be any number of them.
+ */
+export async function changeMessages(work, meetupIds, condition, values) {
+  const rooms = await work.db
+    .updateTable('meetups')
+    .set({ headSeq: sql`head_seq + 1` })
+    .where(sql`id = any(${meetupIds})`)
+    .returning(['id', 'memberIds'])
+    .execute();
+  await work.db
+    .updateTable('messages')
+    .set({ ...values, changeSeq: sql`(select head_seq from meetups where id = meetup_id)` })
+    .where(sql`meetup_id = any(${meetupIds}) and (${condition})`)
+    .execute();
+  work.afterCommit(() => {
+    for (const { id, memberIds } of rooms) {
+      work.realtime.emitTo(memberIds, 'meetup:touched', { meetupId: id });
+    }
+  });
 }

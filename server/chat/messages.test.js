@@ -223,7 +223,7 @@ describe('history', () => {
 });
 
 describe('the chat list', () => {
-  test("unread leaves out one's own, system, hidden and blocked messages", async () => {
+  test("unread leaves out joins, and one's own, hidden and blocked messages", async () => {
     const { host, guests } = await openChatRoom(server, 2);
     const [friend, pest] = guests;
     await server.db

@@ -1,31 +1,21 @@
 import { sql } from 'kysely';
-import { isOpenProposal } from '../../rules/chat.js';
 import { lockRows } from '../db/transactions.js';
-import { changeMessage, findMessage } from './messages.js';
+import { findMessage, mayRead } from './messages.js';
 import { findSeat } from './membership.js';
+import { changeWithNote } from './withholding.js';
 
 /** The stored row, content included even if hidden, when `userId` can see the message. */
 export async function readableMessage(db, messageId, userId) {
   const row = await findMessage(db, messageId);
   const seat = row && (await findSeat(db, row.meetupId, userId));
-  if (!seat) return undefined;
-  const isOnPlanCard = seat.noteMessageId === row.id || isOpenProposal(row);
-  return row.seq >= seat.joinedSeq || isOnPlanCard ? row : undefined;
+  return seat && mayRead(seat, row) ? row : undefined;
 }
 
 export async function setMessageHidden(work, messageId, hidden) {
   const { meetupId } = await findMessage(work.db, messageId);
   const [meetup] = await lockRows(work.db, 'meetups', [meetupId]);
   const row = await findMessage(work.db, messageId);
-  if (row.hidden === hidden) return;
-  await changeMessage(work, row, { hidden });
-  if (meetup.noteMessageId !== messageId) return;
-  await work.db
-    .updateTable('meetups')
-    .set({ note: hidden ? '' : row.text })
-    .where('id', '=', meetupId)
-    .execute();
-  work.afterCommit(() => work.realtime.emitTo(meetup.memberIds, 'meetup:touched', { meetupId }));
+  if (row.hidden !== hidden) await changeWithNote(work, meetup, row, { hidden });
 }
 
 /**

@@ -1,17 +1,21 @@
 import * as z from 'zod';
 import { VOTES } from '../../rules/chat.js';
 import { proposalSchema } from '../../rules/schemas/chat.js';
-import { id } from '../../rules/schemas/fields.js';
 import { idParams } from '../http/schemas.js';
-import { confirm, propose, vote } from './proposals.js';
-import { messageSchema } from './shapes.js';
+import { confirm, decline, propose, vote, withdraw } from './proposals.js';
+import { messageParams, messageSchema } from './shapes.js';
 
 const PROPOSAL_LIMIT = { count: 10, perSeconds: 60 };
 const VOTE_LIMIT = { count: 60, perSeconds: 60 };
 
 const config = { access: 'active' };
 const response = { 200: messageSchema };
-const proposalParams = idParams.extend({ messageId: id });
+
+const ENDINGS = {
+  confirm: [confirm, 'Make a proposal the plan, as the host'],
+  decline: [decline, 'Close a proposal, as the host'],
+  withdraw: [withdraw, 'Close my own proposal'],
+};
 
 export default async function proposalRoutes(api) {
   const { inTransaction, defineLimit } = api.services;
@@ -36,7 +40,7 @@ export default async function proposalRoutes(api) {
     config,
     schema: {
       summary: 'Answer a proposal, or take the answer back',
-      params: proposalParams,
+      params: messageParams,
       body: z.object({ vote: z.enum(VOTES).nullable() }),
       response,
     },
@@ -46,9 +50,11 @@ export default async function proposalRoutes(api) {
     },
   });
 
-  api.post('/api/meetups/:id/proposals/:messageId/confirm', {
-    config,
-    schema: { summary: 'Make a proposal the plan, as the host', params: proposalParams, response },
-    handler: ({ viewer, params }) => inTransaction((work) => confirm(work, params, viewer.id)),
-  });
+  for (const [action, [end, summary]] of Object.entries(ENDINGS)) {
+    api.post(`/api/meetups/:id/proposals/:messageId/${action}`, {
+      config,
+      schema: { summary, params: messageParams, response },
+      handler: ({ viewer, params }) => inTransaction((work) => end(work, params, viewer.id)),
+    });
+  }
 }

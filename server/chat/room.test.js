@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { marksOf } from '../../rules/chat.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
-import { openChatRoom } from '../testing/chatRoom.js';
+import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { setMessageHidden } from './moderation.js';
 
@@ -13,6 +14,7 @@ before(async () => (server = await startTestServer({ env: { RATE_LIMIT_SCALE: '1
 after(() => server.close());
 
 const NEXT_DOOR = { placeName: '옆 가게', placeLat: 37.556, placeLng: 126.906 };
+const picture = await samplePicture();
 const fromNow = (ms) => new Date(server.clock.now() + ms).toISOString();
 const proposing = (path, plan) => [`${path}/proposals`, { clientId: randomUUID(), ...plan }];
 
@@ -126,4 +128,96 @@ test('the chat list has current meetups first, and pages on through past ones', 
     ids
   );
   assert.equal(second.next, null);
+});
+
+test('a proposal ends when its part of the plan changes, its author goes, or someone closes it', async () => {
+  const { host, guests, path } = await openChatRoom(server, 3);
+  const [guest, removed, deleted] = guests;
+  const propose = (who, plan) => who.post(...proposing(path, plan));
+  const inHours = (hours) => ({ startAt: fromNow(hours * HOUR_MS) });
+  const act = (who, { id }, action) => who.refusalOf('POST', `${path}/proposals/${id}/${action}`);
+  const [won, lost] = [await propose(guest, inHours(2)), await propose(guest, inHours(3))];
+  const places = [];
+  for (const who of [guest, guest, removed, deleted, guest])
+    places.push(await propose(who, NEXT_DOOR));
+  const [declined, withdrawn, , , left] = places;
+
+  assert.equal(await act(guest, declined, 'decline'), 'host_only');
+  assert.equal(await act(host, withdrawn, 'withdraw'), 'not_own_message');
+  for (const step of [
+    [host, won, 'confirm'],
+    [host, declined, 'decline'],
+    [guest, withdrawn, 'withdraw'],
+  ]) {
+    assert.deepEqual([await act(...step), await act(...step)], [undefined, undefined]);
+  }
+  await host.delete(`${path}/participants/${removed.id}`);
+  await deleted.delete('/api/me');
+  const states = async () =>
+    (await guest.history()).items
+      .filter(({ kind }) => kind === 'proposal')
+      .map(({ data }) => data.state);
+  assert.deepEqual(await states(), [
+    'confirmed',
+    'superseded',
+    'declined',
+    'withdrawn',
+    'author_left',
+    'author_left',
+    'open',
+  ]);
+  assert.deepEqual((await guest.chat()).proposals, [left]);
+  await guest.socket.hears('message:changed', ({ id }) => id === lost.id);
+  assert.equal(await act(host, lost, 'confirm'), 'proposal_closed');
+  assert.equal(await act(host, won, 'decline'), 'proposal_closed');
+
+  await host.patch(path, { ...NEXT_DOOR, placeName: '다른 가게' });
+  assert.equal((await states()).at(-1), 'superseded');
+  await propose(guest, { startAt: fromNow(20 * MINUTE_MS) });
+  server.clock.advance(6 * MINUTE_MS);
+  assert.deepEqual((await guest.chat()).proposals, []);
+  const far = proposing(path, { ...NEXT_DOOR, placeLat: 37.7 });
+  assert.equal(await guest.refusalOf('POST', ...far), 'venue_far_from_host');
+});
+
+test("a change of plan, a note and a cancellation are unread for guests, and a newcomer's name comes first", async () => {
+  const { host, guests, path, admit } = await openChatRoom(server, 1);
+  const newcomer = await admit();
+  await host.socket.hears('system');
+  const [first, second] = host.socket.heard.filter(({ event }) => /room:person|system/.test(event));
+  assert.deepEqual(
+    [first.payload.person, second.event],
+    [(await host.chat()).people[newcomer.id], 'system']
+  );
+  await host.patch(path, { ...NEXT_DOOR, note: 'red cap' });
+  await host.post(`${path}/cancel`);
+  assert.deepEqual([(await guests[0].chat()).unreadCount, (await host.chat()).unreadCount], [3, 0]);
+});
+
+test('the check differs from a chat after every kind of change, and the list keeps to its schema', async () => {
+  const { host, guests, meetup, path } = await openChatRoom(server, 1);
+  const [guest] = guests;
+  const check = async () => (await host.ask('rooms:check', { current: true })).rooms;
+  const changes = [
+    () => guest.say('hello'),
+    () => guest.post(...proposing(path, NEXT_DOOR)),
+    () => guest.ask('room:read', { seq: 3 }),
+    () => host.ask('room:read', { seq: 3 }),
+    () => guest.put(`/api/chats/${meetup.id}/arrival`, { arrival: 'late' }),
+    () => guest.put('/api/me/photo', picture),
+    () => host.patch(`/api/chats/${meetup.id}`, { muted: true }),
+    () => host.patch(path, { title: '새로운 제목' }),
+    async () => host.put(`/api/blocks/${(await server.person()).id}`),
+  ];
+  for (const change of changes) {
+    const earlier = await check();
+    await change();
+    const { items } = await host.get('/api/chats');
+    assert.deepEqual(items, [await host.chat()]);
+    assert.deepEqual(await check(), items.map(marksOf));
+    assert.notDeepEqual(await check(), earlier, String(change));
+  }
+  await host.post(`${path}/cancel`);
+  assert.deepEqual(await check(), []);
+  assert.equal((await host.ask('rooms:check')).rooms.length, 1);
 });

@@ -1,5 +1,5 @@
 import { requireAccess } from '../auth/access.js';
-import { findEarlierTry } from './messages.js';
+import { findEarlierTry, requireQuotable } from './messages.js';
 import { requireSeat, requireWritable } from './membership.js';
 import { toMessage } from './shapes.js';
 import { createTextStore } from './storeTexts.js';
@@ -7,7 +7,7 @@ import { createTextBatches } from './textBatches.js';
 
 const MAX_TRIES = 3;
 
-/** `sendText(claims, { meetupId, text, clientId })` stores, announces and returns a message. */
+/** `sendText(claims, { meetupId, text, clientId, replyToId? })` stores, announces and returns a message. */
 export function createTextSender(services) {
   const { db, clock, authorize, realtime } = services;
   const store = createTextBatches(createTextStore(services));
@@ -28,11 +28,12 @@ export function createTextSender(services) {
     }
     requireAccess('active', viewer, clock.now());
     requireWritable(seat, clock.now());
+    await requireQuotable(db, send);
     return null;
   }
 
-  return async (claims, { meetupId, text, clientId }) => {
-    const send = { meetupId, senderId: claims.sub, sessionId: claims.sid, clientId, text };
+  return async (claims, written) => {
+    const send = { senderId: claims.sub, sessionId: claims.sid, ...written };
     for (let tries = 0; tries < MAX_TRIES; tries++) {
       const stored = await store(send);
       if (stored) {

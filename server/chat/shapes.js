@@ -1,39 +1,63 @@
 import * as z from 'zod';
-import { ARRIVALS } from '../../rules/chat.js';
+import { ARRIVALS, BLANK_MESSAGE, isWithheld, MESSAGE_KINDS } from '../../rules/chat.js';
 import { CATEGORIES } from '../../rules/limits.js';
 import { MEETUP_STATUSES } from '../../rules/meetupStatus.js';
 import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema } from '../accounts/publicProfile.js';
-import { timestamp } from '../http/schemas.js';
+import { idParams, timestamp } from '../http/schemas.js';
+
+export const messageParams = idParams.extend({ messageId: id });
 
 export const messageSchema = z.object({
   id,
   meetupId: id,
-  seq: z.int(),
-  changeSeq: z.int(),
-  kind: z.enum(['text', 'system', 'proposal']),
-  senderId: id.nullable(),
+  seq: z.int().describe("The room's sequence number at its creation"),
+  changeSeq: z.int().describe('The number of its last change'),
+  kind: z.enum(MESSAGE_KINDS),
+  senderId: id.nullable().describe('Null on most system lines, and for a deleted account'),
   clientId: z.string().nullable(),
   text: z.string(),
-  data: z.record(z.string(), z.unknown()).nullable(),
-  hidden: z.boolean(),
+  data: z
+    .record(z.string(), z.unknown())
+    .nullable()
+    .describe(
+      'A photo: width, height, erased?. A proposal: plan, votes by user, state. ' +
+        'A system line: event, and its userId, startAt or placeName'
+    ),
+  replyToId: id.nullable(),
+  reactions: z.record(z.string(), z.string()).describe('An emoji by user'),
+  hidden: z.boolean().describe('By a moderator. It has no text, data, quote or reactions'),
+  takenBack: z.boolean().describe('By its author. It has no text, data, quote or reactions'),
   sentAt: instant,
 });
 
-/** The only way out for a stored message. A hidden one keeps its content for an undo, not for this. */
-export const toMessage = (row) => ({
-  id: row.id,
-  meetupId: row.meetupId,
-  seq: row.seq,
-  changeSeq: row.changeSeq,
-  kind: row.kind,
-  senderId: row.senderId,
-  clientId: row.clientId,
-  text: row.hidden ? '' : row.text,
-  data: row.hidden ? null : row.data,
-  hidden: row.hidden,
-  sentAt: new Date(row.sentAt).toISOString(),
-});
+const FIELDS = Object.keys(messageSchema.shape);
+const CONTENT_FIELDS = ['text', 'data', 'replyToId', 'reactions'];
+
+/** The only way out for a stored message. A withheld one keeps its content for moderators, not for this. */
+export function toMessage(row) {
+  const message = {};
+  for (const field of FIELDS) message[field] = row[field] ?? BLANK_MESSAGE[field];
+  message.hidden ||= Boolean(row.hiddenWithMeetup);
+  message.takenBack = Boolean(row.takenBackAt);
+  message.sentAt = new Date(row.sentAt).toISOString();
+  if (isWithheld(message)) {
+    for (const field of CONTENT_FIELDS) message[field] = BLANK_MESSAGE[field];
+  }
+  return message;
+}
+
+const COLUMNS = [...FIELDS, 'hiddenWithMeetup', 'takenBackAt'].map((field) => [
+  field,
+  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+]);
+
+/** `toMessage` for a row that came inside JSON, whose keys are still the columns' names. */
+export function jsonToMessage(json) {
+  const row = {};
+  for (const [field, column] of COLUMNS) row[field] = json[column];
+  return toMessage(row);
+}
 
 export const chatSchema = z.object({
   meetupId: id,
@@ -57,13 +81,14 @@ export const chatSchema = z.object({
   members: z.array(
     z.object({ id, joinedSeq: z.int(), readSeq: z.int(), arrival: z.enum(ARRIVALS).nullable() })
   ),
-  people: z.record(z.string(), personSchema),
-  proposals: z.array(messageSchema),
+  people: z.record(z.string(), personSchema).describe('Also those who left since I joined'),
+  proposals: z.array(messageSchema).describe('The newest open ones, also from before I joined'),
   lastMessage: messageSchema.nullable(),
   unreadCount: z.int(),
   headSeq: z.int(),
   joinedSeq: z.int(),
   readSeq: z.int(),
   muted: z.boolean(),
-  liveUntil: timestamp,
+  liveUntil: timestamp.describe('When the meetup ends, or when it was cancelled or hidden'),
+  stamp: z.int().describe('Changes with the plan, the people, their statuses and my blocks'),
 });

@@ -8,9 +8,9 @@ import { toMessage } from './shapes.js';
  * the `lockedRoomIds` that it passed over, and to `results`: for each send `{ message, recipients }`,
  * or null where it stored nothing.
  */
-export function createTextStore({ db, clock, functions }) {
+export function createTextStore({ urgentDb, clock, functions }) {
   const statement = `select ${functions.store_texts}($1::text::json, $2, $3, $4) as outcome`;
-  const plainDb = db.withoutPlugins();
+  const plainDb = urgentDb.withoutPlugins();
 
   return async (sends) => {
     const now = clock.now();
@@ -27,7 +27,7 @@ export function createTextStore({ db, clock, functions }) {
     const { stored, locked } = reply.rows[0].outcome;
     const results = sends.map(() => null);
     for (const [position, seq, recipients] of stored) {
-      const rest = { seq, changeSeq: seq, kind: 'text', data: null, hidden: false, sentAt };
+      const rest = { seq, changeSeq: seq, sentAt };
       results[position] = { message: toMessage(Object.assign(rows[position], rest)), recipients };
     }
     return { results, lockedRoomIds: locked };

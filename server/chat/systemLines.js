@@ -1,24 +1,44 @@
+import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
 import { appendMessage } from './messages.js';
 import { updateSeat } from './membership.js';
+import { closeProposalsAbout, closeProposalsOf } from './proposalEndings.js';
 
-const movesPlan = ({ event, to }) => event === 'plan_changed' && (to.startAt || to.placeName);
+/** A line stores only an id, so members get the newcomer's name just before it. */
+async function introduce(work, meetupId, userId) {
+  const { memberIds, ...user } = await work.db
+    .selectFrom(['users', 'meetups'])
+    .select([...PERSON_COLUMNS, 'memberIds'])
+    .where('users.id', '=', userId)
+    .where('meetups.id', '=', meetupId)
+    .executeTakeFirstOrThrow();
+  const person = toPerson(user);
+  work.afterCommit(() => work.realtime.emitTo(memberIds, 'room:person', { meetupId, person }));
+}
 
-// "Arrived" was said of the old plan.
-const clearArrivals = (db, meetupId) =>
-  db
+/** "Arrived" was said of the old plan, and so were the proposals to change it. */
+async function followPlanChange(work, meetupId, to) {
+  const movedFields = ['startAt', 'placeName'].filter((field) => to[field]);
+  if (movedFields.length === 0) return;
+  for (const field of movedFields) await closeProposalsAbout(work, meetupId, field);
+  await work.db
     .updateTable('participations')
     .set({ arrival: null })
     .where('meetupId', '=', meetupId)
     .where('arrival', 'is not', null)
     .execute();
+}
 
 /**
  * Adds a line such as `{ event: 'joined', userId }` to a meetup's chat, and returns the message.
  * The phone words it. `written` is `{ senderId, text }` for a line that carries someone's words.
  */
 export async function postSystemLine(work, meetupId, data, written = {}) {
+  if (data.event === 'joined') await introduce(work, meetupId, data.userId);
   const line = await appendMessage(work, 'system', { meetupId, kind: 'system', data, ...written });
-  if (movesPlan(data)) await clearArrivals(work.db, meetupId);
-  if (data.event === 'left') await updateSeat(work.db, meetupId, data.userId, { arrival: null });
+  if (data.event === 'plan_changed') await followPlanChange(work, meetupId, data.to);
+  if (data.event === 'left') {
+    await updateSeat(work.db, meetupId, data.userId, { arrival: null });
+    await closeProposalsOf(work, meetupId, data.userId);
+  }
   return line;
 }

@@ -2,6 +2,7 @@ import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
 import { announceAccountChange } from '../accounts/users.js';
 import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
+import { setPlanWordsHidden } from '../chat/withholding.js';
 import { updateMeetup } from './changes.js';
 import { cancelLockedMeetup } from './closing.js';
 import { readMeetupIds } from './eligibility.js';
@@ -40,6 +41,7 @@ async function showAgain(work, hidden) {
 export async function setMeetupHidden(work, meetupId, hidden, reason) {
   const meetup = await lockMeetup(work, meetupId);
   if (hidden === Boolean(meetup.hiddenAt)) return;
+  await setPlanWordsHidden(work, meetupId, hidden);
   if (hidden) {
     await updateMeetup(work, meetup, { hiddenAt: new Date(work.now) });
     await tellOfHiding(work, meetup, reason);

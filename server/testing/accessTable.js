@@ -45,6 +45,7 @@ export function accessTable(scene) {
   const request = { params: { userId: pendingId } };
   const bystander = { params: { id: bystanderId, userId: bystanderId } };
   const proposal = { params: { messageId: proposalId } };
+  const photo = { params: { messageId: scene.photoMessageId } };
   const report = { params: { id: reportId } };
   const startAt = meetupInput(now).startAt;
 
@@ -52,6 +53,7 @@ export function accessTable(scene) {
     'socket join_room': [seated, { body: room }],
     'socket message:send': [active(seated), { body: { ...room, text: scene.text, clientId: 'a' } }],
     'socket room:read': [seated, { body: { ...room, seq: 1 } }],
+    'socket rooms:check': [accounts, { body: {} }],
     'socket typing': [active(seated), { body: room }],
     'socket watch_areas': [accounts, { body: { areas: [MANGWON.code] } }],
     'socket watch_meetup': [unblocked, { body: room }],
@@ -116,6 +118,25 @@ export function accessTable(scene) {
     'PATCH /api/chats/:id': [seated, { body: { muted: true } }],
     'PUT /api/chats/:id/arrival': [active(seated), { body: { arrival: null } }],
     'GET /api/meetups/:id/messages': [seated],
+    'GET /api/meetups/:id/quotes': [seated, { query: `ids=${proposalId}` }],
+    'POST /api/meetups/:id/photos': [active(seated), { query: 'clientId=c', body: scene.picture }],
+    'GET /api/meetups/:id/messages/:messageId/photo': [seated, photo],
+    'PUT /api/meetups/:id/messages/:messageId/reaction': [
+      active(seated),
+      { ...photo, body: { emoji: '👍' } },
+    ],
+    'DELETE /api/meetups/:id/messages/:messageId': [
+      active({ ...seated, host: 'not_own_message' }),
+      photo,
+    ],
+    'POST /api/meetups/:id/proposals/:messageId/decline': [
+      active({ ...seated, member: 'host_only' }),
+      proposal,
+    ],
+    'POST /api/meetups/:id/proposals/:messageId/withdraw': [
+      active({ ...seated, host: 'not_own_message' }),
+      proposal,
+    ],
     'POST /api/meetups/:id/proposals': [active(seated), { body: { startAt, clientId: 'b' } }],
     'PUT /api/meetups/:id/proposals/:messageId/vote': [
       active(seated),

@@ -7,13 +7,14 @@ import { io } from 'socket.io-client';
  */
 export function createCaller(url, token) {
   async function request(method, path, body) {
+    const isBytes = body instanceof Uint8Array;
     const response = await fetch(url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && { 'content-type': isBytes ? 'image/jpeg' : 'application/json' }),
       },
-      body: JSON.stringify(body),
+      body: isBytes ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };

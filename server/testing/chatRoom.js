@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+
+export const samplePicture = (width = 64, height = 48) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
 
 /** Connects `person` and adds what a member does in `meetup`'s chat. Sends resolve to the ack. */
 export async function inChat(person, meetup) {
@@ -10,6 +16,15 @@ export async function inChat(person, meetup) {
     socket,
     ask,
     say: (text, clientId = randomUUID()) => ask('message:send', { text, clientId }),
+    reply: (replyToId, text) => ask('message:send', { text, replyToId, clientId: randomUUID() }),
+    sendPhoto: async (picture, clientId = randomUUID()) =>
+      (
+        await person.request(
+          'POST',
+          `/api/meetups/${meetupId}/photos?clientId=${clientId}`,
+          picture
+        )
+      ).body,
     chat: () => person.get(`/api/chats/${meetupId}`),
     history: (query = '') => person.get(`/api/meetups/${meetupId}/messages?${query}`),
   };

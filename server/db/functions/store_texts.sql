@@ -22,7 +22,7 @@ begin
       room.head_seq + row_number() over (partition by send."meetupId" order by send.position) as seq
     from json_to_recordset(batch) as send(
       position integer, id uuid, "meetupId" uuid, "senderId" uuid, "sessionId" text,
-      "clientId" text, text text)
+      "clientId" text, text text, "replyToId" uuid)
     cross join lateral (
       select member_ids, head_seq from meetups
       where id = send."meetupId" and send."senderId" = any(member_ids)
@@ -34,12 +34,16 @@ begin
         from users where id = send."senderId")
       and (select 1 from messages
         where sender_id = send."senderId" and client_id = send."clientId") is null
+      and (send."replyToId" is null
+        or (select meetup_id from messages where id = send."replyToId") = send."meetupId")
   ), advanced as (
     update meetups set head_seq = (select max(seq) from accepted where "meetupId" = meetups.id)
     where id = any(array(select "meetupId" from accepted))
   ), stored as (
-    insert into messages (id, meetup_id, seq, change_seq, sender_id, client_id, kind, text, sent_at)
-    select id, "meetupId", seq, seq, "senderId", "clientId", 'text', text, sent from accepted
+    insert into messages
+      (id, meetup_id, seq, change_seq, sender_id, client_id, kind, text, reply_to_id, sent_at)
+    select id, "meetupId", seq, seq, "senderId", "clientId", 'text', text, "replyToId", sent
+    from accepted
   )
   select coalesce(json_agg(json_build_array(position, seq, member_ids) order by position), '[]')
   into outcomes from accepted;

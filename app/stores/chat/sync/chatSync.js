@@ -88,7 +88,8 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     histories.follow(meetupId);
     if (seq !== changeSeq || !(seq > chat?.headSeq)) return;
     typing.stop(meetupId, message.senderId);
-    if (chat.muted || !countsAsUnread(message, userId, isBlocked)) return;
+    if (chat.muted || message.kind === 'system' || !countsAsUnread(message, userId, isBlocked))
+      return;
     const isOpen = openRooms.has(meetupId);
     incomingListeners.forEach((listener) => listener({ message, chat, isOpen }));
   }

@@ -135,7 +135,7 @@ export function createChats(context, { onFetched, onGone }) {
       const { meetupId, seq, changeSeq } = message;
       const chat = chats.get(meetupId);
       if (changeSeq <= chat?.headSeq) return;
-      const isUnread = countsAsUnread(message, userId, isBlocked);
+      const isUnread = countsAsUnread(message, userId, isBlocked, chat?.meetup.hostId);
       if (chat) chats.set(meetupId, withMessage(chat, message, isUnread));
       // Only the server knows what a gap or a hide did to the count.
       if (changeSeq !== chat?.headSeq + 1 || changeSeq !== seq) refreshOne(meetupId);

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
+import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { lockRows } from '../db/transactions.js';
+import { changeMessages } from './messages.js';
+
+const ERASURE_BATCH = 200;
+
+const hasNoOpenReport = (column) => sql`not exists (
+  select from reports where target_id = ${sql.ref(column)} and reports.status = 'open')`;
+
+/** The messages stay, and say that their photo is gone. */
+async function erasePhotos(work, photos) {
+  if (photos.length === 0) return;
+  const ids = photos.map(({ messageId }) => messageId);
+  const meetupIds = [...new Set(photos.map(({ meetupId }) => meetupId))];
+  await lockRows(work.db, 'meetups', meetupIds);
+  await work.db
+    .deleteFrom('messagePhotos')
+    .where(sql`message_id = any(${ids})`)
+    .execute();
+  await changeMessages(work, meetupIds, sql`id = any(${ids})`, {
+    data: sql`data || '{"erased": true}'`,
+  });
+}
+
+const photosIn = (db) => db.selectFrom('messagePhotos').select(['messageId', 'meetupId']);
+
+/** For the purge of deleted accounts, which waits for no report. */
+export const erasePhotosOf = async (work, authorIds) =>
+  erasePhotos(work, await photosIn(work.db).where('authorId', 'in', authorIds).execute());
+
+/** Erases some of the photos of chats that closed long enough ago, and returns how many. */
+export async function erasePhotosOfClosedChats(work) {
+  const closedBy = work.now - REPORTABLE_FOR_MS;
+  const due = await photosIn(work.db)
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .where(
+      sql`(end_at <= ${new Date(closedBy - CHAT_OPEN_AFTER_END_MS)}
+        or least(cancelled_at, hidden_at) <= ${new Date(closedBy)})`
+    )
+    .where(hasNoOpenReport('messageId'))
+    .limit(ERASURE_BATCH)
+    .execute();
+  await erasePhotos(work, due);
+  return due.length;
+}
+
+/**
+ * Erases the content of some messages that were taken back long enough ago, from decided reports
+ * too, and returns how many. Members see no change, so it takes no sequence number.
+ */
+export async function eraseTakenBack({ db, now }) {
+  const { rows } = await sql`
+    with erased as (
+      update messages set text = '', data = null where id = any(array(
+        select id from messages
+        where taken_back_at <= ${new Date(now - REPORTABLE_FOR_MS)}
+          and (text <> '' or data is not null) and ${hasNoOpenReport('messages.id')}
+        limit ${ERASURE_BATCH} for no key update skip locked))
+      returning id
+    ), photos as (
+      delete from message_photos where message_id in (select id from erased)
+    ), snapshots as (
+      update reports set snapshot = snapshot || '{"text": ""}'
+      where target_id in (select id from erased)
+    )
+    select id from erased`.execute(db);
+  return rows.length;
+}

@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { MAX_QUOTES_AT_ONCE, REACTIONS } from '../../rules/chat.js';
+import { id } from '../../rules/schemas/fields.js';
+import { idParams, listOf } from '../http/schemas.js';
+import { readQuoted } from './messages.js';
+import { react } from './reactions.js';
+import { messageParams, messageSchema } from './shapes.js';
+import { takeBack } from './withholding.js';
+
+const CHANGE_LIMIT = { count: 120, perSeconds: 60 };
+
+const config = { access: 'active' };
+const oneMessage = { params: messageParams, response: { 200: messageSchema } };
+
+const idList = z
+  .string()
+  .max(MAX_QUOTES_AT_ONCE * 37)
+  .transform((ids) => ids.split(','))
+  .pipe(z.array(id));
+
+export default async function messageRoutes(api) {
+  const { db, inTransaction, defineLimit } = api.services;
+  const spendChange = defineLimit('message change', CHANGE_LIMIT);
+
+  api.get('/api/meetups/:id/quotes', {
+    schema: {
+      summary: 'Read the messages that replies quote. Those that I may not read are left out',
+      params: idParams,
+      querystring: z.object({
+        ids: idList.describe(`At most ${MAX_QUOTES_AT_ONCE} message ids, between commas`),
+      }),
+      response: { 200: listOf(messageSchema).extend({ headSeq: z.int() }) },
+    },
+    handler: ({ viewer, params, query }) => readQuoted(db, params.id, viewer.id, query.ids),
+  });
+
+  api.put('/api/meetups/:id/messages/:messageId/reaction', {
+    config,
+    schema: {
+      summary: 'Set or remove my reaction to a message',
+      body: z.object({ emoji: z.enum(REACTIONS).nullable() }),
+      ...oneMessage,
+    },
+    async handler({ viewer, params, body }) {
+      await spendChange(viewer.id);
+      return inTransaction((work) => react(work, params, viewer.id, body.emoji));
+    },
+  });
+
+  api.delete('/api/meetups/:id/messages/:messageId', {
+    config,
+    schema: { summary: 'Take back my message, while the room is open', ...oneMessage },
+    async handler({ viewer, params }) {
+      await spendChange(viewer.id);
+      return inTransaction((work) => takeBack(work, params, viewer.id));
+    },
+  });
+}

@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import { PHOTO_LIMITS } from '../../rules/chat.js';
+import { lockActiveUser } from '../meetups/locks.js';
+import { findSeat, lockSeat, requireWritable } from './membership.js';
+import {
+  appendMessage,
+  findEarlierTry,
+  findMessage,
+  mayRead,
+  requireQuotable,
+} from './messages.js';
+import { refuseChat } from './refusals.js';
+import { toMessage } from './shapes.js';
+
+/** Resolves to the message of an earlier try, or to nothing if this one may be stored. */
+export async function checkPhoto({ db, now }, seat, send) {
+  const earlier = await findEarlierTry(db, send, 'photo');
+  if (earlier) return toMessage(earlier);
+  requireWritable(seat, now);
+  await requireQuotable(db, send);
+  const { count } = await db
+    .selectFrom('messagePhotos')
+    .select(sql`count(*)::integer`.as('count'))
+    .where('authorId', '=', send.senderId)
+    .where('meetupId', '=', send.meetupId)
+    .executeTakeFirstOrThrow();
+  if (count >= PHOTO_LIMITS.perMember) throw refuseChat('too_many_photos');
+  return undefined;
+}
+
+/** `send` is `{ meetupId, senderId, clientId, replyToId? }`. */
+export async function storePhoto(work, send, { jpeg, width, height }) {
+  const { meetupId, senderId } = send;
+  await lockActiveUser(work, senderId);
+  const earlier = await checkPhoto(work, await lockSeat(work, meetupId, senderId), send);
+  if (earlier) return earlier;
+  const message = await appendMessage(work, 'message:new', {
+    ...send,
+    kind: 'photo',
+    data: { width, height },
+  });
+  await work.db
+    .insertInto('messagePhotos')
+    .values({ messageId: message.id, meetupId, authorId: senderId, jpeg })
+    .execute();
+  return message;
+}
+
+const isReported = (db, messageId) =>
+  db.selectFrom('reports').select('id').where('targetId', '=', messageId).executeTakeFirst();
+
+/** Those who may read a photo's message may see it, and so may moderators once it is reported. */
+export async function requirePhotoAccess(db, { id, messageId }, { userId, isModerator }) {
+  const [seat, row] = await Promise.all([findSeat(db, id, userId), findMessage(db, messageId)]);
+  const isKept = row?.meetupId === id && row.kind === 'photo' && row.data && !row.data.erased;
+  if (isKept && isModerator && (await isReported(db, messageId))) return;
+  if (!seat) throw refuseChat('not_member');
+  if (!isKept || !mayRead(seat, row) || !toMessage(row).data) throw refuseChat('message_not_found');
+}
+
+export async function readMessagePhoto(db, messageId) {
+  const photo = await db
+    .selectFrom('messagePhotos')
+    .select('jpeg')
+    .where('messageId', '=', messageId)
+    .executeTakeFirst();
+  if (!photo) throw refuseChat('message_not_found');
+  return Buffer.from(photo.jpeg);
+}

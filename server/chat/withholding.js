@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { canTakeBack } from '../../rules/chat.js';
+import { lockSeat, requireWritable } from './membership.js';
+import { changeMessage, changeMessages, requireMessage } from './messages.js';
+import { refuseChat } from './refusals.js';
+import { toMessage } from './shapes.js';
+
+// A withheld message keeps its content in the database, for a report or a moderator's undo.
+
+/** The note on the meetup's row is a copy of its line in the chat, and shows what that shows. */
+export async function changeWithNote(work, meetup, row, values) {
+  const message = await changeMessage(work, row, values);
+  if (meetup.noteMessageId === row.id) {
+    const { hidden, takenBackAt } = { ...row, ...values };
+    const note = hidden || takenBackAt ? '' : row.text;
+    await work.db.updateTable('meetups').set({ note }).where('id', '=', meetup.id).execute();
+    work.afterCommit(() =>
+      work.realtime.emitTo(meetup.memberIds, 'meetup:touched', { meetupId: meetup.id })
+    );
+  }
+  return message;
+}
+
+export async function takeBack(work, { id, messageId }, userId) {
+  const seat = await lockSeat(work, id, userId);
+  const row = await requireMessage(work.db, seat, messageId);
+  if (row.senderId === userId && row.takenBackAt) return toMessage(row);
+  requireWritable(seat, work.now);
+  // A hidden one too, or undoing the hide would bring it back.
+  if (!canTakeBack({ ...row, hidden: false }, userId)) throw refuseChat('not_own_message');
+  return changeWithNote(work, seat, row, { takenBackAt: new Date(work.now), reactions: null });
+}
+
+/** Notes, places and the reason for cancelling are the meetup's own words, so they are hidden and shown again with it. */
+export const setPlanWordsHidden = (work, meetupId, hiddenWithMeetup) =>
+  changeMessages(
+    work,
+    [meetupId],
+    sql`kind = 'proposal' or (kind = 'system' and (text <> '' or data->>'event' = 'place_changed'))`,
+    { hiddenWithMeetup }
+  );
