@@ -5,6 +5,8 @@ import { holdNodeLock } from './runtime/nodeLock.js';
 import { createServices } from './runtime/services.js';
 
 const DRAIN_MS = 10_000;
+// After a restart every phone dials at once, and one that finds no room waits a second or more.
+const BACKLOG = 4096;
 
 /** Serves the API and the socket on one port, and returns the function that drains them. */
 function joinServers(http, { realtime: { io }, jobs }) {
@@ -46,7 +48,7 @@ export async function startServer({ settings, db, log, clock = Date }) {
     if (serving) closers.push(await holdNodeLock(services));
     const http = await createHttpServer(services);
     closers.push(joinServers(http, services));
-    await http.listen({ port: settings.port, host: settings.host });
+    await http.listen({ port: settings.port, host: settings.host, backlog: BACKLOG });
     services.jobs.start();
     return { url: http.listeningOrigin, http, services, close };
   } catch (error) {

@@ -14,6 +14,7 @@ import { parseBodies } from './bodies.js';
 import { sendError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { secureApi } from './securityHeaders.js';
+import { shedLoad } from './shedding.js';
 import { webApp } from './webApp.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
@@ -60,7 +61,9 @@ export async function createHttpServer(services) {
   if (settings.metricsPort) await serveMetrics(http, services);
 
   // Expo's development server is another origin.
-  if (settings.demo) await http.register(cors, { methods: '*', exposedHeaders: ['date'] });
+  if (settings.demo)
+    await http.register(cors, { methods: '*', exposedHeaders: ['date', 'retry-after'] });
+  shedLoad(http);
   await http.register(swagger, { openapi: REFERENCE, transform: jsonSchemaTransform });
   await http.register(features);
   await http.register(webApp);

@@ -1,7 +1,10 @@
 import { requireUnexpired } from '../auth/access.js';
+import { whenAdmitted } from '../runtime/admission.js';
 import { asRefusal, invalidInput, Refusal } from '../runtime/Refusal.js';
 
 const DEFAULT_LIMIT = { count: 600, perSeconds: 60 };
+// It has a queue and connections of its own, and goes ahead of all other work.
+const NEVER_QUEUED = 'message:send';
 
 /**
  * `on(event, { schema, access, limit }, handler)` gives a socket event what a route has: a schema,
@@ -9,21 +12,26 @@ const DEFAULT_LIMIT = { count: 600, perSeconds: 60 };
  * `(payload, { socket, userId, viewer })`, and what it returns is the acknowledgement.
  * With `access: 'inHandler'`, the handler's own SQL must check the account.
  */
-export function createEventRouter({ authorize, defineLimit, clock, log }) {
+export function createEventRouter({ authorize, admit, defineLimit, clock, log }) {
   const events = new Map();
   let observer;
 
-  async function answer(socket, event, payload) {
-    const route = events.get(event);
-    if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
+  async function handle(socket, route, payload) {
     const { claims } = socket.data;
-    await route.spend(claims.sub);
     let viewer;
     if (route.access === 'inHandler') requireUnexpired(claims, clock.now());
     else viewer = await authorize(claims, route.access);
     const { data, error } = route.schema.safeParse(payload);
     if (error) throw invalidInput(error.issues);
     return route.handler(data, { socket, userId: claims.sub, viewer });
+  }
+
+  async function answer(socket, event, payload) {
+    const route = events.get(event);
+    if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
+    await route.spend(socket.data.claims.sub);
+    const task = () => handle(socket, route, payload);
+    return event === NEVER_QUEUED ? task() : whenAdmitted(admit, 'chat', task);
   }
 
   return {

@@ -1,4 +1,5 @@
 import { Server } from 'socket.io';
+import { whenAdmitted } from '../runtime/admission.js';
 import { asRefusal } from '../runtime/Refusal.js';
 import { shareThroughRedis } from './acrossNodes.js';
 import { createBus } from './bus.js';
@@ -15,7 +16,7 @@ export const userRoom = (userId) => `user:${userId}`;
  * the transaction that made it, so there is no room membership that could go stale.
  */
 export function createRealtime(services, subscriber) {
-  const { settings, tokens, authorize, defineLimit, redis, log } = services;
+  const { settings, tokens, authorize, admit, defineLimit, redis, log } = services;
   const io = new Server({ serveClient: false, cors: settings.demo ? { origin: true } : undefined });
   const bus = createBus(io, Boolean(redis));
   const router = createEventRouter(services);
@@ -26,11 +27,11 @@ export function createRealtime(services, subscriber) {
     try {
       socket.data.claims = tokens.read(socket.handshake.auth.token);
       await spendConnection(socket.data.claims.sub);
-      await authorize(socket.data.claims, 'member');
+      await whenAdmitted(admit, 'chat', () => authorize(socket.data.claims, 'member'));
       next();
     } catch (error) {
-      const { code, message } = asRefusal(error, log);
-      next(Object.assign(new Error(message), { data: { code, message } }));
+      const { error: data } = asRefusal(error, log).toJSON();
+      next(Object.assign(new Error(data.message), { data }));
     }
   });
 

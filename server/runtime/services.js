@@ -7,6 +7,7 @@ import { installFunctions } from '../db/functions.js';
 import { sharing } from '../db/servingPools.js';
 import { createTransactionRunner } from '../db/transactions.js';
 import { createRealtime } from '../realtime/realtime.js';
+import { createAdmission } from './admission.js';
 import { createJobs } from './jobs.js';
 import { createLimitDefiner } from './rateLimits.js';
 import { connectRedis } from './redis.js';
@@ -22,6 +23,7 @@ export async function createServices({ settings, db, pools = sharing(db), clock,
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
   const services = { settings, ...pools, clock, log, secret, functions, redis };
+  services.admit = createAdmission(pools);
   services.jobs = createJobs(services);
   services.tokens = createTokens(services);
   services.authorize = createAuthorizer(services);

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { eventually } from '../testing/caller.js';
+import { openChatRoom } from '../testing/chatRoom.js';
+import { startTestServer } from '../testing/startTestServer.js';
+import { createAdmission, MAX_RUNNING, SHORT_QUEUE } from './admission.js';
+
+/** Admission on a stopped clock, with work that ends only when the test says so. */
+function setUp(t, isDatabaseBehind = () => true) {
+  let onTick;
+  t.mock.method(globalThis, 'setInterval', (callback) => ((onTick = callback), { unref: () => 1 }));
+  t.mock.method(globalThis, 'clearInterval', () => (onTick = undefined));
+  const admit = createAdmission({ isDatabaseBehind });
+  const [started, refused, endings] = [[], [], []];
+  return {
+    started,
+    refused,
+    offer(count, lane = 'other') {
+      for (let at = 0; at < count; at++) {
+        const start = (done) => (started.push(lane), endings.push(done));
+        admit(lane, start, (refusal) => refused.push({ lane, ...refusal }));
+      }
+    },
+    tick: (count) => Array.from({ length: count }, () => onTick?.()),
+    async finish(count) {
+      for (let left = count; left > 0 && endings.length > 0; await nextTurn()) {
+        const some = endings.splice(0, left);
+        some.forEach((done) => done());
+        left -= some.length;
+      }
+    },
+  };
+}
+
+test('a burst that is worked off in time is served whole, chat first', async (t) => {
+  const { offer, tick, finish, started, refused } = setUp(t);
+  offer(3000);
+  offer(10, 'chat');
+  for (let ticks = 0; ticks < 9; ticks++) (tick(1), await finish(400));
+  assert.deepEqual([started.length, refused.length], [3010, 0]);
+  assert.equal(started.indexOf('chat'), MAX_RUNNING);
+});
+
+test('a short queue is not shed on a slow machine, but nothing waits for good', (t) => {
+  const { offer, tick, refused } = setUp(t);
+  offer(MAX_RUNNING + SHORT_QUEUE);
+  tick(70);
+  assert.equal(refused.length, 0);
+  tick(10);
+  assert.equal(refused.length, SHORT_QUEUE);
+});
+
+test('past its capacity a node refuses at once, keeps working, and recovers', async (t) => {
+  const { offer, tick, finish, started, refused } = setUp(t);
+  for (let ticks = 0; ticks < 30; ticks++) {
+    offer(300);
+    offer(10, 'chat');
+    await finish(100);
+    tick(1);
+  }
+  assert.equal(started.length, 3000 + MAX_RUNNING);
+  assert.ok(refused.every(({ lane, status }) => lane === 'other' && status === 503));
+  const refusedCount = refused.length;
+  offer(300);
+  assert.ok(refused.length > refusedCount, 'no refusal came without waiting');
+
+  await finish(Infinity);
+  tick(1);
+  refused.length = 0;
+  offer(3000);
+  assert.equal(refused.length, 0);
+});
+
+test('work that waits for something other than the database gives up its place', (t) => {
+  const { offer, tick, started } = setUp(t, () => false);
+  offer(MAX_RUNNING + 1);
+  tick(3);
+  assert.equal(started.length, MAX_RUNNING + 1);
+});
+
+test('an overloaded server answers 503 with Retry-After, and still chats', async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.close());
+  const { host, path } = await openChatRoom(server, 0);
+  // Endless work that waits in the ordinary lane, and is always replaced when it is let in.
+  let isFlooding = true;
+  let isShedding = false;
+  const flood = () =>
+    server.services.admit(
+      'other',
+      () => isFlooding && setImmediate(flood),
+      () => (isShedding = true)
+    );
+  for (let count = 0; count < 2000; count++) flood();
+  await eventually(() => isShedding, 'shedding');
+
+  const headers = { authorization: `Bearer ${host.token}` };
+  const reply = await fetch(server.url + path, { headers });
+  assert.deepEqual([reply.status, reply.headers.get('retry-after')], [503, '2']);
+  assert.ok((await host.say('그래도 가요')).id);
+  assert.equal((await host.history()).items.at(-1).text, '그래도 가요');
+  await host.connect();
+  await host.get('/api/health');
+
+  isFlooding = false;
+  await eventually(async () => (await host.request('GET', path)).status === 200, 'recovery');
+});
