@@ -5,6 +5,7 @@ import { alerts, button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import {
   chooseFromMenu,
+  detailPath,
   FORM,
   pickPlace,
   PLACES,
@@ -91,4 +92,34 @@ test('a pin starts at the centre, and needs a name and a public place', async ({
   const [moved] = await storedMeetups(server);
   expect(moved.placeName).toBe('시장 입구');
   expect(moved.placeLng).toBeGreaterThan(MANGWON.centerLng + 0.005);
+});
+
+test('an edit renames plainly, and its pin opens on the present venue', async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.person();
+  const meetup = await host.host({
+    placeAddress: PLACES.cafe.address,
+    placeLat: PLACES.cafe.lat,
+    placeLng: PLACES.cafe.lng,
+  });
+  const page = await openApp({ as: host, path: detailPath(meetup) });
+  await chooseFromMenu(page, 'Edit');
+  await button(page, 'Add an exit or floor to the name').click();
+  await expect(field(page, 'Rename this place')).toHaveValue(meetup.placeName);
+  await expect(shown(page, /The address and pin stay/)).toBeVisible();
+
+  await button(page, 'Change').click();
+  await expect(button(page.getByRole('dialog'), new RegExp(meetup.placeName))).toBeVisible();
+  await field(page, 'Search places').fill('붙여 넣은 글 '.repeat(60));
+  await button(page, 'Use a map pin').click();
+  await field(page, 'Place name').fill('2층 창가');
+  await page.getByRole('checkbox', { name: 'public place' }).click();
+  await button(page, 'Use this place').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Changes saved')).toBeVisible();
+  expect(await storedMeetups(server)).toMatchObject([
+    { placeName: '2층 창가', placeAddress: meetup.placeAddress, placeLat: meetup.placeLat },
+  ]);
 });

@@ -16,7 +16,7 @@ const FIXES = [
   { lat: 37.552873, lng: 126.900137 },
   { lat: 37.554691, lng: 126.905329 },
 ];
-const ABOUT_A_PLACE = /meetups|boundaries|neighborhoods|streets|watch_areas/;
+const ABOUT_A_PLACE = /meetups|boundaries|neighborhoods|streets|landmarks|watch_areas/;
 const PAGES = 5;
 const QUIET_MS = 1000;
 
@@ -147,6 +147,10 @@ test('two fixes in one dong and tile cause the same requests, and are found nowh
     new Set(first.asked.map((line) => line.split(' ')[1]).filter((url) => url.includes(part)));
   expect(distinct(`area=${MANGWON.code}`).size).toBe(PAGES);
   expect(distinct('/streets/').size).toBeGreaterThan(0);
+  const { sent } = first.traffic;
+  expect(sent.filter((line) => line.includes(`"referer":"${server.url}/"`))).toEqual(
+    sent.filter((line) => line.includes('/streets/'))
+  );
   expect(server.logLines.join()).not.toContain(MANGWON.code);
 
   // Nothing derived from the fix is stored either: the cached lists and tiles are the same.

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { createCaller } from '../../server/testing/caller.js';
+import { collection, feature, ring } from '../../server/testing/outlines.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { launchBeongae, runBeongae } from '../../server/testing/processes.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
@@ -45,13 +48,24 @@ test('the demo uses the sample map until a download works, and then downloads no
   }
 });
 
-test('import boundaries downloads when given no path, and fails when it cannot', async () => {
+test('import boundaries downloads when given no path, and keeps other ground unless told to replace', async (t) => {
   const DATABASE_URL = await postgres.createDatabase();
   const failed = await runBeongae(['import', 'boundaries'], { DATABASE_URL });
   assert.equal(failed.code, 1);
   assert.match(failed.output, /^Could not download/);
   const { output } = await runBeongae(['import', 'boundaries'], { DATABASE_URL, BOUNDARIES_URL });
   assert.match(output, /Imported 18 dongs/);
+
+  const folder = await mkdtemp(path.join(tmpdir(), 'beongae-boundaries-'));
+  t.after(() => rm(folder, { recursive: true }));
+  await writeFile(
+    path.join(folder, 'a.json'),
+    collection(feature('1100000001', [ring('88 98 99 88')]))
+  );
+  const run = async (...flags) =>
+    (await runBeongae(['import', 'boundaries', folder, ...flags], { DATABASE_URL })).output;
+  assert.match(await run(), /Kept 18/);
+  assert.match(await run('--replace'), /Retired 18/);
 });
 
 test('two nodes that start at once import once, and a demo then refuses their database', async (t) => {

@@ -8,23 +8,31 @@ import { roundDegrees } from './shape.js';
 const STEP_KM = 0.1;
 // No ground is more than 121 m from a sample. The rest allows for measuring on a flat map.
 const COVERED_STEPS = (PART_RADIUS_KM - 0.14) / STEP_KM;
-// A sample, or else a point 2 m beside it: one on a border may count as outside.
-const NUDGES = [0, 2e-5, -2e-5].flatMap((lat, _, all) => all.map((lng) => ({ lat, lng })));
+// How far inside its dong a centre must lie, since neighbors' outlines overlap by a few metres: 10 m
+// or, on a rock in the sea, 50 cm.
+const INSETS_DEGREES = [1e-4, 5e-6];
+
+const around = ({ lat, lng }, degrees) =>
+  [0, degrees, -degrees].flatMap((north, _, shifts) =>
+    shifts.map((east) => ({ lat: roundDegrees(lat + north), lng: roundDegrees(lng + east) }))
+  );
 
 const meanOf = (points) => ({
   lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
   lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
 });
 
-function firstInside(geometry, samples) {
-  for (const sample of samples) {
-    const inside = NUDGES.map(({ lat, lng }) => ({
-      lat: roundDegrees(sample.lat + lat),
-      lng: roundDegrees(sample.lng + lng),
-    })).find((point) => geometryContains(geometry, point));
-    if (inside) return inside;
+/** The first `isAllowed` point inside `geometry` that is one of `samples`, or just beside it. */
+function firstInside(geometry, samples, isAllowed) {
+  for (const inset of INSETS_DEGREES) {
+    const isInside = (point) =>
+      around(point, inset).every((one) => geometryContains(geometry, one));
+    for (const sample of samples) {
+      const found = around(sample, 2 * inset).find((point) => isAllowed(point) && isInside(point));
+      if (found) return found;
+    }
   }
-  return samples[0];
+  return null;
 }
 
 // Named by its position, so that a part from another edition is refused, and not taken for another.
@@ -60,9 +68,12 @@ export function partsOf(geometry, center) {
       squaredSteps(b, center) < squaredSteps(a, center) ? b : a
     );
     const patch = uncovered.filter((sample) => covers(next, sample));
-    const part = firstInside(geometry, nearestFirst(patch, meanOf(patch)));
-    parts.push(toPart(part));
-    uncovered = uncovered.filter((sample) => sample !== next && !covers(part, sample));
+    const part = firstInside(geometry, nearestFirst(patch, meanOf(patch)), (point) =>
+      covers(point, next)
+    );
+    // A patch with no inside is a hairline of the outline, on which nobody stands.
+    if (part) parts.push(toPart(part));
+    uncovered = uncovered.filter((sample) => !covers(part ?? next, sample));
   }
   return parts;
 }
