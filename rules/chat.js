@@ -29,7 +29,7 @@ const SYSTEM_EVENTS = ['created', 'joined', 'left', ...NEWS_EVENTS];
 
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '👌'];
 
-export const PHOTO_LIMITS = { sidePx: 1600, atOnce: 10, perMember: 50 };
+export const PHOTO_LIMITS = { sidePx: 1600, waiting: 10, perMember: 50 };
 
 /** Every field of a message, with its value in one that does not set it. */
 export const BLANK_MESSAGE = Object.freeze({

@@ -1,7 +1,20 @@
-import { countsAsUnread, isOpenProposal } from '../../rules/chat.js';
+import {
+  BLANK_MESSAGE,
+  countsAsUnread,
+  isOpenProposal,
+  marksOf,
+  withReaction,
+} from '../../rules/chat.js';
 import { endOf } from '../../rules/meetupStatus.js';
 import { HOUR_MS } from '../../rules/time.js';
+import { memoryPhotoFiles } from './memoryPhotoFiles.js';
 import { memoryStorage } from './memoryStorage.js';
+
+const ENDED_AS = { confirm: 'confirmed', decline: 'declined', withdraw: 'withdrawn' };
+
+/** A number that changes with `value`. */
+const hashOf = (value) =>
+  [...JSON.stringify(value)].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) | 0, 0);
 
 const personOf = (person) => ({
   nickname: 'Me',
@@ -28,15 +41,15 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     const room = rooms.get(meetupId);
     const seq = (room.headSeq += 1);
     const sentAt = new Date(now()).toISOString();
-    const blank = {
-      kind: 'text',
-      senderId: null,
-      clientId: null,
-      text: '',
-      data: null,
-      hidden: false,
+    const message = {
+      ...BLANK_MESSAGE,
+      id: newId(),
+      meetupId,
+      seq,
+      changeSeq: seq,
+      sentAt,
+      ...fields,
     };
-    const message = { id: newId(), meetupId, seq, changeSeq: seq, sentAt, ...blank, ...fields };
     room.messages.push(message);
     emit(message.kind === 'system' ? 'system' : 'message:new', message);
     return message;
@@ -55,7 +68,8 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
 
   function chatOf({ messages, ...room }) {
     const { joinedSeq, readSeq } = seatIn(room);
-    const isUnread = (one) => one.seq > readSeq && countsAsUnread(one, userId, () => false);
+    const isUnread = (one) =>
+      one.seq > readSeq && countsAsUnread(one, userId, () => false, room.meetup.hostId);
     return {
       ...room,
       joinedSeq,
@@ -63,6 +77,7 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
       proposals: messages.filter(isOpenProposal),
       lastMessage: messages.at(-1) ?? null,
       unreadCount: messages.filter(isUnread).length,
+      stamp: hashOf([room.meetup, room.people, room.muted, room.members.map((one) => one.arrival)]),
       liveUntil: new Date(endOf(room.meetup)).toISOString(),
     };
   }
@@ -85,32 +100,64 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     const { data } = room.messages.find(({ id }) => id === messageId);
     if (action === 'confirm') Object.assign(room.meetup, data.plan);
     const changed =
-      action === 'confirm' ? { state: 'confirmed' } : { votes: { ...data.votes, [userId]: vote } };
+      action in ENDED_AS
+        ? { state: ENDED_AS[action] }
+        : { votes: { ...data.votes, [userId]: vote } };
     return change(meetupId, messageId, { data: { ...data, ...changed } });
   }
 
-  function answer(path, body) {
+  function answerMessage({ meetupId, messages }, [messageId, action], body) {
+    const { reactions } = messages.find(({ id }) => id === messageId);
+    return change(
+      meetupId,
+      messageId,
+      action === 'reaction'
+        ? { reactions: withReaction(reactions, userId, body.emoji) }
+        : { takenBack: true, text: '', data: null, replyToId: null, reactions: {} }
+    );
+  }
+
+  function storeOnce(room, { replyToId = null, ...sent }) {
+    const earlier = room.messages.find(({ clientId }) => clientId === sent.clientId);
+    return earlier ?? post(room.meetupId, { senderId: userId, replyToId, ...sent });
+  }
+
+  function quotesOf(room, { ids }) {
+    const isQuoted = ({ id, seq }) => ids.split(',').includes(id) && seq >= seatIn(room).joinedSeq;
+    return { items: room.messages.filter(isQuoted), next: null, headSeq: room.headSeq };
+  }
+
+  function answer(path, body, options) {
     const [, , meetupId, resource, ...rest] = path.split('/');
     if (!socket.connected) throw Object.assign(new Error('Offline'), { code: 'network' });
     if (!meetupId) return { items: [...rooms.values()].map(chatOf), next: null };
     const room = rooms.get(meetupId);
     if (!room) throw Object.assign(new Error('Not a member'), { code: 'not_member' });
+    if (resource === 'messages' && rest.length > 0) return answerMessage(room, rest, body);
+    if (resource === 'quotes') return quotesOf(room, body.params);
+    if (resource === 'photos') {
+      if (sendRefusal) throw Object.assign(new Error('Refused'), sendRefusal);
+      return storeOnce(room, { kind: 'photo', data: { width: 4, height: 3 }, ...options.params });
+    }
     if (resource === 'messages') return pageOf(room, body.params);
     if (resource === 'proposals') return answerProposal(room, rest, body);
+    if (path.startsWith('/meetups')) return Object.assign(room.meetup, body);
     Object.assign(resource === 'arrival' ? seatIn(room) : room, body);
     return chatOf(room);
   }
 
-  const request = async (path, body) => ({ data: JSON.parse(JSON.stringify(answer(path, body))) });
+  const request = async (...call) => ({ data: JSON.parse(JSON.stringify(answer(...call))) });
 
-  function acknowledge(event, { meetupId, seq, text, clientId }) {
+  function acknowledge(event, { meetupId, seq, ...sent }) {
+    if (event === 'rooms:check') {
+      return { rooms: [...rooms.values()].map(chatOf).map(marksOf), hasMore: false };
+    }
     const room = rooms.get(meetupId);
     if (!room) return { error: { code: 'not_member' } };
     if (event === 'room:read') seatIn(room).readSeq = seq;
     if (event !== 'message:send') return { headSeq: room.headSeq };
     if (sendRefusal) return { error: sendRefusal };
-    const earlier = room.messages.find((message) => message.clientId === clientId);
-    return earlier ?? post(meetupId, { senderId: userId, text, clientId });
+    return storeOnce(room, sent);
   }
 
   const socket = {
@@ -131,8 +178,9 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
   return {
     dependencies: {
       socket,
-      http: { get: request, post: request, put: request, patch: request },
+      http: { get: request, post: request, put: request, patch: request, delete: request },
       storage: memoryStorage(),
+      photoFiles: memoryPhotoFiles(),
       now,
       newId,
     },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createChatSync } from '../../app/stores/chat/sync/chatSync.js';
+import { memoryPhotoFiles } from '../../app/testing/memoryPhotoFiles.js';
 import { memoryStorage } from '../../app/testing/memoryStorage.js';
 import { CLEAR_SIGNAL, connectThrough, requestThrough } from './network.js';
 
@@ -20,6 +21,7 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
   let dialCount = 0;
   let url;
   let storage = memoryStorage();
+  let photoFiles = memoryPhotoFiles();
   let socket;
   const nextUrl = () => (url = urls[dialCount++ % urls.length]);
 
@@ -55,6 +57,7 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
     /** A kill: the next run has only what was on disk at this instant. */
     async restart() {
       storage = memoryStorage(new Map(storage.rows));
+      photoFiles = memoryPhotoFiles(new Map(photoFiles.files));
       phone.stop();
       await launch();
     },
@@ -82,6 +85,7 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
       socket,
       http: requestThrough(signal, () => url, person.token),
       storage,
+      photoFiles,
       now: Date.now,
       newId: randomUUID,
       isBlocked: (id) => blockedIds.includes(id),

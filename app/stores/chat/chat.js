@@ -5,8 +5,9 @@ import { client } from '../../api/client';
 import { socket } from '../../api/socket';
 import { accountStorage } from '../../caching/storage';
 import { isAppActive, onAppStateChange } from '../../device/appState';
+import { openPhotoFiles } from '../../device/photoFiles';
 import { createChatSync } from './sync/chatSync.js';
-import { sortChats, totalUnread } from './sync/selectors.js';
+import { sortChats, totalUnread, withOwnReactions } from './sync/selectors.js';
 import { EMPTY_STATE } from './sync/state.js';
 import { previewOf, titleOf } from './chatWording';
 import { onBlocksChanged, useBlocks } from '../safety/blocks';
@@ -14,7 +15,7 @@ import { serverNow, useNow } from '../clock';
 import { isShowing, openRoute } from '../navigation';
 import { showBanner } from '../toast';
 
-/** The signed-in member's chat `sync`, and a mirror of its state. docs/chat.md describes both. */
+/** The signed-in member's chat `sync`, and a mirror of its state. `sync/state.js` describes that. */
 export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
 
 export const useChatSync = () => useChats((state) => state.sync);
@@ -48,6 +49,7 @@ export function startChat(accountId, dependencies) {
     socket,
     http: client,
     storage: accountStorage(accountId),
+    photoFiles: openPhotoFiles(accountId),
     now: serverNow,
     newId: () => uuid.v4(),
     isBlocked: (userId) => useBlocks.getState().ids.has(userId),
@@ -58,7 +60,7 @@ export function startChat(accountId, dependencies) {
 
   const stops = [
     onAppStateChange((state) => (state === 'active' ? sync.refresh() : sync.flush())),
-    sync.store.subscribe((state) => useChats.setState(state)),
+    sync.store.subscribe((state) => useChats.setState(withOwnReactions(state, accountId))),
     sync.onIncoming(raiseBanner),
     onBlocksChanged(() => sync.refresh()),
   ];

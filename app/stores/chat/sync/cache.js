@@ -1,3 +1,4 @@
+import { BLANK_MESSAGE } from '../../../../rules/chat.js';
 import { toMs } from '../../../../rules/time.js';
 import { KEPT_WHILE_CLOSED } from './histories.js';
 import { keepingNewest } from './historyUpdates.js';
@@ -15,6 +16,14 @@ const latestChats = (chats) =>
   Object.values(chats)
     .sort((a, b) => toMs(b.liveUntil) - toMs(a.liveUntil))
     .slice(0, MAX_CHATS);
+
+// What an earlier version of the app stored lacks the newer fields.
+const completed = (message) => message && { ...BLANK_MESSAGE, ...message };
+const completedChat = (chat) => ({
+  ...chat,
+  lastMessage: completed(chat.lastMessage),
+  proposals: chat.proposals.map(completed),
+});
 
 function boundedHistory(history, count = KEPT_WHILE_CLOSED) {
   const kept = { ...keepingNewest(history, count), loadingOlder: false, ahead: [] };
@@ -46,12 +55,18 @@ export function createCache({ store, storage, timers, timing, warn }) {
     const [list, ...saved] = await Promise.all(
       [CHATS, ...keys].map((key) => storage.get(key).catch(() => null))
     );
-    const chats = Object.fromEntries((list ?? []).map((chat) => [chat.meetupId, chat]));
+    const chats = Object.fromEntries(
+      (list ?? []).map((chat) => [chat.meetupId, completedChat(chat)])
+    );
     const histories = { ...store.getState().histories };
     keys.forEach((key, index) => {
       const meetupId = key.slice(HISTORY.length);
-      written.set(key, saved[index]);
-      if (saved[index] && chats[meetupId]) histories[meetupId] = saved[index];
+      const history = saved[index] && {
+        ...saved[index],
+        messages: saved[index].messages.map(completed),
+      };
+      written.set(key, history);
+      if (history && chats[meetupId]) histories[meetupId] = history;
     });
     store.setState({ chats, listStatus: list ? 'ready' : 'loading', histories });
   }

@@ -1,3 +1,4 @@
+import { createRetry } from '../../../api/retry.js';
 import { roomMap } from './state.js';
 
 /**
@@ -7,52 +8,55 @@ import { roomMap } from './state.js';
 export function createCatchingUp(
   { store, socket, timers, timing, openRooms, readBeforeVisit },
   chats,
-  histories
+  histories,
+  quotes
 ) {
   const known = roomMap(store, 'chats');
   const gone = roomMap(store, 'gone');
-  let failures = 0;
+  const retry = createRetry(refresh, { firstMs: timing.retryMs, longestMs: timing.checkEveryMs });
+  let errorCount = 0;
 
-  async function enterRoom(meetupId) {
+  async function enterRoom(meetupId, { isChecked } = {}) {
     if (socket.connected) {
       socket.emit('join_room', { meetupId }, ({ headSeq }) => {
         if (headSeq > known.get(meetupId)?.headSeq) chats.refreshOne(meetupId);
       });
     }
-    await chats.refreshOne(meetupId);
+    if (!isChecked || !known.get(meetupId)) await chats.refreshOne(meetupId);
     const chat = known.get(meetupId);
     if (chat) await histories.loadBackTo(meetupId, readBeforeVisit.get(meetupId) ?? chat.readSeq);
     else histories.awaitChat(meetupId, 'error');
   }
 
   async function refresh() {
-    await chats.refreshList();
+    const errorsBefore = errorCount;
+    await chats.refreshAll();
     const entered = [...openRooms].filter((meetupId) => !gone.get(meetupId));
     await Promise.all([
-      ...entered.map(enterRoom),
+      ...entered.map((meetupId) => enterRoom(meetupId, { isChecked: true })),
       ...Object.keys(known.all()).map(histories.follow),
+      quotes.loadAll(),
     ]);
-    if (!timers.has('retry')) failures = 0;
+    if (errorCount === errorsBefore) retry.reset();
   }
 
-  // Phones that connected together must not all ask together.
-  const jittered = (ms) => ms * (0.75 + Math.random() / 2);
-
   function checkPeriodically() {
-    timers.set('check', jittered(timing.checkEveryMs), () =>
-      chats.refreshCurrent().then(checkPeriodically)
-    );
+    // Phones that connected together must not all ask together. The rest of the period is for the repair.
+    const waitMs = timing.checkEveryMs * (0.75 + Math.random() * 0.15);
+    timers.set('check', waitMs, () => {
+      checkPeriodically();
+      chats.refreshCurrent();
+    });
   }
 
   return {
     enterRoom,
     refresh,
     checkPeriodically,
-    retryLater() {
-      if (timers.has('retry')) return;
-      const waitMs = Math.min(timing.retryMs * 2 ** failures, timing.checkEveryMs);
-      failures += 1;
-      timers.set('retry', jittered(waitMs), refresh);
+    stop: retry.reset,
+    retryLater(error) {
+      errorCount += 1;
+      retry.later(error);
     },
   };
 }

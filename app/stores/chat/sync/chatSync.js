@@ -1,11 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import { countsAsUnread } from '../../../../rules/chat.js';
+import { countsAsUnread, isKnownMessage, isWithheld } from '../../../../rules/chat.js';
+import { createChatApi } from '../../../api/chat.js';
 import { createCache } from './cache.js';
 import { createCatchingUp } from './catchingUp.js';
 import { createChats } from './chats.js';
 import { createHistories } from './histories.js';
 import { createOutbox } from './outbox.js';
+import { createQuotes } from './quotes.js';
 import { createRoomActions } from './roomActions.js';
+import { findHeld } from './selectors.js';
 import { EMPTY_STATE, roomMap } from './state.js';
 import { createTimers } from './timers.js';
 import { createTyping } from './typing.js';
@@ -19,7 +22,15 @@ const TIMING = {
   saveEveryMs: 1200,
 };
 
-/** The phone's copy of its chats, and its outbox. docs/chat.md describes the state and methods. */
+// A change of plan and a cancellation come with a notification of their own.
+const isToldHere = (message) =>
+  isKnownMessage(message) && (message.kind !== 'system' || message.data.event === 'note_changed');
+
+/**
+ * The phone's copy of its chats, and its outbox. It needs `userId`, `socket` (the caller connects
+ * it), `http` (axios), `storage`, `photoFiles`, `now`, `newId`, and `onStalled`, which replaces a
+ * socket that does not answer. `state.js` describes what `store` holds.
+ */
 export function createChatSync({ isBlocked = () => false, warn = console.warn, ...options }) {
   const { socket, userId } = options;
   const store = createStore(() => EMPTY_STATE);
@@ -31,6 +42,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   let stopped = false;
   const context = {
     ...options,
+    api: createChatApi(options.http),
     timing: { ...TIMING, ...options.timing },
     store,
     timers,
@@ -42,7 +54,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     onError(error) {
       // A request's error has a code, and is expected on a phone. Any other is a bug.
       if (!error.code) warn(error);
-      catchingUp.retryLater();
+      if (!stopped) catchingUp.retryLater(error);
     },
   };
   const [known, shown, drafts, gone] = ['chats', 'histories', 'drafts', 'gone'].map((name) =>
@@ -54,17 +66,18 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   const load = () => Promise.all([cache.load(), unsent.load()]);
   const flush = () => Promise.all([unsent.save(), cache.save()]);
   const typing = createTyping(context);
+  const quotes = createQuotes(context);
   const outbox = createOutbox(context, {
-    save: () => stopped || unsent.save(),
+    save: () => !stopped && unsent.save(),
     onStored: hearMessage,
   });
   const chats = createChats(context, {
     onFetched(meetupId, isNewSeat) {
-      if (isNewSeat) histories.forget(meetupId);
+      if (isNewSeat) forgetMessages(meetupId);
       histories.follow(meetupId);
     },
     onGone(meetupId) {
-      histories.forget(meetupId);
+      forgetMessages(meetupId);
       outbox.forget(meetupId);
       drafts.set(meetupId, undefined);
       if (!stopped) flush();
@@ -77,19 +90,34 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     },
     onRefused: chats.refreshOne,
   });
-  const catchingUp = createCatchingUp(context, chats, histories);
+  const catchingUp = createCatchingUp(context, chats, histories, quotes);
+
+  function forgetMessages(meetupId) {
+    histories.forget(meetupId);
+    quotes.forget(meetupId);
+  }
+
+  /** True for a change, such as a reaction, that is known to neither withhold nor restore. */
+  function isShownAsBefore(message) {
+    const history = shown.get(message.meetupId);
+    if (message.changeSeq === message.seq || history?.syncedSeq !== message.changeSeq - 1)
+      return false;
+    const former = findHeld(history, message.id);
+    return former?.changeSeq < message.changeSeq && isWithheld(former) === isWithheld(message);
+  }
 
   function hearMessage(message) {
     const { meetupId, seq, changeSeq } = message;
     const chat = known.get(meetupId);
+    const change = { isShownAsBefore: isShownAsBefore(message) };
     outbox.settle(message);
+    quotes.hearMessage(message);
     histories.hearMessage(message);
-    chats.hearMessage(message);
+    chats.hearMessage(message, change);
     histories.follow(meetupId);
     if (seq !== changeSeq || !(seq > chat?.headSeq)) return;
     typing.stop(meetupId, message.senderId);
-    if (chat.muted || message.kind === 'system' || !countsAsUnread(message, userId, isBlocked))
-      return;
+    if (chat.muted || !countsAsUnread(message, userId, isBlocked) || !isToldHere(message)) return;
     const isOpen = openRooms.has(meetupId);
     incomingListeners.forEach((listener) => listener({ message, chat, isOpen }));
   }
@@ -107,6 +135,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     system: hearMessage,
     typing: typing.hear,
     'room:read': chats.hearRead,
+    'room:person': chats.hearPerson,
     'room:left': chats.hearLeft,
     // It also comes for a meetup that the user is only looking at.
     'meetup:touched': ({ meetupId }) => known.get(meetupId) && chats.refreshOne(meetupId),
@@ -118,6 +147,8 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     refresh: () => load().then(catchingUp.refresh),
     loadMoreChats: chats.loadMore,
     loadOlder: histories.loadOlder,
+    loadQuote: quotes.want,
+    sendPhoto: outbox.sendPhoto,
     retry: outbox.retry,
     discard: outbox.discard,
     notifyTyping: typing.tell,
@@ -137,6 +168,8 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     stop() {
       stopped = true;
       timers.stop();
+      catchingUp.stop();
+      outbox.stop();
       listeners.forEach(([event, listener]) => socket.off(event, listener));
       return flush();
     },
@@ -152,13 +185,14 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
 
     closeRoom(meetupId) {
       openRooms.delete(meetupId);
+      quotes.forget(meetupId);
       readBeforeVisit.delete(meetupId);
       if (known.get(meetupId)) histories.trim(meetupId);
       else histories.forget(meetupId);
     },
 
-    send(meetupId, text) {
-      const refusal = outbox.send(meetupId, text);
+    send(meetupId, text, options) {
+      const refusal = outbox.send(meetupId, text, options);
       if (refusal) return refusal;
       typing.sent(meetupId);
       drafts.set(meetupId, undefined);

@@ -136,7 +136,7 @@ test('a passing refusal loses no text, and a lasting one fails with its reason',
   server.refuseSends('server_error');
   await pass(7000);
   server.refuseSends(null);
-  await pass(1000);
+  await pass(4000);
   assert.deepEqual(texts(), ['kept']);
   server.refuseSends('suspended');
   sync.send(room, 'refused');
@@ -158,7 +158,7 @@ test('five missed messages and a live sixth come out in order', async () => {
 
 test('a phone heals by itself when nobody sends again', async () => {
   unheard((say) => say('lost'));
-  await pass(25_000);
+  await pass(20_000);
   assert.deepEqual(texts(), ['lost']);
 });
 

@@ -1,21 +1,26 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
-import { countsAsUnread } from '../../../../rules/chat.js';
+import { countsAsUnread, MAX_CHECKED_PAGES } from '../../../../rules/chat.js';
 import { readOnlyReason } from '../../../../rules/meetupStatus.js';
-import { withMessage, withRead } from './chatUpdates.js';
+import { doubted, needsRefetch, withMessage, withPerson, withRead } from './chatUpdates.js';
+import { askForMarks, staleRoomIds } from './checking.js';
 import { roomMap } from './state.js';
 import { createTaskQueue } from './taskQueue.js';
+
+// With more rooms than this out of date, the list is the cheaper request.
+const MAX_FETCHED_SINGLY = 2;
 
 /**
  * Keeps `state.chats`. It calls `onFetched(meetupId, isNewSeat)` for each chat that the server
  * sent, and `onGone(meetupId)` for each that the user is no longer in.
  */
 export function createChats(context, { onFetched, onGone }) {
-  const { store, http, socket, userId, isBlocked, now } = context;
+  const { store, api, socket, userId, isBlocked, now } = context;
   const chats = roomMap(store, 'chats');
   const gone = roomMap(store, 'gone');
   const enqueue = createTaskQueue(context);
   let pagesLoaded = 1;
-  let nextPage = null;
+  // Undefined until this run of the app has fetched the list.
+  let nextPage;
   let heardDuringFetch = null;
 
   /** An answer can be older than events that overtook it, so those are applied again after it. */
@@ -30,10 +35,12 @@ export function createChats(context, { onFetched, onGone }) {
       }
     });
 
-  const replayable = (apply) => (event) => {
-    heardDuringFetch?.push(() => apply(event));
-    apply(event);
-  };
+  const replayable =
+    (apply) =>
+    (...event) => {
+      heardDuringFetch?.push(() => apply(...event));
+      apply(...event);
+    };
 
   function markRead(meetupId, seq) {
     chats.set(meetupId, withRead(chats.get(meetupId), { userId, seq }, userId));
@@ -63,7 +70,7 @@ export function createChats(context, { onFetched, onGone }) {
   const refreshOne = (meetupId) =>
     fetching(meetupId, async (before) => {
       try {
-        accept((await http.get(`/chats/${meetupId}`)).data, before);
+        accept(await api.fetchChat(meetupId), before);
       } catch (error) {
         // A link can name a meetup that is not even an id.
         if (!['not_member', 'invalid_input'].includes(error.code)) throw error;
@@ -71,8 +78,8 @@ export function createChats(context, { onFetched, onGone }) {
       }
     });
 
-  async function fetchPage(params, before) {
-    const { items, next } = (await http.get('/chats', { params })).data;
+  async function fetchPage(cursor, before) {
+    const { items, next } = await api.fetchChats(cursor);
     items.forEach((chat) => accept(chat, before));
     return { items, next };
   }
@@ -91,7 +98,7 @@ export function createChats(context, { onFetched, onGone }) {
     const listed = [];
     let cursor;
     for (let page = 0; page < pagesLoaded && cursor !== null; page += 1) {
-      const { items, next } = await fetchPage({ cursor }, before);
+      const { items, next } = await fetchPage(cursor, before);
       listed.push(...items);
       cursor = next;
     }
@@ -111,34 +118,67 @@ export function createChats(context, { onFetched, onGone }) {
     return succeeded;
   }
 
+  /** Waits for the fetches under way, whose answers may be all that is needed. */
+  async function check(scope) {
+    await enqueue('idle', () => {});
+    return nextPage === undefined ? null : askForMarks(context, scope);
+  }
+
+  /** Fetches only what differs from the server's marks, or the list if the socket gives none. */
+  async function refreshAll() {
+    const answer = pagesLoaded <= MAX_CHECKED_PAGES && (await check({ pages: pagesLoaded }));
+    if (!answer) return refreshList();
+    if (answer.error) return context.onError(answer.error);
+    const { rooms, hasMore } = answer;
+    const last = hasMore && chats.get(rooms.at(-1).meetupId);
+    const stale = staleRoomIds(
+      chats.all(),
+      rooms,
+      (chat) => !hasMore || chat.liveUntil > last?.liveUntil
+    );
+    const hasPagingMoved = hasMore
+      ? !nextPage || stale.some((id) => !last || !chats.get(id))
+      : nextPage;
+    if (hasPagingMoved || stale.length > MAX_FETCHED_SINGLY) return refreshList();
+    return Promise.all(stale.map(refreshOne));
+  }
+
+  /** The same for the rooms that can still be written in. Without an answer, the next one will do. */
+  async function refreshCurrent() {
+    const { rooms, hasMore } = (await check({ current: true })) ?? {};
+    if (!rooms) return;
+    const isExpected = ({ meetup }) => !hasMore && !readOnlyReason(meetup, now());
+    staleRoomIds(chats.all(), rooms, isExpected).forEach(refreshOne);
+  }
+
   return {
     refreshOne,
-    refreshList,
+    refreshAll,
+    refreshCurrent,
     markRead,
-
-    refreshCurrent: () =>
-      fetching('current', async (before) => {
-        const { items } = await fetchPage({ current: true }, before);
-        for (const { meetupId, meetup } of absentFrom(items)) {
-          if (!readOnlyReason(meetup, now())) refreshOne(meetupId);
-        }
-      }),
 
     loadMore: () =>
       fetching('more', async (before) => {
-        if (nextPage === null) return;
-        endListAt((await fetchPage({ cursor: nextPage }, before)).next);
+        if (!nextPage) return;
+        endListAt((await fetchPage(nextPage, before)).next);
         pagesLoaded += 1;
       }),
 
-    hearMessage: replayable((message) => {
-      const { meetupId, seq, changeSeq } = message;
+    hearMessage: replayable((message, change) => {
+      const { meetupId, changeSeq } = message;
       const chat = chats.get(meetupId);
       if (changeSeq <= chat?.headSeq) return;
-      const isUnread = countsAsUnread(message, userId, isBlocked, chat?.meetup.hostId);
-      if (chat) chats.set(meetupId, withMessage(chat, message, isUnread));
-      // Only the server knows what a gap or a hide did to the count.
-      if (changeSeq !== chat?.headSeq + 1 || changeSeq !== seq) refreshOne(meetupId);
+      const isUnsure = needsRefetch(chat, message, change);
+      if (chat) {
+        const isUnread = countsAsUnread(message, userId, isBlocked, chat.meetup.hostId);
+        const updated = withMessage(chat, message, isUnread);
+        chats.set(meetupId, isUnsure ? doubted(updated) : updated);
+      }
+      if (isUnsure) refreshOne(meetupId);
+    }),
+
+    hearPerson: replayable(({ meetupId, person }) => {
+      if (chats.get(meetupId)) chats.set(meetupId, withPerson(chats.get(meetupId), person));
     }),
 
     hearRead: replayable((read) => {

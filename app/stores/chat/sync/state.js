@@ -1,11 +1,20 @@
+/** Maps are by meetup, unless they say otherwise. Whatever did not change keeps its identity. */
 export const EMPTY_STATE = {
   chats: {},
+  // 'loading' while nothing is cached or fetched, 'error' if that fetch failed, and else 'ready'.
   listStatus: 'loading',
   hasMoreChats: false,
+  // True where the server said that this user is not a member.
   gone: {},
   histories: {},
+  // Messages without `id` or `seq`, with `delivery` ('sending' or 'failed') and `errorCode`.
   outbox: {},
+  // By `clientId`.
+  uploads: {},
   drafts: {},
+  quotes: {},
+  // By message: the user's own reaction, until the server has answered.
+  reacting: {},
   typing: {},
 };
 

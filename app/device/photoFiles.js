@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { PHOTO_LIMITS } from '../../rules/chat.js';
+import { scalePhoto } from './scalePhoto';
+
+/** The photos of an account's outbox, by name. Not in the cache folder, which the system may empty. */
+export function openPhotoFiles(accountId) {
+  const folder = () => new Directory(Paths.document, 'outbox', accountId);
+  const fileOf = (name) => new File(folder(), name);
+
+  return {
+    /** Stores a picked `{ uri, width, height }`, scaled down. */
+    async keep(name, photo) {
+      const scaled = await scalePhoto(photo, PHOTO_LIMITS.sidePx);
+      folder().create({ intermediates: true, idempotent: true });
+      await new File(scaled.uri).move(fileOf(name));
+    },
+    read: async (name) => fileOf(name).arrayBuffer(),
+    uriOf: async (name) => fileOf(name).uri,
+    names: async () =>
+      folder().exists
+        ? folder()
+            .list()
+            .map(({ name }) => name)
+        : [],
+    async remove(name) {
+      if (fileOf(name).exists) fileOf(name).delete();
+    },
+    async removeAll() {
+      if (folder().exists) folder().delete();
+    },
+  };
+}
