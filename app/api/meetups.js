@@ -10,7 +10,18 @@ export const fetchMeetup = async (meetupId) => (await client.get(pathOf(meetupId
 export const editMeetup = async (meetupId, edit) =>
   (await client.patch(pathOf(meetupId), edit)).data;
 
-export const joinMeetup = async (meetupId) => (await client.post(`${pathOf(meetupId)}/join`)).data;
+/** The meetup that a save with `clientId` made, or null. */
+export async function fetchCreatedWith(clientId) {
+  const [item] = (await client.get('/me/meetups', { params: { clientId } })).data.items;
+  return item ? fetchMeetup(item.id) : null;
+}
+
+/** `request` may hold a `note` for the host. */
+export const joinMeetup = async (meetupId, request) =>
+  (await client.post(`${pathOf(meetupId)}/join`, request)).data;
+
+export const setSeatAlert = async (meetupId, on) =>
+  (await client[on ? 'put' : 'delete'](`${pathOf(meetupId)}/seat-alert`)).data;
 
 export const leaveMeetup = async (meetupId) =>
   (await client.post(`${pathOf(meetupId)}/leave`)).data;

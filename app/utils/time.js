@@ -51,7 +51,7 @@ export function formatMinutes(total) {
 /** The time left until `at`, rounded up to the minute; "Now" once it has come. */
 export function formatCountdown(at, now) {
   const minutes = Math.ceil((toMs(at) - now) / MINUTE_MS);
-  return minutes > 0 ? formatMinutes(minutes) : word('now');
+  return minutes > 0 ? word('countdown', { span: formatMinutes(minutes) }) : word('now');
 }
 
 /** "just now", "5 min ago" or "2 h ago" */

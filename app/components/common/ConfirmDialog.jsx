@@ -17,6 +17,7 @@ export default function ConfirmDialog({
   loading,
   onConfirm,
   onClose,
+  children,
 }) {
   const { t } = useTranslation();
   const dialog = useDialogKeys(onClose);
@@ -47,6 +48,7 @@ export default function ConfirmDialog({
             style={styles.answer}
           />
         </View>
+        {children}
       </ScrollView>
     </Overlay>
   );

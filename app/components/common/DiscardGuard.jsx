@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '../../stores/leaveWarning';
 import { askBeforeOpening } from '../../stores/navigation';
+import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
 
 export function DiscardDialog(dialog) {
@@ -21,9 +22,11 @@ export function DiscardDialog(dialog) {
 
 /**
  * Asks before a screen with `unsaved` input is left, by any way back or by a reload. With
- * `onDiscard`, which drops that input, it also asks before a banner opens another screen.
+ * `onDiscard`, which drops that input, it also asks before a banner opens another screen. With
+ * `dropDraft`, the input is stored too, so it can be left without being lost.
  */
-export default function DiscardGuard({ unsaved, onDiscard }) {
+export default function DiscardGuard({ unsaved, onDiscard, dropDraft }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setHeld({ go: () => navigation.dispatch(data.action) }));
@@ -40,9 +43,12 @@ export default function DiscardGuard({ unsaved, onDiscard }) {
   function discard() {
     held.go();
     onDiscard?.();
+    dropDraft?.();
   }
 
   return (
-    <DiscardDialog visible={Boolean(held)} onConfirm={discard} onClose={() => setHeld(null)} />
+    <DiscardDialog visible={Boolean(held)} onConfirm={discard} onClose={() => setHeld(null)}>
+      {dropDraft && <Button variant="text" label={t('common.discard.keep')} onPress={held?.go} />}
+    </DiscardDialog>
   );
 }

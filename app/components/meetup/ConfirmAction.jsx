@@ -4,9 +4,9 @@ import ConfirmDialog from '../common/ConfirmDialog';
 
 /**
  * Asks the question `meetup.confirm.<kind>` about the person `name`, then runs `mutation` with
- * `argument`. The mutation shows its own refusals.
+ * `argument`. `warning` names a text to show for `message`. The mutation shows its own refusals.
  */
-export default function ConfirmAction({ kind, name, mutation, argument, onClose }) {
+export default function ConfirmAction({ kind, name, warning, mutation, argument, onClose }) {
   const { t } = useTranslation();
   const word = (part) => t(`meetup.confirm.${kind}.${part}`, { name });
 
@@ -24,7 +24,7 @@ export default function ConfirmAction({ kind, name, mutation, argument, onClose 
       visible
       danger
       title={word('title')}
-      message={word('message')}
+      message={word(warning ?? 'message')}
       confirmLabel={word('action')}
       cancelLabel={word('keep')}
       loading={mutation.isPending}

@@ -6,6 +6,7 @@ import { useJoinRequests, useMeetup } from '../../stores/meetups/meetupDetail';
 import { switchMeetupScreen } from '../../stores/navigation';
 import { spacing } from '../../theme';
 import { isUnavailable } from '../../stores/meetups/meetupViewer';
+import { tellApart } from '../../utils/namesakes';
 import { formatDayAndTime } from '../../utils/time';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
@@ -30,7 +31,11 @@ export default function JoinRequestsScreen({ route, navigation }) {
 
   // The server rejects these at the start; the clock says so here first.
   const upcoming = isUpcoming(meetup, now);
-  const waiting = upcoming ? requests.data : [];
+  const members = meetup.participants ?? [];
+  const asking = upcoming
+    ? requests.data.filter(({ id }) => !members.some((one) => one.id === id))
+    : [];
+  const waiting = tellApart([...members, ...asking]).slice(members.length);
   const seatFree = statusOf(meetup, now) === 'open';
   const notice = seatFree
     ? { text: t('meetup.requests.deadline', { time: formatDayAndTime(meetup.startAt, now) }) }

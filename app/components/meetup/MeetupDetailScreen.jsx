@@ -7,6 +7,7 @@ import { useMeetup } from '../../stores/meetups/meetupDetail';
 import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import { errorText } from '../../utils/errors';
+import { tellApart } from '../../utils/namesakes';
 import { isUnavailable } from '../../stores/meetups/meetupViewer';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
@@ -21,13 +22,20 @@ import MeetupMenu from './detail/MeetupMenu';
 import PeopleCard from './detail/PeopleCard';
 import RequestsLink from './detail/RequestsLink';
 
+function withDistinctPeople(meetup) {
+  if (!meetup.participants) return meetup;
+  const participants = tellApart(meetup.participants);
+  const seatedHost = participants.find(({ id }) => id === meetup.hostId);
+  return { ...meetup, participants, host: { ...meetup.host, ...seatedHost } };
+}
+
 export default function MeetupDetailScreen({ route }) {
   const { t } = useTranslation();
   const me = useMe();
   const online = useOnline();
   const now = useNow();
   const query = useMeetup(route.params.meetupId);
-  const meetup = query.data;
+  const meetup = query.data && withDistinctPeople(query.data);
   const title = t('meetup.detail.title');
 
   if (!meetup || isUnavailable(query.error)) {

@@ -36,7 +36,7 @@ function FormUnlessRefused({ refusal, title, navigation, ...form }) {
   );
 }
 
-function CreateMeetup({ navigation }) {
+function CreateMeetup({ past, navigation }) {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
@@ -46,9 +46,18 @@ function CreateMeetup({ navigation }) {
       header={<ScreenHeader title={t('meetup.form.createTitle')} />}
       title={t('meetup.form.cannotCreate')}
       refusal={hostingRefusal(me, now)}
+      past={past}
       navigation={navigation}
     />
   );
+}
+
+function HostAgain({ meetupId, navigation }) {
+  const { t } = useTranslation();
+  const query = useMeetup(meetupId);
+  if (query.data?.viewer) return <CreateMeetup past={query.data} navigation={navigation} />;
+  const header = <ScreenHeader title={t('meetup.form.createTitle')} />;
+  return <MeetupPlaceholder header={header} query={query} />;
 }
 
 function EditMeetup({ meetupId, navigation }) {
@@ -71,7 +80,8 @@ function EditMeetup({ meetupId, navigation }) {
 }
 
 export default function MeetupFormScreen({ route, navigation }) {
-  const meetupId = route.params?.meetupId;
+  const { meetupId, repeatOf } = route.params ?? {};
+  if (repeatOf) return <HostAgain key={repeatOf} meetupId={repeatOf} navigation={navigation} />;
   if (!meetupId) return <CreateMeetup navigation={navigation} />;
   return <EditMeetup key={meetupId} meetupId={meetupId} navigation={navigation} />;
 }

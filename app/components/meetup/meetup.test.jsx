@@ -63,11 +63,37 @@ describe('the detail', () => {
     ['Full', false, { participantCount: 4 }, {}],
     ['Ended', false, { startAt: fromNow(-2 * HOUR_MS) }, {}],
     ['Cancelled', false, { status: 'cancelled' }, {}],
-    ['Join', false, { minAge: 40 }, { joinRefusal: 'age_condition' }],
-    ['See my meetups', true, {}, { joinRefusal: 'meetup_limit' }],
+    ['Join', false, { minAge: 40 }, {}],
+    ['Tell me if a seat opens', true, { participantCount: 4 }, {}],
+    ['Stop waiting for a seat', true, { participantCount: 4 }, { seatAlert: true }],
+    ['Host it again', true, { status: 'cancelled' }, { state: 'joined' }],
   ])('offers %s (enabled: %s)', async (name, enabled, fields, viewer) => {
     await showDetail(detail(fields, viewer));
     expect(await screen.findByRole('button', { name, disabled: !enabled })).toBeOnTheScreen();
+  });
+
+  test('someone removed from a full meetup is told so, and offered no alert', async () => {
+    await showDetail(detail({ participantCount: 4 }, { state: 'removed' }));
+    expect(await screen.findByText(/cannot join it again/)).toBeOnTheScreen();
+    expect(screen.queryByText('Tell me if a seat opens')).toBeNull();
+  });
+
+  test.each([
+    [-HOUR_MS / 2, true],
+    [-2 * HOUR_MS, false],
+  ])('Remove is offered only until the end (start %i ms off: %s)', async (ms, offered) => {
+    const participants = [{ ...host, id: 'me' }, host];
+    const fields = { hostId: 'me', participants, startAt: fromNow(ms) };
+    await showDetail(detail(fields, { state: 'joined' }));
+    await press('More');
+    expect(Boolean(screen.queryByText('Remove a member'))).toBe(offered);
+  });
+
+  test('leaving a running meetup warns that there is no way back', async () => {
+    await showDetail(detail({ startAt: fromNow(-HOUR_MS / 2) }, { state: 'joined' }));
+    await press('More');
+    await press(/Leave meetup/);
+    expect(screen.getByText(/you cannot join again/)).toBeOnTheScreen();
   });
 
   test('draws from the list item before the server answers', async () => {
@@ -129,6 +155,7 @@ test('the form creates a meetup from a title and a searched place', async () => 
       'POST /meetups': detail(),
     },
   });
+  await screen.findByLabelText('Title');
   await type('Title', item.title);
   await press(/(AM|PM)$/);
   await press('Done');

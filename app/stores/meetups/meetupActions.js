@@ -25,7 +25,12 @@ const useAction = (meetupId, mutationFn) =>
     onSettled: () => void refreshMe(),
   });
 
-export const useJoin = (meetupId) => useAction(meetupId, () => meetupsApi.joinMeetup(meetupId));
+export const useJoin = (meetupId) =>
+  useAction(meetupId, (request) => meetupsApi.joinMeetup(meetupId, request));
+
+/** Takes whether to be told when a seat opens. */
+export const useSeatAlert = (meetupId) =>
+  useAction(meetupId, (on) => meetupsApi.setSeatAlert(meetupId, on));
 
 /** Gives up a seat, or withdraws a request. */
 export const useLeave = (meetupId) => useAction(meetupId, () => meetupsApi.leaveMeetup(meetupId));

@@ -48,6 +48,13 @@ export const valuesOfMeetup = (meetup) => ({
   note: meetup.note ?? '',
 });
 
+/** A past meetup's values, for hosting it again. A cancelled one may still be able to keep its time. */
+export function valuesToRepeat(meetup, now) {
+  const { note, ...values } = valuesOfMeetup(meetup);
+  if (!startRefusal(meetup.startAt, now)) return values;
+  return { ...values, startAt: newMeetupValues(now).startAt };
+}
+
 /** Reads "25", full-width "２５" and "25세" alike. Blank is no limit; anything else is NaN. */
 function readAge(typed) {
   const text = typed.normalize('NFKC').trim();
@@ -108,16 +115,24 @@ export function checkNewMeetup(values, me, now) {
 }
 
 /**
- * The same for an edit. Only what differs from the form's `initial` values is sent, so a proposal
- * confirmed while the form was open is not undone.
+ * The same for an edit. Only the `typed` fields are sent, so a proposal confirmed while the form was
+ * open is not undone. A venue goes whole: a new name must not land on a point that has moved.
  */
-export function checkEdit(values, { initial, meetup }, me, now) {
+export function checkEdit(values, { typed, meetup }, me, now) {
   const draft = inputOf(values);
-  const changes = changesIn(draft, inputOf(initial));
-  // A venue is one thing: a new name must not land on a point that has moved meanwhile.
-  if (VENUE_FIELDS.some((field) => field in changes)) Object.assign(changes, values.venue);
+  const changes = Object.fromEntries(
+    Object.entries(draft).filter(([name]) => formFieldOf(name) in typed)
+  );
   const { faults } = checked(meetupEditSchema, draft, [
     editRefusal(meetup, changesIn(changes, meetup), me.neighborhoods, now),
   ]);
   return { input: changes, faults: { ...ownConditionFaults(changes, me), ...faults } };
+}
+
+/** What a new meetup's form holds beyond the `meetup` that an earlier save of it made. */
+export function typedSinceCreating(typed, meetup) {
+  const saved = inputOf(valuesOfMeetup(meetup));
+  const later = changesIn(inputOf({ ...valuesOfMeetup(meetup), ...typed }), saved);
+  const fields = Object.keys(later).map(formFieldOf);
+  return Object.fromEntries(fields.map((field) => [field, typed[field]]));
 }

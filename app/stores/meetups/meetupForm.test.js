@@ -99,7 +99,7 @@ describe('the meetup form', () => {
     const initial = valuesOfMeetup(meetup);
     const expired = { ...me, neighborhoods: [] };
     const edit = (changes, now) =>
-      checkEdit({ ...initial, ...changes }, { initial, meetup }, expired, now);
+      checkEdit({ ...initial, ...changes }, { typed: changes, meetup }, expired, now);
 
     const justBefore = NOW + HOUR_MS;
     assert.deepEqual(edit({ maxParticipants: 5 }, justBefore), {

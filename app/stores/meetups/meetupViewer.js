@@ -1,9 +1,7 @@
-import { joinRefusal, limitRefusal, STATUS_REFUSALS } from '../../../rules/joining.js';
+import { limitRefusal, STATUS_REFUSALS } from '../../../rules/joining.js';
 import { isLive, isUpcoming, statusOf } from '../../../rules/meetupStatus.js';
 import { isExpired } from '../../../rules/neighborhood.js';
-
-// What the signed-in member can do. A list item has no `viewer`, so `me` answers until the detail
-// has come; after that the server does, and the clock overrides both.
+import { participationIn } from '../../../rules/participation.js';
 
 const REMEDY_ROUTES = {
   neighborhood_required: 'VerifyNeighborhood',
@@ -33,11 +31,10 @@ export function editingRefusal(meetup, me, now) {
   return isLive(meetup, now) ? suspension(me) : STATUS_REFUSALS[statusOf(meetup, now)];
 }
 
-/** The state of the member's participation, or null. */
-export function participationOf(meetup, me) {
-  if (meetup.viewer) return meetup.viewer.state;
-  if (meetup.hostId === me.id || me.activeMeetupIds.includes(meetup.id)) return 'joined';
-  return me.pendingMeetupIds.includes(meetup.id) ? 'pending' : null;
+/** Which of `meetup.confirm.leave`'s texts says what leaving costs. */
+export function leaveWarningOf(meetup, now) {
+  if (isUpcoming(meetup, now)) return 'message';
+  return isLive(meetup, now) ? 'noWayBack' : 'forgotten';
 }
 
 /**
@@ -45,15 +42,9 @@ export function participationOf(meetup, me) {
  * or the status that closes the meetup to outsiders. `refusal` says why joining is not possible.
  */
 export function mainActionOf(meetup, me, now) {
+  const { role, refusal } = participationIn(meetup, me, now);
+  if (role !== 'outsider') return { action: role === 'waiting' ? 'pending' : 'openChat', refusal };
   const status = statusOf(meetup, now);
-  const state = participationOf(meetup, me);
-  if (state === 'joined') return { action: 'openChat', refusal: null };
-  if (state === 'pending' && meetup.approvalRequired && isUpcoming(meetup, now)) {
-    return { action: 'pending', refusal: null };
-  }
-  if (status !== 'open') return { action: status, refusal: STATUS_REFUSALS[status] };
-  return {
-    action: meetup.approvalRequired ? 'request' : 'join',
-    refusal: meetup.viewer ? meetup.viewer.joinRefusal : joinRefusal(meetup, me, now),
-  };
+  if (status !== 'open') return { action: status, refusal };
+  return { action: meetup.approvalRequired ? 'request' : 'join', refusal };
 }

@@ -50,8 +50,8 @@ export default function FactsCard({ meetup, now }) {
       {conditions ? (
         <ListRow
           icon="account-check-outline"
-          title={conditions}
-          subtitle={t('meetup.conditions.label')}
+          title={t('meetup.conditions.label')}
+          subtitle={conditions}
         />
       ) : null}
       <ListRow

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../../rules/meetupStatus.js';
+import { participationIn, removalRefusal } from '../../../../rules/participation.js';
 import { useOnline } from '../../../stores/live/connection';
 import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
 import { shareMeetup } from '../../../stores/meetups/meetupSharing';
 import { useMe } from '../../../stores/session/session';
-import { editingRefusal, participationOf } from '../../../stores/meetups/meetupViewer';
+import { editingRefusal, leaveWarningOf } from '../../../stores/meetups/meetupViewer';
 import ActionSheet from '../../common/ActionSheet';
 import IconButton from '../../common/IconButton';
 import ReportSheet from '../../safety/ReportSheet';
@@ -47,13 +48,13 @@ export default function MeetupMenu({ meetup, now }) {
     },
     hosting &&
       guests.length > 0 &&
+      !removalRefusal(meetup, now) &&
       opening('guests', 'account-remove-outline', 'meetup.detail.removeMember'),
     !hosting && opening('report', 'flag-outline', 'meetup.detail.report'),
     hosting &&
       isLive(meetup, now) &&
       opening('cancel', 'calendar-remove-outline', 'meetup.confirm.cancel.action', true),
-    !hosting &&
-      participationOf(meetup, me) === 'joined' &&
+    participationIn(meetup, me, now).role === 'guest' &&
       opening('leave', 'exit-to-app', 'meetup.confirm.leave.action', true),
   ];
 
@@ -77,7 +78,12 @@ export default function MeetupMenu({ meetup, now }) {
       />
       {shown === 'guests' && <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />}
       {shown in mutations && (
-        <ConfirmAction kind={shown} mutation={mutations[shown]} onClose={close} />
+        <ConfirmAction
+          kind={shown}
+          warning={shown === 'leave' ? leaveWarningOf(meetup, now) : null}
+          mutation={mutations[shown]}
+          onClose={close}
+        />
       )}
       {unwanted && (
         <ConfirmAction

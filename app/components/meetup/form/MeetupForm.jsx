@@ -6,15 +6,18 @@ import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { serverNow } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
+import { useDraft } from '../../../stores/meetups/meetupDrafts';
 import { spacing } from '../../../theme';
-import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import DiscardGuard from '../../common/DiscardGuard';
 import FormScreen from '../../common/FormScreen';
 import FormTextField from '../../common/FormTextField';
+import LoadingState from '../../common/LoadingState';
 import Notice from '../../common/Notice';
 import OfflineBanner from '../../common/OfflineBanner';
+import Screen from '../../common/Screen';
 import ConditionFields from './ConditionFields';
+import { FormOrigin, FormRefusal } from './FormNotices';
 import { StartField, VenueField } from './PlanFields';
 import SizeFields from './SizeFields';
 import TopicFields from './TopicFields';
@@ -53,7 +56,7 @@ function Fields({ meetup }) {
   return (
     <>
       <TopicFields />
-      <StartField current={meetup?.startAt} />
+      <StartField meetup={meetup} />
       <VenueField />
       <SizeFields members={meetup?.participantCount} />
       <OptionalText multiline name="description" length={TEXT_LENGTH.description} />
@@ -63,11 +66,11 @@ function Fields({ meetup }) {
   );
 }
 
-/** Edits `meetup`, or creates one without it. */
-export default function MeetupForm({ meetup, header }) {
+function Form({ header, onStartOver, ...source }) {
+  const { meetup, drafts } = source;
   const { t } = useTranslation();
   const online = useOnline();
-  const { form, submit, refusal, saving, unsaved } = useMeetupForm(meetup);
+  const { form, submit, refusal, contested, saving, unsaved } = useMeetupForm(source);
 
   const scroller = useRef(null);
   const fields = useRef(null);
@@ -77,7 +80,8 @@ export default function MeetupForm({ meetup, header }) {
   const footer = (
     <>
       <OfflineBanner detail={t('meetup.form.offline')} style={styles.banner} />
-      {refusal && online ? <Notice role="alert" tone="danger" text={errorText(refusal)} /> : null}
+      {refusal && online ? <FormRefusal refusal={refusal} /> : null}
+      {contested && <Notice role="status" tone="warning" text={t('meetup.form.contested')} />}
       <Button
         label={t(meetup ? 'common.save' : 'meetup.form.create')}
         disabled={!online}
@@ -92,12 +96,40 @@ export default function MeetupForm({ meetup, header }) {
       <FormProvider {...form}>
         <ScrollToField value={scrollTo}>
           <View ref={fields} collapsable={false} style={styles.fields}>
+            <FormOrigin {...source} onStartOver={onStartOver} />
             <Fields meetup={meetup} />
           </View>
         </ScrollToField>
       </FormProvider>
-      <DiscardGuard unsaved={unsaved} />
+      <DiscardGuard unsaved={unsaved} dropDraft={drafts.drop} />
     </FormScreen>
+  );
+}
+
+/** Edits `meetup`, or creates one without it, which may be a `past` one again. */
+export default function MeetupForm({ meetup, past, header }) {
+  const drafts = useDraft(past ? `again:${past.id}` : (meetup?.id ?? 'new'));
+  const [startedOver, setStartedOver] = useState(false);
+  if (!drafts) {
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  function startOver() {
+    drafts.drop();
+    setStartedOver(true);
+  }
+
+  return (
+    <Form
+      key={startedOver}
+      {...{ meetup, past, header, drafts }}
+      draft={startedOver ? null : drafts.draft}
+      onStartOver={startOver}
+    />
   );
 }
 

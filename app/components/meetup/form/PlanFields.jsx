@@ -1,16 +1,20 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { errorText } from '../../../utils/errors';
 import StartTimePicker from '../StartTimePicker';
 import VenuePicker from '../VenuePicker';
+import ClashNotice from '../common/ClashNotice';
 import { useFormField } from './useFormField';
 
-export function StartField({ current }) {
+export function StartField({ meetup }) {
   const [anchor, field] = useFormField('startAt');
+  const durationMin = useWatch({ name: 'durationMin' });
   return (
     <View ref={anchor} collapsable={false}>
-      <StartTimePicker {...field} current={current} />
+      <StartTimePicker {...field} current={meetup?.startAt} />
+      <ClashNotice plan={{ id: meetup?.id, startAt: field.value, durationMin }} />
     </View>
   );
 }

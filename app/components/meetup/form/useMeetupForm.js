@@ -1,40 +1,103 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
+import { STATUS_REFUSALS } from '../../../../rules/joining.js';
 import { serverNow } from '../../../stores/clock';
 import { useSaveMeetup } from '../../../stores/meetups/meetupActions';
-import { useMe } from '../../../stores/session/session';
-import { showToast } from '../../../stores/toast';
-import { applyFieldErrors } from '../../../utils/errors';
 import {
   checkEdit,
   checkNewMeetup,
   faultsOfRefusal,
   newMeetupValues,
   valuesOfMeetup,
+  valuesToRepeat,
 } from '../../../stores/meetups/meetupForm';
+import { trackTyping } from '../../../stores/meetups/typing';
+import { useMe } from '../../../stores/session/session';
+import { showToast } from '../../../stores/toast';
+import { applyFieldErrors } from '../../../utils/errors';
 
-/** The form for `meetup`, or for a new one. `refusal` is an error code that belongs to no field. */
-export function useMeetupForm(meetup) {
+function baseValues({ meetup, past }) {
+  if (meetup) return valuesOfMeetup(meetup);
+  return past ? valuesToRepeat(past, serverNow()) : newMeetupValues(serverNow());
+}
+
+/** Opens the saved meetup, after the render that lifts the discard guard. */
+function useLeaveOnceSaved(savedId, editing) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!savedId) return;
+    showToast(t(editing ? 'meetup.form.saved' : 'meetup.form.created'));
+    navigation[editing ? 'popTo' : 'replace']('MeetupDetail', { meetupId: savedId });
+  }, [savedId, editing, navigation, t]);
+}
+
+/**
+ * The form for `meetup`, or for a new one. `refusal` is an error code that belongs to no field, and
+ * `contested` says that the meetup changed in a field that the host had typed in.
+ */
+export function useMeetupForm({ meetup, past, draft, drafts }) {
   const navigation = useNavigation();
   const me = useMe();
   const save = useSaveMeetup(meetup?.id);
+  const [base] = useState(() => baseValues({ meetup, past }));
+  const [typing] = useState(() => trackTyping(base, draft?.unanswered));
+  const [clientId, setClientId] = useState(() => (meetup ? null : (draft?.clientId ?? uuid.v4())));
   const [refusal, setRefusal] = useState(null);
-  const [initial] = useState(() =>
-    meetup ? valuesOfMeetup(meetup) : newMeetupValues(serverNow())
-  );
+  const [contested, setContested] = useState(false);
+  const [hasTyped, setHasTyped] = useState(Boolean(draft));
 
   function resolver(values) {
     const { input, faults } = meetup
-      ? checkEdit(values, { initial, meetup }, me, serverNow())
+      ? checkEdit(values, { typed: typing.typedIn(values), meetup }, me, serverNow())
       : checkNewMeetup(values, me, serverNow());
     const { root, ...fields } = faults;
     const errors = Object.entries(fields).map(([name, message]) => [name, { message }]);
     return { values: { input, root }, errors: Object.fromEntries(errors) };
   }
-  const form = useForm({ defaultValues: initial, resolver });
+  const form = useForm({ defaultValues: { ...base, ...draft?.typed }, resolver });
+
+  function keepDraft() {
+    const typed = typing.typedIn(form.getValues());
+    const isWorthKeeping = Object.keys(typed).length > 0;
+    setHasTyped(isWorthKeeping);
+    if (isWorthKeeping) drafts.write({ typed, unanswered: typing.unanswered(), clientId });
+    else drafts.drop();
+  }
+
+  // One field can be at fault for another's value, or for something mended on another screen.
+  const recheck = useEffectEvent(() => {
+    setRefusal(null);
+    const faulty = Object.keys(base).filter((field) => form.getFieldState(field).invalid);
+    if (faulty.length > 0) form.trigger(faulty);
+  });
+  useEffect(() => navigation.addListener('focus', () => recheck()), [navigation]);
+
+  const onChange = useEffectEvent(() => save.isSuccess || keepDraft());
+  useEffect(() => {
+    let seen = JSON.stringify(form.getValues());
+    // It is also called for errors, and checking again sets those.
+    function callback({ values }) {
+      if (JSON.stringify(values) === seen) return;
+      seen = JSON.stringify(values);
+      recheck();
+      onChange();
+    }
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form]);
+
+  const follow = useEffectEvent(() => {
+    const { updates, contested: fields } = typing.follow(form.getValues(), valuesOfMeetup(meetup));
+    if (Object.keys(updates).length > 0) form.setValues(updates);
+    if (fields.length > 0) setContested(true);
+  });
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- only the form's store knows what was typed
+    if (meetup) follow();
+  }, [meetup]);
 
   function showRefusal(error) {
     const { root, ...fields } = faultsOfRefusal(error);
@@ -42,25 +105,33 @@ export function useMeetupForm(meetup) {
     setRefusal(root);
   }
 
+  function send(input) {
+    const unmark = typing.markSent(form.getValues());
+    keepDraft();
+    // Not through the mutation's own callbacks, which are skipped once the form has closed.
+    save
+      .mutateAsync(meetup ? input : { ...input, clientId, repeatOf: past?.id })
+      .then(drafts.drop, (error) => {
+        if (error.status >= 400 && error.status < 500) unmark();
+        // An earlier try arrived and is over by now, so the next save is a meetup of its own.
+        if (!meetup && Object.values(STATUS_REFUSALS).includes(error.code)) setClientId(uuid.v4());
+        showRefusal(error);
+      });
+  }
+
   const submit = form.handleSubmit(({ input, root }) => {
     setRefusal(root);
-    if (!root) save.mutate(input, { onError: showRefusal });
+    if (!root) send(input);
   });
+  useLeaveOnceSaved(save.data?.id, Boolean(meetup));
 
-  // After the render that lifts the discard guard, which would otherwise ask about this leaving.
-  const savedId = save.data?.id;
-  const editing = Boolean(meetup);
-  useEffect(() => {
-    if (!savedId) return;
-    showToast(t(editing ? 'meetup.form.saved' : 'meetup.form.created'));
-    navigation[editing ? 'popTo' : 'replace']('MeetupDetail', { meetupId: savedId });
-  }, [savedId, editing, navigation, t]);
-
+  const saving = save.isPending || save.isSuccess;
   return {
     form,
     submit,
     refusal,
-    saving: save.isPending || save.isSuccess,
-    unsaved: form.formState.isDirty && !savedId,
+    contested: contested && !saving,
+    saving,
+    unsaved: hasTyped && !save.isSuccess,
   };
 }

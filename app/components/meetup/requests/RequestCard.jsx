@@ -8,6 +8,7 @@ import { pair, spacing } from '../../../theme';
 import { formatAgo } from '../../../utils/time';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
+import Notice from '../../common/Notice';
 import UserText from '../../common/UserText';
 import ConfirmAction from '../ConfirmAction';
 import PersonRow from '../common/PersonRow';
@@ -28,6 +29,7 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <PersonRow person={request} subtitle={formatAgo(request.requestedAt, now)} />
+      {request.note ? <Notice icon="message-text-outline" text={request.note} /> : null}
       {request.bio ? (
         <UserText variant="small" color="textSoft" foldAfter={3} text={request.bio} />
       ) : null}

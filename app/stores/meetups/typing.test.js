@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { trackTyping } from './typing.js';
+
+test('a form follows the meetup where nothing was typed, and keeps a venue whole', () => {
+  const base = { title: 'a', startAt: 1, venue: { placeName: 'here', placeLat: 1 } };
+  const typing = trackTyping(base);
+  const renamed = { ...base.venue, placeName: 'here, upstairs' };
+  const values = { ...base, title: 'b', venue: renamed };
+  const latest = { ...base, startAt: 2, venue: { placeName: 'there', placeLat: 2 } };
+
+  assert.deepEqual(typing.follow(values, latest), {
+    updates: { startAt: 2 },
+    contested: ['venue'],
+  });
+  assert.deepEqual(typing.typedIn({ ...values, startAt: 2 }), { title: 'b', venue: renamed });
+});
+
+test('whatever answers were lost, a save leaves the server with what the form shows', () => {
+  const step = fc.record({
+    act: fc.constantFrom('type', 'lost answer', 'lost request', 'refused', 'hear'),
+    field: fc.constantFrom('seats', 'title'),
+    value: fc.integer({ min: 6, max: 8 }),
+  });
+  const property = fc.property(fc.array(step), (steps) => {
+    const server = { seats: 6, title: 6 };
+    const values = { ...server };
+    const typing = trackTyping({ ...server });
+    for (const { act, field, value } of steps) {
+      if (act === 'type') values[field] = value;
+      else if (act === 'hear') Object.assign(values, typing.follow(values, { ...server }).updates);
+      else {
+        const unmark = typing.markSent(values);
+        if (act === 'lost answer') Object.assign(server, typing.typedIn(values));
+        if (act === 'refused') unmark();
+      }
+    }
+    assert.deepEqual({ ...server, ...typing.typedIn(values) }, values);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
