@@ -1,6 +1,7 @@
 import { centerOf, distanceKm, venueOf } from '../../rules/distance.js';
 import { sampleDongs } from '../../server/boundaries/sampleMap.js';
 import { MANGWON } from '../../server/testing/people.js';
+import { seatTwo } from './support/chatRoom.js';
 import { alerts, button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import {
@@ -122,4 +123,19 @@ test('an edit renames plainly, and its pin opens on the present venue', async ({
   expect(await storedMeetups(server)).toMatchObject([
     { placeName: '2층 창가', placeAddress: meetup.placeAddress, placeLat: meetup.placeLat },
   ]);
+});
+
+test("a guest's search marks the host's range, not their own", async ({ server, openApp }) => {
+  const { guest, path } = await seatTwo(server);
+  await guest.post('/api/me/neighborhoods', { code: sampleDongs()['대흥동'].code, accuracyM: 20 });
+  const page = await openApp({ as: guest, path });
+  await button(page, 'Settle the plan').click();
+  await button(page, 'Propose another place').click();
+  await button(page, 'Choose a place').click();
+  await field(page, 'Search places').fill('커피');
+  const results = page.getByRole('dialog').getByRole('button', { name: '커피' });
+  await expect(results).toHaveText([/합정 골목 커피.*km/, /멀리 커피.*Too far for the host/]);
+  await results.last().click();
+  await button(page, 'Propose').click();
+  await expect(alerts(page)).toHaveText(/the host's verified neighborhoods/);
 });

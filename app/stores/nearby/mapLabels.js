@@ -25,22 +25,26 @@ export function labelsAt(pxPerKm, { dongs, landmarks, otherPlaces }) {
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 + 6 && Math.abs(a.y - b.y) < ROW_PX;
 
-/** Keeps each label that is in view and clear of those before it. A place also avoids `markers`. */
+/**
+ * Keeps each label that is in view and clear of those before it. A place gives way to `markers`,
+ * except a station: its name alone is drawn `dropPx` lower, under the marker.
+ */
 export function labelsThatFit(labels, { toPixel, size, markers }) {
   const covered = markers.map((marker) => ({ ...toPixel(marker), width: MARKER_PX }));
   const kept = [];
   for (const label of labels) {
-    const box = {
-      ...toPixel(label),
-      width: Math.min(LABEL_WIDTH_PX, label.name.length * LETTER_PX),
-    };
+    const width = Math.min(LABEL_WIDTH_PX, label.name.length * LETTER_PX);
+    const { x, y } = toPixel(label);
     const isInView =
-      Math.abs(box.x - size.width / 2) < (size.width - box.width) / 2 &&
-      Math.abs(box.y - size.height / 2) < (size.height - ROW_PX) / 2;
-    const isClearOf = (boxes) => !boxes.some((other) => overlap(box, other));
-    if (isInView && isClearOf(kept) && (label.kind === 'dong' || isClearOf(covered))) {
-      kept.push({ ...label, ...box, key: `${label.name} ${label.lat} ${label.lng}` });
-    }
+      Math.abs(x - size.width / 2) < (size.width - width) / 2 &&
+      Math.abs(y - size.height / 2) < (size.height - ROW_PX) / 2;
+    if (!isInView) continue;
+    const marker = label.kind !== 'dong' && covered.find((one) => overlap({ x, y, width }, one));
+    if (marker && label.kind !== 'station') continue;
+    const dropPx = marker ? Math.max(0, marker.y + MARKER_PX / 2 - y) : 0;
+    const box = { x, y: y + dropPx, width };
+    if (kept.some((other) => overlap(box, other))) continue;
+    kept.push({ ...label, ...box, dropPx, key: `${label.name} ${label.lat} ${label.lng}` });
     if (kept.length === MAX_LABELS) break;
   }
   return kept;

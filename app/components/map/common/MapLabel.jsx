@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LABEL_WIDTH_PX } from '../../../stores/nearby/mapLabels';
-import { sizes } from '../../../theme';
+import { colors, sizes } from '../../../theme';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 import { iconOfPlace } from '../placeIcons';
@@ -11,11 +11,11 @@ const COLORS = { station: 'primary', park: 'success', dong: 'muted' };
 /** A dong's name, or a place's under its icon, in the middle of a 44 px square. */
 export default function MapLabel({ label }) {
   const color = COLORS[label.kind] ?? 'textSoft';
-  const isPlace = label.kind !== 'dong';
+  const hasIcon = label.kind !== 'dong' && label.dropPx === 0;
   return (
     <View aria-hidden style={styles.square}>
-      {isPlace && <Icon name={iconOfPlace(label)} size={ICON_PX} color={color} />}
-      <View style={styles.name}>
+      {hasIcon && <Icon name={iconOfPlace(label)} size={ICON_PX} color={color} />}
+      <View style={[styles.name, label.dropPx > 0 && { top: label.dropPx + ICON_PX / 2 }]}>
         <Text
           variant={label.kind === 'station' ? 'badge' : 'tiny'}
           color={color}
@@ -38,5 +38,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   name: { width: LABEL_WIDTH_PX },
-  text: { fontSize: 11, lineHeight: ICON_PX, textAlign: 'center' },
+  text: {
+    fontSize: 11,
+    lineHeight: ICON_PX,
+    textAlign: 'center',
+    // It keeps its contrast over a filled dong or a border.
+    textShadowColor: colors.card,
+    textShadowRadius: 3,
+  },
 });
