@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { canReact, canTakeBack, REACTIONS } from '../../rules/chat.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMessageHidden } from '../../server/chat/moderation.js';
+import { samplePicture } from '../../server/testing/chatRoom.js';
 import { auditPhones } from './audit.js';
 import { startPhone } from './phone.js';
 import { seededRandom } from './random.js';
@@ -24,10 +26,13 @@ function badSignal(random) {
   return signal;
 }
 
+const heldMessages = ({ state }, meetupId) => state().histories[meetupId]?.messages ?? [];
+
 /** What can happen between two messages, with its odds. */
 function mishaps(server, random, meetups) {
   const { pick, below } = random;
-  const anyMessage = ({ state }, meetupId) => pick(state().histories[meetupId]?.messages ?? []);
+  const anyMessage = (phone, meetupId, isFit = () => true) =>
+    pick(heldMessages(phone, meetupId).filter(isFit));
   const anyProposal = ({ state }, meetupId) => pick(state().chats[meetupId]?.proposals ?? [])?.id;
   // A refusal or a lost answer is the user's to see. The audit checks what came of it.
   const attempt = (action) => action.catch((error) => error.code ?? Promise.reject(error));
@@ -49,12 +54,36 @@ function mishaps(server, random, meetups) {
   function answerProposal(phone, meetupId) {
     const id = anyProposal(phone, meetupId);
     if (!id) return;
-    const confirms = phone.state().chats[meetupId].meetup.hostId === phone.person.id;
-    attempt(
-      confirms
-        ? phone.sync.confirm(meetupId, id)
-        : phone.sync.vote(meetupId, id, pick(['yes', 'no']))
-    );
+    const isHost = phone.state().chats[meetupId].meetup.hostId === phone.person.id;
+    const action = pick(isHost ? ['confirm', 'decline'] : ['vote', 'vote', 'withdraw']);
+    attempt(phone.sync[action](meetupId, id, pick(['yes', 'no'])));
+  }
+
+  // Its width tells each photo from the others.
+  let width = 10;
+  async function sendPhoto(phone, meetupId) {
+    const size = { width: (width += 1), height: 10 };
+    const bytes = await samplePicture(size.width, size.height);
+    if (!phone.state().chats[meetupId]) return;
+    const replyToId = pick([undefined, anyMessage(phone, meetupId)?.id]);
+    phone.sendPhoto(meetupId, { uri: 'picked', bytes, ...size }, { replyToId });
+  }
+
+  function react(phone, meetupId) {
+    const message = anyMessage(phone, meetupId, canReact);
+    if (message) attempt(phone.sync.react(meetupId, message.id, pick([...REACTIONS, null])));
+  }
+
+  function takeBack(phone, meetupId) {
+    const isPhoto = random.chance(0.2);
+    const isFit = (one) => canTakeBack(one, phone.person.id) && isPhoto === (one.kind === 'photo');
+    const message = anyMessage(phone, meetupId, isFit);
+    if (message) attempt(phone.sync.takeBack(meetupId, message.id));
+  }
+
+  function lookAtQuote(phone, meetupId) {
+    const reply = anyMessage(phone, meetupId, ({ replyToId }) => replyToId);
+    if (reply) phone.sync.loadQuote(meetupId, reply.replyToId);
   }
 
   return [
@@ -73,6 +102,10 @@ function mishaps(server, random, meetups) {
       ({ sync }, meetupId) => void attempt(sync.propose(meetupId, { startAt: laterStart() })),
     ],
     [0.008, answerProposal],
+    [0.006, sendPhoto],
+    [0.04, react],
+    [0.015, takeBack],
+    [0.02, lookAtQuote],
     [0.0015, () => server.restart()],
   ];
 }
@@ -110,7 +143,9 @@ export async function simulateEvening(server, seed) {
   try {
     for (let sent = 0; sent < MESSAGES; await sleep(1)) {
       const [phone, { id }] = [random.pick(phones), random.pick(meetups)];
-      if (!canSend(phone, id) || !phone.send(id, `메시지 ${sent}`)) continue;
+      const quoted = random.chance(0.15) ? random.pick(heldMessages(phone, id)) : undefined;
+      const options = { replyToId: quoted?.id };
+      if (!canSend(phone, id) || !phone.send(id, `메시지 ${sent}`, options)) continue;
       sent += 1;
       await new Promise(setImmediate);
       for (const [odds, happen] of possible) {

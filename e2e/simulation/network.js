@@ -78,13 +78,16 @@ export function requestThrough(signal, currentUrl, token) {
     return { data: reply.body };
   }
 
+  function withQuery(path, { params = {} } = {}) {
+    const given = Object.entries(params).filter(([, value]) => value !== undefined);
+    return `${path}?${new URLSearchParams(given)}`;
+  }
+
   return {
-    get(path, { params = {} } = {}) {
-      const given = Object.entries(params).filter(([, value]) => value !== undefined);
-      return request('GET', `${path}?${new URLSearchParams(given)}`);
-    },
-    post: (path, body) => request('POST', path, body),
+    get: (path, options) => request('GET', withQuery(path, options)),
+    post: (path, body, options) => request('POST', withQuery(path, options), body),
     put: (path, body) => request('PUT', path, body),
     patch: (path, body) => request('PATCH', path, body),
+    delete: (path) => request('DELETE', path),
   };
 }

@@ -25,25 +25,30 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
   let socket;
   const nextUrl = () => (url = urls[dialCount++ % urls.length]);
 
+  function noteTap(meetupId, refusal) {
+    if (refusal) return false;
+    const entry = phone.state().outbox[meetupId].at(-1);
+    phone.taps.set(entry.clientId, { ...entry });
+    return true;
+  }
+
   const phone = {
     person,
     blockedIds,
     sync: null,
-    /** Each `{ meetupId, clientId, text }`, with `everFailed` or `abandoned` once that is so. */
+    /** Each entry that the user put in the outbox, with `everFailed` or `abandoned` once that is so. */
     taps: new Map(),
     acks: [],
     heard: [],
     bugs: [],
     state: () => phone.sync.store.getState(),
     waiting: () => Object.values(phone.state().outbox).flat(),
+    url: () => url,
+    keptFiles: () => [...photoFiles.files.keys()],
     dropConnection: () => socket.drop(),
 
-    send(meetupId, text) {
-      if (phone.sync.send(meetupId, text)) return false;
-      const { clientId } = phone.state().outbox[meetupId].at(-1);
-      phone.taps.set(clientId, { meetupId, clientId, text });
-      return true;
-    },
+    send: (meetupId, ...what) => noteTap(meetupId, phone.sync.send(meetupId, ...what)),
+    sendPhoto: (meetupId, ...what) => noteTap(meetupId, phone.sync.sendPhoto(meetupId, ...what)),
 
     retryFailed() {
       phone.waiting().forEach(({ meetupId, clientId }) => phone.sync.retry(meetupId, clientId));
