@@ -37,7 +37,10 @@ test('a burst that is worked off in time is served whole, chat first', async (t)
   const { offer, tick, finish, started, refused } = setUp(t);
   offer(3000);
   offer(10, 'chat');
-  for (let ticks = 0; ticks < 9; ticks++) (tick(1), await finish(400));
+  for (let ticks = 0; ticks < 9; ticks++) {
+    tick(1);
+    await finish(400);
+  }
   assert.deepEqual([started.length, refused.length], [3010, 0]);
   assert.equal(started.indexOf('chat'), MAX_RUNNING);
 });
