@@ -1,13 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { migrate } from './migrate.js';
 import { openPostgresPool } from './postgresPool.js';
-
-/** Code says `startAt` where SQL says `start_at`. Keys inside JSON columns are left alone. */
-export const queryBuilderOn = (pool) =>
-  new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+import { queryBuilderOn } from './queryBuilder.js';
 
 export async function migratedDatabase(pool) {
   const db = queryBuilderOn(pool);

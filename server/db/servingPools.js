@@ -1,6 +1,6 @@
 import pg from 'pg';
-import { queryBuilderOn } from './database.js';
 import { openPostgresPool } from './postgresPool.js';
+import { queryBuilderOn } from './queryBuilder.js';
 
 const GENERAL_CONNECTIONS = 11;
 const URGENT_CONNECTIONS = 5;
