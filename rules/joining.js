@@ -33,6 +33,7 @@ export function joinRefusal(meetup, person, now) {
     (person.status === 'active' ? null : 'suspended') ??
     (person.barredMeetupIds.includes(meetup.id) ? 'not_readmitted' : null) ??
     conditionRefusal(meetup, person) ??
+    (meetup.requestsPaused ? 'requests_paused' : null) ??
     STATUS_REFUSALS[status] ??
     venueRefusal(person.neighborhoods, venueOf(meetup), now) ??
     limitRefusal(person)

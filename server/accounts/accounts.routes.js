@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
+import { noteUse } from '../auth/dormancy.js';
 import { deleteAccount } from './deletion.js';
 import { meSchema, notificationSettingsSchema, readMe } from './me.js';
 import { editProfile, signUp } from './profile.js';
@@ -29,8 +30,13 @@ export default async function accountRoutes(api) {
     }
   );
 
-  api.get('/api/me', { schema: { summary: 'The signed-in user', response } }, ({ viewer }) =>
-    readMe(services, viewer.id)
+  api.get(
+    '/api/me',
+    { schema: { summary: 'The signed-in user', response } },
+    async ({ viewer }) => {
+      await noteUse(services, viewer);
+      return readMe(services, viewer.id);
+    }
   );
 
   api.patch(

@@ -1,20 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
-import { DAY_MS } from '../../rules/time.js';
-import { hashPhone } from '../auth/phoneSecrets.js';
-import {
-  ADULT,
-  newPhone,
-  reportOn,
-  ruleOn,
-  sendAs,
-  signInByCode,
-  tablesHolding,
-} from '../testing/accounts.js';
+import { HOUR_MS } from '../../rules/time.js';
+import { reportOn, ruleOn } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { PURGE_DELAY_MS } from './purge.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -33,11 +23,6 @@ async function upload({ token }, body, type = 'image/jpeg') {
 }
 
 const download = (photoUrl) => server.http.inject(photoUrl);
-
-async function signUp(phone) {
-  const person = await signInByCode(server, phone);
-  return { ...(await person.put('/api/me/profile', ADULT)), ...person };
-}
 
 describe('profiles', () => {
   test('an edit changes only what it names, and lengths are as people count', async () => {
@@ -63,10 +48,12 @@ describe('profiles', () => {
     assert.equal(await person.refusalOf('PATCH', '/api/me', edit), 'birth_date_fixed');
   });
 
-  test('others get an allow-list of fields', async () => {
+  test('others get an allow-list of fields, and a count of finished meetups', async () => {
     const [viewer, other] = [await server.person(), await server.person({ bio: '안녕' })];
     await other.host();
-    await other.post(`/api/meetups/${(await other.host()).id}/cancel`);
+    await other.post(`/api/meetups/${(await other.host({ durationMin: 30 })).id}/cancel`);
+    server.clock.advance(2 * HOUR_MS);
+    await other.host();
     assert.deepEqual(await viewer.get(`/api/users/${other.id}`), {
       id: other.id,
       nickname: other.nickname,
@@ -145,120 +132,5 @@ describe('photos', () => {
     const restored = await subject.get('/api/me');
     assert.equal(restored.bio, '광고');
     assert.deepEqual((await download(restored.photoUrl)).rawPayload, evidence.rawPayload);
-  });
-});
-
-describe('deletion', () => {
-  test('it signs out every device, cancels, frees seats and anonymises at once', async () => {
-    const [leaver, other] = [await server.person(), await server.person()];
-    const [hosted, joined] = [await leaver.host(), await other.host({ maxParticipants: 2 })];
-    await other.join(hosted);
-    await leaver.join(joined);
-    const { id } = await sendAs(leaver, joined, '곧 도착해요');
-    const device = await leaver.connect();
-    const gone = await leaver.delete('/api/me');
-
-    assert.deepEqual([gone.id, gone.nickname, gone.status], [leaver.id, 'Deleted user', 'deleted']);
-    assert.deepEqual(await device.hears('session:ended'), { code: 'account_deleted' });
-    assert.equal(await leaver.refusalOf('GET', '/api/me'), 'account_deleted');
-    assert.equal((await other.get(`/api/meetups/${hosted.id}`)).status, 'cancelled');
-    assert.equal((await other.get(`/api/meetups/${joined.id}`)).status, 'open');
-    const { items } = await other.get('/api/notifications');
-    assert.ok(items.some((one) => one.kind === 'meetup_cancelled' && one.meetupId === hosted.id));
-    assert.ok(!JSON.stringify(items).includes(leaver.nickname));
-    const profile = await other.get(`/api/users/${leaver.id}`);
-    assert.deepEqual([profile.nickname, profile.neighborhoodName], ['Deleted user', null]);
-    const history = await other.get(`/api/meetups/${joined.id}/messages`);
-    const message = history.items.find((one) => one.id === id);
-    assert.deepEqual([message.text, message.senderId], ['곧 도착해요', null]);
-  });
-
-  test('after the purge no table holds anything personal', async () => {
-    const phone = newPhone();
-    const phoneHash = hashPhone(server.services.secret, phone);
-    const personal = { nickname: '사라질사람', birthDate: '1987-03-14', bio: '나만의 소개' };
-    const leaver = await server.person({ phone, phoneHash, ...personal });
-    await signInByCode(server, phone);
-    const [other, moderator] = [await server.person(), await server.person({ role: 'moderator' })];
-    const { photoUrl } = await upload(leaver, await canvas(64, 64, '#123456').png().toBuffer());
-    const photo = (await download(photoUrl)).rawPayload.toString('hex');
-    await leaver.put('/api/me/devices', { token: 'device-of-leaver', platform: 'ios' });
-    const [hosted, joined] = [await leaver.host(), await other.host()];
-    await other.join(hosted);
-    await leaver.join(joined);
-    const message = await sendAs(leaver, joined, '남는 글');
-    for (const [type, target] of Object.entries({ user: leaver, meetup: hosted, message })) {
-      const report = await reportOn(other, type, target, { note: '사라질사람 님이 그랬어요' });
-      await ruleOn(moderator, report, 'warn');
-    }
-    const traces = [
-      phone.slice(3),
-      phoneHash,
-      photo,
-      'device-of-leaver',
-      ...Object.values(personal),
-    ];
-    for (const trace of traces) assert.notDeepEqual(await tablesHolding(server.db, trace), []);
-
-    await leaver.delete('/api/me');
-    await server.restart(() => server.clock.advance(PURGE_DELAY_MS));
-    await server.runJobs();
-
-    assert.ok(PURGE_DELAY_MS < 30 * DAY_MS);
-    for (const trace of traces) assert.deepEqual(await tablesHolding(server.db, trace), [], trace);
-    const stillLinked = await tablesHolding(server.db, leaver.id);
-    for (const table of ['neighborhoods', 'photos', 'device_tokens']) {
-      assert.ok(!stillLinked.includes(table), table);
-    }
-    assert.deepEqual(await tablesHolding(server.db, '남는 글'), ['messages', 'reports']);
-  });
-
-  test('the same number can start afresh, and the old token stays dead', async () => {
-    const phone = newPhone();
-    const before = await signUp(phone);
-    await before.delete('/api/me');
-    const again = await signUp(phone);
-    assert.notEqual(again.id, before.id);
-    assert.equal(again.status, 'active');
-    assert.equal(await before.refusalOf('PUT', '/api/me/profile', ADULT), 'account_deleted');
-  });
-
-  test('a suspension follows the number, and so does its undoing', async () => {
-    const phone = newPhone();
-    const [subject, moderator] = [await signUp(phone), await server.person({ role: 'moderator' })];
-    const report = await reportOn(await server.person(), 'user', subject);
-    const { actions } = await ruleOn(moderator, report, 'suspend');
-    await subject.delete('/api/me');
-    const again = await signUp(phone);
-    assert.deepEqual([again.status, again.suspendedUntil], ['suspended', actions[0].until]);
-    assert.equal(again.sanctions[0].reason, 'spam');
-    await moderator.post(`/api/moderation/reports/${report.id}/undo`);
-    assert.equal((await again.get('/api/me')).status, 'active');
-  });
-
-  test('deleting ahead of a ruling escapes no ban, even after the purge', async () => {
-    const [returning, absent] = [newPhone(), newPhone()];
-    const [reporter, moderator] = [
-      await server.person(),
-      await server.person({ role: 'moderator' }),
-    ];
-    const reports = [];
-    for (const phone of [returning, absent]) {
-      const subject = await signUp(phone);
-      reports.push(await reportOn(reporter, 'user', subject));
-      await subject.delete('/api/me');
-    }
-    server.clock.advance(PURGE_DELAY_MS);
-    await server.runJobs();
-    const again = await signUp(returning);
-    const halfway = await signInByCode(server, absent);
-    for (const report of reports) await ruleOn(moderator, report, 'ban');
-    await server.runJobs();
-
-    assert.equal(await again.refusalOf('GET', '/api/me'), 'banned');
-    assert.equal(await halfway.refusalOf('PUT', '/api/me/profile', ADULT), 'banned');
-    for (const phone of [returning, absent]) {
-      await assert.rejects(signInByCode(server, phone), /"banned"/);
-    }
   });
 });

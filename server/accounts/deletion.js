@@ -10,12 +10,10 @@ export async function deleteAccount(work, userId) {
   await lockRows(db, 'users', [userId]);
   await updateUser(db, userId, { status: 'deleted', deletedAt: new Date(work.now) });
   work.afterCommit(() => work.realtime.endSessions(userId, 'account_deleted'));
-  await anonymiseMessages(work, userId);
-  await withdrawEverywhere(work, userId);
+  await anonymiseMessages(work, [userId]);
+  await withdrawEverywhere(work, userId, { cancelUntil: 'startAt' });
   await setPhoto(work, userId);
   await forgetDevices(db, userId);
-  await db
-    .deleteFrom('blocks')
-    .where((eb) => eb.or({ blockerId: userId, blockedId: userId }))
-    .execute();
+  // Blocks against them stay until the purge.
+  await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
 }

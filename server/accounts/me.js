@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { GENDERS } from '../../rules/limits.js';
 import { LANGUAGES, NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
-import { id } from '../../rules/schemas/fields.js';
+import { id, latitude, longitude } from '../../rules/schemas/fields.js';
 import { requireAccess } from '../auth/access.js';
+import { isReviewer } from '../auth/reviewAccount.js';
+import { SPOTS } from '../demo/samplePlaces.js';
 import { timestamp } from '../http/schemas.js';
 import { readEligibility } from '../meetups/eligibility.js';
 import { readSanctions, sanctionSchema } from '../moderation/sanctions.js';
@@ -29,11 +31,15 @@ export const meSchema = personSchema.extend({
   activeMeetupIds: z.array(id),
   pendingMeetupIds: z.array(id),
   barredMeetupIds: z.array(id),
+  reviewSpots: z
+    .array(z.object({ name: z.string(), lat: latitude, lng: longitude }))
+    .optional()
+    .describe("For a store's reviewer only: places in Seoul to stand at"),
   policyAcceptedAt: timestamp.nullable(),
   createdAt: timestamp,
 });
 
-export async function readMe({ db, clock }, userId) {
+export async function readMe({ db, clock, settings }, userId) {
   const now = clock.now();
   const user = await findUser(db, userId);
   requireAccess('member', user, now);
@@ -46,6 +52,7 @@ export async function readMe({ db, clock }, userId) {
     ...toPerson(user),
     ...eligibility,
     sanctions,
+    reviewSpots: isReviewer(settings, user.phone) ? SPOTS : undefined,
     suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,
     notificationSettings: { ...everySetting(true), ...user.notificationSettings },
   };

@@ -2,7 +2,9 @@ import { isAdult } from '../../rules/age.js';
 import { refuseAccess, requireAccess } from '../auth/access.js';
 import { forgetCodes, retireSignUpId } from '../auth/codes.js';
 import { hashPhone, unsealPhone } from '../auth/phoneSecrets.js';
+import { takeEndedSignUps } from '../auth/sessions.js';
 import { lockPhoneHash, sanctionedStanding } from '../moderation/sanctions.js';
+import { inheritBars } from './inheritance.js';
 import { refuseAccount } from './refusals.js';
 import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './users.js';
 
@@ -14,7 +16,15 @@ export async function editProfile(work, userId, edit) {
   if (birthDate !== user.birthDate) throw refuseAccount('birth_date_fixed');
   if (gender !== user.gender && user.gender !== 'none') throw refuseAccount('gender_fixed');
   const notificationSettings = { ...user.notificationSettings, ...edit.notificationSettings };
-  await updateUser(work.db, userId, { nickname, bio, gender, language, notificationSettings });
+  const hiddenBio = bio === user.bio ? user.hiddenBio : null;
+  await updateUser(work.db, userId, {
+    nickname,
+    bio,
+    hiddenBio,
+    gender,
+    language,
+    notificationSettings,
+  });
   announceAccountChange(work, userId);
 }
 
@@ -35,15 +45,20 @@ async function insertAccount(work, userId, phone, { nickname, birthDate, gender,
       gender,
       bio,
       ...standing,
+      endedSessions: await takeEndedSignUps(work.db, userId),
       createdAt,
       policyAcceptedAt: createdAt,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (created) await retireSignUpId(work, phone);
-  // The number has an account under another id, which a new sign-in leads to.
-  else if (!(await findUser(work.db, userId))) throw refuseAccess('signed_out');
+  if (created) {
+    await retireSignUpId(work, phone);
+    await inheritBars(work, userId, phoneHash);
+  } else if (!(await findUser(work.db, userId))) {
+    // The number has an account under another id, which a new sign-in leads to.
+    throw refuseAccess('signed_out');
+  }
 }
 
 /** Makes the account that a first token stands for. Nothing is kept of someone under 18. */

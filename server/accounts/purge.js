@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/time.js';
 import { erasePhotosOf } from '../chat/erasure.js';
+import { anonymiseMessages } from '../chat/moderation.js';
 import { isInForce } from '../moderation/sanctions.js';
+import { announceAccountChange } from './users.js';
 
 // Long enough to rule on open reports, and far enough inside the promised 30 days for an outage.
 export const PURGE_DELAY_MS = 7 * DAY_MS;
-const PURGE_BATCH = 200;
+const PURGE_BATCH = 20;
 
 const BLANK_PROFILE = {
   phone: null,
@@ -15,8 +17,37 @@ const BLANK_PROFILE = {
   bio: '',
   notificationSettings: {},
   newNeighborhoodTimes: '[]',
+  hiddenBio: null,
   endedSessions: {},
+  keptSessions: null,
+  lastUsedAt: null,
 };
+
+/** Until now, blocks and reports still had to find these people behind their messages. */
+async function unlinkMessages(work, ids) {
+  const { db } = work;
+  const blocks = await db
+    .deleteFrom('blocks')
+    .where('blockedId', 'in', ids)
+    .returningAll()
+    .execute();
+  announceAccountChange(work, ...blocks.map(({ blockerId }) => blockerId));
+  const stillNamed = await db
+    .selectFrom('messages')
+    .select('senderId')
+    .distinct()
+    .where('senderId', 'in', ids)
+    .execute();
+  await anonymiseMessages(
+    work,
+    stillNamed.map(({ senderId }) => senderId)
+  );
+  await db
+    .updateTable('messages')
+    .set({ formerSenderId: null })
+    .where('formerSenderId', 'in', ids)
+    .execute();
+}
 
 /** Purges some of the accounts that are due, and returns how many. */
 export async function purgeDeletedAccounts(work) {
@@ -41,6 +72,7 @@ export async function purgeDeletedAccounts(work) {
   for (const table of ['neighborhoods', 'photos', 'notifications']) {
     await db.deleteFrom(table).where('userId', 'in', ids).execute();
   }
+  await unlinkMessages(work, ids);
   // A reporter's note often names the person.
   await db
     .updateTable('reports')

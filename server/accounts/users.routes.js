@@ -6,7 +6,7 @@ import { refuseAccount } from './refusals.js';
 const profileSchema = personSchema.extend({
   bio: z.string(),
   neighborhoodName: z.string().nullable(),
-  meetupCount: z.int().describe('Meetups hosted or joined, less the cancelled and hidden'),
+  meetupCount: z.int().describe('Finished meetups that they hosted or joined'),
   blocked: z.boolean().describe('Whether the caller blocks this user. The reverse is never told'),
 });
 
@@ -29,6 +29,7 @@ const readProfile = (db, userId, viewerId, now) =>
         .select(({ fn }) => fn.countAll().as('count'))
         .where('userId', '=', userId)
         .where('state', '=', 'joined')
+        .where('endAt', '<=', new Date(now))
         .where('cancelledAt', 'is', null)
         .where('hiddenAt', 'is', null)
         .as('meetupCount'),

@@ -108,6 +108,40 @@ test('every route and socket event has a row', () => {
   assert.deepEqual(Object.keys(table).sort(), [...server.http.apiRoutes, ...events].sort());
 });
 
+// Before the table, some of whose rows close the sockets.
+test('on every route and event, a block gets the answer that a hide would', async () => {
+  const report = { body: { targetType: 'meetup', targetId: meetup.id, reason: 'spam' } };
+  const calls = [...Object.entries(table), ['POST /api/reports', [null, report]]];
+  async function answersTo(kind, prepare) {
+    const answers = [];
+    for (const [row, [, input = {}]] of calls) {
+      const [method, name] = row.split(' ');
+      if (!`${row}${JSON.stringify(input)}`.match(`(meetups|chats)/:id|${meetup.id}`)) continue;
+      await prepare();
+      const answer =
+        method === 'socket' ? emit(kind, name, input) : call(kind, method, name, input);
+      answers.push([row, await answer]);
+      if ((await answer) === 'ok') await restoreScene();
+    }
+    await restoreScene();
+    return answers;
+  }
+  const hide = () =>
+    db
+      .updateTable('meetups')
+      .set({ hiddenAt: new Date(now) })
+      .execute();
+  const block = () => host.put(`/api/blocks/${member.id}`);
+  async function removeAndHide() {
+    await host.request('DELETE', `${path}/participants/${member.id}`);
+    await hide();
+  }
+  const asStranger = await answersTo('blocked', () => {});
+  assert.ok(asStranger.length > 20);
+  assert.deepEqual(asStranger, await answersTo('outsider', hide));
+  assert.deepEqual(await answersTo('member', block), await answersTo('member', removeAndHide));
+});
+
 for (const [row, [outcomes, input = {}]] of Object.entries(table)) {
   test(row, async () => {
     const [method, name] = row.split(' ');

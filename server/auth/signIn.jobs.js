@@ -10,4 +10,8 @@ export default async function signInJobs(api) {
       .where('resendAt', '<', new Date(clock.now() - HOUR_MS))
       .execute()
   );
+
+  jobs.add('forget ended sign-ups', HOUR_MS, () =>
+    db.deleteFrom('endedSignUps').where('expiresAt', '<', new Date(clock.now())).execute()
+  );
 }

@@ -1,37 +1,38 @@
+import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { profileSchema } from '../../rules/schemas/profile.js';
 import { codeRequestSchema, sessionRequestSchema } from '../../rules/schemas/signIn.js';
 import { findByPhone } from '../accounts/users.js';
 import { sanctionedStanding } from '../moderation/sanctions.js';
 import { refuseAccess } from './access.js';
-import { issueCode, redeemCode } from './codes.js';
+import { checkCode, hasGoodCode, issueCode, redeemCode } from './codes.js';
+import { isDormant, noteUse, settleDormantAccount } from './dormancy.js';
 import { hashPhone, sealPhone } from './phoneSecrets.js';
+import { isReviewer } from './reviewAccount.js';
+import { createSendingLimits } from './sendingLimits.js';
+import { admitSession } from './sessions.js';
 import { textCode } from './sms.js';
 
-// Also the budget for guessing: 5 tries a code make 100 guesses a day at one number.
-const TEXTS_PER_PHONE_HOURLY = { count: 5, perSeconds: 3600 };
-const TEXTS_PER_PHONE_DAILY = { count: 20, perSeconds: 86_400 };
 // Wide and soon over, because a carrier puts thousands of phones behind one address.
-const CODES_PER_ADDRESS = { count: 100, perSeconds: 600 };
-// Caps the operator's SMS bill. It takes twenty addresses to use it up.
-const TEXTS_OVERALL = { count: 2000, perSeconds: 600 };
+const REQUESTS_PER_ADDRESS = { count: 100, perSeconds: 600 };
 
 const config = { access: 'public' };
 const tokenSchema = z.object({ token: z.string() });
 
+const sessionBody = sessionRequestSchema.extend({
+  birthDate: profileSchema.shape.birthDate.optional().describe('Answers `birth_date_required`'),
+  startAfresh: z.boolean().optional().describe('Answers it too, by deleting the unused account'),
+});
+
 export default async function signInRoutes(api) {
   const { services } = api;
   const { db, clock, secret, settings, tokens, defineLimit } = services;
-  const spendHourly = defineLimit('sms-phone-hour', TEXTS_PER_PHONE_HOURLY);
-  const spendDaily = defineLimit('sms-phone-day', TEXTS_PER_PHONE_DAILY);
-  const spendAsAddress = defineLimit('code-address', CODES_PER_ADDRESS);
-  const spendOverall = defineLimit('sms-overall', TEXTS_OVERALL);
+  const spendAsAddress = defineLimit('code-address', REQUESTS_PER_ADDRESS);
+  const withinLimits = createSendingLimits(services);
 
   async function deliver(phone, code) {
     if (settings.demo) return;
-    await spendHourly(hashPhone(secret, phone));
-    await spendDaily(hashPhone(secret, phone));
-    await spendOverall('all');
-    await textCode(services, phone, code);
+    await withinLimits(phone, () => isReviewer(settings, phone) || textCode(services, phone, code));
   }
 
   api.post(
@@ -39,14 +40,19 @@ export default async function signInRoutes(api) {
     {
       config,
       schema: {
-        summary: 'Text a sign-in code to a Korean mobile number',
+        summary: 'Text a sign-in code. A refusal has `hasGoodCode` if an earlier one still works',
         body: codeRequestSchema,
         response: { 200: z.object({ resendAfterS: z.int(), expiresInS: z.int() }) },
       },
     },
     async ({ body: { phone }, ip }) => {
       await spendAsAddress(ip);
-      return issueCode(services, phone, (code) => deliver(phone, code));
+      try {
+        return await issueCode(services, phone, (code) => deliver(phone, code));
+      } catch (error) {
+        if (error.details) error.details.hasGoodCode = await hasGoodCode(services, phone);
+        throw error;
+      }
     }
   );
 
@@ -56,21 +62,30 @@ export default async function signInRoutes(api) {
       config,
       schema: {
         summary: 'Exchange the code for a token',
-        body: sessionRequestSchema,
+        body: sessionBody,
         response: { 200: tokenSchema.extend({ needsProfile: z.boolean() }) },
       },
     },
-    async ({ body: { phone, code } }) => {
+    async ({ body: { phone, code, ...answer } }) => {
+      const found = await findByPhone(db, phone);
+      if (found && isDormant(settings, found, clock.now())) {
+        await checkCode(services, phone, code);
+        await settleDormantAccount(services, found.id, answer);
+      }
       const signUpId = await redeemCode(services, phone, code);
       const user = await findByPhone(db, phone);
       const { status } =
         user ??
         (await sanctionedStanding(db, { phoneHash: hashPhone(secret, phone) }, clock.now()));
       if (status === 'banned') throw refuseAccess('banned');
+
+      const session = { sid: randomUUID(), review: isReviewer(settings, phone) || undefined };
+      if (user)
+        await Promise.all([noteUse(services, user), admitSession(db, user.id, session.sid)]);
       const claims = user
         ? { sub: user.id, role: user.role }
         : { sub: signUpId, role: 'member', sealedPhone: sealPhone(secret, phone) };
-      return { token: tokens.sign(claims), needsProfile: !user };
+      return { token: tokens.sign({ ...claims, ...session }), needsProfile: !user };
     }
   );
 
@@ -82,8 +97,9 @@ export default async function signInRoutes(api) {
         response: { 200: tokenSchema },
       },
     },
-    async ({ viewer, claims }) => ({
-      token: tokens.sign({ sub: viewer.id, role: viewer.role, sid: claims.sid }),
-    })
+    async ({ viewer, claims: { sid, review } }) => {
+      await noteUse(services, viewer);
+      return { token: tokens.sign({ sub: viewer.id, role: viewer.role, sid, review }) };
+    }
   );
 }

@@ -104,6 +104,7 @@ describe('codes', () => {
     );
     assert.deepEqual([sent.body.resendAfterS, refused.status], [30, 429]);
     assert.ok(refused.body.error.retryAfterS <= 30);
+    assert.equal((await askForCode(phone)).body.error.hasGoodCode, true);
     server.clock.advance(30_000);
     await signIn(phone);
     assert.equal((await askForCode(phone)).status, 200);
@@ -118,6 +119,18 @@ describe('codes', () => {
     }
     assert.equal((await askForCode(phone)).status, 429);
     assert.equal(await tryCode(phone, code), undefined);
+  });
+
+  test('sends that the gateway refused spend no allowance, and a wait says how long', async () => {
+    const phone = newPhone();
+    for (let count = 0; count < 6; count++) {
+      gateway.answerNextWith((response) => response.writeHead(500).end());
+      const { error } = (await askForCode(phone)).body;
+      assert.deepEqual([error.code, error.hasGoodCode], ['sms_failed', false]);
+    }
+    for (let count = 0; count < 5; count++) await signIn(phone);
+    const { code, retryAfterS } = (await askForCode(phone)).body.error;
+    assert.ok(code === 'rate_limited' && retryAfterS > 3000 && retryAfterS <= 3600);
   });
 
   test('a hundred people behind one address get codes, and its limit spares others', async () => {

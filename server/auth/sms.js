@@ -26,9 +26,14 @@ export async function sendText({ smsGatewayUrl, smsGatewayToken }, message, key)
   }
 }
 
+export const codeMessage = (to, code) => ({
+  to,
+  text: `[번개] 인증번호 ${code} (Beongae code). 다른 사람에게 알려주지 마세요.`,
+  code,
+});
+
 export async function textCode({ settings, log }, phone, code) {
-  const text = `[번개] 인증번호 ${code} (Beongae code). 다른 사람에게 알려주지 마세요.`;
-  const failure = await sendText(settings, { to: phone, text, code });
+  const failure = await sendText(settings, codeMessage(phone, code));
   if (!failure) return;
   log.warn(failure, 'the SMS gateway did not take a sign-in code');
   throw refuseSignIn('sms_failed');

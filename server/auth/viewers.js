@@ -10,19 +10,30 @@ export const estrangedFrom = (column) => sql`array(
 
 async function readViewers(db, ids) {
   const { rows } = await sql`
-    select id, role, status, suspended_until, ended_sessions,
+    select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,
       ${estrangedFrom('users.id')} as estranged_ids
     from users where id = any(${ids})`.execute(db);
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.map((id) => byId.get(id));
 }
 
+/** As `session_ended` in the database, which sends use. */
+const hasEnded = ({ endedSessions, keptSessions }, sid) =>
+  sid in endedSessions || keptSessions?.includes(sid) === false;
+
+const findEndedSignUp = (db, { sub, sid }) =>
+  db
+    .selectFrom('endedSignUps')
+    .select('sid')
+    .where((eb) => eb.and({ userId: sub, sid }))
+    .executeTakeFirst();
+
 /**
  * `authorize(claims, level)` returns `{ id, role, status, suspendedUntil, estrangedIds }`, read
  * from the database on every call, so a sanction, a block or a sign-out holds at once.
  * Calls that arrive together share one query; nothing is cached.
  */
-export function createAuthorizer({ db, clock }) {
+export function createAuthorizer({ db, clock, settings }) {
   const viewers = new DataLoader((ids) => readViewers(db, ids), {
     cache: false,
     batchScheduleFn: setImmediate,
@@ -30,7 +41,8 @@ export function createAuthorizer({ db, clock }) {
   return async (claims, level) => {
     requireUnexpired(claims, clock.now());
     const viewer = await viewers.load(claims.sub);
-    if (viewer?.endedSessions[claims.sid]) throw refuseAccess('signed_out');
+    const ended = viewer ? hasEnded(viewer, claims.sid) : await findEndedSignUp(db, claims);
+    if (ended || (claims.review && !settings.reviewCode)) throw refuseAccess('signed_out');
     requireAccess(level, viewer, clock.now());
     return viewer;
   };

@@ -4,9 +4,10 @@ import { after, before, describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
+import { reportOn } from '../testing/accounts.js';
 import { inChat, openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { anonymiseMessages, readableMessage, setMessageHidden } from './moderation.js';
+import { anonymiseMessages, setMessageHidden } from './moderation.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -147,7 +148,7 @@ describe('who may read', () => {
       ]);
       assert.deepEqual([...new Set(codes)], [one === banned ? 'banned' : 'not_member']);
       assert.doesNotMatch(await heardBy(one), /secret|typing|room:read|message:hidden/);
-      assert.equal(await readableMessage(server.db, secret.id, one.id), undefined);
+      await assert.rejects(reportOn(one, 'message', secret));
       if (one !== banned) assert.deepEqual((await one.get('/api/chats')).items, []);
     }
   });
@@ -169,8 +170,8 @@ describe('who may read', () => {
     const { meetup, people } = await newcomer.chat();
     assert.equal(meetup.note, 'red cap');
     assert.deepEqual(Object.keys(people).sort(), [host.id, newcomer.id].sort());
-    assert.ok(await readableMessage(server.db, meetup.noteMessageId, newcomer.id));
-    assert.equal(await readableMessage(server.db, old.id, newcomer.id), undefined);
+    await reportOn(newcomer, 'message', { id: meetup.noteMessageId });
+    await assert.rejects(reportOn(newcomer, 'message', old), /report_target_unavailable/);
   });
 });
 
@@ -250,7 +251,7 @@ describe('the chat list', () => {
     const { host, guests } = await openChatRoom(server, 1);
     const sent = await guests[0].say('goodbye');
     await setUser(guests[0], { status: 'deleted' });
-    await server.services.inTransaction((work) => anonymiseMessages(work, guests[0].id));
+    await server.services.inTransaction((work) => anonymiseMessages(work, [guests[0].id]));
     const [repaired] = (await host.history(`since=${sent.seq}`)).items;
     assert.deepEqual(repaired, {
       ...sent,

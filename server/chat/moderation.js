@@ -1,15 +1,7 @@
 import { sql } from 'kysely';
 import { lockRows } from '../db/transactions.js';
-import { findMessage, mayRead } from './messages.js';
-import { findSeat } from './membership.js';
+import { findMessage } from './messages.js';
 import { changeWithNote } from './withholding.js';
-
-/** The stored row, content included even if hidden, when `userId` can see the message. */
-export async function readableMessage(db, messageId, userId) {
-  const row = await findMessage(db, messageId);
-  const seat = row && (await findSeat(db, row.meetupId, userId));
-  return seat && mayRead(seat, row) ? row : undefined;
-}
 
 export async function setMessageHidden(work, messageId, hidden) {
   const { meetupId } = await findMessage(work.db, messageId);
@@ -19,14 +11,15 @@ export async function setMessageHidden(work, messageId, hidden) {
 }
 
 /**
- * Takes the author off everything that a user wrote. It locks every room that they were ever in,
- * so call it before anything else in the transaction locks a meetup.
+ * Takes the author off everything that these users wrote, except in rooms where a member blocks
+ * them: there the id is what keeps their messages collapsed. It locks every room that they were
+ * ever in, so call it before anything else in the transaction locks a meetup.
  */
-export async function anonymiseMessages(work, userId) {
+export async function anonymiseMessages(work, userIds) {
   const seats = await work.db
     .selectFrom('participations')
     .select('meetupId')
-    .where('userId', '=', userId)
+    .where(sql`user_id = any(${userIds})`)
     .execute();
   const meetupIds = seats.map(({ meetupId }) => meetupId);
   await lockRows(work.db, 'meetups', meetupIds);
@@ -35,8 +28,12 @@ export async function anonymiseMessages(work, userId) {
       update meetups set head_seq = head_seq + 1 where id = any(${meetupIds})
       returning id, head_seq, member_ids
     ), anonymised as (
-      update messages set sender_id = null, client_id = null, change_seq = rooms.head_seq
-      from rooms where sender_id = ${userId} and meetup_id = rooms.id
+      update messages
+      set former_sender_id = sender_id, sender_id = null, client_id = null,
+        change_seq = rooms.head_seq
+      from rooms where sender_id = any(${userIds}) and meetup_id = rooms.id
+        and not exists (
+          select from blocks where blocked_id = sender_id and blocker_id = any(rooms.member_ids))
     )
     select id, member_ids from rooms`.execute(work.db);
   work.afterCommit(() => {

@@ -1,13 +1,12 @@
-import { phoneNumber } from '../../rules/schemas/signIn.js';
 import { deleteAccount } from '../accounts/deletion.js';
 import { findByPhone, updateUser } from '../accounts/users.js';
+import { REVIEW_PHONE } from '../auth/reviewAccount.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { createServices } from '../runtime/services.js';
-import { withEnvironment } from './environment.js';
+import { readPhone, withEnvironment } from './environment.js';
 
 async function withAccount(typedPhone, task) {
-  const { data: phone } = phoneNumber.safeParse(typedPhone);
-  if (!phone) throw new OperatorError(`${typedPhone} is not a Korean mobile number.`);
+  const phone = readPhone(typedPhone);
   await withEnvironment(async (environment) => {
     const user = await findByPhone(environment.db, phone);
     if (!user) throw new OperatorError('No account has this number.');
@@ -17,6 +16,7 @@ async function withAccount(typedPhone, task) {
 
 const setRole = (phone, role) =>
   withAccount(phone, async (user, { db }) => {
+    if (user.phone === REVIEW_PHONE) throw new OperatorError('The review account stays a member.');
     await updateUser(db, user.id, { role });
     console.log(`${user.nickname} is now a ${role}.`);
   });

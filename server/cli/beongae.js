@@ -35,6 +35,13 @@ program
   .description('delete a banned account, whose user cannot sign in to do so')
   .action(run('./accounts.js', 'erase'));
 
+program
+  .command('sms')
+  .description('check the SMS gateway')
+  .command('test <phone>')
+  .description('send this number a sign-in text and a news text')
+  .action(run('./sms.js', 'testSms'));
+
 const importing = program.command('import').description('load public data');
 
 importing

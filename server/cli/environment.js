@@ -1,9 +1,17 @@
 import closeWithGrace from 'close-with-grace';
+import { phoneNumber } from '../../rules/schemas/signIn.js';
 import { openDatabase } from '../db/database.js';
 import { createLog } from '../runtime/log.js';
+import { OperatorError } from '../runtime/OperatorError.js';
 import { readSettings } from '../runtime/settings.js';
 
 const SHUTDOWN_LIMIT_MS = 25_000;
+
+export function readPhone(typed) {
+  const { data: phone } = phoneNumber.safeParse(typed);
+  if (!phone) throw new OperatorError(`${typed} is not a Korean mobile number.`);
+  return phone;
+}
 
 export async function openEnvironment(settings = readSettings()) {
   const log = createLog(settings.logLevel);

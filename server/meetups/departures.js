@@ -20,8 +20,11 @@ async function lockMeetupsOf(work, participations) {
   );
 }
 
-/** For a ban or a deletion: leaves every chat that is still open. The caller locked the user. */
-export async function withdrawEverywhere(work, userId) {
+/**
+ * For a ban or a deletion: leaves every chat that is still open, and cancels each hosted meetup
+ * whose `cancelUntil` (`startAt` or `endAt`) is still ahead. The caller locked the user.
+ */
+export async function withdrawEverywhere(work, userId, { cancelUntil = 'endAt' } = {}) {
   const meetups = await lockMeetupsOf(
     work,
     participationsInForce(work.db)
@@ -30,7 +33,8 @@ export async function withdrawEverywhere(work, userId) {
   );
   for (const meetup of meetups) {
     // Hidden ones too, or undoing the hide would bring back a meetup with no host.
-    const mustCancel = meetup.hostId === userId && !meetup.cancelledAt && meetup.endAt > work.now;
+    const mustCancel =
+      meetup.hostId === userId && !meetup.cancelledAt && meetup[cancelUntil] > work.now;
     const current = mustCancel ? await cancelLockedMeetup(work, meetup) : meetup;
     await endParticipation(work, current, userId, 'left');
     await tellOfLeaving(work, current, userId);

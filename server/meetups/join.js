@@ -1,23 +1,11 @@
-import { sql } from 'kysely';
 import { participationIn } from '../../rules/participation.js';
 import { dropSeatAlert } from '../alerts/seatAlerts.js';
-import { estrangedFrom } from '../auth/viewers.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
-import { lockActiveUser, lockMeetup } from './locks.js';
+import { lockActiveUser, lockMeetup, requireVisible } from './locks.js';
 import { tellOfLeaving } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { endParticipation, readState, setRequestNote, setRequestState, takeSeat } from './seats.js';
-
-// Asked after the lock on the user, which a block takes too, so that none slips in between.
-async function areEstranged(db, userId, otherId) {
-  const { estranged } = await db
-    .selectFrom('users')
-    .select(sql`${otherId} = any(${estrangedFrom('users.id')})`.as('estranged'))
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return estranged;
-}
 
 /** Takes a seat, or asks the host for one. Doing it twice changes only the request's `note`. */
 export async function joinMeetup(work, meetupId, userId, request) {
@@ -25,7 +13,8 @@ export async function joinMeetup(work, meetupId, userId, request) {
   const user = await lockActiveUser(work, userId);
   const meetup = await lockMeetup(work, meetupId);
   if (meetup.memberIds.includes(userId)) return;
-  if (await areEstranged(work.db, userId, meetup.hostId)) throw refuse('meetup_unavailable');
+  // Asked after the lock on the user, which a block takes too, so that none slips in between.
+  await requireVisible(work.db, meetup, userId);
   const person = await readEligibility(work.db, user, work.now);
   const { role, refusal } = participationIn(meetup, person, work.now);
   enforce(refusal);
@@ -46,7 +35,10 @@ export async function joinMeetup(work, meetupId, userId, request) {
 export async function leaveMeetup(work, meetupId, userId) {
   const meetup = await lockMeetup(work, meetupId);
   if (meetup.hostId === userId) throw refuse('host_cannot_leave');
-  if ((await readState(work.db, meetupId, userId)) === null) throw refuse('not_participant');
+  if ((await readState(work.db, meetupId, userId)) === null) {
+    await requireVisible(work.db, meetup, userId);
+    throw refuse('not_participant');
+  }
   await endParticipation(work, meetup, userId, 'left');
   await tellOfLeaving(work, meetup, userId);
 }

@@ -1,4 +1,5 @@
 import { requireAccess } from '../auth/access.js';
+import { areEstranged } from '../blocks/estranged.js';
 import { lockRows } from '../db/transactions.js';
 import { refuse } from './refusals.js';
 import { toMeetup } from './shapes.js';
@@ -21,13 +22,26 @@ export async function lockMeetup(work, meetupId) {
   return meetup;
 }
 
+/**
+ * A meetup that is missing, hidden or behind a block gets one answer, so nobody can tell which.
+ * Members keep one that has started, since losing it would tell them of the block.
+ */
+export const isVisibleTo = async (db, meetup, userId) =>
+  Boolean(meetup) &&
+  !meetup.hiddenAt &&
+  (meetup.memberIds.includes(userId) || !(await areEstranged(db, userId, meetup.hostId)));
+
+export async function requireVisible(db, meetup, userId) {
+  if (!(await isVisibleTo(db, meetup, userId))) throw refuse('meetup_unavailable');
+}
+
 export function requireHost(meetup, userId) {
-  if (!meetup || meetup.hiddenAt) throw refuse('meetup_unavailable');
   if (meetup.hostId !== userId) throw refuse('host_only');
 }
 
 export async function lockHostedMeetup(work, meetupId, hostId) {
   const meetup = await lockMeetup(work, meetupId);
+  await requireVisible(work.db, meetup, hostId);
   requireHost(meetup, hostId);
   return meetup;
 }

@@ -26,6 +26,7 @@ export const refuse = defineRefusals({
   not_readmitted: [403, 'You cannot join this meetup again.'],
   request_gone: [409, 'That request is no longer pending.'],
   seat_free: [409, 'A seat is free now.'],
+  requests_paused: [409, 'This meetup is not taking requests now.'],
   start_too_late: [400, 'The start must be within 7 days.'],
   start_too_soon: [400, 'The start must be at least 15 minutes from now.'],
   venue_too_far: [403, 'The venue is more than 3 km from your verified neighborhoods.'],

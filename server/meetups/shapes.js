@@ -24,6 +24,7 @@ export const meetupItemSchema = z.object({
   maxAge: z.int().nullable(),
   genderLimit: z.enum(GENDER_LIMITS),
   approvalRequired: z.boolean(),
+  requestsPaused: z.boolean().describe('The host cannot answer requests, so none are taken'),
   createdAt: timestamp,
   version: z.int().describe('Grows with each change: of two copies, the higher one is newer'),
   participantCount: z.int(),

@@ -1,49 +1,21 @@
-import * as z from 'zod';
-import { availableActions, MODERATION_ACTIONS } from '../../rules/moderation.js';
-import { id } from '../../rules/schemas/fields.js';
-import { personSchema, photoUrlOf, readPeople } from '../accounts/publicProfile.js';
-import { timestamp } from '../http/schemas.js';
-import { filedReportSchema } from '../reports/shapes.js';
+import { sql } from 'kysely';
+import { availableActions, SANCTION_TYPES } from '../../rules/moderation.js';
+import { photoUrlOf, readPeople } from '../accounts/publicProfile.js';
 
-// A case is a report as a moderator sees it: with its people, its snapshot and its rulings.
+// A case is stored as its first report. A page of them takes the same few queries as one.
 
-const actionType = z.enum(MODERATION_ACTIONS);
-const words = z.string().optional();
+const REPORTS_SHOWN = 20;
+const SANCTIONS_SHOWN = 10;
 
-export const caseSchema = filedReportSchema.extend({
-  reporter: personSchema,
-  subject: personSchema.nullable().describe('Null for a message whose author is gone'),
-  snapshot: z
-    .object({
-      nickname: words,
-      bio: words,
-      photoUrl: z.string().nullable(),
-      title: words,
-      description: words,
-      placeName: words,
-      placeAddress: words,
-      text: words,
-    })
-    .describe('The profile, meetup or message as it was when reported'),
-  actions: z.array(
-    z.object({
-      id,
-      type: actionType,
-      until: timestamp.nullable(),
-      moderator: personSchema,
-      createdAt: timestamp,
-      undoneAt: timestamp.nullable(),
-      undoneBy: personSchema.nullable(),
-    })
-  ),
-  availableActions: z.array(actionType),
-});
+const isAnyOf = (column, values) => (eb) => eb(column, '=', eb.fn.any(eb.val(values)));
+const readByIds = (db, table, ids) =>
+  db.selectFrom(table).selectAll().where(isAnyOf('id', ids)).execute();
 
-export const readActions = (db, reportIds) =>
+export const readActions = (db, caseIds) =>
   db
     .selectFrom('moderationActions')
     .selectAll()
-    .where((eb) => eb('reportId', '=', eb.fn.any(eb.val(reportIds))))
+    .where(isAnyOf('reportId', caseIds))
     .orderBy('createdAt')
     .execute();
 
@@ -54,40 +26,104 @@ export const actionsOpenOn = ({ status, subjectId }, actions) =>
     taken: actions.filter(({ undoneAt }) => !undoneAt).map(({ type }) => type),
   });
 
-export const selectReports = (db) =>
-  db
-    .selectFrom('reports')
-    .leftJoin('photos', 'photos.reportId', 'reports.id')
-    .selectAll('reports')
-    .select('photos.id as photoId');
+async function readReports(db, caseIds) {
+  const { rows } = await sql`
+    select shown.* from unnest(${caseIds}::uuid[]) as cases (id), lateral (
+      select reports.*, photos.id as photo_id, count(*) over ()::integer as report_count
+      from reports left join photos on report_id = reports.id
+      where case_id = cases.id
+      order by reports.id <> case_id, reason <> 'underage', created_at
+      limit ${REPORTS_SHOWN}) shown`.execute(db);
+  return rows;
+}
 
-export async function toCases(db, reports) {
-  const allActions = await readActions(
-    db,
-    reports.map((report) => report.id)
+/** From every account that the subject's number has had. */
+async function readEarlierSanctions(db, caseIds) {
+  const { rows } = await sql`
+    select cases.id as case_id, earlier.*
+    from reports cases join users subject on subject.id = cases.subject_id, lateral (
+      select action.id, type, reason, until, action.created_at
+      from users join moderation_actions action on action.user_id = users.id
+        join reports on reports.id = action.report_id
+      where (users.id = subject.id or users.phone_hash = subject.phone_hash)
+        and type = any(${SANCTION_TYPES}) and undone_at is null and report_id <> cases.id
+      order by action.created_at desc limit ${SANCTIONS_SHOWN}) earlier
+    where cases.id = any(${caseIds})`.execute(db);
+  return rows;
+}
+
+const authorOf = (message) => message.senderId ?? message.formerSenderId;
+
+/** What others had hidden or took back is none of this case's business. */
+function toLine(message, { targetId, subjectId }, personOf) {
+  const takenBack = Boolean(message.takenBackAt);
+  const isShown = authorOf(message) === subjectId || !(message.hidden || takenBack);
+  const { id, meetupId, kind, text, data } = message;
+  const hasPhoto = id === targetId && kind === 'photo' && data && !data.erased;
+  return {
+    ...message,
+    takenBack,
+    sender: personOf(authorOf(message)),
+    text: isShown ? text : '',
+    plan: (isShown && data?.plan) || null,
+    photoUrl: hasPhoto ? `/api/meetups/${meetupId}/messages/${id}/photo` : null,
+  };
+}
+
+export async function toCases(db, firstReports) {
+  const caseIds = firstReports.map(({ id }) => id);
+  const [allReports, allActions, sanctions] = await Promise.all(
+    [readReports, readActions, readEarlierSanctions].map((read) => read(db, caseIds))
   );
-  const personOf = await readPeople(db, [
-    ...reports.flatMap(({ reporterId, subjectId }) => [reporterId, subjectId]),
-    ...allActions.flatMap(({ moderatorId, undoneBy }) => [moderatorId, undoneBy]),
+  const lineIdsOf = (reports) => reports.flatMap(({ targetId, lineIds }) => [targetId, ...lineIds]);
+  const meetupIdOf = ({ meetupId, targetId }) => meetupId ?? targetId;
+  const [messages, meetups] = await Promise.all([
+    readByIds(db, 'messages', lineIdsOf(allReports)),
+    readByIds(db, 'meetups', firstReports.map(meetupIdOf)),
   ]);
-  return reports.map((report) => {
-    const actions = allActions.filter(({ reportId }) => reportId === report.id);
-    return {
+  const personOf = await readPeople(db, [
+    ...allReports.flatMap(({ reporterId, subjectId }) => [reporterId, subjectId]),
+    ...allActions.flatMap(({ moderatorId, undoneBy }) => [moderatorId, undoneBy]),
+    ...messages.map(authorOf),
+  ]);
+  messages.sort((one, other) => one.seq - other.seq);
+
+  return firstReports.map((first) => {
+    const isOwn = ({ caseId }) => caseId === first.id;
+    const text = messages.find(({ id }) => id === first.targetId)?.text;
+    const reports = allReports.filter(isOwn).map((report) => ({
       ...report,
       reporter: personOf(report.reporterId),
-      subject: personOf(report.subjectId),
-      snapshot: { ...report.snapshot, photoUrl: photoUrlOf(report.photoId) },
+      snapshot: { ...report.snapshot, text, photoUrl: photoUrlOf(report.photoId) },
+    }));
+    const lineIds = new Set(lineIdsOf(reports));
+    const actions = allActions.filter(({ reportId }) => reportId === first.id);
+    return {
+      ...reports[0],
+      reports,
+      subject: personOf(first.subjectId),
+      meetup: meetups.find(({ id }) => id === meetupIdOf(first)) ?? null,
+      lines: messages
+        .filter(({ id }) => lineIds.has(id))
+        .map((one) => toLine(one, first, personOf)),
+      earlierSanctions: sanctions.filter(isOwn),
       actions: actions.map((action) => ({
         ...action,
         moderator: personOf(action.moderatorId),
         undoneBy: personOf(action.undoneBy),
       })),
-      availableActions: actionsOpenOn(report, actions),
+      availableActions: actionsOpenOn(first, actions),
     };
   });
 }
 
-export async function readCase(db, reportId) {
-  const reports = await selectReports(db).where('reports.id', '=', reportId).execute();
-  return (await toCases(db, reports))[0];
-}
+/** The first report of the case that `reportId` is in. */
+export const findCase = (db, reportId) =>
+  db
+    .selectFrom('reports')
+    .selectAll()
+    .where('id', '=', db.selectFrom('reports').select('caseId').where('id', '=', reportId))
+    .executeTakeFirst();
+
+export const readCase = async (db, reportId) =>
+  (await toCases(db, [await findCase(db, reportId)]))[0];

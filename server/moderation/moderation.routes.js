@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { MODERATION_ACTIONS } from '../../rules/moderation.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { caseSchema, readCase } from './cases.js';
+import { readCase } from './cases.js';
+import { caseSchema } from './caseShape.js';
 import { queueQuery, readQueue } from './queue.js';
 import { takeAction, undoActions } from './rulings.js';
 
@@ -15,7 +16,7 @@ export default async function moderationRoutes(api) {
     {
       config,
       schema: {
-        summary: 'Open reports (underage first, then oldest), or decided ones (latest first)',
+        summary: 'Open cases (underage first, then oldest), or decided ones (latest first)',
         querystring: queueQuery,
         response: { 200: listOf(caseSchema) },
       },
@@ -28,7 +29,7 @@ export default async function moderationRoutes(api) {
     {
       config,
       schema: {
-        summary: 'Hide the content, warn, suspend for 7 days, ban, or dismiss',
+        summary: "Rule on a report's case: hide, warn, suspend for 7 days, ban, or dismiss",
         params: idParams,
         body: z.object({ type: z.enum(MODERATION_ACTIONS) }),
         response: { 200: caseSchema },
@@ -45,7 +46,7 @@ export default async function moderationRoutes(api) {
     {
       config,
       schema: {
-        summary: 'Undo every action on a report, and reopen it',
+        summary: "Undo every action on a report's case, and reopen it",
         params: idParams,
         response: { 200: caseSchema },
       },

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { id } from '../../rules/schemas/fields.js';
 import { cursorOf, cursorTime, toPage } from '../http/paging.js';
-import { selectReports, toCases } from './cases.js';
+import { toCases } from './cases.js';
 
 export const queueQuery = z.object({
   status: z.enum(['open', 'decided']).default('open'),
@@ -17,15 +17,15 @@ export const queueQuery = z.object({
 // Written out, not bound, so that the planner matches the partial indexes.
 const VIEWS = {
   open: {
-    filter: sql`status = 'open'`,
-    order: sql`reason <> 'underage', created_at, reports.id`,
-    after: (key) => sql`(reason <> 'underage', created_at, reports.id) > (${sql.join(key)})`,
+    filter: sql`status = 'open' and id = case_id`,
+    order: sql`not is_urgent, created_at, id`,
+    after: (key) => sql`(not is_urgent, created_at, id) > (${sql.join(key)})`,
     timeOf: (report) => report.createdAt,
   },
   decided: {
-    filter: sql`status <> 'open'`,
-    order: sql`decided_at desc, reports.id desc`,
-    after: (key) => sql`(decided_at, reports.id) < (${sql.join(key.slice(1))})`,
+    filter: sql`status <> 'open' and id = case_id`,
+    order: sql`decided_at desc, id desc`,
+    after: (key) => sql`(decided_at, id) < (${sql.join(key.slice(1))})`,
     timeOf: (report) => report.decidedAt,
   },
 };
@@ -35,14 +35,16 @@ export async function readQueue(db, moderatorId, { status, cursor }) {
   const view = VIEWS[status];
   const ownAccounts = sql`array(select id from users where id = ${moderatorId}
     or phone_hash = (select phone_hash from users where id = ${moderatorId}))`;
-  const found = await selectReports(db)
+  const found = await db
+    .selectFrom('reports')
+    .selectAll()
     .where(view.filter)
     .where(sql`(subject_id is null or subject_id <> all(${ownAccounts}))`)
     .$if(Boolean(cursor), (query) => query.where(view.after(cursor)))
     .orderBy(view.order)
     .limit(PAGE_SIZE + 1)
     .execute();
-  const positionOf = (report) => [report.reason !== 'underage', view.timeOf(report), report.id];
+  const positionOf = (report) => [!report.isUrgent, view.timeOf(report), report.id];
   const { rows, next } = toPage(found, PAGE_SIZE, positionOf);
   return { items: await toCases(db, rows), next };
 }

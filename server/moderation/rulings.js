@@ -1,8 +1,9 @@
 import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.js';
 import { findUser, updateUser } from '../accounts/users.js';
 import { lockRows } from '../db/transactions.js';
+import { lockTarget, reportsOfSameThing } from '../reports/sameThing.js';
 import { defineRefusals } from '../runtime/Refusal.js';
-import { actionsOpenOn, readActions } from './cases.js';
+import { actionsOpenOn, findCase, readActions } from './cases.js';
 import { applyRecord } from './effects.js';
 import { isSamePerson, lockPhoneHash } from './sanctions.js';
 
@@ -30,38 +31,51 @@ async function lockAccountsOf(db, { subjectId, targetId }) {
   return users.filter(({ id }) => accountIds.includes(id));
 }
 
-/** `subject` is the reported account; `account` is the one that the same person has now. */
+/**
+ * `report` is the case's first. `subject` is the reported account, and `account` is the one that
+ * the same person has now.
+ */
 async function lockCase({ db }, moderatorId, reportId) {
-  const filed = await db
-    .selectFrom('reports')
-    .select(['subjectId', 'targetId'])
-    .where('id', '=', reportId)
-    .executeTakeFirst();
+  const filed = await findCase(db, reportId);
   if (!filed) throw refuseRuling('not_found');
   const accounts = filed.subjectId ? await lockAccountsOf(db, filed) : [];
   if (accounts.some(({ id }) => id === moderatorId)) throw refuseRuling('own_report');
-  const [report] = await lockRows(db, 'reports', [reportId]);
+  await lockTarget(db, filed.targetId);
   return {
-    report,
-    actions: (await readActions(db, [reportId])).filter(({ undoneAt }) => !undoneAt),
+    report: await findCase(db, reportId),
+    actions: (await readActions(db, [filed.id])).filter(({ undoneAt }) => !undoneAt),
     subject: accounts.find(({ id }) => id === filed.subjectId),
     account: accounts.find(({ status }) => status !== 'deleted'),
   };
 }
 
-/** The report remembers what it took from the manner score, so that an undo gives back just that. */
-async function setStatus(work, { report, subject }, status) {
-  let pointsTaken = 0;
-  if (subject) {
-    const fullScore = subject.mannerScore + report.pointsTaken;
-    if (status === 'actioned') pointsTaken = Math.min(POINTS_PER_UPHELD_REPORT, fullScore);
-    await updateUser(work.db, subject.id, { mannerScore: fullScore - pointsTaken });
-  }
-  await work.db
-    .updateTable('reports')
-    .set({ status, pointsTaken, decidedAt: status === 'open' ? null : new Date(work.now) })
-    .where('id', '=', report.id)
+/**
+ * A thing costs its points once, however many cases about it are upheld. One of them remembers
+ * what was taken, so that the last undo gives back just that.
+ */
+async function settlePoints(db, report, subject) {
+  const cases = await reportsOfSameThing(db, report)
+    .select(['id', 'status', 'pointsTaken'])
+    .whereRef('id', '=', 'caseId')
     .execute();
+  const fullScore = cases.reduce((sum, one) => sum + one.pointsTaken, subject.mannerScore);
+  const upheld = cases.find(({ status }) => status === 'actioned');
+  const points = upheld ? Math.min(POINTS_PER_UPHELD_REPORT, fullScore) : 0;
+  await updateUser(db, subject.id, { mannerScore: fullScore - points });
+  for (const one of cases) {
+    const pointsTaken = one === upheld ? points : 0;
+    if (pointsTaken === one.pointsTaken) continue;
+    await db.updateTable('reports').set({ pointsTaken }).where('id', '=', one.id).execute();
+  }
+}
+
+async function setStatus({ db, now }, { report, subject }, status) {
+  await db
+    .updateTable('reports')
+    .set({ status, decidedAt: status === 'open' ? null : new Date(now) })
+    .where('caseId', '=', report.id)
+    .execute();
+  if (subject) await settlePoints(db, report, subject);
 }
 
 /** Repeating an action that stands changes nothing. */
@@ -73,7 +87,7 @@ export async function takeAction(work, moderatorId, reportId, type) {
   await work.db
     .insertInto('moderationActions')
     .values({
-      reportId,
+      reportId: report.id,
       userId: report.subjectId,
       moderatorId,
       type,
@@ -82,19 +96,19 @@ export async function takeAction(work, moderatorId, reportId, type) {
     })
     .execute();
   await setStatus(work, locked, type === 'dismiss' ? 'dismissed' : 'actioned');
-  await applyRecord(work, report, account, [type]);
+  await applyRecord(work, report, account, { types: [type], undone: false });
 }
 
-/** Reopens the report. Its actions stay on record, and meetups that a ban cancelled stay so. */
+/** Reopens the case. Its actions stay on record, and meetups that a ban cancelled stay so. */
 export async function undoActions(work, moderatorId, reportId) {
   const locked = await lockCase(work, moderatorId, reportId);
   await work.db
     .updateTable('moderationActions')
     .set({ undoneAt: new Date(work.now), undoneBy: moderatorId })
-    .where('reportId', '=', reportId)
+    .where('reportId', '=', locked.report.id)
     .where('undoneAt', 'is', null)
     .execute();
   await setStatus(work, locked, 'open');
   const types = locked.actions.map(({ type }) => type);
-  await applyRecord(work, locked.report, locked.account, types);
+  await applyRecord(work, locked.report, locked.account, { types, undone: true });
 }

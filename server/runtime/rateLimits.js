@@ -1,14 +1,16 @@
 import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import { Refusal } from './Refusal.js';
 
-export const tooManyRequests = (waitMs) =>
-  new Refusal(429, 'rate_limited', 'Too many requests. Wait a moment.', {
-    retryAfterS: Math.ceil(waitMs / 1000),
-  });
+export function tooManyRequests(waitMs) {
+  const retryAfterS = Math.ceil(waitMs / 1000);
+  const message = `Too many requests. Try again in ${retryAfterS} s.`;
+  return new Refusal(429, 'rate_limited', message, { retryAfterS });
+}
 
 /**
  * `defineLimit(name, { count, perSeconds })` returns `spend(key)`, which throws a 429 past the
- * limit. Nodes count together in Redis, and each by itself while Redis is away.
+ * limit, and `spend.refund(key)` takes one back.
+ * Nodes count together in Redis, and each by itself while Redis is away.
  */
 export const createLimitDefiner =
   ({ rateLimitScale }, redis) =>
@@ -27,8 +29,10 @@ export const createLimitDefiner =
           rejectIfRedisNotReady: true,
         })
       : local;
-    return (key) =>
+    const spend = (key) =>
       limiter.consume(key).catch((outcome) => {
         throw outcome instanceof Error ? outcome : tooManyRequests(outcome.msBeforeNext);
       });
+    spend.refund = (key) => limiter.reward(key);
+    return spend;
   };

@@ -36,6 +36,14 @@ const SETTINGS = {
     'a whole number',
     z.coerce.number().int().min(0).default(2000),
   ],
+  reviewCode: [
+    'REVIEW_CODE',
+    'six digits, not all the same',
+    z
+      .string()
+      .regex(/^(\d)(?!\1{5})\d{5}$/)
+      .optional(),
+  ],
   operatorContact: ['OPERATOR_CONTACT', 'text', z.string().optional()],
   publicUrl: ['PUBLIC_URL', 'an http(s) URL', url(/^https?$/)],
   mapTileUrl: [

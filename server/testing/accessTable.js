@@ -31,7 +31,7 @@ const accounts = {
 const active = (outcomes) => ({ ...outcomes, suspended: 'suspended' });
 const unblocked = { ...accounts, blocked: 'meetup_unavailable' };
 const seated = { ...accounts, member: ok, host: ok, suspended: ok, others: 'not_member' };
-const hostOnly = { ...accounts, host: ok, others: 'host_only' };
+const hostOnly = { ...unblocked, host: ok, others: 'host_only' };
 const moderators = active({ ...accounts, moderator: ok, others: 'moderators_only' });
 
 /**
@@ -67,7 +67,8 @@ export function accessTable(scene) {
     'POST /api/auth/code': [anyone, { body: { phone: scene.phone } }],
     'POST /api/auth/session': [anyone, { body: { phone: scene.phone, code: '000000' } }],
     'POST /api/auth/renew': [accounts],
-    'DELETE /api/auth/session': [accounts],
+    'DELETE /api/auth/session': [{ ...accounts, noProfile: ok }],
+    'DELETE /api/auth/other-sessions': [accounts],
 
     'GET /api/me': [accounts],
     'PUT /api/me/profile': [active({ ...accounts, noProfile: ok }), { body: ADULT }],
@@ -96,7 +97,13 @@ export function accessTable(scene) {
     'PATCH /api/meetups/:id': [active(hostOnly), { body: { title: '새로운 제목' } }],
     'POST /api/meetups/:id/join': [active(unblocked)],
     'POST /api/meetups/:id/leave': [
-      { ...seated, pending: ok, host: 'host_cannot_leave', others: 'not_participant' },
+      {
+        ...seated,
+        pending: ok,
+        host: 'host_cannot_leave',
+        blocked: 'meetup_unavailable',
+        others: 'not_participant',
+      },
     ],
     'PUT /api/meetups/:id/seat-alert': [
       active({

@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+import { announceAccountChange } from './users.js';
+
+/**
+ * Deleting an account and signing up again before the purge escapes no block and no removal.
+ * Nothing that the earlier account did passes on, since the number may have a new owner.
+ */
+export async function inheritBars(work, userId, phoneHash) {
+  const now = new Date(work.now);
+  const earlierAccounts = sql`select id from users
+    where phone_hash = ${phoneHash} and status = 'deleted' and purged_at is null`;
+  const { rows } = await sql`
+    insert into blocks (blocker_id, blocked_id, created_at)
+    select blocker_id, ${userId}, created_at from blocks where blocked_id in (${earlierAccounts})
+    on conflict do nothing returning blocker_id`.execute(work.db);
+  announceAccountChange(work, ...rows.map(({ blockerId }) => blockerId));
+  await sql`
+    insert into participations (meetup_id, user_id, state, updated_at)
+    select meetup_id, ${userId}, state, updated_at
+    from participations join meetups on meetups.id = meetup_id
+    where user_id in (${earlierAccounts}) and state in ('removed', 'rejected') and end_at > ${now}
+    on conflict do nothing`.execute(work.db);
+}

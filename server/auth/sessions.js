@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { lockOwnAccount, findUser, updateUser } from '../accounts/users.js';
+import { lockPhoneHash } from '../moderation/sanctions.js';
+import { forgetDevices } from '../notifications/devices.js';
+import { hashPhone, unsealPhone } from './phoneSecrets.js';
+import { TOKEN_LIFETIME_MS } from './tokens.js';
+
+// A session is one sign-in with all its renewals. Sessions are not listed until they end, and an
+// ended one is remembered for as long as a token of it could still be good.
+
+/** After "Sign out other devices" only listed sessions are good, so each new one is listed. */
+export const admitSession = (db, userId, sid) =>
+  db
+    .updateTable('users')
+    .set({ keptSessions: sql`array_append(kept_sessions, ${sid}::text)` })
+    .where('id', '=', userId)
+    .where('keptSessions', 'is not', null)
+    .execute();
+
+export async function endSession(work, { sub: userId, sid, sealedPhone }) {
+  const { db, now, secret } = work;
+  const until = now + TOKEN_LIFETIME_MS;
+  // Another device may be making this very account.
+  if (sealedPhone) await lockPhoneHash(db, hashPhone(secret, unsealPhone(secret, sealedPhone)));
+  if (!(await findUser(db, userId))) {
+    await db
+      .insertInto('endedSignUps')
+      .values({ userId, sid, expiresAt: new Date(until) })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return;
+  }
+  const user = await lockOwnAccount(work, userId);
+  const remembered = Object.entries(user.endedSessions).filter(([, expiry]) => expiry > now);
+  await updateUser(db, userId, {
+    endedSessions: { ...Object.fromEntries(remembered), [sid]: until },
+    keptSessions: sql`array_remove(kept_sessions, ${sid}::text)`,
+  });
+  work.afterCommit(() => work.bus.publish('signed out', { userId, sid }));
+}
+
+/** Device tokens do not say which session they are from, so all go, and the app registers anew. */
+export async function endOtherSessions(work, { sub: userId, sid }) {
+  await lockOwnAccount(work, userId);
+  await updateUser(work.db, userId, { keptSessions: [sid] });
+  await forgetDevices(work.db, userId);
+  work.afterCommit(() => work.bus.publish('signed out', { userId, keptSid: sid }));
+}
+
+/** The `endedSessions` of a new account: those that were signed out of its sign-up. */
+export async function takeEndedSignUps(db, userId) {
+  const ended = await db
+    .deleteFrom('endedSignUps')
+    .where('userId', '=', userId)
+    .returningAll()
+    .execute();
+  return Object.fromEntries(ended.map(({ sid, expiresAt }) => [sid, expiresAt.getTime()]));
+}

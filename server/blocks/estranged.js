@@ -1,0 +1,14 @@
+/** Whether either blocks the other. */
+export async function areEstranged(db, userId, otherId) {
+  const block = await db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where((eb) =>
+      eb.or([
+        eb.and({ blockerId: userId, blockedId: otherId }),
+        eb.and({ blockerId: otherId, blockedId: userId }),
+      ])
+    )
+    .executeTakeFirst();
+  return block !== undefined;
+}

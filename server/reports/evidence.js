@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
+import { findUser } from '../accounts/users.js';
+import { findMessage } from '../chat/messages.js';
+import { isVisibleTo } from '../meetups/locks.js';
+import { lineIdsAround, lineIdsAroundLastOf, readStays, stayShowing } from './readable.js';
+
+// For each type of target: who answers for it, and what a moderator needs to see of it. Each
+// returns undefined for what the reporter could not see.
+
+const findMeetup = (db, meetupId) =>
+  db.selectFrom('meetups').selectAll().where('id', '=', meetupId).executeTakeFirst();
+
+/**
+ * The meetup that a report of a person is about. Unless the reporter names one, it is the last
+ * that the two had together for a no-show, and else one in which the reporter just lost a seat.
+ */
+function findSharedMeetup({ db, now }, { reporterId, targetId, meetupId, reason }) {
+  const shared = db
+    .selectFrom('meetups')
+    .innerJoin('participations as own', 'own.meetupId', 'meetups.id')
+    .innerJoin('participations as other', 'other.meetupId', 'meetups.id')
+    .selectAll('meetups')
+    .where((eb) => eb.and({ 'own.userId': reporterId, 'other.userId': targetId }))
+    .where(sql`own.joined_seq > 0 and other.joined_seq > 0`)
+    .limit(1);
+  if (meetupId) return shared.where('meetups.id', '=', meetupId).executeTakeFirst();
+  if (reason === 'no-show') {
+    return shared
+      .where('startAt', '<=', new Date(now))
+      .where('cancelledAt', 'is', null)
+      .orderBy(sql`other.state = 'joined'`, 'desc')
+      .orderBy('startAt', 'desc')
+      .executeTakeFirst();
+  }
+  return shared
+    .where('own.state', '<>', 'joined')
+    .where('own.updatedAt', '>', new Date(now - REPORTABLE_FOR_MS))
+    .orderBy('own.updatedAt', 'desc')
+    .executeTakeFirst();
+}
+
+/** Whoever lost a seat has no chat left to pick a message from, so the report brings the lines. */
+async function user(work, report) {
+  const subject = await findUser(work.db, report.targetId);
+  if (!subject || subject.purgedAt) return undefined;
+  const { id, nickname, bio, photoId } = subject;
+  const meetup = await findSharedMeetup(work, report);
+  const stay = meetup && (await readStays(work, meetup, report.reporterId)).at(-1);
+  return {
+    subjectId: id,
+    snapshot: { nickname, bio, photoId },
+    meetupId: meetup?.id ?? null,
+    lineIds: stay ? await lineIdsAroundLastOf(work.db, meetup.id, stay, id) : [],
+  };
+}
+
+/** A recent member can report it even when it is hidden, or a refusal would give a block away. */
+async function meetup(work, { targetId, reporterId }) {
+  const row = await findMeetup(work.db, targetId);
+  if (!row) return undefined;
+  const isVisible = await isVisibleTo(work.db, row, reporterId);
+  if (!isVisible && (await readStays(work, row, reporterId)).length === 0) return undefined;
+  const { hostId, title, description, placeName, placeAddress } = row;
+  return { subjectId: hostId, snapshot: { title, description, placeName, placeAddress } };
+}
+
+/** A message is never edited, so its own row is the snapshot. After the purge it has no subject. */
+async function message(work, { targetId, reporterId }) {
+  const row = await findMessage(work.db, targetId);
+  if (!row || row.hidden) return undefined;
+  const subjectId = row.senderId ?? row.formerSenderId;
+  if (row.kind === 'system' && !subjectId && !row.text) return undefined;
+  const room = await findMeetup(work.db, row.meetupId);
+  const stay = stayShowing(await readStays(work, room, reporterId), room, row);
+  if (!stay) return undefined;
+  const lineIds = await lineIdsAround(work.db, room.id, stay, row);
+  return { subjectId, snapshot: {}, meetupId: room.id, lineIds };
+}
+
+export const gatherEvidence = (work, report) =>
+  ({ user, meetup, message })[report.targetType](work, report);
