@@ -9,13 +9,13 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { webPages } from '../pages/webPages.js';
 import { serveMetrics } from '../runtime/metrics.js';
 import { parseBodies } from './bodies.js';
 import { sendError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { secureApi } from './securityHeaders.js';
 import { shedLoad } from './shedding.js';
-import { webApp } from './webApp.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 
@@ -66,6 +66,6 @@ export async function createHttpServer(services) {
   shedLoad(http);
   await http.register(swagger, { openapi: REFERENCE, transform: jsonSchemaTransform });
   await http.register(features);
-  await http.register(webApp);
+  await http.register(webPages);
   return http;
 }

@@ -6,6 +6,7 @@ const BOUNDARIES_URL =
 
 const port = z.coerce.number().int().min(0).max(65535);
 const url = (protocol) => z.url({ protocol }).optional();
+const shaped = (pattern) => z.string().regex(pattern).optional();
 
 // Each setting's name in code, its variable, what it must be, and its schema.
 const SETTINGS = {
@@ -46,6 +47,19 @@ const SETTINGS = {
   ],
   operatorContact: ['OPERATOR_CONTACT', 'text', z.string().optional()],
   publicUrl: ['PUBLIC_URL', 'an http(s) URL', url(/^https?$/)],
+  policyFile: ['POLICY_FILE', 'a text file', z.string().optional()],
+  englishPolicyFile: ['POLICY_FILE_EN', 'a text file', z.string().optional()],
+  appId: ['APP_ID', "the phone app's id, such as org.example.beongae", shaped(/^\w+(\.[\w-]+)+$/)],
+  appleTeamId: ['APPLE_TEAM_ID', '10 capitals and digits', shaped(/^[A-Z\d]{10}$/)],
+  androidFingerprints: [
+    'ANDROID_CERT_SHA256',
+    'SHA-256 fingerprints such as 14:6D:…, with commas',
+    z
+      .string()
+      .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+      .pipe(z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/)))
+      .optional(),
+  ],
   mapTileUrl: [
     'MAP_TILE_URL',
     'an http(s) URL template',
@@ -72,6 +86,9 @@ export function readSettings(env = process.env) {
     const { success, data } = schema.safeParse(env[variable]?.trim() || undefined);
     if (success) settings[name] = data;
     else faults.push(`${variable} must be ${expected}.`);
+  }
+  if ((settings.appleTeamId || settings.androidFingerprints) && !env.APP_ID) {
+    faults.push('APPLE_TEAM_ID and ANDROID_CERT_SHA256 need APP_ID too.');
   }
   if (faults.length > 0) throw new OperatorError(faults.join('\n'));
   return settings;

@@ -61,6 +61,8 @@ export function accessTable(scene) {
     'GET /api/health': [anyone],
     'GET /api/config': [anyone],
     'GET /api/demo': [anyone],
+    'GET /api/policy': [anyone],
+    'GET /api/meetups/:id/invitation': [anyone],
     'GET /api/openapi.json': [anyone],
     'GET /api/boundaries/:tile': [anyone, { params: { tile: '375_1269' } }],
     'GET /api/photos/:id': [anyone, { params: { id: scene.photoId } }],

@@ -1,0 +1,22 @@
+import { readFile } from 'node:fs/promises';
+import escapeHtml from 'escape-html';
+import { invitationLine } from '../../rules/invitation.js';
+
+export const WEB_BUILD = new URL('../../app/dist/', import.meta.url);
+
+const meta = (kind, name, content) => `<meta ${kind}="${name}" content="${escapeHtml(content)}">`;
+
+export const invitationTags = (invitation, language) => [
+  meta('property', 'og:type', 'website'),
+  meta('property', 'og:site_name', language === 'ko' ? '번개' : 'Beongae'),
+  meta('property', 'og:title', invitation.title),
+  meta('property', 'og:description', invitationLine(invitation, language)),
+];
+
+/** The web app's page, with `tags` in its head. */
+export async function appPage({ demo, appId }, tags = []) {
+  // What the app must know before it has asked anything: see app/device/pageFlags.js.
+  const flags = [demo && 'demo', appId && 'phone-app'].filter(Boolean).join(' ');
+  const page = await readFile(new URL('index.html', WEB_BUILD), 'utf8');
+  return page.replace('</head>', (end) => [meta('name', 'flags', flags), ...tags, end].join('\n'));
+}
