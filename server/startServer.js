@@ -1,5 +1,6 @@
 import { openServingPools } from './db/servingPools.js';
 import { createHttpServer } from './http/httpServer.js';
+import { gatherWrites } from './realtime/gatheredWrites.js';
 import { closeStaleSockets } from './realtime/staleSockets.js';
 import { holdNodeLock } from './runtime/nodeLock.js';
 import { createServices } from './runtime/services.js';
@@ -16,6 +17,7 @@ function joinServers(http, { realtime: { io }, jobs }) {
     connection.once('close', () => connections.delete(connection));
   });
   io.attach(http.server);
+  io.engine.on('connection', gatherWrites);
 
   return async () => {
     const cutOff = setTimeout(() => connections.forEach((one) => one.destroy()), DRAIN_MS);

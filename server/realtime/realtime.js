@@ -4,7 +4,6 @@ import { asRefusal } from '../runtime/Refusal.js';
 import { shareThroughRedis } from './acrossNodes.js';
 import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
-import { cutOffWhenBehind } from './slowReaders.js';
 
 // Several devices that each reconnect every few seconds stay under it.
 const CONNECTIONS_PER_USER = { count: 120, perSeconds: 60 };
@@ -36,7 +35,6 @@ export function createRealtime(services, subscriber) {
   });
 
   io.on('connection', (socket) => {
-    cutOffWhenBehind(socket.conn);
     socket.join(userRoom(socket.data.claims.sub));
     socket.onAny((event, ...args) => router.dispatch(socket, event, args));
   });

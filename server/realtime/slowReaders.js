@@ -1,9 +1,9 @@
-const MAX_BACKLOG_CHARS = 1_000_000;
+export const MAX_BACKLOG = 1_000_000;
 
 // One function for every connection, which arrives as `this`: a closure each would cost memory.
 function countBacklog({ data }) {
   this.backlogChars = (this.writeBuffer.length > 0 ? this.backlogChars : 0) + (data?.length ?? 0);
-  if (this.backlogChars > MAX_BACKLOG_CHARS) this.close(true);
+  if (this.backlogChars > MAX_BACKLOG) this.close(true);
 }
 
 /**
