@@ -1,1 +1,4 @@
-export { clearInitialURL as forgetOpenedLink } from 'expo-linking';
+export { clearInitialURL as forgetOpenedLink, useLinkingURL as useOpenedLink } from 'expo-linking';
+
+/** This is the installed app. */
+export const installedAppLink = () => null;

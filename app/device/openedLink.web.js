@@ -1,1 +1,8 @@
+import { hasPageFlag } from './pageFlags';
+
 export const forgetOpenedLink = () => window.history.replaceState(null, '', '/');
+
+export const useOpenedLink = () => window.location.href;
+
+/** The address of `path` in the installed app, if the operator has published one. */
+export const installedAppLink = (path) => (hasPageFlag('phone-app') ? `beongae://${path}` : null);

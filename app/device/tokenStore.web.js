@@ -1,8 +1,18 @@
+import { hasPageFlag } from './pageFlags';
+
 const KEY = 'beongae.token';
 
-// Session storage is per tab, so two tabs can be two people.
+// A sign-in costs a text message, so all tabs share it. In the demo, two tabs are two people.
+const storage = () => (hasPageFlag('demo') ? sessionStorage : localStorage);
+
 export const tokenStore = {
-  read: async () => sessionStorage.getItem(KEY),
-  write: async (token) => sessionStorage.setItem(KEY, token),
-  erase: async () => sessionStorage.removeItem(KEY),
+  async read() {
+    // Format 1 kept every token in its tab.
+    const tabToken = sessionStorage.getItem(KEY);
+    sessionStorage.removeItem(KEY);
+    if (tabToken) storage().setItem(KEY, tabToken);
+    return storage().getItem(KEY);
+  },
+  write: async (token) => storage().setItem(KEY, token),
+  erase: async () => storage().removeItem(KEY),
 };

@@ -1,9 +1,0 @@
-import { createURL, getLinkingURL } from 'expo-linking';
-import { routePaths } from './routePaths';
-
-export const linking = {
-  prefixes: [createURL('/'), 'beongae://'],
-  // The latest link, not only the one at launch: it may have come while nobody was signed in.
-  getInitialURL: getLinkingURL,
-  config: { initialRouteName: 'Tabs', screens: routePaths },
-};

@@ -129,7 +129,7 @@ const TOURS = {
       MyMeetups: LONGEST.title,
       NotificationSettings: 'account.settings.reminders.title',
       BlockedUsers: 'account.block.unblock',
-      Policy: 'auth.policy.contact',
+      Policy: 'vuski/admdongkor',
     };
     for (const [screen, shows] of Object.entries(screens)) {
       await tap(`account.screens.${screen}`);

@@ -1,29 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useServerConfig } from '../../stores/serverConfig';
+import { usePolicy } from '../../stores/session/publicPages';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
+import ErrorState from '../common/ErrorState';
 import FormScreen from '../common/FormScreen';
-import ListRow from '../common/ListRow';
+import LoadingState from '../common/LoadingState';
 import ScreenHeader from '../common/ScreenHeader';
 import Text from '../common/Text';
 
-const SECTION_ICONS = {
-  conduct: 'hand-heart-outline',
-  sanctions: 'gavel',
-  location: 'map-marker-off-outline',
-  data: 'shield-account-outline',
-  deletion: 'delete-outline',
-  credits: 'database-outline',
-};
-
-function Section({ icon, title, paragraphs }) {
+function Section({ title, paragraphs }) {
   return (
     // Focusable, so that a keyboard can scroll through the page.
     <Card role="group" aria-label={title} tabIndex={0} style={styles.section}>
-      <ListRow icon={icon} title={title} style={styles.title} />
-      {paragraphs.map((paragraph) => (
-        <Text key={paragraph} selectable variant="small" color="textSoft">
+      {title ? <Text variant="subheading">{title}</Text> : null}
+      {paragraphs.map((paragraph, index) => (
+        <Text key={index} selectable variant="small" color="textSoft">
           {paragraph}
         </Text>
       ))}
@@ -33,18 +25,12 @@ function Section({ icon, title, paragraphs }) {
 
 export default function PolicyScreen() {
   const { t } = useTranslation();
-  const contact = useServerConfig((config) => config.operatorContact);
+  const { data, error, refetch } = usePolicy();
+  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
 
   return (
     <FormScreen header={<ScreenHeader title={t('auth.policy.title')} />} contentStyle={styles.page}>
-      {Object.entries(SECTION_ICONS).map(([name, icon]) => (
-        <Section key={name} icon={icon} {...t(`auth.policy.${name}`, { returnObjects: true })} />
-      ))}
-      <Section
-        icon="email-outline"
-        title={t('auth.policy.contact')}
-        paragraphs={[contact ?? t('auth.policy.noContact')]}
-      />
+      {data?.sections.map((section, index) => <Section key={index} {...section} />) ?? placeholder}
     </FormScreen>
   );
 }
@@ -52,5 +38,4 @@ export default function PolicyScreen() {
 const styles = StyleSheet.create({
   page: { gap: spacing.md },
   section: { gap: spacing.sm },
-  title: { minHeight: 0, paddingVertical: 0 },
 });

@@ -12,6 +12,7 @@ import { isUnavailable } from '../../stores/meetups/meetupViewer';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import OfflineBanner from '../common/OfflineBanner';
+import OpenInAppButton from '../common/OpenInAppButton';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import MeetupPlaceholder from './common/MeetupPlaceholder';
@@ -79,6 +80,7 @@ export default function MeetupDetailScreen({ route }) {
         {answersRequests && <RequestsLink meetup={meetup} />}
         <FactsCard meetup={meetup} now={now} />
         <PeopleCard meetup={meetup} now={now} />
+        <OpenInAppButton meetupId={meetup.id} />
       </ScrollView>
     </Screen>
   );

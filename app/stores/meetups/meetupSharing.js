@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import i18next from 'i18next';
+import { invitationLine } from '../../../rules/invitation.js';
 import { canShare, shareLink } from '../../device/handOff';
-import { formatLongDay, formatTime } from '../../utils/time';
 import { absoluteUrl, useServerConfig } from '../serverConfig';
 import { showError, showToast } from '../toast';
 
@@ -18,12 +18,11 @@ export const copyAddress = ({ placeAddress, placeLat, placeLng }) =>
     'meetup.detail.addressCopied'
   );
 
-export function shareMeetup({ id, title, startAt, placeName }) {
-  const path = `/m/${id}`;
+export function shareMeetup(meetup) {
+  const path = `/m/${meetup.id}`;
   const { publicUrl } = useServerConfig.getState();
   const url = publicUrl ? publicUrl.replace(/\/$/, '') + path : absoluteUrl(path);
   if (!canShare()) return copyText(url, 'meetup.detail.linkCopied');
-  // "Today" would be wrong for someone who reads it tomorrow.
-  const text = `${title}\n${formatLongDay(startAt)} ${formatTime(startAt)} · ${placeName}`;
+  const text = `${meetup.title}\n${invitationLine(meetup, i18next.language)}`;
   return shareLink({ text, url }).catch(showError);
 }

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../../rules/limits.js';
+import { useInvitation } from '../../../stores/session/publicPages';
 import { spacing } from '../../../theme';
 import CategoryTile from '../../common/CategoryTile';
 import Text from '../../common/Text';
 import Wordmark from '../../common/Wordmark';
+import Invitation from './Invitation';
 
-export default function Welcome() {
+function Pitch() {
   const { t } = useTranslation();
   return (
-    <View style={styles.welcome}>
-      <Wordmark style={styles.wordmark} />
+    <>
       <Text variant="display">{t('auth.tagline')}</Text>
       <Text color="muted">{t('auth.promise')}</Text>
       <View style={styles.tiles}>
@@ -18,6 +19,16 @@ export default function Welcome() {
           <CategoryTile key={category} category={category} size={38} />
         ))}
       </View>
+    </>
+  );
+}
+
+export default function Welcome() {
+  const invitation = useInvitation();
+  return (
+    <View style={styles.welcome}>
+      <Wordmark style={styles.wordmark} />
+      {invitation ? <Invitation invitation={invitation} /> : <Pitch />}
     </View>
   );
 }
