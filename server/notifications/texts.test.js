@@ -8,7 +8,7 @@ import { fromSeoulWallClock, nextSeoulMidnight } from '../../rules/seoulTime.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { eventually } from '../testing/caller.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { seeAll, startTextingServer } from '../testing/urgentTexts.js';
+import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
 import { textFor } from './textWording.js';
 
 const service = await startTextingServer();
@@ -151,12 +151,11 @@ test('a gateway that hangs delays no reminder', async () => {
   await cancelled.cancel();
   const held = new Promise((resolve) => gateway.answerNextWith(resolve));
   server.clock.advance(UNSEEN_MS);
-  await server.runJobs();
   const response = await held;
   await soon.edit({ startAt: at(18.4) });
-  await server.runJobs();
-  const { items } = await soon.guest.get('/api/notifications');
-  assert.equal(items[0].kind, 'meetup_reminder');
+  server.clock.advance(5000);
+  await eventually(async () => (await unseenBy(soon.guest))[0].kind === 'meetup_reminder');
+  assert.equal(textsTo(cancelled.guest).length, 1);
   assert.equal(response.destroyed, false);
   response.end();
   await pass(0);
