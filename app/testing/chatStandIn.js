@@ -82,9 +82,17 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     };
   }
 
-  function pageOf({ messages, headSeq }, { since, cursor = Infinity, limit = 50 }) {
+  function pageOf(
+    { messages, headSeq },
+    { since, latest, cursor = latest ? Infinity : 0, limit = 50 }
+  ) {
     if (since !== undefined) {
       return { items: messages.filter(({ changeSeq }) => changeSeq > since), next: null, headSeq };
+    }
+    if (!latest) {
+      const newer = messages.filter(({ seq }) => seq > cursor);
+      const items = newer.slice(0, limit);
+      return { items, next: newer.length > limit ? String(items.at(-1).seq) : null, headSeq };
     }
     const older = messages.filter(({ seq }) => seq < cursor);
     const items = older.slice(-limit);

@@ -12,7 +12,7 @@ test('a proposal goes from start to confirmed, and resets the statuses', async (
   const hostPage = await openApp({ as: host, path });
   const guestPage = await openApp({ as: guest, path });
   await tap(guestPage, 'On my way');
-  await expect(hostPage.getByTestId('plan')).toContainText('1 on the way');
+  await expect(hostPage.getByTestId('plan')).toContainText('하늘 on the way');
 
   await tap(guestPage, 'Settle the plan');
   await tap(guestPage, 'Propose another time');
@@ -30,7 +30,8 @@ test('a proposal goes from start to confirmed, and resets the statuses', async (
   await tap(hostCard, 'Confirm this plan');
 
   await expect(guestCard).toContainText('Confirmed by the host');
-  await expect(guestPage.getByText(/^The time changed to/).last()).toBeVisible();
+  await expect(guestCard).toContainText(/(Today|Tomorrow), \d/);
+  await expect(guestPage.getByTestId('plan-news')).toContainText(/The plan changed.*Time.* → /);
   await expect(guestPage.getByTestId('plan')).toContainText(/1 h 1\d/);
   await expect(guestPage.getByTestId('plan')).not.toContainText('on the way');
   const { startAt } = await guest.get(`/api/meetups/${meetup.id}`);
@@ -97,7 +98,8 @@ test('a cancelled meetup turns its chat read-only', async ({ server, openApp }) 
   const page = await openApp({ as: guest, path });
   await expect(composerOf(page)).toBeVisible();
 
-  await host.post(`/api/meetups/${meetup.id}/cancel`);
+  await host.post(`/api/meetups/${meetup.id}/cancel`, { reason: '비가 와서요' });
+  await expect(page.getByTestId('plan-news')).toContainText("Host's reason: 비가 와서요");
   await expect(
     page.getByText('This meetup was cancelled, so the chat is read-only.')
   ).toBeVisible();

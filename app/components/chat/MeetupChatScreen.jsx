@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useChat, useChats, useChatSync } from '../../stores/chat/chat';
@@ -17,6 +17,7 @@ import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import PlanCard from './common/PlanCard';
+import { RoomActions } from './common/roomActions';
 import RoomFooter from './common/RoomFooter';
 import RoomSheets from './common/RoomSheets';
 import Timeline from './common/Timeline';
@@ -24,10 +25,10 @@ import Timeline from './common/Timeline';
 /** The open sheet, or null. Undefined until the first, so that the room opens without them. */
 function useSheet() {
   const [sheet, setSheet] = useState();
-  // A sheet floats above the whole stack, so it would cover the screen that a banner opens.
+  // A menu that led to another screen is not waiting on the way back.
   useFocusEffect(useCallback(() => () => setSheet((open) => open && null), []));
   const showSheet = useCallback((next) => {
-    Keyboard.dismiss();
+    if (next) Keyboard.dismiss();
     setSheet(next);
   }, []);
   return [sheet, showSheet];
@@ -39,11 +40,13 @@ function Room({ chat, navigation }) {
   const myId = useMe()?.id;
   const myArrival = members.find(({ id }) => id === myId)?.arrival;
   const [sheet, setSheet] = useSheet();
-  const openMessageMenu = useCallback(
-    (message) => setSheet({ name: 'message', message }),
+  const [replyToId, setReplyToId] = useState(null);
+  const replyTo = useCallback((message) => setReplyToId(message?.id ?? null), []);
+  const timeline = useRef(null);
+  const actions = useMemo(
+    () => ({ openSheet: setSheet, jumpTo: (seq) => timeline.current.jumpTo(seq) }),
     [setSheet]
   );
-  const openPlanning = useCallback(() => setSheet({ name: 'planning' }), [setSheet]);
 
   const header = (
     <ScreenHeader
@@ -61,15 +64,24 @@ function Room({ chat, navigation }) {
   );
 
   return (
-    <KeyboardSafe>
-      <Screen header={header}>
-        <PlanCard chat={chat} onPress={() => setSheet({ name: 'plan' })} />
-        <OfflineBanner />
-        <Timeline chat={chat} onMenu={openMessageMenu} />
-        <RoomFooter meetup={meetup} myArrival={myArrival} onMore={openPlanning} />
-      </Screen>
-      {sheet !== undefined && <RoomSheets chat={chat} sheet={sheet} onChange={setSheet} />}
-    </KeyboardSafe>
+    <RoomActions value={actions}>
+      <KeyboardSafe>
+        <Screen header={header}>
+          <PlanCard chat={chat} onPress={() => setSheet({ name: 'plan' })} />
+          <OfflineBanner />
+          <Timeline ref={timeline} chat={chat} />
+          <RoomFooter
+            meetup={meetup}
+            myArrival={myArrival}
+            replyToId={replyToId}
+            onReply={replyTo}
+          />
+        </Screen>
+        {sheet !== undefined && (
+          <RoomSheets chat={chat} sheet={sheet} replyToId={replyToId} onReply={replyTo} />
+        )}
+      </KeyboardSafe>
+    </RoomActions>
   );
 }
 

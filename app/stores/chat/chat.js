@@ -27,16 +27,17 @@ export function useSortedChats() {
   return sortChats(chats, useNow(MINUTE_MS));
 }
 
-function raiseBanner({ message, chat, isOpen }) {
+function raiseBanner({ message, chat }) {
+  const route = { name: 'MeetupChat', params: { meetupId: chat.meetupId } };
   // The chat list shows the message by itself.
-  const isOnScreen = isOpen || isShowing({ name: 'Chats' });
+  const isOnScreen = isShowing(route) || isShowing({ name: 'Chats' });
   if (isOnScreen || !isAppActive()) return;
   showBanner(
     {
       icon: 'chat-outline',
       title: titleOf(chat.meetup),
       text: previewOf(message, chat.people),
-      route: { name: 'MeetupChat', params: { meetupId: chat.meetupId } },
+      route,
     },
     openRoute
   );

@@ -1,23 +1,24 @@
-import { countsAsUnread, proposalRefusal, yetToRead } from '../../../rules/chat.js';
+import {
+  countsAsUnread,
+  isKnownMessage,
+  isWithheld,
+  proposalRefusal,
+  yetToRead,
+} from '../../../rules/chat.js';
 import { nextSeoulMidnight } from '../../../rules/seoulTime.js';
 import { MINUTE_MS, toMs } from '../../../rules/time.js';
+import { personIn } from './people.js';
 import { messageKey } from './sync/selectors.js';
 
 export const UNREAD_DIVIDER = 'unread';
 
 const RUN_GAP_MS = 5 * MINUTE_MS;
-const minuteOf = (row) => Math.floor(row.at / MINUTE_MS);
+// Unsent messages have no number yet, and come after all that do.
+const FIRST_UNSENT_ORDER = 1e12;
+// The first two lines of a room say that it was created, and that its first guest joined.
+const FIRST_GUEST_SEQ = 2;
 
-function findFirstUnread({ messages, hasOlder }, { myId, blockedIds, opened }) {
-  // Until history reaches back to the read position, the first unread message is unknown.
-  if (hasOlder && messages[0]?.seq > opened.readSeq + 1) return undefined;
-  return messages.find(
-    (message) =>
-      message.seq > opened.readSeq &&
-      (message.seq <= opened.headSeq || toMs(message.sentAt) < opened.at) &&
-      countsAsUnread(message, myId, (id) => blockedIds.has(id))
-  );
-}
+const minuteOf = (row) => Math.floor(row.at / MINUTE_MS);
 
 function rowFor(message, { members, people }, { myId, blockedIds }) {
   const row = {
@@ -27,14 +28,14 @@ function rowFor(message, { members, people }, { myId, blockedIds }) {
     blocked: blockedIds.has(message.senderId),
   };
   if (message.kind === 'system') {
-    return { ...row, type: 'system', person: people[message.data?.userId] };
+    return { ...row, type: 'system', person: personIn(people, message.data?.userId) };
   }
   return {
     ...row,
     type: 'message',
-    person: people[message.senderId],
+    person: personIn(people, message.senderId),
     mine: message.senderId === myId,
-    yetToRead: message.delivery || message.hidden ? 0 : yetToRead(message, members),
+    yetToRead: message.delivery || isWithheld(message) ? 0 : yetToRead(message, members),
     startsRun: true,
     showsTime: true,
   };
@@ -48,42 +49,54 @@ const continuesRun = (previous, row) =>
   row.at - previous.at < RUN_GAP_MS;
 
 /**
- * A room's rows, newest first, of type `day`, `unread`, `system` or `message`. Their fields are
- * primitives or the sync's own objects, so a row that did not change is not drawn again.
+ * The `rows` of a history's window, newest first, of type `earlier`, `day`, `unread`, `system` or
+ * `message`. Their fields are primitives or the sync's own objects, so a row that did not change is
+ * not drawn again. `backlog` changes whenever more turns up of what was unread before the visit.
  */
-export function buildTimeline(room, viewer) {
-  const { history = { messages: [], hasOlder: true }, unsent = [], proposals, joinedSeq } = room;
-  const fromBeforeJoining = history.hasOlder ? [] : proposals.filter(({ seq }) => seq < joinedSeq);
-  const firstUnread = findFirstUnread(history, viewer);
-  const rows = [];
-  let dayEndsAt = 0;
+export function buildTimeline({ messages, fromSeq, hasOlder, hasNewer }, room, viewer) {
+  const { unsent = [], proposals, joinedSeq, hostId, isLoaded } = room;
+  const { myId, blockedIds, visit } = viewer;
+  const isWhole = isLoaded && !hasOlder;
+  const isUnread = (message) =>
+    message.seq > visit.readSeq &&
+    countsAsUnread(message, myId, (id) => blockedIds.has(id), hostId);
+  const predatesVisit = ({ seq, sentAt }) => seq <= visit.headSeq || toMs(sentAt) < visit.at;
 
-  for (const message of [...fromBeforeJoining, ...history.messages, ...unsent]) {
-    const row = rowFor(message, room, viewer);
+  const missed = messages.filter((message) => isUnread(message) && predatesVisit(message));
+  // Unless the window reaches back to the read position, the first unread message is unknown.
+  const firstUnread = hasOlder && fromSeq > visit.readSeq + 1 ? undefined : missed[0];
+  const shown = [
+    ...(isWhole ? proposals.filter(({ seq }) => seq < joinedSeq) : []),
+    ...messages,
+    ...(hasNewer ? [] : unsent),
+  ].filter(isKnownMessage);
+
+  const rows = [];
+  if (isWhole && joinedSeq > FIRST_GUEST_SEQ)
+    rows.push({ type: 'earlier', key: 'earlier', order: 0 });
+  let dayEndsAt = 0;
+  let unsentCount = 0;
+
+  for (const message of shown) {
+    const order = message.seq ?? FIRST_UNSENT_ORDER + unsentCount++;
+    const row = { ...rowFor(message, room, viewer), order };
+    row.isNews = isUnread(message) && !predatesVisit(message);
     if (row.at >= dayEndsAt) {
       dayEndsAt = nextSeoulMidnight(row.at);
-      rows.push({ type: 'day', key: `day:${dayEndsAt}`, at: dayEndsAt - 1 });
+      rows.push({ type: 'day', key: `day:${dayEndsAt}`, at: dayEndsAt - 1, order });
     }
-    if (message === firstUnread) rows.push({ type: 'unread', key: UNREAD_DIVIDER });
+    if (message === firstUnread) rows.push({ type: 'unread', key: UNREAD_DIVIDER, order });
 
     const previous = rows.at(-1);
     if (continuesRun(previous, row)) {
       row.startsRun = false;
-      const coversTime = message.kind === 'text' && !message.delivery;
+      const coversTime = message.kind !== 'proposal' && !message.delivery;
       previous.showsTime = !coversTime || minuteOf(previous) !== minuteOf(row);
     }
     rows.push(row);
   }
-  return rows.reverse();
-}
-
-/** How many of the others' messages came after `seq`. */
-export function countNewSince(rows, seq) {
-  const seen = rows.findIndex((row) => row.message?.seq <= seq);
-  return rows
-    .slice(0, seen < 0 ? undefined : seen)
-    .filter((row) => row.type === 'message' && !row.mine && !row.blocked && !row.message.hidden)
-    .length;
+  const backlog = [firstUnread?.seq, missed.at(-1)?.seq, hasNewer].join();
+  return { rows: rows.reverse(), backlog };
 }
 
 /** The open proposals that can still be confirmed, less those of blocked people. */

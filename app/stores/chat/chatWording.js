@@ -1,14 +1,22 @@
 import i18next from 'i18next';
-import { ARRIVALS } from '../../../rules/chat.js';
+import { ARRIVALS, isKnownMessage, isWithheld } from '../../../rules/chat.js';
 import { seoulDate } from '../../../rules/seoulTime.js';
 import { formatDay, formatDayAndTime, formatShortDay, formatTime } from '../../utils/time';
+import { serverNow } from '../clock';
+import { planChangeText } from '../meetups/planChange';
+import { personIn } from './people';
 
 const word = (key, values) => i18next.t(`chat.${key}`, values);
 
 export const isPresent = (person) => Boolean(person) && !person.deleted;
 
-export const nameOf = (person) =>
-  isPresent(person) ? person.nickname : i18next.t('common.deletedUser');
+/** Undefined is someone whom the phone has yet to hear of, and not a deleted account. */
+export function nameOf(person) {
+  if (person === undefined) return word('someone');
+  return isPresent(person) ? person.nickname : i18next.t('common.deletedUser');
+}
+
+export const oneLine = (text) => text.replace(/[\s\u0085]+/g, ' ');
 
 /** The server withholds a hidden meetup's title. */
 export const titleOf = (meetup) => meetup.title || word('unavailableMeetup');
@@ -25,9 +33,18 @@ export const datedTime = (at) =>
 export const stampOf = (at, now) =>
   seoulDate(at) === seoulDate(now) ? formatTime(at) : formatDay(at, now);
 
+// Lines stored before `plan_changed` have the two after it.
+const PLAN_EVENTS = ['cancelled', 'plan_changed', 'time_changed', 'place_changed'];
+
+/** Whether a message changes when, where or whether people meet. */
+export const isPlanNews = ({ kind, data }) =>
+  kind === 'system' && PLAN_EVENTS.includes(data?.event);
+
 /** `person` is the one whom the line is about. */
-export function systemLineOf({ data, text, hidden }, person) {
-  if (hidden) return word('hidden');
+export function systemLineOf(message, person) {
+  const { data, text } = message;
+  if (isWithheld(message)) return contentOf(message);
+  if (data.event === 'plan_changed') return planChangeText(data, serverNow());
   if (data.event === 'note_changed' && !text) return word('system.note_removed');
   return word(`system.${data.event}`, {
     name: nameOf(person),
@@ -43,23 +60,34 @@ export function subjectOf(plan) {
   return plan.startAt ? 'time' : 'place';
 }
 
-/** One line that stands for a message, in the chat list and in a banner. */
-export function previewOf(message, people, { myId, blocked } = {}) {
-  if (message.hidden) return word('hidden');
-  if (blocked) return word('blocked');
-  if (message.kind === 'system') return systemLineOf(message, people[message.data.userId]);
-  const text =
-    message.kind === 'proposal'
-      ? word(`proposal.heading.${subjectOf(message.data.plan)}`)
-      : message.text.replace(/\s+/g, ' ');
-  return message.senderId === myId ? text : `${nameOf(people[message.senderId])}: ${text}`;
+/** What a member's message holds, in one line. */
+export function contentOf(message) {
+  if (isWithheld(message)) return word(message.hidden ? 'hidden' : 'takenBack');
+  if (message.kind === 'photo') return word('photo.label');
+  if (message.kind === 'proposal') return word(`proposal.heading.${subjectOf(message.data.plan)}`);
+  return oneLine(message.text);
 }
 
-/** "1 arrived · 2 on the way", or '' when nobody has said. */
-export const arrivalSummaryOf = (members) =>
-  [...ARRIVALS]
-    .reverse()
-    .map((arrival) => ({ arrival, count: members.filter((m) => m.arrival === arrival).length }))
-    .filter(({ count }) => count > 0)
-    .map(({ arrival, count }) => word(`arrival.summary.${arrival}`, { count }))
-    .join(' · ');
+/** One line that stands for a message, in the chat list and in a banner. */
+export function previewOf(message, people, { myId, blocked } = {}) {
+  if (!isKnownMessage(message)) return '';
+  if (isWithheld(message)) return contentOf(message);
+  if (blocked && !isPlanNews(message)) return word('blocked');
+  if (message.kind === 'system')
+    return systemLineOf(message, personIn(people, message.data.userId));
+  const content = contentOf(message);
+  if (message.senderId === myId) return content;
+  return `${nameOf(personIn(people, message.senderId))}: ${content}`;
+}
+
+export const namesOf = (people, ids) => ids.map((id) => nameOf(personIn(people, id))).join(', ');
+
+// Who is late matters most, so it is the last to be cut off.
+const ARRIVALS_BY_WEIGHT = ['late', ...ARRIVALS.filter((one) => one !== 'late').reverse()];
+
+/** Each status that someone has given, as `{ arrival, names }`. */
+export const arrivalsOf = ({ members, people }) =>
+  ARRIVALS_BY_WEIGHT.map((arrival) => {
+    const ids = members.filter((member) => member.arrival === arrival).map(({ id }) => id);
+    return { arrival, names: namesOf(people, ids) };
+  }).filter(({ names }) => names);

@@ -3,35 +3,69 @@ import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { showError } from '../../../stores/toast';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { splitLinks } from '../../../stores/chat/links';
+import { nameOf } from '../../../stores/chat/chatWording';
 import Icon from '../../common/Icon';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
+import UserText from '../../common/UserText';
+import ChatPhoto from './ChatPhoto';
 import MenuTarget from './MenuTarget';
+import Quote from './Quote';
 
 const linkProps = (url, onLongPress) =>
   Platform.OS === 'web'
     ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
     : { role: 'link', onPress: () => Linking.openURL(url).catch(showError), onLongPress };
 
-export function TextBubble({ text, mine, onMenu }) {
+const LINES_SHOWN = 14;
+const PHOTO_BOX = { side: 220, least: 110 };
+
+export function TextBubble({ message, mine, onMenu }) {
+  const withLinks = (text) =>
+    splitLinks(text).map((part, index) =>
+      part.url ? (
+        <Text key={index} color="primary" style={styles.link} {...linkProps(part.url, onMenu)}>
+          {part.text}
+        </Text>
+      ) : (
+        part.text
+      )
+    );
   return (
     <MenuTarget onMenu={onMenu} style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
-      <Text>
-        {splitLinks(text).map((part, index) =>
-          part.url ? (
-            <Text key={index} color="primary" style={styles.link} {...linkProps(part.url, onMenu)}>
-              {part.text}
-            </Text>
-          ) : (
-            part.text
-          )
-        )}
-      </Text>
+      {message.replyToId ? (
+        <Quote reply={message} onLongPress={onMenu} style={styles.quote} />
+      ) : null}
+      <UserText text={message.text} foldAfter={LINES_SHOWN} render={withLinks} />
     </MenuTarget>
   );
 }
 
-/** Stands in for a hidden or a blocked message. With `onShow`, a tap unfolds it. */
+/** Its size is known before the picture is, so nothing moves as it loads. */
+export function PhotoBubble({ message, mine, sender, onOpen, onMenu }) {
+  const { t } = useTranslation();
+  const { width, height } = message.data;
+  const sideOf = (length) =>
+    Math.max(PHOTO_BOX.least, Math.round((PHOTO_BOX.side * length) / Math.max(width, height)));
+  return (
+    <View
+      style={[styles.photoBubble, mine ? styles.mine : styles.theirs, { width: sideOf(width) }]}>
+      {message.replyToId ? (
+        <Quote reply={message} onLongPress={onMenu} style={styles.photoQuote} />
+      ) : null}
+      <MenuTarget
+        role="button"
+        aria-label={t('chat.photo.from', { name: nameOf(sender) })}
+        onPress={onOpen}
+        onMenu={onMenu}
+        style={{ height: sideOf(height) }}>
+        <ChatPhoto message={message} contentFit="cover" />
+      </MenuTarget>
+    </View>
+  );
+}
+
+/** Stands in for a message that is not shown. With `onShow`, a tap unfolds it. */
 export function WithheldBubble({ icon, text, onShow }) {
   const { t } = useTranslation();
   return (
@@ -64,6 +98,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
+  photoBubble: { flexShrink: 1, overflow: 'hidden', borderRadius: radius.card },
+  quote: { marginVertical: spacing.xs },
+  photoQuote: { marginVertical: spacing.sm, marginHorizontal: 14 },
   mine: { backgroundColor: colors.bubbleMine },
   theirs: { backgroundColor: colors.bubbleOther },
   link: { textDecorationLine: 'underline' },

@@ -7,7 +7,14 @@ import { useChats } from '../../../stores/chat/chat';
 import { useClock } from '../../../stores/clock';
 import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
-import { previewOf, stampOf, titleOf } from '../../../stores/chat/chatWording';
+import {
+  contentOf,
+  isPlanNews,
+  previewOf,
+  stampOf,
+  titleOf,
+} from '../../../stores/chat/chatWording';
+import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import CategoryTile from '../../common/CategoryTile';
 import CountBadge from '../../common/CountBadge';
 import Icon from '../../common/Icon';
@@ -15,21 +22,35 @@ import Pinned from '../../common/Pinned';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
-/** What needs the member's attention comes first: a failed message, then a draft. */
-function usePreview({ meetupId, lastMessage, people }) {
+/** The latest change of plan that the member has yet to see. */
+const useUnreadPlanNews = ({ meetupId, lastMessage, readSeq }, myId) =>
+  useChats(({ histories }) =>
+    [...(histories[meetupId]?.messages ?? []), lastMessage].findLast(
+      (message) => message?.seq > readSeq && message.senderId !== myId && isPlanNews(message)
+    )
+  );
+
+/** What needs the member's attention comes first: a changed plan, a failed message, a draft. */
+function usePreview(chat) {
   const { t } = useTranslation();
+  const { meetupId, meetup, lastMessage, people } = chat;
   const myId = useMe()?.id;
   const blockedIds = useBlockedIds();
   const draft = useChats((state) => state.drafts[meetupId])?.trim();
   const unsent = useChats((state) => state.outbox[meetupId]);
+  const news = useUnreadPlanNews(chat, myId);
+  const readOnly = useReadOnlyReason(meetup);
+  const lineOf = (message) =>
+    message && previewOf(message, people, { myId, blocked: blockedIds.has(message.senderId) });
 
+  if (news?.data.event === 'cancelled') return { text: lineOf(news) };
+  if (news) return { flag: t('chat.list.planChanged'), text: lineOf(lastMessage) };
+  // What can no longer be sent needs no attention.
+  if (readOnly) return { text: lineOf(lastMessage) };
   const failed = unsent?.findLast(({ delivery }) => delivery === 'failed');
-  if (failed) return { flag: t('chat.notSent'), text: failed.text };
+  if (failed) return { flag: t('chat.notSent'), text: contentOf(failed) };
   if (draft) return { flag: t('chat.list.draft'), text: draft };
-  const last = unsent?.at(-1) ?? lastMessage;
-  return {
-    text: last && previewOf(last, people, { myId, blocked: blockedIds.has(last.senderId) }),
-  };
+  return { text: lineOf(unsent?.at(-1) ?? lastMessage) };
 }
 
 function ChatListRow({ chat, past }) {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
@@ -10,12 +10,15 @@ import { errorText } from '../../../utils/errors';
 import IconButton from '../../common/IconButton';
 import Text from '../../common/Text';
 import MessageInput from './MessageInput';
+import Quote from './Quote';
+import { useRoomActions } from './roomActions';
 
 const { max } = TEXT_LENGTH.message;
 const COUNT_FROM = max * 0.9;
 
-export default function Composer({ meetupId, onMore }) {
+export default function Composer({ meetupId, canPlan, replyToId, onReply }) {
   const { t } = useTranslation();
+  const { openSheet } = useRoomActions();
   const sync = useChatSync();
   const online = useOnline();
   const input = useRef(null);
@@ -24,6 +27,10 @@ export default function Composer({ meetupId, onMore }) {
 
   const count = text.length >= COUNT_FROM ? countCharacters(text) : 0;
   const fault = count > max ? 'too_long' : refusal;
+
+  useEffect(() => {
+    if (replyToId) input.current.focus();
+  }, [replyToId]);
 
   function change(typed) {
     setRefusal(null);
@@ -35,9 +42,11 @@ export default function Composer({ meetupId, onMore }) {
     // From the store: a second tap, or the last keystroke, can come before the next draw.
     const draft = useChats.getState().drafts[meetupId] ?? '';
     if (!online || !draft) return;
-    const refused = sync.send(meetupId, draft);
+    const refused = sync.send(meetupId, draft, { replyToId });
     setRefusal(refused);
-    if (!refused) input.current.startAfresh(draft);
+    if (refused) return;
+    input.current.startAfresh(draft);
+    onReply(null);
   }
 
   return (
@@ -56,14 +65,36 @@ export default function Composer({ meetupId, onMore }) {
           )}
         </View>
       )}
-      <View style={[styles.row, !onMore && styles.withoutMore]}>
-        {onMore && (
+      {replyToId && (
+        <View testID="replying" style={styles.replying}>
+          <Quote reply={{ meetupId, replyToId }} style={styles.quote} />
+          <IconButton
+            icon="close"
+            size={20}
+            color="muted"
+            label={t('chat.reply.cancel')}
+            onPress={() => onReply(null)}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        {canPlan && (
           <IconButton
             icon="plus"
             size={28}
             color="muted"
             label={t('chat.planning.open')}
-            onPress={onMore}
+            onPress={() => openSheet({ name: 'planning' })}
+          />
+        )}
+        {/* It gives its room to the text. */}
+        {!(text && canPlan) && (
+          <IconButton
+            icon="camera-outline"
+            color="muted"
+            label={t('chat.photo.send')}
+            disabled={!online}
+            onPress={() => openSheet({ name: 'photoSource' })}
           />
         )}
         <MessageInput ref={input} value={text} onChangeText={change} onSubmit={send} />
@@ -91,6 +122,7 @@ const styles = StyleSheet.create({
   },
   fault: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: spacing.xs },
-  withoutMore: { paddingLeft: spacing.md },
+  replying: { flexDirection: 'row', paddingLeft: spacing.page, paddingBottom: spacing.sm },
+  quote: { flex: 1 },
   send: { marginLeft: spacing.sm },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useChatSync } from '../../../stores/chat/chat';
+import { useChats, useChatSync } from '../../../stores/chat/chat';
+import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
+import { copyText } from '../../../stores/meetups/meetupSharing';
 import { spacing } from '../../../theme';
 import { errorText } from '../../../utils/errors';
 import { formatTime } from '../../../utils/time';
@@ -29,7 +31,7 @@ export function DeliveryMark({ message, mine, yetToRead, showsTime }) {
     );
   }
   return (
-    <View style={[styles.mark, mine && styles.mine]}>
+    <View aria-live="off" style={[styles.mark, mine && styles.mine]}>
       {yetToRead > 0 && (
         <View accessible role="img" aria-label={t('chat.yetToRead', { count: yetToRead })}>
           <Text variant="badge" color="primary" maxFontSizeMultiplier={1.3}>
@@ -46,9 +48,10 @@ export function DeliveryMark({ message, mine, yetToRead, showsTime }) {
   );
 }
 
-export function FailedActions({ message: { meetupId, clientId, errorCode } }) {
+export function FailedActions({ message: { meetupId, clientId, errorCode, text } }) {
   const { t } = useTranslation();
   const sync = useChatSync();
+  const readOnly = useReadOnlyReason(useChats((state) => state.chats[meetupId]?.meetup));
   return (
     <>
       {errorCode && (
@@ -63,12 +66,22 @@ export function FailedActions({ message: { meetupId, clientId, errorCode } }) {
           label={t('chat.delete')}
           onPress={() => sync.discard(meetupId, clientId)}
         />
-        <Button
-          small
-          variant="secondary"
-          label={t('common.retry')}
-          onPress={() => sync.retry(meetupId, clientId)}
-        />
+        {!readOnly && (
+          <Button
+            small
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => sync.retry(meetupId, clientId)}
+          />
+        )}
+        {readOnly && text ? (
+          <Button
+            small
+            variant="secondary"
+            label={t('chat.copy')}
+            onPress={() => copyText(text, 'chat.copied')}
+          />
+        ) : null}
       </View>
     </>
   );

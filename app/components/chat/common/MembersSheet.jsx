@@ -8,6 +8,7 @@ import { switchMeetupScreen } from '../../../stores/navigation';
 import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
+import { personIn } from '../../../stores/chat/people';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import ListRow from '../../common/ListRow';
@@ -48,7 +49,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
         {members.map(({ id, arrival }) => (
           <MemberRow
             key={id}
-            person={people[id]}
+            person={personIn(people, id)}
             roles={[
               id === meetup.hostId && t('chat.members.host'),
               id === myId && t('chat.members.me'),

@@ -11,7 +11,7 @@ const isSendKey = ({ key, shiftKey, isComposing, keyCode }) =>
   key === 'Enter' && !shiftKey && !isComposing && keyCode !== KEY_TAKEN_BY_IME;
 
 /**
- * The composer's box. Its ref has `startAfresh(sentText)`, to call after a send.
+ * The composer's box. Its ref has `focus()`, and `startAfresh(sentText)`, to call after a send.
  *
  * A Korean keyboard keeps the syllable that it is composing even when the box is emptied, and puts
  * it back with the next key. Only a loss of focus makes it let go, so the focus visits a hidden
@@ -24,6 +24,7 @@ export default function MessageInput({ ref, value, onChangeText, onSubmit }) {
   const justSent = useRef(null);
 
   useImperativeHandle(ref, () => ({
+    focus: () => box.current.focus(),
     startAfresh(sentText) {
       // In a browser, the tap on Send has taken the focus already.
       if (!IN_BROWSER && !box.current.isFocused()) return;

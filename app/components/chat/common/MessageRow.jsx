@@ -2,16 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isWithheld } from '../../../../rules/chat.js';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import Avatar from '../../common/Avatar';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
-import { TextBubble, WithheldBubble } from './Bubbles';
+import { PhotoBubble, TextBubble, WithheldBubble } from './Bubbles';
 import { DeliveryMark, FailedActions } from './Delivery';
 import ProposalCard from './ProposalCard';
+import { ReactionCounts } from './Reactions';
+import { useRoomActions } from './roomActions';
 
 const AVATAR_SIZE = 34;
+
+const hasReactions = ({ reactions = {} }) => Object.keys(reactions).length > 0;
 
 function SenderAvatar({ person }) {
   const { t } = useTranslation();
@@ -28,22 +33,32 @@ function SenderAvatar({ person }) {
   );
 }
 
-export default function MessageRow({ message, person, mine, blocked, startsRun, onMenu, ...mark }) {
+export default function MessageRow({ message, person, mine, blocked, startsRun, ...mark }) {
   const { t } = useTranslation();
+  const { openSheet } = useRoomActions();
   const [revealed, setRevealed] = useState(false);
   const collapsed = blocked && !revealed;
-  const isCard = message.kind === 'proposal' && !message.hidden && !collapsed;
-  const openMenu = () => onMenu(message);
+  const isShown = !isWithheld(message) && !collapsed;
+  const isCard = message.kind === 'proposal' && isShown;
+  const openMenu = () => openSheet({ name: 'message', message });
 
   function renderContent() {
     if (message.hidden) return <WithheldBubble icon="eye-off-outline" text={t('chat.hidden')} />;
+    if (message.takenBack) return <WithheldBubble icon="undo-variant" text={t('chat.takenBack')} />;
     if (collapsed) {
       return (
         <WithheldBubble icon="cancel" text={t('chat.blocked')} onShow={() => setRevealed(true)} />
       );
     }
     if (isCard) return <ProposalCard message={message} onMenu={openMenu} style={styles.card} />;
-    return <TextBubble text={message.text} mine={mine} onMenu={openMenu} />;
+    if (message.kind === 'text')
+      return <TextBubble message={message} mine={mine} onMenu={openMenu} />;
+    if (message.data.erased)
+      return <WithheldBubble icon="image-off-outline" text={t('chat.photo.erased')} />;
+    const open = () => openSheet({ name: 'photo', message });
+    return (
+      <PhotoBubble message={message} mine={mine} sender={person} onOpen={open} onMenu={openMenu} />
+    );
   }
 
   return (
@@ -59,6 +74,7 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
           {renderContent()}
           {!isCard && <DeliveryMark message={message} mine={mine} {...mark} />}
         </View>
+        {isShown && hasReactions(message) && <ReactionCounts message={message} mine={mine} />}
         {message.delivery === 'failed' && <FailedActions message={message} />}
       </View>
     </View>

@@ -8,13 +8,13 @@ import Button from '../../common/Button';
 import FormTextField from '../../common/FormTextField';
 import Sheet from '../../common/Sheet';
 
-/** The host's note for finding the group. What was typed stays when the sheet is closed. */
-export default function NoteSheet({ meetup, ...sheet }) {
+/** The host's note for finding the group. It starts from `draft`, if there is one. */
+export default function NoteSheet({ meetup, draft, ...sheet }) {
   const { t } = useTranslation();
   const save = useSaveMeetup(meetup.id);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(meetupEditSchema),
-    values: { note: meetup.note ?? '' },
+    defaultValues: { note: draft ?? meetup.note ?? '' },
   });
 
   const submit = handleSubmit((edit) =>
@@ -27,6 +27,7 @@ export default function NoteSheet({ meetup, ...sheet }) {
   return (
     <Sheet
       {...sheet}
+      unsaved={formState.isDirty}
       title={t('chat.note.title')}
       footer={<Button label={t('common.save')} loading={save.isPending} onPress={submit} />}>
       <FormTextField

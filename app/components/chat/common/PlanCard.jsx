@@ -5,7 +5,7 @@ import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useNow } from '../../../stores/clock';
 import { colors, pressedStyle, radius, sizes, spacing } from '../../../theme';
 import { answerableProposals } from '../../../stores/chat/chatTimeline';
-import { arrivalSummaryOf, timeBeside } from '../../../stores/chat/chatWording';
+import { arrivalsOf, timeBeside } from '../../../stores/chat/chatWording';
 import Countdown from '../../common/Countdown';
 import Icon from '../../common/Icon';
 import Pinned from '../../common/Pinned';
@@ -17,15 +17,17 @@ export default function PlanCard({ chat, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
   const blockedIds = useBlockedIds();
-  const { meetup, members } = chat;
+  const { meetup } = chat;
   const status = statusOf(meetup, now);
   if (status === 'hidden') return null;
 
   const live = isLive(meetup, now);
   const proposalCount = answerableProposals(chat, blockedIds, now).length;
   const news = [
-    live && arrivalSummaryOf(members),
     proposalCount > 0 && t('chat.plan.proposals', { count: proposalCount }),
+    ...(live ? arrivalsOf(chat) : []).map(({ arrival, names }) =>
+      t(`chat.arrival.summary.${arrival}`, { names })
+    ),
   ].filter(Boolean);
 
   return (

@@ -8,7 +8,8 @@ import { copyAddress } from '../../../stores/meetups/meetupSharing';
 import { useMe } from '../../../stores/session/session';
 import { colors, pair, spacing } from '../../../theme';
 import { answerableProposals } from '../../../stores/chat/chatTimeline';
-import { nameOf } from '../../../stores/chat/chatWording';
+import { arrivalsOf, nameOf } from '../../../stores/chat/chatWording';
+import { personIn } from '../../../stores/chat/people';
 import { formatDayAndTime, formatTime } from '../../../utils/time';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
@@ -17,6 +18,12 @@ import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
 import OpenInMapsButton from '../../map/OpenInMapsButton';
 import ProposalCard from './ProposalCard';
+
+const ARRIVAL_ICONS = {
+  on_my_way: 'walk',
+  late: 'clock-alert-outline',
+  arrived: 'check-circle-outline',
+};
 
 function NoteRow({ meetup, onEdit, onReport }) {
   const { t } = useTranslation();
@@ -68,6 +75,15 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
           subtitle={meetup.placeAddress}
         />
         <NoteRow meetup={meetup} onEdit={onEditNote} onReport={onReport} />
+        {isLive(meetup, now) &&
+          arrivalsOf(chat).map(({ arrival, names }) => (
+            <ListRow
+              key={arrival}
+              icon={ARRIVAL_ICONS[arrival]}
+              title={names}
+              subtitle={t(`chat.arrival.group.${arrival}`)}
+            />
+          ))}
       </View>
       <View style={pair.row}>
         <OpenInMapsButton meetup={meetup} variant="outline" style={pair.half} />
@@ -82,7 +98,7 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
       {answerableProposals(chat, blockedIds, now).map((proposal) => (
         <View key={proposal.id} style={styles.proposal}>
           <Text variant="caption" color="muted">
-            {nameOf(people[proposal.senderId])}
+            {nameOf(personIn(people, proposal.senderId))}
           </Text>
           <ProposalCard
             message={proposal}

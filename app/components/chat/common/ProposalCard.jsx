@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { proposalRefusal, tallyOf, VOTES } from '../../../../rules/chat.js';
+import { proposalStateOf, tallyOf, VOTES } from '../../../../rules/chat.js';
 import { useChat } from '../../../stores/chat/chat';
 import { useChatAction, useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { serverNow, useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
 import { useMe } from '../../../stores/session/session';
 import { colors, pair, radius, spacing } from '../../../theme';
-import { nameOf, subjectOf, timeBeside } from '../../../stores/chat/chatWording';
+import { namesOf, subjectOf, timeBeside } from '../../../stores/chat/chatWording';
 import { errorText } from '../../../utils/errors';
+import { formatDayAndTime } from '../../../utils/time';
 import Badge from '../../common/Badge';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -19,13 +20,11 @@ function ProposedPlan({ plan, meetup, open }) {
   const now = serverNow();
   const from = open && plan.startAt !== meetup.startAt && meetup.startAt;
   const times = plan.startAt && [from, plan.startAt].filter(Boolean);
+  // Once it is closed, the plan that it was measured against may have moved, so it says its day.
+  const timeOf = (at) => (open ? timeBeside(at, meetup.startAt, now) : formatDayAndTime(at, now));
   return (
     <View>
-      {times && (
-        <Text variant="heading">
-          {times.map((at) => timeBeside(at, meetup.startAt, now)).join(' → ')}
-        </Text>
-      )}
+      {times && <Text variant="heading">{times.map(timeOf).join(' → ')}</Text>}
       {plan.placeName ? (
         <Text variant={times ? 'subheading' : 'heading'}>{plan.placeName}</Text>
       ) : null}
@@ -54,18 +53,20 @@ function Tally({ tally: { yes, no }, chat: { members, people }, awaitsHost }) {
       </Text>
       {no.length > 0 && (
         <Text variant="tiny" color="warning">
-          {t('chat.proposal.against', { names: no.map((id) => nameOf(people[id])).join(', ') })}
+          {t('chat.proposal.against', { names: namesOf(people, no) })}
         </Text>
       )}
     </>
   );
 }
 
-function Answers({ message: { meetupId, id }, myVote, isHost }) {
+function Answers({ message: { meetupId, id }, myVote, isHost, isAuthor }) {
   const { t } = useTranslation();
   const online = useOnline();
   const vote = useChatAction((sync, answer) => sync.vote(meetupId, id, answer));
   const confirm = useChatAction((sync) => sync.confirm(meetupId, id), { onError: undefined });
+  const ending = isAuthor ? 'withdraw' : 'decline';
+  const end = useChatAction((sync) => sync[ending](meetupId, id));
   const shownVote = vote.isPending ? vote.variables : myVote;
 
   return (
@@ -94,6 +95,16 @@ function Answers({ message: { meetupId, id }, myVote, isHost }) {
           onPress={() => confirm.mutate()}
         />
       )}
+      {(isAuthor || isHost) && (
+        <Button
+          small
+          variant="dangerText"
+          label={t(`chat.proposal.${ending}`)}
+          disabled={!online}
+          loading={end.isPending}
+          onPress={() => end.mutate()}
+        />
+      )}
       {confirm.error && (
         <Text role="alert" variant="caption" color="danger">
           {errorText(confirm.error)}
@@ -107,9 +118,10 @@ function Proposal({ message, chat, onMenu, style }) {
   const { t } = useTranslation();
   const myId = useMe()?.id;
   const { meetup, members } = chat;
-  const { plan, votes, state } = message.data;
+  const { plan, votes } = message.data;
+  const state = useClock((now) => proposalStateOf(message, meetup, now));
   const readOnly = useReadOnlyReason(meetup);
-  const refusal = useClock((now) => proposalRefusal(message, meetup, now));
+  const open = state === 'open';
   const isHost = meetup.hostId === myId;
 
   return (
@@ -118,8 +130,8 @@ function Proposal({ message, chat, onMenu, style }) {
         <Text variant="tiny" color="muted">
           {t(`chat.proposal.heading.${subjectOf(plan)}`)}
         </Text>
-        <ProposedPlan plan={plan} meetup={meetup} open={!refusal} />
-        <Tally tally={tallyOf(message, members)} chat={chat} awaitsHost={!refusal && !isHost} />
+        <ProposedPlan plan={plan} meetup={meetup} open={open} />
+        <Tally tally={tallyOf(message, members)} chat={chat} awaitsHost={open && !isHost} />
       </MenuTarget>
       {state === 'confirmed' && (
         <Badge
@@ -129,13 +141,20 @@ function Proposal({ message, chat, onMenu, style }) {
           style={styles.outcome}
         />
       )}
-      {state === 'open' && refusal && (
+      {!open && state !== 'confirmed' && (
         <Badge
-          label={t([`chat.proposal.lapsed.${refusal}`, 'chat.proposal.lapsed.other'])}
+          label={t([`chat.proposal.closed.${state}`, 'chat.proposal.closed.other'])}
           style={styles.outcome}
         />
       )}
-      {!refusal && !readOnly && <Answers message={message} myVote={votes[myId]} isHost={isHost} />}
+      {open && !readOnly && (
+        <Answers
+          message={message}
+          myVote={votes[myId]}
+          isHost={isHost}
+          isAuthor={message.senderId === myId}
+        />
+      )}
     </Card>
   );
 }

@@ -39,7 +39,7 @@ function DelayChips({ from, value, onChange }) {
   );
 }
 
-/** Proposes another time, place or both. What was picked stays when the sheet is closed. */
+/** Proposes another time, place or both. */
 export default function ProposalSheet({ meetup, subject, onSubjectChange, ...sheet }) {
   const { t } = useTranslation();
   const online = useOnline();
@@ -48,10 +48,7 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
 
   const propose = useChatAction((sync, plan) => sync.propose(meetup.id, plan), {
     onError: undefined,
-    onSuccess() {
-      setPicked({});
-      sheet.onClose();
-    },
+    onSuccess: sheet.onClose,
   });
   function pick(change) {
     propose.reset();
@@ -80,7 +77,11 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
   );
 
   return (
-    <Sheet {...sheet} title={t('chat.proposal.title')} footer={footer}>
+    <Sheet
+      {...sheet}
+      unsaved={Boolean(startAt || venue)}
+      title={t('chat.proposal.title')}
+      footer={footer}>
       {timeCanChange && (
         <Segmented
           label={t('chat.proposal.title')}

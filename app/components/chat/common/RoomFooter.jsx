@@ -13,6 +13,7 @@ import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import Pinned from '../../common/Pinned';
 import Composer from './Composer';
+import KeptDraft from './KeptDraft';
 
 function ArrivalChips({ meetupId, mine }) {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ function ArrivalChips({ meetupId, mine }) {
 }
 
 /** The composer with what belongs above it, or the reason why the member cannot write. */
-function RoomFooter({ meetup, myArrival, onMore }) {
+function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
   const { t } = useTranslation();
   const me = useMe();
   const readOnly = useReadOnlyReason(meetup);
@@ -53,6 +54,7 @@ function RoomFooter({ meetup, myArrival, onMore }) {
     const until = suspended && datedTime(me.suspendedUntil);
     return (
       <Pinned>
+        <KeptDraft meetupId={meetup.id} />
         <Notice
           tone={suspended ? 'warning' : 'neutral'}
           icon="lock-outline"
@@ -74,7 +76,7 @@ function RoomFooter({ meetup, myArrival, onMore }) {
           style={styles.closing}
         />
       )}
-      <Composer meetupId={meetup.id} onMore={live ? onMore : undefined} />
+      <Composer meetupId={meetup.id} canPlan={live} replyToId={replyToId} onReply={onReply} />
     </Pinned>
   );
 }

@@ -1,52 +1,42 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { serverNow } from '../../../stores/clock';
-import { copyText } from '../../../stores/meetups/meetupSharing';
 import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
 import ReportSheet from '../../safety/ReportSheet';
 import LeaveDialog from './LeaveDialog';
 import MembersSheet from './MembersSheet';
+import MessageSheets, { MESSAGE_SHEETS } from './MessageSheets';
 import NoteSheet from './NoteSheet';
+import PhotoSheet from './PhotoSheet';
 import PlanSheet from './PlanSheet';
 import ProposalSheet from './ProposalSheet';
+import { useRoomActions } from './roomActions';
 
 /** Whatever opens over the room, one at a time. `sheet` is `{ name, …its subject }` or null. */
-export default function RoomSheets({ chat, sheet, onChange }) {
+export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
   const { t } = useTranslation();
+  const { openSheet } = useRoomActions();
   const myId = useMe()?.id;
   const { meetup } = chat;
-  const { name, message, subject, targetId } = sheet ?? {};
+  const { name, message, subject, targetId, draft } = sheet ?? {};
 
-  const onClose = () => onChange(null);
+  const onClose = useCallback(() => openSheet(null), [openSheet]);
   const shownAs = (sheetName) => ({ visible: name === sheetName, onClose });
-  const report = (messageId) => onChange({ name: 'report', targetId: messageId });
-  const editNote = () => onChange({ name: 'note' });
+  const report = (messageId) => openSheet({ name: 'report', targetId: messageId });
+  const editNote = () => openSheet({ name: 'note' });
 
-  const messageActions = [
-    message?.text && {
-      icon: 'content-copy',
-      label: t('chat.copy'),
-      onPress: () => copyText(message.text, 'chat.copied'),
-    },
-    message?.id &&
-      message.senderId !== myId && {
-        icon: 'flag-outline',
-        danger: true,
-        label: t('chat.report'),
-        onPress: () => report(message.id),
-      },
-  ];
   const planningActions = [
     isUpcoming(meetup, serverNow()) && {
       icon: 'clock-outline',
       label: t('chat.planning.time'),
-      onPress: () => onChange({ name: 'proposal', subject: 'time' }),
+      onPress: () => openSheet({ name: 'proposal', subject: 'time' }),
     },
     {
       icon: 'map-marker-outline',
       label: t('chat.planning.place'),
-      onPress: () => onChange({ name: 'proposal', subject: 'place' }),
+      onPress: () => openSheet({ name: 'proposal', subject: 'place' }),
     },
     meetup.hostId === myId && {
       icon: 'note-edit-outline',
@@ -57,9 +47,15 @@ export default function RoomSheets({ chat, sheet, onChange }) {
 
   return (
     <>
-      {messageActions.some(Boolean) && (
-        <ActionSheet {...shownAs('message')} title={t('chat.message')} actions={messageActions} />
+      {MESSAGE_SHEETS.includes(name) && (
+        <MessageSheets {...{ name, message, chat, onReply, onClose }} />
       )}
+      <PhotoSheet
+        {...shownAs('photoSource')}
+        meetupId={meetup.id}
+        replyToId={replyToId}
+        onSent={() => onReply(null)}
+      />
       <ActionSheet
         {...shownAs('planning')}
         title={t('chat.planning.open')}
@@ -69,15 +65,17 @@ export default function RoomSheets({ chat, sheet, onChange }) {
       <MembersSheet
         {...shownAs('members')}
         chat={chat}
-        onLeave={() => onChange({ name: 'leave' })}
+        onLeave={() => openSheet({ name: 'leave' })}
       />
-      <ProposalSheet
-        {...shownAs('proposal')}
-        meetup={meetup}
-        subject={subject}
-        onSubjectChange={(next) => onChange({ name: 'proposal', subject: next })}
-      />
-      <NoteSheet {...shownAs('note')} meetup={meetup} />
+      {name === 'proposal' && (
+        <ProposalSheet
+          {...shownAs('proposal')}
+          meetup={meetup}
+          subject={subject}
+          onSubjectChange={(next) => openSheet({ name: 'proposal', subject: next })}
+        />
+      )}
+      {name === 'note' && <NoteSheet {...shownAs('note')} meetup={meetup} draft={draft} />}
       <LeaveDialog {...shownAs('leave')} meetupId={meetup.id} />
       <ReportSheet
         target={name === 'report' ? { targetType: 'message', targetId } : null}

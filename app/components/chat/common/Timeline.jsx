@@ -1,62 +1,87 @@
-import { memo, useCallback } from 'react';
+import { useCallback, useEffect, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useChatSync } from '../../../stores/chat/chat';
-import { useTimeline } from '../../../stores/chat/chatRoom';
+import { useTimeline } from '../../../stores/chat/useTimeline';
 import { spacing } from '../../../theme';
+import Button from '../../common/Button';
 import ErrorState from '../../common/ErrorState';
 import LoadingState from '../../common/LoadingState';
+import Text from '../../common/Text';
 import LatestButton from './LatestButton';
 import TimelineRow from './TimelineRow';
 import TypingLine from './TypingLine';
-import { useTimelineScroll } from './useTimelineScroll';
+import { useAnnouncements } from './useAnnouncements';
+import { useListPlace } from './useListPlace';
 
 const keyOfRow = (row) => row.key;
 
 // On the web, any scroll counts as a drag, and a new message would take the composer's focus.
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
+// The list never unmounts its first rows, and the slice that it gets is bounded already.
+const EVERY_ROW = 1000;
 
-/** Inverted, so that older pages are added at its far end and nothing on screen moves. */
-const RowList = memo(function RowList({ meetupId, rows, loadingOlder, onMenu }) {
+/** What lies beyond the rows on one `side`: nothing, more on its way, or a failure to load it. */
+function ListEnd({ side, state, onRetry }) {
   const { t } = useTranslation();
-  const sync = useChatSync();
-  const { listProps, away, newCount, showLatest } = useTimelineScroll(rows);
+  if (state === 'loading') return <LoadingState style={styles.more} />;
+  if (state !== 'failed') return null;
+  return (
+    <View style={styles.failed}>
+      <Text variant="caption" color="muted" align="center">
+        {t(`chat.pageFailed.${side}`)}
+      </Text>
+      <Button small variant="secondary" label={t('common.retry')} onPress={() => onRetry(side)} />
+    </View>
+  );
+}
+
+/** Inverted, so that it rests at the latest message when the keyboard or the composer grows. */
+function RowList({ timeline, announcing }) {
+  const { t } = useTranslation();
+  const { rows, targetKey, following, latestTaps, retry } = timeline;
+  const place = useListPlace(timeline);
+  const list = place.ref;
+
+  useEffect(() => {
+    if (latestTaps) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list, latestTaps]);
 
   const renderRow = useCallback(
-    ({ item: { key, ...row } }) => <TimelineRow {...row} onMenu={onMenu} />,
-    [onMenu]
+    ({ item: { key, order, ...row } }) => <TimelineRow {...row} isTarget={key === targetKey} />,
+    [targetKey]
   );
 
   return (
-    <>
-      <FlatList
-        inverted
-        testID="timeline"
-        role="log"
-        aria-live="off"
-        aria-label={t('chat.messages')}
-        data={rows}
-        keyExtractor={keyOfRow}
-        renderItem={renderRow}
-        initialNumToRender={14}
-        windowSize={6}
-        onEndReached={() => sync.loadOlder(meetupId)}
-        onEndReachedThreshold={1.5}
-        ListFooterComponent={loadingOlder ? <LoadingState style={styles.older} /> : null}
-        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.rows}
-        {...listProps}
-      />
-      {away && <LatestButton newCount={newCount} onPress={showLatest} />}
-    </>
+    <FlatList
+      inverted
+      testID="timeline"
+      role="log"
+      aria-live={announcing && following ? 'polite' : 'off'}
+      aria-label={t('chat.messages')}
+      data={rows}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      initialNumToRender={EVERY_ROW}
+      removeClippedSubviews={false}
+      ListHeaderComponent={<ListEnd side="newer" state={timeline.newer} onRetry={retry} />}
+      ListFooterComponent={<ListEnd side="older" state={timeline.older} onRetry={retry} />}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.rows}
+      {...place}
+    />
   );
-});
+}
 
-export default function Timeline({ chat, onMenu }) {
+/** The room's messages. Its ref has `jumpTo(seq)`. */
+export default function Timeline({ ref, chat }) {
   const sync = useChatSync();
-  const { meetupId, people } = chat;
-  const { rows, status, loadingOlder } = useTimeline(chat);
+  const { meetupId, people, unreadCount } = chat;
+  const timeline = useTimeline(chat);
+  const { rows, status, turn, isAway, jumpTo, showLatest } = timeline;
+  const announcing = useAnnouncements(chat);
+  useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo]);
 
   if (rows.length === 0 && status === 'loading') return <LoadingState />;
   if (rows.length === 0 && status === 'error') {
@@ -64,7 +89,8 @@ export default function Timeline({ chat, onMenu }) {
   }
   return (
     <View style={styles.fill}>
-      <RowList meetupId={meetupId} rows={rows} loadingOlder={loadingOlder} onMenu={onMenu} />
+      <RowList key={turn} timeline={timeline} announcing={announcing} />
+      {isAway && <LatestButton newCount={unreadCount} onPress={showLatest} />}
       <TypingLine meetupId={meetupId} people={people} />
     </View>
   );
@@ -79,5 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
   },
-  older: { flexGrow: 0, padding: spacing.md },
+  more: { flexGrow: 0, padding: spacing.md },
+  failed: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
 });

@@ -1,12 +1,11 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../../theme';
-import { systemLineOf } from '../../../stores/chat/chatWording';
 import { formatLongDay } from '../../../utils/time';
 import Text from '../../common/Text';
-import MenuTarget from './MenuTarget';
 import MessageRow from './MessageRow';
+import SystemLine, { QuietLine } from './SystemLine';
 
 function DayPill({ at }) {
   return (
@@ -31,22 +30,40 @@ function UnreadDivider() {
   );
 }
 
-function SystemLine({ message, person, blocked, onMenu }) {
+function EarlierNotice() {
   const { t } = useTranslation();
-  const line = (
-    <Text variant="caption" color="muted" align="center" style={styles.system}>
-      {blocked && message.text ? t('chat.blocked') : systemLineOf(message, person)}
-    </Text>
-  );
-  // Only the host's note carries someone's own words.
-  return message.text ? <MenuTarget onMenu={() => onMenu(message)}>{line}</MenuTarget> : line;
+  return <QuietLine>{t('chat.earlierNotShown')}</QuietLine>;
 }
 
-const ROWS = { day: DayPill, unread: UnreadDivider, system: SystemLine, message: MessageRow };
+/** A glow that fades, behind the message that a quote led to. */
+function Glow() {
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const fading = Animated.timing(opacity, { toValue: 0, delay: 1200, useNativeDriver });
+    fading.start();
+    return () => fading.stop();
+  }, [opacity]);
+  return <Animated.View style={[styles.glow, { opacity }]} />;
+}
 
-export default memo(function TimelineRow({ type, ...row }) {
+const ROWS = {
+  earlier: EarlierNotice,
+  day: DayPill,
+  unread: UnreadDivider,
+  system: SystemLine,
+  message: MessageRow,
+};
+
+export default memo(function TimelineRow({ type, isTarget, isNews, ...row }) {
   const Row = ROWS[type];
-  return <Row {...row} />;
+  // Of all that is added to the list, a browser's screen reader speaks only what has just come.
+  return (
+    <View aria-live={isNews ? undefined : 'off'}>
+      {isTarget && type === 'message' && <Glow />}
+      <Row {...row} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
@@ -60,5 +77,12 @@ const styles = StyleSheet.create({
   },
   divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.lg },
   rule: { flex: 1, height: 1, backgroundColor: colors.tintStrong },
-  system: { paddingTop: 10, paddingHorizontal: spacing.lg },
+  glow: {
+    position: 'absolute',
+    top: 2,
+    bottom: -4,
+    left: -spacing.lg,
+    right: -spacing.lg,
+    backgroundColor: colors.warningTint,
+  },
 });

@@ -4,6 +4,7 @@ import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useChats } from '../../../stores/chat/chat';
 import { colors, radius, spacing } from '../../../theme';
 import { nameOf } from '../../../stores/chat/chatWording';
+import { personIn } from '../../../stores/chat/people';
 import Text from '../../common/Text';
 
 /** Floats over the list's end, so that nothing moves as it comes and goes. */
@@ -18,7 +19,7 @@ export default function TypingLine({ meetupId, people }) {
   return (
     <Text variant="tiny" color="muted" numberOfLines={1} style={styles.line}>
       {typists.length === 1
-        ? t('chat.typing', { name: nameOf(people[typists[0]]) })
+        ? t('chat.typing', { name: nameOf(personIn(people, typists[0])) })
         : t('chat.severalTyping', { count: typists.length })}
     </Text>
   );

@@ -26,7 +26,7 @@ const completedChat = (chat) => ({
 });
 
 function boundedHistory(history, count = KEPT_WHILE_CLOSED) {
-  const kept = { ...keepingNewest(history, count), loadingOlder: false, ahead: [] };
+  const kept = { ...keepingNewest(history, count), ahead: [] };
   const fits = count === 1 || JSON.stringify(kept).length <= MAX_HISTORY_CHARS;
   return fits ? kept : boundedHistory(history, Math.floor(count * 0.7));
 }

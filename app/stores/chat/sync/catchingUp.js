@@ -6,7 +6,7 @@ import { roomMap } from './state.js';
  * event can be lost with no sign of it when a node dies between a commit and its announcement.
  */
 export function createCatchingUp(
-  { store, socket, timers, timing, openRooms, readBeforeVisit },
+  { store, socket, timers, timing, openRooms },
   chats,
   histories,
   quotes
@@ -23,9 +23,9 @@ export function createCatchingUp(
       });
     }
     if (!isChecked || !known.get(meetupId)) await chats.refreshOne(meetupId);
-    const chat = known.get(meetupId);
-    if (chat) await histories.loadBackTo(meetupId, readBeforeVisit.get(meetupId) ?? chat.readSeq);
-    else histories.awaitChat(meetupId, 'error');
+    if (!known.get(meetupId)) return histories.awaitChat(meetupId, 'error');
+    await histories.follow(meetupId);
+    await histories.paging.resumePaging(meetupId);
   }
 
   async function refresh() {

@@ -36,8 +36,6 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   const store = createStore(() => EMPTY_STATE);
   const timers = createTimers();
   const openRooms = new Set();
-  // By open room: how far it had been read before this visit, which is where its divider goes.
-  const readBeforeVisit = new Map();
   const incomingListeners = new Set();
   let stopped = false;
   const context = {
@@ -47,7 +45,6 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     store,
     timers,
     openRooms,
-    readBeforeVisit,
     isBlocked,
     warn,
     isStopped: () => stopped,
@@ -146,7 +143,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     ...createRoomActions(context, { hearMessage, refreshChat: chats.refreshOne }),
     refresh: () => load().then(catchingUp.refresh),
     loadMoreChats: chats.loadMore,
-    loadOlder: histories.loadOlder,
+    ...histories.paging,
     loadQuote: quotes.want,
     sendPhoto: outbox.sendPhoto,
     retry: outbox.retry,
@@ -186,7 +183,6 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     closeRoom(meetupId) {
       openRooms.delete(meetupId);
       quotes.forget(meetupId);
-      readBeforeVisit.delete(meetupId);
       if (known.get(meetupId)) histories.trim(meetupId);
       else histories.forget(meetupId);
     },
@@ -199,14 +195,12 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
       return null;
     },
 
-    markRead(meetupId) {
+    /** Reads up to `seenSeq`, or else all that the phone has. */
+    markRead(meetupId, seenSeq = Infinity) {
       const { messages = [], syncedSeq } = shown.get(meetupId) ?? {};
       // What lies in a gap has not been seen.
-      const seq = messages.findLast((message) => message.seq <= syncedSeq)?.seq;
-      const readSeq = known.get(meetupId)?.readSeq;
-      if (!(seq > readSeq)) return;
-      if (!readBeforeVisit.has(meetupId)) readBeforeVisit.set(meetupId, readSeq);
-      chats.markRead(meetupId, seq);
+      const seq = Math.min(seenSeq, messages.findLast((message) => message.seq <= syncedSeq)?.seq);
+      if (seq > known.get(meetupId)?.readSeq) chats.markRead(meetupId, seq);
     },
 
     onIncoming(listener) {

@@ -6,8 +6,10 @@ import {
   syncedTo,
   withLiveMessage,
   withMessages,
+  withoutExcerpt,
   withPage,
 } from './historyUpdates.js';
+import { createPaging } from './paging.js';
 import { roomMap } from './state.js';
 import { createTaskQueue } from './taskQueue.js';
 
@@ -22,7 +24,7 @@ const MAX_CATCH_UP = 500;
  * `onRefused(meetupId)` when the server denies the seat.
  */
 export function createHistories(context, { onFetched, onRefused }) {
-  const { store, http, now, openRooms } = context;
+  const { store, api, now, openRooms } = context;
   const chats = roomMap(store, 'chats');
   const histories = roomMap(store, 'histories');
   // A room that is forgotten loses its queue, which tells answers still under way to do nothing.
@@ -43,16 +45,17 @@ export function createHistories(context, { onFetched, onRefused }) {
     if (!queues.has(meetupId)) queues.set(meetupId, createTaskQueue(context));
     const queue = queues.get(meetupId);
     const isCurrent = () => queues.get(meetupId) === queue;
+    const change = (apply) => isCurrent() && update(meetupId, apply);
     async function fetchPage(params, apply) {
-      const { data } = await http.get(`/meetups/${meetupId}/messages`, { params });
-      if (!isCurrent()) return { next: null };
+      const data = await api.fetchMessages(meetupId, params);
+      if (!isCurrent()) return { items: [], next: null };
       onFetched(meetupId, data);
-      update(meetupId, (history) => apply(history, data));
+      if (apply) change((history) => apply(history, data));
       return data;
     }
     return queue(key, async () => {
       try {
-        if (isCurrent()) await task(histories.get(meetupId), fetchPage);
+        if (isCurrent()) await task(histories.get(meetupId), fetchPage, change);
       } catch (error) {
         if (error.code === 'not_member') onRefused(meetupId);
         markFailed(meetupId);
@@ -74,7 +77,8 @@ export function createHistories(context, { onFetched, onRefused }) {
     } while (cursor !== null);
   }
 
-  const startAfresh = (history, page) => withPage({ ...history, syncedSeq: null, ahead: [] }, page);
+  const startAfresh = (history, page) =>
+    withPage({ ...withoutExcerpt(history), syncedSeq: null, ahead: [] }, page);
 
   const catchUp = (meetupId) =>
     enqueue(meetupId, 'catch up', async (history, fetchPage) => {
@@ -107,24 +111,10 @@ export function createHistories(context, { onFetched, onRefused }) {
     if (isBehind(histories.get(meetupId), chat.headSeq)) await catchUp(meetupId);
   }
 
-  async function loadOlder(meetupId, limit) {
-    if (!histories.get(meetupId)?.hasOlder) return false;
-    update(meetupId, (history) => ({ ...history, loadingOlder: true }));
-    const succeeded = await enqueue(meetupId, 'older', async ({ fromSeq }, fetchPage) => {
-      await fetchPage({ latest: true, cursor: fromSeq, limit }, (history, page) =>
-        // Trimmed meanwhile, the history no longer touches this page.
-        history.fromSeq === fromSeq ? withPage(history, page) : history
-      );
-    });
-    update(meetupId, (history) => ({ ...history, loadingOlder: false }));
-    await follow(meetupId);
-    return succeeded;
-  }
-
   return {
     follow,
     forget,
-    loadOlder: (meetupId) => loadOlder(meetupId),
+    paging: createPaging({ histories, update, enqueue, follow }),
     trim: (meetupId) => update(meetupId, (history) => history),
     hearMessage: (message) => update(message.meetupId, (one) => withLiveMessage(one, message)),
 
@@ -132,15 +122,6 @@ export function createHistories(context, { onFetched, onRefused }) {
     awaitChat(meetupId, status) {
       if (!openRooms.has(meetupId) || store.getState().gone[meetupId]) return;
       histories.set(meetupId, { ...emptyHistory(Infinity), status });
-    },
-
-    async loadBackTo(meetupId, readSeq) {
-      const lacksUnread = (history) =>
-        history?.fromSeq > readSeq + 1 && history.messages.length < MAX_CATCH_UP;
-      await follow(meetupId);
-      while (openRooms.has(meetupId) && lacksUnread(histories.get(meetupId))) {
-        if (!(await loadOlder(meetupId, LARGE_PAGE))) return;
-      }
     },
   };
 }
