@@ -8,13 +8,17 @@ export const estrangedFrom = (column) => sql`array(
   union all
   select blocker_id from blocks where blocked_id = ${sql.ref(column)})`;
 
-async function readViewers(db, ids) {
-  const { rows } = await sql`
+/** Every request runs this, so it is compiled once. */
+function createViewerReader(db) {
+  const query = sql`
     select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,
       ${estrangedFrom('users.id')} as estranged_ids
-    from users where id = any(${ids})`.execute(db);
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return ids.map((id) => byId.get(id));
+    from users where id = any(${[]})`.compile(db);
+  return async (ids) => {
+    const { rows } = await db.executeQuery({ ...query, parameters: [ids] });
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return ids.map((id) => byId.get(id));
+  };
 }
 
 /** As `session_ended` in the database, which sends use. */
@@ -34,7 +38,7 @@ const findEndedSignUp = (db, { sub, sid }) =>
  * Calls that arrive together share one query; nothing is cached.
  */
 export function createAuthorizer({ db, clock, settings }) {
-  const viewers = new DataLoader((ids) => readViewers(db, ids), {
+  const viewers = new DataLoader(createViewerReader(db), {
     cache: false,
     batchScheduleFn: setImmediate,
   });

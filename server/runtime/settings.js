@@ -1,3 +1,4 @@
+import proxyAddresses from '@fastify/proxy-addr';
 import * as z from 'zod';
 import { OperatorError } from './OperatorError.js';
 
@@ -7,6 +8,19 @@ const BOUNDARIES_URL =
 const port = z.coerce.number().int().min(0).max(65535);
 const url = (protocol) => z.url({ protocol }).optional();
 const shaped = (pattern) => z.string().regex(pattern).optional();
+
+/** Becomes the test of whether an address is a proxy's. */
+const proxies = z.string().transform((text, context) => {
+  const ranges = text === 'none' ? [] : text.split(',').map((range) => range.trim());
+  try {
+    // Elsewhere a bare number counts hops. Here it would pass for an address.
+    if (!/^\d+$/.test(text)) return proxyAddresses.compile(ranges);
+  } catch {
+    // Worded below.
+  }
+  context.issues.push({ code: 'custom', input: text });
+  return z.NEVER;
+});
 
 // Each setting's name in code, its variable, what it must be, and its schema.
 const SETTINGS = {
@@ -69,7 +83,11 @@ const SETTINGS = {
       .optional(),
   ],
   mapAttribution: ['MAP_ATTRIBUTION', 'text', z.string().optional()],
-  trustProxy: ['TRUST_PROXY', 'addresses or ranges, with commas', z.string().optional()],
+  trustProxy: [
+    'TRUST_PROXY',
+    "your proxies' addresses or ranges, with commas (such as 10.0.0.0/8), or none",
+    proxies.prefault('loopback'),
+  ],
   metricsPort: ['METRICS_PORT', 'a port number', port.optional()],
   metricsHost: ['METRICS_HOST', 'an address', z.string().default('127.0.0.1')],
   logLevel: [
