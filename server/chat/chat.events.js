@@ -34,8 +34,8 @@ export default async function chatEvents({ services }) {
   const sendText = createTextSender(services);
   const chats = createChatList(services);
 
-  realtime.on('rooms:check', { schema: checkSchema }, (scope, { userId }) =>
-    chats.check(userId, scope)
+  realtime.on('rooms:check', { schema: checkSchema, access: 'inHandler' }, (scope, { socket }) =>
+    chats.check(socket.data.claims, scope)
   );
 
   // The socket already hears its user's rooms. The head tells the phone whether it is behind.

@@ -6,70 +6,98 @@ import {
   NEWS_EVENTS,
   proposalStateOf,
 } from '../../rules/chat.js';
-import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
 import { toPerson } from '../accounts/publicProfile.js';
 import { toPage } from '../http/paging.js';
 import { toMeetupItem } from '../meetups/shapes.js';
+import { serverBusy } from '../runtime/busy.js';
 import { refuseChat } from './refusals.js';
-import { jsonToMessage } from './shapes.js';
+import { chatSchema, jsonToMessage } from './shapes.js';
 
 const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, placeLng: 0, note: '' };
 
+// A seat in an open room is at most this old, unless the start was put off. The phone then misses
+// the room in its check, and fetches it.
+const OPEN_SEAT_AGE_MS = 2 * START_LEAD_MS.max + CHAT_OPEN_AFTER_END_MS;
+
+const MEETUP_FIELDS = Object.keys(chatSchema.shape.meetup.shape);
+
 function toRoomMeetup(row, now) {
-  const { memberIds, cancelledAt, hiddenAt, ...meetup } = row;
+  const meetup = {};
+  for (const field of MEETUP_FIELDS) meetup[field] = row[field];
   const { status, participantCount } = toMeetupItem(row, now);
-  const derived = { status, participantCount, startAt: new Date(row.startAt) };
-  return Object.assign(meetup, derived, hiddenAt && WITHHELD);
+  const startAt = new Date(row.startAt).toISOString();
+  return Object.assign(meetup, { status, participantCount, startAt }, row.hiddenAt && WITHHELD);
 }
 
-function toMember(seats, memberId) {
-  const { id, joinedSeq, readSeq, arrival } = seats.find((seat) => seat.id === memberId);
-  return { id, joinedSeq, readSeq, arrival };
+/** `seats` are the tuples of `room_people.sql`. */
+function toPeople({ seats, memberIds }) {
+  const people = {};
+  const members = [];
+  for (const [id, nickname, photoId, mannerScore, status, isSample, ...seat] of seats) {
+    people[id] = toPerson({ id, nickname, photoId, mannerScore, status, isSample });
+    const [joinedSeq, readSeq, arrival] = seat;
+    if (memberIds.includes(id))
+      members[memberIds.indexOf(id)] = { id, joinedSeq, readSeq, arrival };
+  }
+  return { people, members };
 }
 
-/** Exactly `chatSchema`, so that it can be sent as it is. */
-function toChat({ meetupId, headSeq, readSeq, stamp, rest }, now) {
-  const meetup = toRoomMeetup(rest.meetup, now);
+/** Exactly what `chatSchema` sends, so that it can go out as it is. */
+function toChat(row, now) {
+  const meetup = toRoomMeetup(row, now);
+  const { members, people } = toPeople(row);
   return {
-    meetupId,
+    meetupId: row.id,
     meetup,
-    members: rest.meetup.memberIds.map((memberId) => toMember(rest.seats, memberId)),
-    people: Object.fromEntries(rest.seats.map((seat) => [seat.id, toPerson(seat)])),
-    proposals: (rest.proposals ?? [])
+    members,
+    people,
+    proposals: (row.proposals ?? [])
       .map(jsonToMessage)
       .filter((proposal) => proposalStateOf(proposal, meetup, now) === 'open'),
-    lastMessage: rest.lastMessage && jsonToMessage(rest.lastMessage),
-    unreadCount: rest.unreadCount,
-    headSeq,
-    joinedSeq: rest.joinedSeq,
-    readSeq,
-    muted: rest.muted,
-    liveUntil: new Date(rest.liveUntil),
-    stamp,
+    lastMessage: row.lastMessage && jsonToMessage(row.lastMessage),
+    unreadCount: row.unreadCount,
+    headSeq: row.headSeq,
+    joinedSeq: row.joinedSeq,
+    readSeq: row.readSeq,
+    muted: row.muted,
+    liveUntil: new Date(row.liveUntil).toISOString(),
+    stamp: row.stamp,
   };
 }
 
-/** A member's chats, by `db/functions/read_chats.sql`. */
-export function createChatList({ db, clock, functions }) {
-  const statement = `select ${functions.read_chats}($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) as chats`;
-  const plainDb = db.withoutPlugins();
+const toMarks = ([meetupId, headSeq, readSeq, readTotal, stamp]) => ({
+  meetupId,
+  headSeq,
+  readSeq,
+  readTotal,
+  stamp,
+});
 
-  async function select(userId, { brief = false, meetupId = null, current, cursor, limit }) {
-    const { rows } = await plainDb.executeQuery(
-      CompiledQuery.raw(statement, [
-        userId,
-        brief,
-        meetupId,
-        current ? new Date(clock.now() - CHAT_OPEN_AFTER_END_MS) : null,
-        ...(cursor ? [new Date(cursor[0]), cursor[1]] : [null, null]),
-        limit,
-        NEWS_EVENTS,
-        MAX_LISTED_PROPOSALS,
-        MAX_UNREAD_COUNT,
-      ])
-    );
-    return rows[0].chats;
+/** A member's chats, by the functions in `db/functions/`. */
+export function createChatList({ db, clock, functions, authorize }) {
+  const plainDb = db.withoutPlugins();
+  const ago = (ms) => new Date(clock.now() - ms);
+  const openIfEndedAfter = (current) => (current ? ago(CHAT_OPEN_AFTER_END_MS) : null);
+
+  async function call(name, ...values) {
+    const statement = `select ${functions[name]}(${values.map((_, at) => `$${at + 1}`)}) as result`;
+    const { rows } = await plainDb.executeQuery(CompiledQuery.raw(statement, values));
+    return rows[0].result;
   }
+
+  const select = (userId, { meetupId = null, current, cursor, limit }) =>
+    call(
+      'read_chats',
+      userId,
+      meetupId,
+      openIfEndedAfter(current),
+      ...(cursor ? [new Date(cursor[0]), cursor[1]] : [null, null]),
+      limit,
+      NEWS_EVENTS,
+      MAX_LISTED_PROPOSALS,
+      MAX_UNREAD_COUNT
+    );
 
   return {
     async read(meetupId, userId) {
@@ -80,20 +108,24 @@ export function createChatList({ db, clock, functions }) {
 
     async list(userId, query) {
       const found = await select(userId, { ...query, limit: CHATS_PER_PAGE + 1 });
-      const chats = found.map((row) => toChat(row, clock.now()));
-      const { rows, next } = toPage(chats, CHATS_PER_PAGE, (chat) => [
-        chat.liveUntil,
-        chat.meetupId,
+      const { rows, next } = toPage(found, CHATS_PER_PAGE, (row) => [
+        new Date(row.liveUntil),
+        row.id,
       ]);
-      return { items: rows, next };
+      const now = clock.now();
+      return { items: rows.map((row) => toChat(row, now)), next };
     },
 
-    /** What a phone compares its copies with, for as many rooms as it has listed. */
-    async check(userId, { current, pages }) {
+    /** Every phone asks this every few seconds, so the same statement checks the account. */
+    async check(claims, { current, pages }) {
       const limit = pages * CHATS_PER_PAGE;
-      const found = await select(userId, { brief: true, current, limit: limit + 1 });
-      const rooms = found.slice(0, limit).map(({ rest, ...marks }) => marks);
-      return { rooms, hasMore: found.length > limit };
+      const scope = [openIfEndedAfter(current), current ? ago(OPEN_SEAT_AGE_MS) : new Date(0)];
+      const found = await call('check_rooms', claims.sub, claims.sid, ...scope, limit + 1);
+      if (!found) {
+        await authorize(claims, 'member');
+        throw serverBusy();
+      }
+      return { rooms: found.slice(0, limit).map(toMarks), hasMore: found.length > limit };
     },
   };
 }

@@ -62,7 +62,7 @@ export async function eraseTakenBack({ db, now }) {
     ), photos as (
       delete from message_photos where message_id in (select id from erased)
     ), snapshots as (
-      update reports set snapshot = snapshot || '{"text": ""}'
+      update reports set snapshot = snapshot - 'text'
       where target_id in (select id from erased)
     )
     select id from erased`.execute(db);

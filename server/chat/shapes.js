@@ -4,7 +4,7 @@ import { CATEGORIES } from '../../rules/limits.js';
 import { MEETUP_STATUSES } from '../../rules/meetupStatus.js';
 import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema } from '../accounts/publicProfile.js';
-import { idParams, timestamp } from '../http/schemas.js';
+import { idParams } from '../http/schemas.js';
 
 export const messageParams = idParams.extend({ messageId: id });
 
@@ -67,7 +67,7 @@ export const chatSchema = z.object({
     title: z.string(),
     category: z.enum(CATEGORIES),
     status: z.enum(MEETUP_STATUSES),
-    startAt: timestamp,
+    startAt: instant,
     durationMin: z.int(),
     placeName: z.string(),
     placeAddress: z.string(),
@@ -89,6 +89,6 @@ export const chatSchema = z.object({
   joinedSeq: z.int(),
   readSeq: z.int(),
   muted: z.boolean(),
-  liveUntil: timestamp.describe('When the meetup ends, or when it was cancelled or hidden'),
+  liveUntil: instant.describe('When the meetup ends, or when it was cancelled or hidden'),
   stamp: z.int().describe('Changes with the plan, the people, their statuses and my blocks'),
 });

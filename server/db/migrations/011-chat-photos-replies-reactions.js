@@ -17,6 +17,10 @@ export default [
   `alter table message_photos alter column jpeg set storage external`,
   `create index message_photos_by_author on message_photos (author_id, meetup_id)`,
 
+  // The periodic check reads only a member's recent seats.
+  `drop index participations_by_user`,
+  `create index participations_by_user on participations (user_id, state, updated_at)`,
+
   // Meetups that are hidden already take their notes and places out of their chats.
   `with rooms as (
     update meetups set head_seq = head_seq + 1 where hidden_at is not null returning id, head_seq)
