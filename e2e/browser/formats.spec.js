@@ -34,7 +34,7 @@ test('a phone of format 1 opens signed in, with its lists, draft and unsent mess
   await expect(shown(page, '퇴근하고 커피 한잔').first()).toBeVisible();
   await openTab(page, 'Chats');
   await expect(shown(page, '지난 칼국수 모임')).toBeVisible();
-  await shown(page, '쓰다 만 글').click();
+  await shown(page, '보내지 못한 말').click();
   await expect(composerOf(page)).toHaveValue('쓰다 만 글');
   await expect(messageOf(page, '어서 오세요')).toBeAttached();
   await expect(messageOf(page, '보내지 못한 말')).toBeAttached();
