@@ -4,13 +4,15 @@ export const MAX_RUNNING = 64;
 /** A queue this short is never shed, however slow the machine. */
 export const SHORT_QUEUE = 256;
 
-// Time is counted in ticks, so a pause of the whole process, however long, counts as one.
-const TICK_MS = 100;
-const TICKS_A_SECOND = 1000 / TICK_MS;
-const LEASE_TICKS = 3;
+const TICK_MS = 20;
+// A pause of the whole process, however long, counts as no more than this.
+const LONGEST_TICK_MS = 200;
+const SECOND_MS = 1000;
+const LEASE_MS = 300;
+const BUSY_SHARE = 0.8;
 const RETRY_AFTER_S = 2;
 
-const createLane = () => ({ queue: [], limit: Infinity, admittedByTick: [0] });
+const createLane = () => ({ queue: [], limit: Infinity, perSecond: 0 });
 
 /**
  * Only so much work runs at once, which keeps each turn of the event loop short for the sends that
@@ -22,47 +24,59 @@ const createLane = () => ({ queue: [], limit: Infinity, admittedByTick: [0] });
  */
 export function createAdmission({ isDatabaseBehind }) {
   const lanes = { chat: createLane(), other: createLane() };
+  const inOrder = Object.values(lanes);
   const running = new Set();
-  let tick = 0;
-  let timer;
+  // It advances only while something waits.
+  let time = 0;
+  let timer, lastTickAt, lastUse;
 
   function run(lane, start) {
-    const turn = { since: tick };
+    const turn = { since: time };
     running.add(turn);
-    lane.admittedByTick[0] += 1;
+    lane.perSecond += 1;
     start(() => running.delete(turn) && timer && setImmediate(fill));
   }
 
   function fill() {
-    for (const lane of [lanes.chat, lanes.other]) {
+    for (const lane of inOrder) {
       while (running.size < MAX_RUNNING && lane.queue.length > 0)
         run(lane, lane.queue.shift().start);
     }
   }
 
-  function shed(lane) {
-    const { queue, admittedByTick } = lane;
-    const waited = () => (queue.length > 0 ? tick - queue[0].since : 0);
-    if (queue.length === 0) lane.limit = Infinity;
-    else if (lane.limit < Infinity || waited() >= TICKS_A_SECOND) {
-      const lastSecond = admittedByTick.reduce((sum, count) => sum + count);
-      lane.limit = Math.max(SHORT_QUEUE, Math.floor(lastSecond / 2));
+  function shed(lane, elapsedMs) {
+    const { queue } = lane;
+    const waitedMs = () => (queue.length > 0 ? time - queue[0].since : 0);
+    lane.perSecond *= 1 - elapsedMs / SECOND_MS;
+    if (lane.limit < Infinity || waitedMs() >= SECOND_MS) {
+      lane.limit = Math.max(SHORT_QUEUE, Math.floor(lane.perSecond / 2));
     }
-    lane.admittedByTick = [0, ...admittedByTick.slice(0, TICKS_A_SECOND - 1)];
     const refused = queue.splice(lane.limit);
-    while (waited() >= PATIENCE_MS / TICK_MS) refused.push(queue.shift());
+    while (waitedMs() >= PATIENCE_MS) refused.push(queue.shift());
+    if (queue.length === 0) lane.limit = Infinity;
     for (const { refuse } of refused) refuse(serverBusy(RETRY_AFTER_S));
   }
 
+  /** Work that keeps neither the database nor this process busy waits for something else. */
+  function endLeases() {
+    const isIdle = performance.eventLoopUtilization(lastUse).utilization < BUSY_SHARE;
+    if (isDatabaseBehind()) return;
+    for (const turn of running) if (isIdle || time - turn.since >= LEASE_MS) running.delete(turn);
+  }
+
+  function noteTick() {
+    lastTickAt = performance.now();
+    lastUse = performance.eventLoopUtilization();
+  }
+
   function onTick() {
-    tick += 1;
-    // Work that lasts while the database is free is waiting for a lock, a gateway or its client.
-    if (!isDatabaseBehind()) {
-      for (const turn of running) if (tick - turn.since >= LEASE_TICKS) running.delete(turn);
-    }
+    const elapsedMs = Math.min(performance.now() - lastTickAt, LONGEST_TICK_MS);
+    time += elapsedMs;
+    endLeases();
+    noteTick();
     fill();
-    Object.values(lanes).forEach(shed);
-    if (lanes.chat.queue.length + lanes.other.queue.length === 0) timer = void clearInterval(timer);
+    for (const lane of inOrder) shed(lane, elapsedMs);
+    if (inOrder.every(({ queue }) => queue.length === 0)) timer = void clearInterval(timer);
   }
 
   return (laneName, start, refuse) => {
@@ -70,11 +84,11 @@ export function createAdmission({ isDatabaseBehind }) {
     const isAnyoneAhead = lane.queue.length + lanes.chat.queue.length > 0;
     if (running.size < MAX_RUNNING && !isAnyoneAhead) return run(lane, start);
     if (lane.queue.length >= lane.limit) return refuse(serverBusy(RETRY_AFTER_S));
-    lane.queue.push({ start, refuse, since: tick });
-    if (!timer) {
-      Object.values(lanes).forEach((one) => (one.admittedByTick = [0]));
-      timer = setInterval(onTick, TICK_MS).unref();
-    }
+    lane.queue.push({ start, refuse, since: time });
+    if (timer) return;
+    for (const one of inOrder) one.perSecond = 0;
+    noteTick();
+    timer = setInterval(onTick, TICK_MS).unref();
   };
 }
 

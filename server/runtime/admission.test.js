@@ -7,8 +7,11 @@ import { startTestServer } from '../testing/startTestServer.js';
 import { createAdmission, MAX_RUNNING, SHORT_QUEUE } from './admission.js';
 
 /** Admission on a stopped clock, with work that ends only when the test says so. */
-function setUp(t, isDatabaseBehind = () => true) {
+function setUp(t, { isDatabaseBehind = () => true, utilization = 1 } = {}) {
   let onTick;
+  let now = 0;
+  t.mock.method(performance, 'now', () => now);
+  t.mock.method(performance, 'eventLoopUtilization', () => ({ utilization }));
   t.mock.method(globalThis, 'setInterval', (callback) => ((onTick = callback), { unref: () => 1 }));
   t.mock.method(globalThis, 'clearInterval', () => (onTick = undefined));
   const admit = createAdmission({ isDatabaseBehind });
@@ -22,7 +25,12 @@ function setUp(t, isDatabaseBehind = () => true) {
         admit(lane, start, (refusal) => refused.push({ lane, ...refusal }));
       }
     },
-    tick: (count) => Array.from({ length: count }, () => onTick?.()),
+    tick(count, ms = 100) {
+      for (let left = count; left > 0; left--) {
+        now += ms;
+        onTick?.();
+      }
+    },
     async finish(count) {
       for (let left = count; left > 0 && endings.length > 0; await nextTurn()) {
         const some = endings.splice(0, left);
@@ -33,13 +41,14 @@ function setUp(t, isDatabaseBehind = () => true) {
   };
 }
 
-test('a burst that is worked off in time is served whole, chat first', async (t) => {
+test('a burst that is worked off in time is served whole, chat first, across a pause', async (t) => {
   const { offer, tick, finish, started, refused } = setUp(t);
   offer(3000);
   offer(10, 'chat');
-  for (let ticks = 0; ticks < 9; ticks++) {
+  tick(1, 30_000);
+  for (let ticks = 0; ticks < 7; ticks++) {
     tick(1);
-    await finish(400);
+    await finish(500);
   }
   assert.deepEqual([started.length, refused.length], [3010, 0]);
   assert.equal(started.indexOf('chat'), MAX_RUNNING);
@@ -75,12 +84,19 @@ test('past its capacity a node refuses at once, keeps working, and recovers', as
   assert.equal(refused.length, 0);
 });
 
-test('work that waits for something other than the database gives up its place', (t) => {
-  const { offer, tick, started } = setUp(t, () => false);
-  offer(MAX_RUNNING + 1);
-  tick(3);
-  assert.equal(started.length, MAX_RUNNING + 1);
-});
+for (const [utilization, ticks] of [
+  [0.1, 1],
+  [1, 3],
+]) {
+  test(`work that waits elsewhere gives up its place, with the process ${utilization * 100}% busy`, (t) => {
+    const { offer, tick, started } = setUp(t, { isDatabaseBehind: () => false, utilization });
+    offer(MAX_RUNNING + 1);
+    tick(ticks - 1);
+    assert.equal(started.length, MAX_RUNNING);
+    tick(1);
+    assert.equal(started.length, MAX_RUNNING + 1);
+  });
+}
 
 test('an overloaded server answers 503 with Retry-After, and still chats', async (t) => {
   const server = await startTestServer();
@@ -95,12 +111,17 @@ test('an overloaded server answers 503 with Retry-After, and still chats', async
       () => isFlooding && setImmediate(flood),
       () => (isShedding = true)
     );
-  for (let count = 0; count < 2000; count++) flood();
+  for (let count = 0; count < 10_000; count++) flood();
   await eventually(() => isShedding, 'shedding');
 
   const headers = { authorization: `Bearer ${host.token}` };
-  const reply = await fetch(server.url + path, { headers });
-  assert.deepEqual([reply.status, reply.headers.get('retry-after')], [503, '2']);
+  const refusal = await eventually(async () => {
+    // More at once than a lane can have room for.
+    Array.from({ length: 2000 }, flood);
+    const reply = await server.http.inject({ url: path, headers });
+    return reply.statusCode !== 200 && reply;
+  }, 'a refusal');
+  assert.deepEqual([refusal.statusCode, refusal.headers['retry-after']], [503, '2']);
   assert.ok((await host.say('그래도 가요')).id);
   assert.equal((await host.history()).items.at(-1).text, '그래도 가요');
   await host.connect();
