@@ -48,7 +48,7 @@ export default async function chatRoutes(api) {
       response: { 200: listOf(chatSchema) },
     },
     // Checking 20 rooms against the schema would take longer than reading them. A test does it.
-    serializerCompiler: () => JSON.stringify,
+    serializerCompiler: () => (reply) => Buffer.from(JSON.stringify(reply)),
     handler: ({ viewer, query }) => chats.list(viewer.id, query),
   });
 
