@@ -67,8 +67,7 @@ test('profile setup sends nothing for a minor, and never cuts the nickname', asy
 
 test("the policy is the server's, in the reader's language", async () => {
   const sections = [{ title: 'Contact', paragraphs: ['help@example.org'] }];
-  const requests = fakeApi({ 'GET /policy': { sections } });
-  await renderScreen(PolicyScreen);
+  const { requests } = await renderScreen(PolicyScreen, { api: { 'GET /policy': { sections } } });
   expect(await screen.findByText('help@example.org')).toBeOnTheScreen();
   expect(requests[0].params).toEqual({ language: 'en' });
 });
