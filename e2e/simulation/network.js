@@ -36,7 +36,7 @@ export function connectThrough(signal, nextUrl, token, wire) {
     real.on('connect_error', () => setTimeout(dial, RECONNECT_MS));
     real.onAny((event, payload) => {
       wire.onEvent(event, payload);
-      deliver(() => events.emit(event, payload));
+      if (wire.hearsEvents) deliver(() => events.emit(event, payload));
     });
   }
   dial();
@@ -64,10 +64,11 @@ export function connectThrough(signal, nextUrl, token, wire) {
 }
 
 /** Real requests with the face of the app's axios instance. Their answers come through `signal`. */
-export function requestThrough(signal, currentUrl, token) {
+export function requestThrough(signal, currentUrl, token, onRequest) {
   const failure = (refusal) => Object.assign(new Error(refusal.code), refusal);
 
   async function request(method, path, body) {
+    onRequest(path);
     const reply = await createCaller(currentUrl(), token)
       .request(method, `/api${path}`, body)
       .catch(() => null);

@@ -17,7 +17,8 @@ const TIMING = {
  * The app's real sync module on a real socket, and a record of what its user did and saw.
  * It dials `urls` in turn, as a load balancer would choose among nodes.
  */
-export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedIds = [] } = {}) {
+export async function startPhone(person, urls, options = {}) {
+  const { signal = CLEAR_SIGNAL, blockedIds = [], hearsEvents = true, timing } = options;
   let dialCount = 0;
   let url;
   let storage = memoryStorage();
@@ -40,11 +41,13 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
     taps: new Map(),
     acks: [],
     heard: [],
+    requests: [],
     bugs: [],
     state: () => phone.sync.store.getState(),
     waiting: () => Object.values(phone.state().outbox).flat(),
     url: () => url,
     keptFiles: () => [...photoFiles.files.keys()],
+    isConnected: () => socket.connected,
     dropConnection: () => socket.drop(),
 
     send: (meetupId, ...what) => noteTap(meetupId, phone.sync.send(meetupId, ...what)),
@@ -82,13 +85,19 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
 
   function launch() {
     socket = connectThrough(signal, nextUrl, person.token, {
+      hearsEvents,
       onAck: (message) => phone.acks.push(message),
       onEvent: (event, payload) => payload?.changeSeq && phone.heard.push(payload),
     });
     phone.sync = createChatSync({
       userId: person.id,
       socket,
-      http: requestThrough(signal, () => url, person.token),
+      http: requestThrough(
+        signal,
+        () => url,
+        person.token,
+        (path) => phone.requests.push(path)
+      ),
       storage,
       photoFiles,
       now: Date.now,
@@ -96,7 +105,7 @@ export async function startPhone(person, urls, { signal = CLEAR_SIGNAL, blockedI
       isBlocked: (id) => blockedIds.includes(id),
       warn: (error) => phone.bugs.push(error),
       onStalled: phone.dropConnection,
-      timing: TIMING,
+      timing: { ...TIMING, ...timing },
     });
     phone.sync.store.subscribe(noteOutbox);
     return phone.sync.start();

@@ -115,8 +115,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     if (seq !== changeSeq || !(seq > chat?.headSeq)) return;
     typing.stop(meetupId, message.senderId);
     if (chat.muted || !countsAsUnread(message, userId, isBlocked) || !isToldHere(message)) return;
-    const isOpen = openRooms.has(meetupId);
-    incomingListeners.forEach((listener) => listener({ message, chat, isOpen }));
+    incomingListeners.forEach((listener) => listener({ message, chat }));
   }
 
   const listeners = Object.entries({

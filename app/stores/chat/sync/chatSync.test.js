@@ -164,32 +164,39 @@ test('a phone heals by itself when nobody sends again', async () => {
 
 test('events that are lost, doubled and reordered end as a fresh fetch would', async () => {
   const step = fc.record({
-    hides: fc.option(fc.nat(), { freq: 1 }),
+    target: fc.nat(),
+    change: fc.constantFrom(null, null, 'hide', 'undo', 'react'),
     copies: fc.nat(2),
     order: fc.nat(9),
     pauses: fc.boolean(),
+    reads: fc.option(fc.nat(20), { freq: 2 }),
   });
   const property = fc.asyncProperty(fc.array(step, { maxLength: 25 }), async (steps) => {
     await setUp();
     const stored = server.rooms.get(room).messages;
-    const events = steps.flatMap(({ hides, copies, ...arrival }, index) => {
+    const events = steps.flatMap(({ target, change, copies, ...arrival }, index) => {
+      const { id, hidden } = stored[target % stored.length];
+      const fields =
+        change === 'react'
+          ? { hidden, reactions: { bo: String(index) } }
+          : { hidden: change === 'hide' };
       const message = unheard((say, deaf) =>
-        hides === null
-          ? say(String(index))
-          : deaf.change(room, stored[hides % stored.length].id, { hidden: true, text: '' })
+        change ? deaf.change(room, id, fields) : say(String(index))
       );
       return Array(copies).fill({ message, ...arrival });
     });
-    for (const { message, pauses } of events.sort((a, b) => a.order - b.order)) {
+    for (const { message, pauses, reads } of events.sort((a, b) => a.order - b.order)) {
       server.emit('message:new', message);
+      if (reads !== null) sync.markRead(room, reads);
       if (pauses) await settle();
     }
     boSays('last');
     await settle();
+    await sync.refresh();
     assert.deepEqual(messages(), stored);
     assert.equal(
       totalUnread(state().chats),
-      stored.filter((one) => one.seq > 1 && !one.hidden).length
+      stored.filter((one) => one.seq > state().chats[room].readSeq && !one.hidden).length
     );
   });
   await fc.assert(property, { seed: 4, numRuns: 150 });
