@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
+import sharp from 'sharp';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { HOUR_MS } from '../../rules/time.js';
 import { PURGE_DELAY_MS } from '../accounts/purge.js';
@@ -102,6 +103,24 @@ describe('what the moderator sees', () => {
       lines.map(({ kind, plan }) => [kind, plan.startAt]),
       [['proposal', startAt]]
     );
+  });
+
+  test("a photo and a text that were taken back, but not a bystander's", async () => {
+    const { host, guests, path } = await openChatRoom(server, 2);
+    const [reporter, bystander] = guests;
+    const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
+    const sent = [
+      [bystander, await bystander.say('내 전화번호')],
+      [host, await host.say('험한 말')],
+      [host, await host.post(`${path}/photos?clientId=a`, await picture.jpeg().toBuffer())],
+    ];
+    for (const [author, { id }] of sent) await author.delete(`${path}/messages/${id}`);
+    const found = await moderator.caseOf(await reportOn(reporter, 'message', sent[2][1]));
+    assert.deepEqual(textsOf(found), ['', '험한 말', '']);
+    assert.ok(found.lines.every(({ takenBack }) => takenBack));
+    const statusFor = async (caller) =>
+      (await caller.request('GET', found.lines[2].photoUrl)).status;
+    assert.deepEqual([await statusFor(moderator), await statusFor(reporter)], [200, 404]);
   });
 
   test('a no-show names its meetup, and each meetup missed costs points', async () => {
