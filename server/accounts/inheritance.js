@@ -13,7 +13,11 @@ export async function inheritBars(work, userId, phoneHash) {
     insert into blocks (blocker_id, blocked_id, created_at)
     select blocker_id, ${userId}, created_at from blocks where blocked_id in (${earlierAccounts})
     on conflict do nothing returning blocker_id`.execute(work.db);
-  announceAccountChange(work, ...rows.map(({ blockerId }) => blockerId));
+  announceAccountChange(
+    work,
+    rows.map(({ blockerId }) => blockerId),
+    { changed: 'blocks' }
+  );
   await sql`
     insert into participations (meetup_id, user_id, state, updated_at)
     select meetup_id, ${userId}, state, updated_at

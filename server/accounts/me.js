@@ -31,6 +31,7 @@ export const meSchema = personSchema.extend({
   activeMeetupIds: z.array(id),
   pendingMeetupIds: z.array(id),
   barredMeetupIds: z.array(id),
+  blockedIds: z.array(id).describe('Those whom the caller blocks'),
   reviewSpots: z
     .array(z.object({ name: z.string(), lat: latitude, lng: longitude }))
     .optional()
@@ -43,14 +44,16 @@ export async function readMe({ db, clock, settings }, userId) {
   const now = clock.now();
   const user = await findUser(db, userId);
   requireAccess('member', user, now);
-  const [eligibility, sanctions] = await Promise.all([
+  const [eligibility, sanctions, blocks] = await Promise.all([
     readEligibility(db, user, now),
     readSanctions(db, user, now),
+    db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId).execute(),
   ]);
   return {
     ...user,
     ...toPerson(user),
     ...eligibility,
+    blockedIds: blocks.map(({ blockedId }) => blockedId).sort(),
     sanctions,
     reviewSpots: isReviewer(settings, user.phone) ? SPOTS : undefined,
     suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,

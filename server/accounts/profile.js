@@ -5,6 +5,7 @@ import { hashPhone, unsealPhone } from '../auth/phoneSecrets.js';
 import { takeEndedSignUps } from '../auth/sessions.js';
 import { lockPhoneHash, sanctionedStanding } from '../moderation/sanctions.js';
 import { inheritBars } from './inheritance.js';
+import { announceProfileChange } from './announcements.js';
 import { refuseAccount } from './refusals.js';
 import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './users.js';
 
@@ -25,7 +26,13 @@ export async function editProfile(work, userId, edit) {
     language,
     notificationSettings,
   });
-  announceAccountChange(work, userId);
+  if (nickname !== user.nickname || bio !== user.bio || gender !== user.gender) {
+    await announceProfileChange(work, userId);
+  }
+  const values = { notificationSettings: edit.notificationSettings, language: edit.language };
+  if (values.notificationSettings || values.language) {
+    announceAccountChange(work, [userId], { changed: 'settings', values });
+  }
 }
 
 async function insertAccount(work, userId, phone, { nickname, birthDate, gender, bio }) {

@@ -31,7 +31,11 @@ async function unlinkMessages(work, ids) {
     .where('blockedId', 'in', ids)
     .returningAll()
     .execute();
-  announceAccountChange(work, ...blocks.map(({ blockerId }) => blockerId));
+  announceAccountChange(
+    work,
+    blocks.map(({ blockerId }) => blockerId),
+    { changed: 'blocks' }
+  );
   const stillNamed = await db
     .selectFrom('messages')
     .select('senderId')

@@ -22,6 +22,10 @@ export async function lockOwnAccount(work, userId) {
   return user;
 }
 
-/** Has these users' open apps fetch /api/me again. */
-export const announceAccountChange = (work, ...userIds) =>
-  work.afterCommit(() => work.realtime.emitTo(userIds, 'account:changed', {}));
+/**
+ * Tells these users' open apps that /api/me has changed. `change.changed` says which part: profile,
+ * settings (with their `values`), neighborhoods, blocks, standing, or meetups (with the `meetupId`,
+ * and the user's new `state` in it if that changed).
+ */
+export const announceAccountChange = (work, userIds, change) =>
+  work.afterCommit(() => work.realtime.emitTo(userIds, 'account:changed', change));

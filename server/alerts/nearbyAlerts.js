@@ -19,7 +19,7 @@ export async function setNearbyAlert(work, userId, code, categories) {
     .returning('id')
     .executeTakeFirst();
   if (categories && !held) throw refuse('neighborhood_not_held');
-  announceAccountChange(work, userId);
+  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
 }
 
 /** Creating only queues the meetup, so it takes no longer among thousands of alerts. */

@@ -3,6 +3,7 @@ import { refuseAccount } from '../accounts/refusals.js';
 import { announceAccountChange } from '../accounts/users.js';
 import { lockRows } from '../db/transactions.js';
 import { separate } from '../meetups/departures.js';
+import { announceListsOfPair } from '../nearby/blocking.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 
 // Every request reads its caller's blocks, and the phone holds them all.
@@ -13,6 +14,11 @@ const refuseBlock = defineRefusals({
   too_many_blocks: [409, `At most ${MAX_BLOCKS} people can be blocked.`],
 });
 
+async function announceBlocks(work, blockerId, blockedId) {
+  announceAccountChange(work, [blockerId], { changed: 'blocks' });
+  await announceListsOfPair(work, blockerId, blockedId);
+}
+
 /** Only the blocker's own devices hear of it. */
 export async function block(work, blockerId, blockedId) {
   if (blockerId === blockedId) throw refuseBlock('cannot_block_self');
@@ -20,11 +26,12 @@ export async function block(work, blockerId, blockedId) {
   if (users.length < 2 || users.some(({ status }) => status === 'deleted')) {
     throw refuseAccount('user_unavailable');
   }
-  await work.db
+  const { numInsertedOrUpdatedRows } = await work.db
     .insertInto('blocks')
     .values({ blockerId, blockedId, createdAt: new Date(work.now) })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .executeTakeFirst();
+  if (!numInsertedOrUpdatedRows) return;
   const { count } = await work.db
     .selectFrom('blocks')
     .select(({ fn }) => fn.countAll().as('count'))
@@ -32,16 +39,16 @@ export async function block(work, blockerId, blockedId) {
     .executeTakeFirstOrThrow();
   if (count > MAX_BLOCKS) throw refuseBlock('too_many_blocks');
   await separate(work, blockerId, blockedId);
-  announceAccountChange(work, blockerId);
+  await announceBlocks(work, blockerId, blockedId);
 }
 
 export async function unblock(work, blockerId, blockedId) {
-  await work.db
+  const { numDeletedRows } = await work.db
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
-    .execute();
-  announceAccountChange(work, blockerId);
+    .executeTakeFirst();
+  if (numDeletedRows) await announceBlocks(work, blockerId, blockedId);
 }
 
 export async function listBlocked(db, blockerId) {

@@ -1,28 +1,41 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
+import { announceAccountChange } from '../accounts/users.js';
 import { estrangedFrom } from '../auth/viewers.js';
 import { userRoom } from '../realtime/realtime.js';
 import { toMeetup, toMeetupItem } from './shapes.js';
 
 export const meetupRoom = (meetupId) => `meetup:${meetupId}`;
 
-/** Tells members, and whoever has the meetup on screen, to fetch it again. */
-export function announceTouched(work, meetup) {
-  const rooms = [meetupRoom(meetup.id), ...meetup.memberIds.map(userRoom)];
+export const pendingIdsOfMeetup = sql`array(select user_id from participations asking
+  where asking.meetup_id = meetups.id and asking.state = 'pending')`.as('pendingIds');
+
+/**
+ * Tells members, `pendingIds`, and whoever has the meetup on screen, to fetch it again. With a
+ * `version`, a phone that has that version need not.
+ */
+export function announceTouched(work, { id, memberIds, pendingIds = [] }, version) {
+  const rooms = [meetupRoom(id), ...[...memberIds, ...pendingIds].map(userRoom)];
   work.afterCommit(() =>
-    work.realtime.io.to(rooms).emit('meetup:touched', { meetupId: meetup.id })
+    work.realtime.io.to(rooms).emit('meetup:touched', { meetupId: id, version })
   );
 }
 
 /** Every write to a listed field goes through here, so that lists and their caches follow. */
-async function writeAndAnnounce(work, statement, formerVenue) {
-  const { estrangedIds, ...row } = await statement
+async function writeAndAnnounce(work, statement, before) {
+  const { estrangedIds, pendingIds, ...row } = await statement
     .returningAll()
-    .returning(estrangedFrom('meetups.hostId').as('estrangedIds'))
+    .returning([estrangedFrom('meetups.hostId').as('estrangedIds'), pendingIdsOfMeetup])
     .executeTakeFirstOrThrow();
   const item = toMeetupItem(row, work.now);
+  const formerVenue = before && venueOf(before);
   work.afterCommit(() => work.bus.publish('meetup', { item, formerVenue, estrangedIds }));
-  announceTouched(work, row);
+  announceTouched(work, { ...row, pendingIds }, row.version);
+  // An account lists only the meetups that are neither cancelled nor hidden.
+  if (before && ['cancelledAt', 'hiddenAt'].some((column) => !row[column] !== !before[column])) {
+    const change = { changed: 'meetups', meetupId: row.id };
+    announceAccountChange(work, [...row.memberIds, ...pendingIds], change);
+  }
   return toMeetup(row, work.now);
 }
 
@@ -36,5 +49,5 @@ export const updateMeetup = (work, meetup, columns) =>
       .updateTable('meetups')
       .set({ ...columns, version: sql`version + 1` })
       .where('id', '=', meetup.id),
-    venueOf(meetup)
+    meetup
   );

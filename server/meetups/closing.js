@@ -1,4 +1,3 @@
-import { announceAccountChange } from '../accounts/users.js';
 import { updateMeetup } from './changes.js';
 import { lockActiveUser, lockHostedMeetup } from './locks.js';
 import { tellOfCancellation } from './news.js';
@@ -10,7 +9,6 @@ export async function cancelLockedMeetup(work, meetup, reason) {
   const cancelled = await updateMeetup(work, meetup, { cancelledAt: new Date(work.now) });
   await tellOfCancellation(work, meetup, reason);
   await endPendingRequests(work, meetup, 'rejected');
-  announceAccountChange(work, ...meetup.memberIds);
   return cancelled;
 }
 

@@ -1,6 +1,5 @@
 import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
-import { announceAccountChange } from '../accounts/users.js';
 import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { setPlanWordsHidden } from '../chat/withholding.js';
 import { updateMeetup } from './changes.js';
@@ -48,5 +47,4 @@ export async function setMeetupHidden(work, meetupId, hidden, reason) {
   } else {
     await showAgain(work, meetup);
   }
-  announceAccountChange(work, ...meetup.memberIds);
 }

@@ -7,14 +7,14 @@ import { cursorOf, cursorTime, toPage } from '../http/paging.js';
 export const meetupCursor = cursorOf(cursorTime, id);
 
 /** One page of `query`'s meetups by start time, as `{ rows, next }`. */
-export async function readMeetupPage(query, cursor) {
+export async function readMeetupPage(query, cursor, size = PAGE_SIZE) {
   const found = await query
     .$if(Boolean(cursor), (page) =>
       page.where(sql`(start_at, meetups.id) > (${new Date(cursor[0])}, ${cursor[1]})`)
     )
     .orderBy('startAt')
     .orderBy('meetups.id')
-    .limit(PAGE_SIZE + 1)
+    .limit(size + 1)
     .execute();
-  return toPage(found, PAGE_SIZE, (row) => [row.startAt, row.id]);
+  return toPage(found, size, (row) => [row.startAt, row.id]);
 }

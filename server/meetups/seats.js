@@ -22,7 +22,7 @@ async function writeParticipation(work, meetupId, userId, columns) {
     .values({ meetupId, userId, ...values })
     .onConflict((conflict) => conflict.columns(['meetupId', 'userId']).doUpdateSet(values))
     .execute();
-  announceAccountChange(work, userId);
+  announceAccountChange(work, [userId], { changed: 'meetups', meetupId, state: columns.state });
 }
 
 /** For a state that holds no seat, before or after. */
@@ -84,6 +84,6 @@ export async function endPendingRequests(work, meetup, state) {
     .returning('userId')
     .execute();
   const userIds = requests.map(({ userId }) => userId);
-  announceAccountChange(work, ...userIds);
+  announceAccountChange(work, userIds, { changed: 'meetups', meetupId: meetup.id, state });
   return userIds;
 }

@@ -1,3 +1,4 @@
+import { announceProfileChange } from '../accounts/announcements.js';
 import { announceAccountChange, updateUser } from '../accounts/users.js';
 import { setMessageHidden } from '../chat/moderation.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
@@ -50,5 +51,6 @@ export async function applyRecord(work, report, account, { types, undone }) {
   if (types.includes('hide')) await applyHides(work, report, account, { undone });
   if (!account || types.includes('dismiss')) return;
   if (types.includes('suspend') || types.includes('ban')) await applySanctions(work, account);
-  announceAccountChange(work, account.id);
+  announceAccountChange(work, [account.id], { changed: 'standing' });
+  await announceProfileChange(work, account.id);
 }

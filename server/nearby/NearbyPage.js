@@ -1,12 +1,9 @@
 import { constants, gzipSync } from 'node:zlib';
-import { PAGE_SIZE } from '../../rules/limits.js';
+import { sortsAfter } from '../../rules/listDigest.js';
 import { toCursor } from '../http/paging.js';
 import { meetsCriteria } from './nearbyQuery.js';
 
 const OPENING = Buffer.from('{"items":[');
-
-const sortsAfter = ([start, id], [otherStart, otherId]) =>
-  start > otherStart || (start === otherStart && id > otherId);
 
 /** One page of a nearby list, ready to send. */
 export class NearbyPage {
@@ -23,7 +20,7 @@ export class NearbyPage {
     return (this.#plain ??= Buffer.concat([
       OPENING,
       ...this.entries.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
-      Buffer.from(`],"next":${JSON.stringify(this.next)}}`),
+      Buffer.from(`],${JSON.stringify({ next: this.next, reach: this.criteria.box }).slice(1)}`),
     ]));
   }
 
@@ -46,7 +43,7 @@ export class NearbyPage {
       sortsAfter(position, entry.position)
     );
     this.entries.splice(successor === -1 ? this.entries.length : successor, 0, entry);
-    if (this.entries.length <= PAGE_SIZE) return;
+    if (this.entries.length <= this.criteria.limit) return;
     this.entries.pop();
     this.next = toCursor(...this.entries.at(-1).position);
   }

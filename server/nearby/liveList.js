@@ -5,9 +5,12 @@ import { userRoom } from '../realtime/realtime.js';
 import { watchOnly } from '../realtime/watchOnly.js';
 
 // The current dong, two verified ones, and one to spare while switching.
-const MAX_WATCHED_AREAS = 4;
+export const MAX_WATCHED_AREAS = 4;
 
 const areaRoom = (code) => `area:${code}`;
+
+const eventOf = (item) =>
+  item.status === 'hidden' ? { id: item.id, version: item.version, status: 'hidden' } : item;
 
 /** Brings each change of a meetup to this node's cached pages, then to its watching phones. */
 export function keepListsLive({ atlas, bus, realtime }, pages) {
@@ -25,11 +28,20 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
     // Socket.IO reads an empty list of rooms as "everyone".
     if (areas.size === 0) return;
     pages.follow(item, areas);
-    const { id, version, status } = item;
     realtime.io.local
       .to([...areas].map(areaRoom))
       .except(estrangedIds.map(userRoom))
-      .emit('meetup:changed', status === 'hidden' ? { id, version, status } : item);
+      .emit('meetup:changed', eventOf(item));
+  });
+
+  bus.subscribe('meetup for one', ({ item, viewerId }) => {
+    const rooms = atlas.dongsReaching(venueOf(item)).map(({ code }) => areaRoom(code));
+    const { adapter, sockets } = realtime.io.sockets;
+    for (const socketId of adapter.rooms.get(userRoom(viewerId)) ?? []) {
+      const socket = sockets.get(socketId);
+      if (rooms.some((room) => socket.rooms.has(room)))
+        socket.emit('meetup:changed', eventOf(item));
+    }
   });
 
   bus.subscribe('resync', pages.clear);

@@ -1,12 +1,18 @@
 import * as z from 'zod';
-import { CATEGORIES } from '../../rules/limits.js';
+import { CATEGORIES, PAGE_SIZE } from '../../rules/limits.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { requireDong } from '../boundaries/requireDong.js';
+import { digits } from '../http/paging.js';
 import { listOf } from '../http/schemas.js';
 import { meetupCursor } from '../meetups/paging.js';
 import { meetupItemSchema } from '../meetups/shapes.js';
+import { addCatchUpRoute } from './catchUpRoute.js';
+import { createEntries } from './entries.js';
 import { keepListsLive } from './liveList.js';
+import { reachSchema } from './nearbyQuery.js';
 import { createPageCache } from './pageCache.js';
+
+const LARGEST_PAGE = 500;
 
 const schema = {
   summary: "Live meetups within 3 km of a dong's bounds, by start time",
@@ -14,14 +20,17 @@ const schema = {
     area: dongCode,
     category: z.enum(CATEGORIES).optional(),
     when: z.enum(['today', 'upcoming']).optional(),
+    limit: digits({ min: 1, max: LARGEST_PAGE }).default(PAGE_SIZE),
     cursor: meetupCursor,
   }),
-  response: { 200: listOf(meetupItemSchema) },
+  response: { 200: listOf(meetupItemSchema).extend({ reach: reachSchema }) },
 };
 
 export default async function nearbyRoutes(api) {
-  const { atlas } = api.services;
-  const pages = createPageCache(api.services);
+  const { atlas, db } = api.services;
+  const entries = createEntries(db);
+  const pages = createPageCache(api.services, entries);
+  addCatchUpRoute(api, entries.entriesFor);
   keepListsLive(api.services, pages);
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {

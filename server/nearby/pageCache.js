@@ -1,17 +1,21 @@
 import { LRUCache } from 'lru-cache';
-import { createEntries } from './entries.js';
+import { PAGE_SIZE } from '../../rules/limits.js';
 import { NearbyPage } from './NearbyPage.js';
 import { readNearby, toCriteria } from './nearbyQuery.js';
 
 // Pages follow every change as it is announced. The lifetime covers what is never announced:
 // a meetup that starts or ends, and an announcement that died with its node.
 const LIFETIME_MS = 2000;
-const MAX_PAGES = 2000;
+const MAX_CACHED_MEETUPS = 100_000;
 
 /** Everyone in a dong gets the same page, unless it shows a host whom they must not see. */
-export function createPageCache({ db, clock }) {
-  const { remember, entriesFor } = createEntries(db);
-  const slots = new LRUCache({ max: MAX_PAGES, ttl: LIFETIME_MS, ttlResolution: 0, perf: clock });
+export function createPageCache({ db, clock }, { remember, entriesFor }) {
+  const slots = new LRUCache({
+    maxSize: MAX_CACHED_MEETUPS,
+    ttl: LIFETIME_MS,
+    ttlResolution: 0,
+    perf: clock,
+  });
 
   async function readPage(dong, query, hiddenHostIds) {
     const now = clock.now();
@@ -21,11 +25,11 @@ export function createPageCache({ db, clock }) {
   }
 
   function sharedPage(dong, query) {
-    const key = `${dong.code} ${query.category} ${query.when} ${query.cursor}`;
+    const key = `${dong.code} ${query.category} ${query.when} ${query.cursor} ${query.limit}`;
     let slot = slots.get(key);
     if (!slot) {
       slot = { area: dong.code, loading: readPage(dong, query) };
-      slots.set(key, slot);
+      slots.set(key, slot, { size: Math.max(query.limit, PAGE_SIZE) });
       slot.loading.then(
         (page) => (slot.page = page),
         () => slots.delete(key)

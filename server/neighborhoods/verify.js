@@ -60,7 +60,7 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
     verifiedAt: new Date(now),
     expiresAt: new Date(now + NEIGHBORHOOD_LIFETIME_MS),
   };
-  announceAccountChange(work, userId);
+  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
   return db
     .insertInto('neighborhoods')
     .values({ userId, code, ...verified })
@@ -71,5 +71,5 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
 
 export async function removeNeighborhood(work, userId, code) {
   await dropNeighborhood(work.db, userId, code);
-  announceAccountChange(work, userId);
+  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
 }

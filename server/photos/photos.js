@@ -1,4 +1,5 @@
-import { announceAccountChange, updateUser } from '../accounts/users.js';
+import { announceProfileChange } from '../accounts/announcements.js';
+import { updateUser } from '../accounts/users.js';
 
 export async function readPhoto(db, column, value) {
   const photo = await db
@@ -22,5 +23,5 @@ export async function setPhoto(work, userId, jpeg) {
     .execute();
   const photo = jpeg && (await insertPhoto(db, { userId, jpeg }));
   await updateUser(db, userId, { photoId: photo?.id ?? null });
-  announceAccountChange(work, userId);
+  await announceProfileChange(work, userId);
 }

@@ -56,6 +56,7 @@ export function accessTable(scene) {
     'socket rooms:check': [accounts, { body: {} }],
     'socket typing': [active(seated), { body: room }],
     'socket watch_areas': [accounts, { body: { areas: [MANGWON.code] } }],
+    'socket watch_user': [accounts, { body: { userId: null } }],
     'socket watch_meetup': [unblocked, { body: room }],
 
     'GET /api/health': [anyone],
@@ -93,6 +94,7 @@ export function accessTable(scene) {
     'GET /api/landmarks': [accounts, { query: area }],
     'GET /api/me/venues': [accounts],
     'GET /api/meetups/:id/places': [seated, { query: 'q=a' }],
+    'POST /api/catch-up': [accounts, { body: { areas: [] } }],
     'GET /api/meetups': [accounts, { query: area }],
     'POST /api/meetups': [active(accounts), { body: meetupInput(now) }],
     'GET /api/meetups/:id': [unblocked],

@@ -1,0 +1,28 @@
+import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { announceTouched, pendingIdsOfMeetup } from '../meetups/changes.js';
+import { announceAccountChange } from './users.js';
+
+export const profileRoom = (userId) => `profile:${userId}`;
+
+/** Reaches every screen that shows this person: their own, their profile, meetups and block lists. */
+export async function announceProfileChange(work, userId) {
+  const meetups = await work.db
+    .selectFrom('participations')
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .select(['meetups.id', 'memberIds', pendingIdsOfMeetup])
+    .where('userId', '=', userId)
+    .where('state', 'in', ['joined', 'pending'])
+    .where('endAt', '>', new Date(work.now - CHAT_OPEN_AFTER_END_MS))
+    .execute();
+  const blocks = await work.db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('blockedId', '=', userId)
+    .execute();
+  const blockerIds = blocks.map(({ blockerId }) => blockerId);
+
+  announceAccountChange(work, [userId], { changed: 'profile' });
+  announceAccountChange(work, blockerIds, { changed: 'blocks' });
+  meetups.forEach((meetup) => announceTouched(work, meetup));
+  work.afterCommit(() => work.realtime.io.to(profileRoom(userId)).emit('user:changed', { userId }));
+}

@@ -1,0 +1,68 @@
+import { constants, gzipSync } from 'node:zlib';
+import * as z from 'zod';
+import { DIGEST_BUCKETS } from '../../rules/listDigest.js';
+import { dongCode, id } from '../../rules/schemas/fields.js';
+import { meSchema, readMe } from '../accounts/me.js';
+import { configSchema, readConfig } from '../http/config.js';
+import { meetupItemSchema } from '../meetups/shapes.js';
+import { createComparer } from './comparing.js';
+import { MAX_WATCHED_AREAS } from './liveList.js';
+import { reachSchema } from './nearbyQuery.js';
+
+const GZIP_FROM_CHARS = 4000;
+
+const accountSchema = z.object({ config: configSchema, me: meSchema });
+
+const heldListSchema = z.object({
+  area: dongCode,
+  last: z
+    .tuple([z.int().min(0).max(1e13), id])
+    .nullable()
+    .describe('The start, in milliseconds, and the id of the last meetup held. Null: all are held'),
+  digest: z.array(z.uint32()).length(DIGEST_BUCKETS).describe('As rules/listDigest.js makes it'),
+});
+
+const differenceSchema = z.object({
+  reach: reachSchema.nullable(),
+  reload: z.boolean().describe('Too much differs, or the dong is unknown: load its pages anew'),
+  buckets: z.array(z.int()).describe('Those that differ'),
+  items: z.array(meetupItemSchema).describe('All that belongs in those buckets'),
+});
+
+const schema = {
+  summary: "The settings, the caller's account, and what differs in the lists that a phone holds",
+  body: z.object({ areas: z.array(heldListSchema).max(MAX_WATCHED_AREAS) }),
+  response: { 200: accountSchema.extend({ areas: z.array(differenceSchema) }) },
+};
+
+// Entries are JSON already, each with a comma before it.
+function differenceJson({ entries, ...rest }) {
+  const items = Buffer.concat(entries.map(({ json }) => json)).subarray(1);
+  return `${JSON.stringify(rest).slice(0, -1)},"items":[${items}]}`;
+}
+
+/** One request in place of many, because after a restart every phone sends it at once. */
+export function addCatchUpRoute(api, entriesFor) {
+  const { services } = api;
+  const compare = createComparer(services, entriesFor);
+  const spend = services.defineLimit('catch-up', { count: 120, perSeconds: 60 });
+
+  async function differenceOf(viewer, held) {
+    const dong = services.atlas.dongByCode(held.area);
+    if (!dong) return { reach: null, reload: true, buckets: [], entries: [] };
+    return { reach: dong.reach, ...(await compare(viewer, dong, held)) };
+  }
+
+  api.post('/api/catch-up', { schema }, async ({ viewer, body, headers }, reply) => {
+    await spend(viewer.id);
+    const areas = await Promise.all(body.areas.map((held) => differenceOf(viewer, held)));
+    const [config, me] = await Promise.all([readConfig(services), readMe(services, viewer.id)]);
+    const account = reply.serializeInput({ config, me }, accountSchema);
+    const json = `${account.slice(0, -1)},"areas":[${areas.map(differenceJson)}]}`;
+
+    reply.type('application/json; charset=utf-8');
+    if (json.length < GZIP_FROM_CHARS || !headers['accept-encoding']?.includes('gzip')) return json;
+    reply.header('content-encoding', 'gzip');
+    return gzipSync(json, { level: constants.Z_BEST_SPEED });
+  });
+}

@@ -1,0 +1,26 @@
+import { bucketOf, digestOf, sortsAfter } from '../../rules/listDigest.js';
+import { createListings } from './listings.js';
+
+// Past this, pages are the cheaper way, since a whole dong shares them.
+const MAX_SENT = 1000;
+
+/**
+ * `compare(viewer, dong, { last, digest })` says where a phone's list is wrong: the `buckets` that
+ * differ, and the `entries` of all that belongs in them. With `reload`, too much differs.
+ */
+export function createComparer(services, entriesFor) {
+  const readListings = createListings(services);
+
+  return async (viewer, dong, { last, digest }) => {
+    const hiddenHosts = new Set(viewer.estrangedIds);
+    const isPastLast = ({ start, id }) => start === last?.[0] && sortsAfter([start, id], last);
+    const rows = (await readListings(dong.reach, last?.[0] ?? Infinity)).filter(
+      (row) => !isPastLast(row) && !(hiddenHosts.size > 0 && hiddenHosts.has(row.hostId))
+    );
+    const buckets = digestOf(rows).flatMap((sum, bucket) => (sum === digest[bucket] ? [] : bucket));
+    const differing = new Set(buckets);
+    const wanted = buckets.length > 0 ? rows.filter(({ id }) => differing.has(bucketOf(id))) : [];
+    if (wanted.length > MAX_SENT) return { reload: true, buckets: [], entries: [] };
+    return { reload: false, buckets, entries: await entriesFor(wanted, services.clock.now()) };
+  };
+}
