@@ -1,15 +1,12 @@
 import { io } from 'socket.io-client';
 import { getToken } from './client';
 import { serverUrl } from './serverUrl';
+import { SOCKET_OPTIONS } from './socketOptions.js';
 
 /** The one socket. It is connected while a member is signed in. */
 export const socket = io(serverUrl, {
-  autoConnect: false,
-  // Without long polling, several nodes need no sticky sessions.
-  transports: ['websocket'],
+  ...SOCKET_OPTIONS,
   auth: (send) => send({ token: getToken() }),
-  reconnectionDelay: 500,
-  reconnectionDelayMax: 5000,
 });
 
 /** Adds `{ eventName: handler }` listeners, and returns the function that removes them. */

@@ -25,8 +25,13 @@ export function openDownloadCache(accountId, name, maxChars) {
   }
 
   // Storage that is full or unreadable costs only a later download.
+  const get = (key) => storage.get(rowOf(key)).catch(() => null);
   return {
-    get: (key) => storage.get(rowOf(key)).catch(() => null),
+    get,
+    async values() {
+      const entries = await storage.get(indexKey).catch(() => null);
+      return (await Promise.all((entries ?? []).map(({ key }) => get(key)))).filter(Boolean);
+    },
     set(key, value) {
       writing = writing.then(() => write(key, value)).catch(() => {});
       return writing;

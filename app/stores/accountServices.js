@@ -1,9 +1,8 @@
 import { startAreaLists } from './nearby/areaLists';
-import { startBlocks } from './safety/blocks';
+import { startLive } from './live/live';
 import { startBrowsing } from './nearby/browsing';
 import { startChat } from './chat/chat';
 import { startLocation } from './nearby/location';
-import { startMeetupDetails } from './meetups/meetupDetail';
 import { startNotificationPermission } from './notifications/notificationPermission';
 import { startNotifications } from './notifications/notifications';
 import { startSocketSession } from './live/socketSession';
@@ -13,12 +12,10 @@ const services = [
   startLocation,
   startAreaLists,
   startBrowsing,
-  startMeetupDetails,
+  startLive,
   startChat,
-  startBlocks,
   startNotificationPermission,
   startNotifications,
-  // Last, so that the others are listening before the socket connects.
   startSocketSession,
 ];
 

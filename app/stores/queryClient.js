@@ -1,13 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { createQueryClient } from './live/sync/queries.js';
+import { createRefresher } from './live/sync/refresher.js';
 
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    // 'always': offline, a request fails and the screen says so, instead of waiting unseen.
-    queries: {
-      networkMode: 'always',
-      refetchOnReconnect: true,
-      retry: (failures, error) => failures < 1 && error.status >= 500,
-    },
-    mutations: { networkMode: 'always' },
-  },
-});
+export const queryClient = createQueryClient();
+
+export const refresher = createRefresher(queryClient);
+export const { refresh, refreshSoon, onRefresh } = refresher;

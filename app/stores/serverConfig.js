@@ -6,9 +6,6 @@ import { serverUrl } from '../api/serverUrl';
 import { publicStorage } from '../caching/storage';
 import { serverNow, syncClock } from './clock';
 
-// A slower answer has waited for a suspended app, and says nothing of the time.
-const MAX_ROUND_TRIP_MS = 15_000;
-
 /** GET /api/config. `loaded` turns true once the cache or the server has answered. */
 export const useServerConfig = create(() => ({
   loaded: false,
@@ -32,16 +29,20 @@ export async function restoreServerConfig() {
   if (cached && !useServerConfig.getState().loaded) adopt(cached);
 }
 
+/** Takes the server's answer to a request that was sent at `askedAt`, by the phone's clock. */
+export async function adoptServerConfig({ now, ...config }, askedAt) {
+  // The server read its clock at some moment in between. A slow answer, such as one that waited for
+  // a suspended app, allows so wide a span that the correction in use stays.
+  const [least, most] = [toMs(now) - Date.now(), toMs(now) - askedAt];
+  const inUse = serverNow() - Date.now();
+  const clockOffsetMs = inUse >= least && inUse <= most ? inUse : Math.round((least + most) / 2);
+  adopt({ ...config, clockOffsetMs });
+  await publicStorage.set('config', { ...config, clockOffsetMs }).catch(() => {});
+}
+
 export async function refreshServerConfig() {
   const askedAt = Date.now();
-  const { now, ...config } = await fetchConfig();
-  const roundTripMs = Date.now() - askedAt;
-  const clockOffsetMs =
-    roundTripMs > MAX_ROUND_TRIP_MS
-      ? serverNow() - Date.now()
-      : Math.round(toMs(now) - askedAt - roundTripMs / 2);
-  adopt({ ...config, clockOffsetMs });
-  await publicStorage.set('config', { ...config, clockOffsetMs });
+  await adoptServerConfig(await fetchConfig(), askedAt);
 }
 
 /** The demo's `{ code, accounts, spots }`; undefined on a real server. */

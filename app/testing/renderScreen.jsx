@@ -8,7 +8,7 @@ import { routePaths } from '../navigation/routePaths';
 import { useConnection } from '../stores/live/connection';
 import { navigationRef } from '../stores/navigation';
 import { queryClient } from '../stores/queryClient';
-import { useSession } from '../stores/session/session';
+import { followMe, useSession } from '../stores/session/session';
 import { paperTheme } from '../theme';
 import { fakeApi } from './fakeApi';
 
@@ -30,6 +30,7 @@ export const sampleMe = {
   activeMeetupIds: [],
   pendingMeetupIds: [],
   barredMeetupIds: [],
+  blockedIds: [],
 };
 
 const Stack = createNativeStackNavigator();
@@ -60,6 +61,7 @@ export async function renderScreen(Screen, { params, me = {}, api, online = true
     role: member?.role ?? null,
     expiresAt: Infinity,
   });
+  if (member) followMe(member);
 
   await renderAsync(
     <QueryClientProvider client={queryClient}>

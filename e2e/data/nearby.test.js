@@ -4,6 +4,9 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import whichPolygon from 'which-polygon';
+import { createClient } from '../../app/api/createClient.js';
+import { createLiveApi } from '../../app/api/live.js';
+import { createMeetupCopies } from '../../app/stores/meetups/sync/meetupCopies.js';
 import { createAreaFeed } from '../../app/stores/nearby/sync/areaFeed.js';
 import {
   defaultFilters,
@@ -59,18 +62,22 @@ async function homeAt(fix) {
   const dong = await dongOnPhone(fix);
   assert.ok(dong, 'the phone finds a dong');
   let list;
-  const feed = createAreaFeed({
-    fetchPage: (cursor) =>
-      viewer.get(`/api/meetups?area=${dong.code}${cursor ? `&cursor=${cursor}` : ''}`),
+  const copies = createMeetupCopies();
+  const { client, setToken } = createClient(server.url, { proxy: false });
+  setToken(viewer.token);
+  const feed = createAreaFeed(dong.code, {
+    api: createLiveApi(client),
+    copies,
     cache: { get: async () => null, set: () => {} },
     now: server.clock.now,
     onChange: (changed) => (list = changed),
   });
-  await feed.refresh();
-  assert.ifError(list.error);
-  while (list.next) await feed.loadMore();
+  do {
+    feed.wantMore();
+    await feed.fill();
+  } while (list.next);
 
-  const rows = nearbyRows([list], scopeOf(null, { fix, dong }, []).origins);
+  const rows = nearbyRows(copies.listed(), [list], scopeOf(null, { fix, dong }, []).origins);
   const context = { blockedIds: new Set(), now: server.clock.now() };
   return ['today', 'upcoming']
     .flatMap((day) => filterRows(rows, { ...defaultFilters, day }, context))

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
-import { useAreaLists } from '../../stores/nearby/areaLists';
+import { meetupCopies } from '../../stores/meetups/meetupCopies';
 import { refusal } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import JoinRequestsScreen from './JoinRequestsScreen';
@@ -52,7 +52,7 @@ const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(la
 const showDetail = (answer, api) =>
   renderScreen(MeetupDetailScreen, { params, me, api: { 'GET /meetups/m1': answer, ...api } });
 
-afterEach(() => useAreaLists.setState({}, true));
+afterEach(() => meetupCopies.clear());
 
 describe('the detail', () => {
   test.each([
@@ -97,7 +97,7 @@ describe('the detail', () => {
   });
 
   test('draws from the list item before the server answers', async () => {
-    useAreaLists.setState({ [mangwon.code]: { items: { m1: item } } });
+    meetupCopies.keep([item]);
     await showDetail(() => new Promise(() => {}));
     expect(screen.getByText(item.title)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();

@@ -7,7 +7,8 @@ import { Platform } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../../rules/time.js';
 import { openDownloadCache } from '../../caching/downloadCache';
 import { FIX_TIMEOUT_MS } from '../../device/position';
-import { refreshAreaLists, startAreaLists } from '../../stores/nearby/areaLists';
+import { refreshAreaLists, startLive } from '../../stores/live/live';
+import { startAreaLists } from '../../stores/nearby/areaLists';
 import { setFilters } from '../../stores/nearby/browsing';
 import { locate, useLocation } from '../../stores/nearby/location';
 import { refusal } from '../../testing/fakeApi';
@@ -194,7 +195,8 @@ describe('browsing', () => {
     const api = { ...TILE, ...(items && { 'GET /meetups': { items, next: null } }) };
     const rendered = await renderScreen(Screen, { me, api });
     await act(async () => {
-      stop = startAreaLists('me');
+      const stops = [startAreaLists(), startLive('me')];
+      stop = () => stops.forEach((one) => one());
       await locate();
       await refreshAreaLists();
     });

@@ -20,6 +20,7 @@ const PROBLEMS = {
   stale: { icon: 'history', ways: ['retry'] },
   timeout: { icon: 'timer-sand', ways: ['retry'] },
   offline: { icon: 'cloud-off-outline', ways: ['retry'] },
+  server: { icon: 'alert-circle-outline', ways: ['retry'] },
   outside: { icon: 'earth', ways: ['retry'] },
 };
 

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { isLive } from '../../../rules/meetupStatus.js';
 import { useChats } from '../chat/chat';
 import { useClock } from '../clock';
-import { queryClient } from '../queryClient';
-import { refreshMe, useSession } from '../session/session';
+import { refreshAccount } from '../live/accountChanges';
+import { useSession } from '../session/session';
 
 // The phone's idea of the server's time may run a little ahead of it.
 const MARGIN_MS = 2000;
@@ -18,8 +18,6 @@ function countEndedSeats(now) {
 export function useSeatExpiry() {
   const ended = useClock(countEndedSeats);
   useEffect(() => {
-    if (ended === 0) return;
-    refreshMe();
-    queryClient.invalidateQueries({ queryKey: ['meetup'] });
+    if (ended > 0) refreshAccount({ changed: 'meetups' });
   }, [ended]);
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import { boxContains } from '../../../rules/distance.js';
 import { accountStorage } from '../../caching/storage';
 import {
   defaultFilters,
@@ -13,6 +14,9 @@ import {
 import { useAreaLists } from './areaLists';
 import { useBlockedIds } from '../safety/blocks';
 import { useNow } from '../clock';
+import { useOnline } from '../live/connection';
+import { useListedMeetups } from '../meetups/meetupCopies';
+import { useStoredLists } from './storedLists';
 import { useLocation } from './location';
 import { isRough } from './verification';
 import { useMe } from '../session/session';
@@ -44,17 +48,28 @@ export function startBrowsing(accountId) {
 
 const hasRows = (list) => list?.knownUntil > -Infinity;
 
+/** `isStranded`: the scope is Near me, and no list of this dong is at hand or can be had. */
 function useScope() {
   const choice = useBrowsing((browsing) => browsing.choice);
-  const { fix, dong } = useLocation();
+  const { fix, dong, lastDong } = useLocation();
   const { neighborhoods } = useMe();
-  // By default the centres' list stays up until the current dong has a list to replace it with.
+  const online = useOnline();
   const hereIsReady = useAreaLists((lists) => hasRows(lists[dong?.code]));
-  const waits = choice === null && !hereIsReady && neighborhoods.length > 0;
-  return useMemo(
-    () => scopeOf(waits ? 'all' : choice, { fix, dong }, neighborhoods),
-    [waits, choice, fix, dong, neighborhoods]
-  );
+  const isCutOff = !hereIsReady && !online;
+  // By default the centres' list stays up until the current dong has a list to replace it with.
+  const waits = choice === null && !hereIsReady && online && neighborhoods.length > 0;
+  return useMemo(() => {
+    const place = { fix: dong || isCutOff ? fix : null, dong, lastDong };
+    const scope = scopeOf(waits ? 'all' : choice, place, neighborhoods);
+    return { ...scope, isStranded: scope.id === 'here' && isCutOff };
+  }, [waits, isCutOff, choice, fix, dong, lastDong, neighborhoods]);
+}
+
+/** What stands for the list of a dong that has none: every other list that reaches the fix. */
+function listAround(fix, others) {
+  const reaching = others.filter(({ reach }) => reach && boxContains(reach, fix));
+  const loadedAt = Math.max(0, ...reaching.map((list) => list.loadedAt));
+  return { knownUntil: Infinity, loadedAt, error: { code: 'network' } };
 }
 
 /** The unrounded distance to `point` as Home measures it, or null with no exact origin. */
@@ -72,12 +87,18 @@ export function useNearby() {
   const blockedIds = useBlockedIds();
   const now = useNow();
 
+  const meetups = useListedMeetups();
+  const stored = useStoredLists(scope.isStranded);
+
   const { lists, shown, inRange } = useMemo(() => {
-    const lists = scope.areas.map(({ code }) => byCode[code]);
+    const lists = scope.isStranded
+      ? [listAround(scope.origins[0], [...Object.values(byCode), ...stored])]
+      : scope.areas.map(({ code }) => byCode[code]);
     // One neighborhood that cannot be loaded must not hold back the other.
     const shown = lists.filter((list) => list && (hasRows(list) || !list.error));
-    return { lists, shown, inRange: nearbyRows(shown, scope.origins) };
-  }, [scope, byCode]);
+    const inRange = shown.length > 0 ? nearbyRows(meetups, shown, scope.origins) : [];
+    return { lists, shown, inRange };
+  }, [scope, byCode, stored, meetups]);
 
   return useMemo(() => {
     const viewer = { me, blockedIds, now };
@@ -95,7 +116,7 @@ export function useNearby() {
       wider: rows.length === 0 ? widerFilters(inRange, filters, viewer) : null,
       loading: unfinished.some((list) => list?.loading ?? true),
       hasMore: unfinished.some((list) => list?.next),
-      failed: unfinished.some((list) => list?.error),
+      failed: scope.isStranded ? rows.length === 0 : unfinished.some((list) => list?.error),
       error: lists.find((list) => list?.error)?.error ?? null,
       loadedAt: loadTimes.length > 0 ? Math.min(...loadTimes) : null,
     };

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { nearestCenter } from '../../../rules/neighborhood.js';
+import { createRetry } from '../../api/retry.js';
 import { accountStorage } from '../../caching/storage';
 import { onAppResume } from '../../device/appState';
 import { openLocationSettings, readFix } from '../../device/location';
@@ -12,15 +13,16 @@ import { useServerConfig } from '../serverConfig';
 export { openLocationSettings };
 
 const DEMO_ACCURACY_M = 25;
-const nowhere = { fix: null, dong: null, boundary: null, failure: null };
-const initial = { ...nowhere, locating: false, wasFound: false, demoSpot: null };
+const nowhere = { fix: null, dong: null, boundary: null, failure: null, error: null };
+const initial = { ...nowhere, locating: false, lastDong: null, demoSpot: null };
 
 /**
  * Where the user is, held in memory only. `fix` is `{ lat, lng, accuracyM, … }`: never send or
  * store it, or anything but `dong` that follows from it. `dong` is `{ code, name, district,
  * part?, centerLat, centerLng }`, with the centre of the part that the user is in, and `boundary`
  * its GeoJSON feature. Without a dong, `failure` says why: denied, blocked, services_off, timeout,
- * offline or outside. `wasFound` says that there has been one since the app started.
+ * outside, or, with a fix whose tile did not come, offline or server. `lastDong` is the latest dong
+ * found since the app started.
  */
 export const useLocation = create(() => initial);
 
@@ -44,9 +46,10 @@ async function findPlace(mine) {
     if (!boundary) return { failure: 'outside' };
     const { id: part, ...center } = nearestCenter(boundary.properties, fix);
     const dong = { ...boundary.properties, ...center, part };
-    return { fix: { ...fix, stale }, boundary, dong, wasFound: true };
-  } catch {
-    return { failure: 'offline' };
+    return { fix: { ...fix, stale }, boundary, dong, lastDong: dong };
+  } catch (error) {
+    const failure = error.code === 'network' ? 'offline' : 'server';
+    return { fix: { ...fix, stale }, failure, error };
   }
 }
 
@@ -79,7 +82,14 @@ export function startLocation(accountId) {
   storage.get('demoSpot').then((spot) => {
     if (running && spot && useServerConfig.getState().demo) standAt(spot);
   });
+  const retry = createRetry(locate);
   const stops = [
+    retry.reset,
+    useLocation.subscribe(({ failure, error, locating }) => {
+      if (locating) return;
+      if (failure === 'server') retry.later(error);
+      else retry.reset();
+    }),
     useLocation.subscribe(({ demoSpot }, before) => {
       if (demoSpot !== before.demoSpot) storage.set('demoSpot', demoSpot);
     }),

@@ -13,10 +13,13 @@ export const defaultFilters = { category: null, day: 'today', canJoin: false, so
  * Where to browse from. `choice` is `here`, `all`, a neighborhood's code, or null for the default.
  * Returns its `id`, the `areas` (dongs) to list and the `origins` that distances are measured from.
  */
-export function scopeOf(choice, { fix, dong }, neighborhoods) {
+export function scopeOf(choice, { fix, dong, lastDong }, neighborhoods) {
   const chosen = neighborhoods.filter(({ code }) => code === choice);
   const wantsCenters = chosen.length > 0 || (choice === 'all' && neighborhoods.length > 0);
   if (dong && !wantsCenters) return { id: 'here', areas: [dong], origins: [fix] };
+  // The fix's tile could not be fetched. The areas then only say where the map opens.
+  const around = lastDong ? [lastDong] : neighborhoods;
+  if (fix && !wantsCenters) return { id: 'here', areas: around, origins: [fix] };
   const areas = chosen.length > 0 ? chosen : neighborhoods;
   return { id: areas.length === 1 ? areas[0].code : 'all', areas, origins: areas.map(centerOf) };
 }
@@ -27,17 +30,12 @@ export const nearestKm = (origins, point) =>
 const inOrder = (a, b) => a.startsAt - b.startsAt || a.km - b.km || (a.id < b.id ? -1 : 1);
 
 /**
- * The meetups of `lists` within 3 km of an origin, by start time and then distance, as rows of
- * `{ id, meetup, km, startsAt }`. It stops where a page still to come could change the order.
+ * The `meetups` within 3 km of an origin, by start time and then distance, as rows of
+ * `{ id, meetup, km, startsAt }`. It stops where a page of `lists` could still change the order.
  */
-export function nearbyRows(lists, origins) {
-  const newest = new Map();
-  for (const meetup of lists.flatMap((list) => Object.values(list.items))) {
-    if (!(newest.get(meetup.id)?.version >= meetup.version)) newest.set(meetup.id, meetup);
-  }
+export function nearbyRows(meetups, lists, origins) {
   const knownUntil = Math.min(...lists.map((list) => list.knownUntil));
-  return [...newest.values()]
-    .filter((meetup) => meetup.status !== 'hidden')
+  return meetups
     .map((meetup) => ({
       id: meetup.id,
       meetup,

@@ -33,9 +33,8 @@ const meetup = (id, inMinutes, km = 1, rest = {}) => ({
   genderLimit: 'any',
   ...rest,
 });
-const listOf = (items, knownUntil = Infinity) => ({ items: { ...items }, knownUntil });
 const ids = (rows) => rows.map(({ id }) => id);
-const rowsOf = (...items) => nearbyRows([listOf(items)], [origin]);
+const rowsOf = (...items) => nearbyRows(items, [{ knownUntil: Infinity }], [origin]);
 const shown = (rows, filters) => ids(filterRows(rows, { ...defaultFilters, ...filters }, viewer));
 
 test('the limit and the order use the unrounded distance', () => {
@@ -48,10 +47,9 @@ test('the limit and the order use the unrounded distance', () => {
   assert.deepEqual(ids(rows), ['c', 'b', 'a']);
 });
 
-test('two lists merge by version, as far as both are known', () => {
-  const one = listOf([meetup('a', 10), meetup('b', 20), meetup('c', 30)]);
-  const other = listOf([{ id: 'a', version: 2, status: 'hidden' }], now + 30 * MINUTE_MS);
-  assert.deepEqual(ids(nearbyRows([one, other], [origin])), ['b']);
+test('two lists show as far as both are known', () => {
+  const lists = [{ knownUntil: Infinity }, { knownUntil: now + 30 * MINUTE_MS }];
+  assert.deepEqual(ids(nearbyRows([meetup('b', 20), meetup('c', 30)], lists, [origin])), ['b']);
 });
 
 test('Today ends at midnight in Seoul, and Next 2 h crosses it', () => {

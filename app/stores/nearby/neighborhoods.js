@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { deleteNeighborhood, postNeighborhood } from '../../api/neighborhoods';
 import { fixProblem } from './verification';
+import { refreshAccount } from '../live/accountChanges';
 import { useOnline } from '../live/connection';
 import { isCurrent, locate, useLocation } from './location';
-import { queryClient } from '../queryClient';
-import { refreshMe } from '../session/session';
 import { refreshServerConfig } from '../serverConfig';
 import { showError } from '../toast';
 
@@ -15,11 +14,7 @@ export function useVerificationProblem() {
   return failure ?? (online ? fix && fixProblem(fix) : 'offline');
 }
 
-// Who may join what follows from the neighborhoods, so whatever was fetched may be out of date.
-async function refreshAccount() {
-  await refreshMe();
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'boundaries' });
-}
+const refreshNeighborhoods = () => refreshAccount({ changed: 'neighborhoods' });
 
 /** Resolves to whether it verified: a screen left open reads again, and may find another place. */
 async function verify({ code, replace }) {
@@ -28,7 +23,7 @@ async function verify({ code, replace }) {
   const { fix, dong } = useLocation.getState();
   if (dong?.code !== code || fixProblem(fix)) return false;
   await postNeighborhood({ code, part: dong.part, accuracyM: Math.ceil(fix.accuracyM), replace });
-  await refreshAccount();
+  await refreshNeighborhoods();
   return true;
 }
 
@@ -40,4 +35,8 @@ const takeUpNewEdition = ({ code }) =>
 export const useVerify = () => useMutation({ mutationFn: verify, onError: takeUpNewEdition });
 
 export const useRemoveNeighborhood = () =>
-  useMutation({ mutationFn: deleteNeighborhood, onSuccess: refreshAccount, onError: showError });
+  useMutation({
+    mutationFn: deleteNeighborhood,
+    onSuccess: refreshNeighborhoods,
+    onError: showError,
+  });

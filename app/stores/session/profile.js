@@ -1,38 +1,37 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import * as profileApi from '../../api/profile';
-import { listenToSocket } from '../../api/socket';
+import { refreshAccount } from '../live/accountChanges';
+import { useWatch } from '../live/watched';
+import { meetupCopies, useNewestOfEach } from '../meetups/meetupCopies';
 import { unregisterDevice } from '../notifications/notifications';
 import { usePagedQuery } from '../pagedQuery';
-import { queryClient } from '../queryClient';
-import { endSession, refreshMe, signOut } from './session';
+import { editMe, endSession, signOut, useSession } from './session';
 import { showError } from '../toast';
 
-export const useUserProfile = (userId) =>
-  useQuery({ queryKey: ['user', userId], queryFn: () => profileApi.fetchUser(userId) });
+export function useUserProfile(userId) {
+  useWatch('userId', userId);
+  return useQuery({ queryKey: ['user', userId], queryFn: () => profileApi.fetchUser(userId) });
+}
 
 /** `role` is hosted or joined; without it, both. */
 export function useMyMeetups(role) {
-  const query = usePagedQuery(['myMeetups', role], (cursor) =>
-    profileApi.fetchMyMeetups(role, cursor)
-  );
-  const { refetch } = query;
-  useEffect(() => {
-    const refresh = () => refetch();
-    return listenToSocket({ 'account:changed': refresh, 'meetup:touched': refresh });
-  }, [refetch]);
-  return query;
+  const query = usePagedQuery(['myMeetups', role], async (cursor) => {
+    const page = await profileApi.fetchMyMeetups(role, cursor);
+    meetupCopies.keep(page.items);
+    return page;
+  });
+  return { ...query, data: useNewestOfEach(query.data) };
 }
 
 /** `photo` is a picked photo, null to remove it, or undefined to keep it. */
 export async function saveProfile(changes, photo) {
+  const { accountId } = useSession.getState();
   try {
     await profileApi.updateMe(changes);
     if (photo) await profileApi.uploadPhoto(photo);
     if (photo === null) await profileApi.removePhoto();
   } finally {
-    await refreshMe();
-    queryClient.invalidateQueries();
+    if (useSession.getState().accountId === accountId) await refreshAccount({ changed: 'profile' });
   }
 }
 
@@ -40,7 +39,10 @@ export async function saveProfile(changes, photo) {
 export const useSaveNotificationSettings = () =>
   useMutation({
     mutationFn: (notificationSettings) => profileApi.updateMe({ notificationSettings }),
-    onSuccess: () => refreshMe(),
+    onSuccess(reply, changes) {
+      const { notificationSettings } = useSession.getState().me;
+      editMe({ notificationSettings: { ...notificationSettings, ...changes } });
+    },
     onError: showError,
   });
 

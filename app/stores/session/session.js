@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 import { DAY_MS } from '../../../rules/time.js';
@@ -8,20 +9,27 @@ import { forgetOpenedLink } from '../../device/openedLink';
 import { tokenStore } from '../../device/tokenStore';
 import { errorText } from '../../utils/errors';
 import { serverNow } from '../clock';
-import { queryClient } from '../queryClient';
+import { queryClient, refresh } from '../queryClient';
 import { showError, showToast } from '../toast';
 
 // A token lasts 30 days, so this renews it about once for each day of use.
 const RENEW_WITHIN_MS = 29 * DAY_MS;
-const RETRY_MS = 5000;
+const ME = ['me'];
 
-const nobody = { accountId: null, role: null, expiresAt: null, me: null, justSignedUp: false };
+const nobody = {
+  accountId: null,
+  role: null,
+  expiresAt: null,
+  me: null,
+  error: null,
+  justSignedUp: false,
+};
 
 /**
- * `phase` is starting, signedOut, needsProfile or member. `me` (GET /api/me) is set for a member.
- * `role` comes from the token. The actions are exported by name and are also in the state.
+ * `phase` is starting, signedOut, needsProfile or member. `me` mirrors the query of GET /api/me
+ * for a member, and `error` is why it could not be fetched. `role` comes from the token.
  */
-export const useSession = create(() => ({ ...nobody, phase: 'starting', refreshMe, signOut }));
+export const useSession = create(() => ({ ...nobody, phase: 'starting' }));
 export const useMe = () => useSession((session) => session.me);
 export const useIsModerator = () => useSession((session) => session.role === 'moderator');
 
@@ -33,41 +41,65 @@ function adoptToken(token) {
   setState({ accountId: sub, role, expiresAt: exp * 1000 });
 }
 
+let renewing = null;
+
 async function renewTokenIfDue() {
-  const { accountId, me, role, expiresAt } = getState();
+  const { me, role, expiresAt } = getState();
   if (me.role === role && expiresAt - serverNow() > RENEW_WITHIN_MS) return;
   const token = await sessionApi.renewToken();
-  if (getState().accountId !== accountId) return;
   adoptToken(token);
   await tokenStore.write(token);
 }
 
-let lastAsked = 0;
-let lastApplied = 0;
-let retry;
+const meQuery = {
+  queryKey: ME,
+  // Null until there is a profile.
+  queryFn: () =>
+    sessionApi.fetchMe().catch((error) => {
+      if (error.code !== 'profile_required') throw error;
+      return null;
+    }),
+  staleTime: Infinity,
+};
 
-async function loadMe() {
-  const { accountId } = getState();
-  const turn = ++lastAsked;
-  const me = await sessionApi.fetchMe().catch((error) => {
-    if (error.code !== 'profile_required') throw error;
-  });
-  // An answer that was overtaken, or that is for the previous account, is dropped.
-  if (turn < lastApplied || getState().accountId !== accountId) return;
-  lastApplied = turn;
-  if (!me?.nickname) return setState({ phase: 'needsProfile' });
-  setState({ me, phase: 'member' });
-  await Promise.allSettled([accountStorage(accountId).set('me', me), renewTokenIfDue()]);
+function mirrorMe({ data: me, error, isFetching }) {
+  if (me === undefined) return isFetching || setState({ error });
+  if (me === null) return setState({ phase: 'needsProfile' });
+  if (me !== getState().me) {
+    setState({ me, error: null, phase: 'member' });
+    accountStorage(getState().accountId)
+      .set('me', me)
+      .catch(() => {});
+  }
+  if (error || isFetching) return;
+  // If this fails, the next fetch of the account tries again.
+  renewing ??= renewTokenIfDue()
+    .catch(() => {})
+    .finally(() => (renewing = null));
+}
+
+let stopFollowingMe;
+
+/** Keeps `me` equal to its query, which starts from `known` or else is fetched. */
+export function followMe(known) {
+  stopFollowingMe?.();
+  if (known) setState({ me: queryClient.setQueryData(ME, known), phase: 'member' });
+  const observer = new QueryObserver(queryClient, meQuery);
+  stopFollowingMe = observer.subscribe(mirrorMe);
 }
 
 /** Never rejects: on a failure the last `me` stays, and it is fetched again later. */
-export async function refreshMe() {
-  clearTimeout(retry);
-  if (!getState().accountId) return;
-  await loadMe().catch(({ status }) => {
-    // With no answer at all, coming back online asks again.
-    if (status >= 500 || status === 429) retry = setTimeout(refreshMe, RETRY_MS);
-  });
+export const refreshMe = () => refresh(ME);
+
+/** Shows at once what the server has just agreed to. */
+export const editMe = (changes) =>
+  queryClient.setQueryData(ME, (me) => me && { ...me, ...changes });
+
+async function readStoredMe(accountId) {
+  const storage = accountStorage(accountId);
+  const me = await storage.get('me');
+  // 0.1 stored the blocks apart.
+  return me && { blockedIds: (await storage.get('blockedIds')) ?? [], ...me };
 }
 
 /** Opens with the stored token and the cached `me`, without waiting for the network. */
@@ -80,11 +112,9 @@ export async function restoreSession() {
     // The keychain can hold what it cannot decrypt, after a restore from backup.
     return setState({ phase: 'signedOut' });
   }
-  const me = await accountStorage(getState().accountId)
-    .get('me')
-    .catch(() => null);
-  if (me) setState({ me, phase: 'member' });
-  await refreshMe();
+  const me = await readStoredMe(getState().accountId).catch(() => null);
+  followMe(me);
+  if (me) await refreshMe();
 }
 
 export const { requestCode } = sessionApi;
@@ -94,8 +124,13 @@ export async function signIn(phone, code) {
   adoptToken(token);
   reopenAccountStorage(getState().accountId);
   await tokenStore.write(token);
-  if (needsProfile) return setState({ phase: 'needsProfile' });
-  await refreshMe();
+  if (needsProfile) {
+    queryClient.setQueryData(ME, null);
+    setState({ phase: 'needsProfile' });
+  }
+  followMe();
+  if (needsProfile) return;
+  await queryClient.prefetchQuery(meQuery);
   // The code is used up, so a failed fetch waits for the connection instead of asking for another.
   if (getState().accountId && !getState().me) setState({ phase: 'starting' });
 }
@@ -105,12 +140,13 @@ export async function completeProfile(profile, afterSave) {
   await sessionApi.createProfile(profile);
   await afterSave?.();
   setState({ justSignedUp: true });
-  await loadMe();
+  await queryClient.fetchQuery({ ...meQuery, staleTime: 0 });
 }
 
 async function closeSession({ keepData }) {
   const { accountId } = getState();
   if (!accountId) return;
+  stopFollowingMe?.();
   setToken(null);
   setState({ ...nobody, phase: 'signedOut' });
   queryClient.clear();
@@ -127,7 +163,7 @@ async function closeSession({ keepData }) {
 export function signOut() {
   const token = getToken();
   const closing = closeSession({ keepData: false });
-  sessionApi.revokeToken(token).catch(() => {});
+  if (token) sessionApi.revokeToken(token).catch(() => {});
   return closing;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { refreshAreaLists } from '../../../stores/live/live';
 import { useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
 import { useLocation } from '../../../stores/nearby/location';

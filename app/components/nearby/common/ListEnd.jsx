@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { loadMore, refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { loadMore, refreshAreaLists } from '../../../stores/live/live';
 import { setFilters } from '../../../stores/nearby/browsing';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';

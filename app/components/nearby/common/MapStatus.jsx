@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { loadMore, refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { loadMore, refreshAreaLists } from '../../../stores/live/live';
 import { setFilters } from '../../../stores/nearby/browsing';
 import { shadows, spacing } from '../../../theme';
 import Button from '../../common/Button';

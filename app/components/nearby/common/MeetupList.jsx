@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { refreshAreaLists } from '../../../stores/nearby/areaLists';
+import { refreshAreaLists } from '../../../stores/live/live';
 import { useBrowsing } from '../../../stores/nearby/browsing';
 import { locate } from '../../../stores/nearby/location';
 import { colors, radius, sizes, spacing } from '../../../theme';

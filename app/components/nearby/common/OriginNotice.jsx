@@ -8,7 +8,7 @@ import Notice from '../../common/Notice';
 
 function useDoubt(scope) {
   const { t } = useTranslation();
-  const { fix, failure, wasFound } = useLocation();
+  const { fix, failure, lastDong } = useLocation();
   const choice = useBrowsing((browsing) => browsing.choice);
 
   if (scope.id === 'here') {
@@ -18,7 +18,7 @@ function useDoubt(scope) {
       : t('nearby.scope.rough');
   }
   // Someone who has never shared a location, or chose a centre, has lost nothing.
-  const expectsHere = choice === 'here' || (choice === null && (wasFound || failure === 'timeout'));
+  const expectsHere = choice === 'here' || (choice === null && (lastDong || failure === 'timeout'));
   if (!failure || !expectsHere || scope.areas.length === 0) return null;
   return t('nearby.scope.lost', { cause: t(`nearby.problems.${failure}.title`) });
 }

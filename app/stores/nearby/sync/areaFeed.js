@@ -1,85 +1,148 @@
-import { emptyList, fromStored, overlay, toStored, withItems, withPage } from './areaList.js';
+import { boxContains, venueOf } from '../../../../rules/distance.js';
+import { bucketOf, digestOf, sortsAfter } from '../../../../rules/listDigest.js';
+import { isLive } from '../../../../rules/meetupStatus.js';
+import { toMs } from '../../../../rules/time.js';
 
 export const MEETUPS_PER_LOAD = 1000;
+// Meetups end, so a list that stopped early is topped up once it is this far short.
+const TOP_UP_AT = 250;
 
 /**
- * Keeps one dong's list: from the cache at once, then page after page, then by live changes. What
- * it fetches follows from the dong alone, never from what the screen keeps of it.
+ * How much of a dong's list the phone has; the meetups themselves are in the copies. It has all
+ * within the box `reach` that start before `knownUntil`. If a load stopped early, `last` is the
+ * place of the last one and `next` the cursor. `loadedAt` is when it was last known to be right.
  */
-export function createAreaFeed({ fetchPage, cache, now, onChange }) {
-  let list = emptyList;
-  let wanted = MEETUPS_PER_LOAD;
+const NOTHING = { reach: null, knownUntil: -Infinity, last: null, next: null, loadedAt: null };
+
+const placeOf = (meetup) => [toMs(meetup.startAt), meetup.id];
+
+const isWithin = ({ reach, last }, meetup) =>
+  Boolean(reach) &&
+  boxContains(reach, venueOf(meetup)) &&
+  !(last && sortsAfter(placeOf(meetup), last));
+
+/** Whether `list` vouches for this meetup's being listed or not. */
+export const speaksFor = (list, meetup) => list.knownUntil > -Infinity && isWithin(list, meetup);
+
+/**
+ * Keeps one dong's list: from the cache at once, by pages the first time, and after that by
+ * digests. What it asks follows from the dong alone, never from what the screen keeps of it.
+ */
+export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
+  let list = NOTHING;
   let status = { loading: true, error: null };
-  // The load under way gathers a new list, which holds only what the server still lists.
-  let load = null;
+  let wanted = MEETUPS_PER_LOAD;
+  let filling = null;
+  let needsPages = true;
   let stopped = false;
 
-  const publish = () => stopped || onChange({ ...list, ...status });
-  const save = () => list.loadedAt !== null && cache.set(toStored(list));
-
-  const restored = cache.get().then((stored) => {
-    if (stored) list = withItems(fromStored(stored), Object.values(list.items));
-    publish();
-  });
-
-  async function readPages(mine) {
-    await restored;
-    let count = 0;
-    while (load === mine) {
-      const page = await fetchPage(mine.list.next ?? undefined);
-      if (load !== mine) return;
-      count += page.items.length;
-      mine.list = withPage(mine.list, page);
-      if (page.next === null || count >= wanted) return;
-      list = overlay(list, mine.list);
-      publish();
-    }
+  function update(changes, statusChanges) {
+    list = { ...list, ...changes };
+    status = { ...status, ...statusChanges };
+    if (!stopped) onChange({ ...list, ...status });
   }
 
-  /** Loads the list anew. Never rejects: on a failure the last list stays, with `error`. */
-  async function refresh() {
-    if (stopped) return;
-    const mine = { list: emptyList };
-    load = mine;
-    status = { loading: true, error: null };
-    publish();
+  const held = () => {
+    const at = now();
+    return copies.listed().filter((meetup) => speaksFor(list, meetup) && isLive(meetup, at));
+  };
 
-    const error = await readPages(mine).then(
-      () => null,
-      (failure) => failure
-    );
-    if (load !== mine) return;
-    load = null;
-    status = { loading: false, error };
-    if (!error) {
-      list = { ...mine.list, loadedAt: now() };
-      save();
-    }
-    publish();
+  function save() {
+    if (stopped || !list.reach || list.loadedAt === null) return;
+    cache.set(code, { ...list, items: held().sort((a, b) => (a.id < b.id ? -1 : 1)) });
+  }
+
+  const restored = cache.get(code).then((stored) => {
+    if (stopped || !stored) return update();
+    const { items, knownUntil, ...rest } = stored;
+    copies.restore(items);
+    // A list that 0.1 stored has no `reach`, so it shows until its pages are loaded anew.
+    needsPages = !rest.reach;
+    // JSON writes Infinity as null.
+    update({ ...rest, knownUntil: knownUntil ?? Infinity }, { loading: needsPages });
+  });
+
+  /** Reads the page after `from`, and returns how far the list then goes. */
+  async function readPage(from) {
+    const askedAt = copies.mark();
+    const { items, next, reach } = await api.fetchAreaPage(code, from.next ?? undefined);
+    const last = next === null ? null : items.length > 0 ? placeOf(items.at(-1)) : from.last;
+    // A page can end inside a tie, so its last start time is itself not yet known in full.
+    const to = {
+      reach,
+      last,
+      next,
+      knownUntil: next === null ? Infinity : (last?.[0] ?? -Infinity),
+    };
+    const covers = (meetup) => speaksFor(to, meetup) && !speaksFor(from, meetup);
+    if (!stopped) copies.settle({ items, covers, askedAt });
+    return { to, count: items.length };
+  }
+
+  async function readPages() {
+    let [from, total] = needsPages ? [NOTHING, 0] : [list, held().length];
+    update({}, { loading: true, error: null });
+    do {
+      const { to, count } = await readPage(from);
+      [from, total] = [to, total + count];
+      update({ ...to, ...(needsPages && { loadedAt: now() }) });
+      needsPages = false;
+    } while (!stopped && from.next !== null && total < wanted);
+    update({}, { loading: false });
+    save();
+  }
+
+  async function fill() {
+    await restored;
+    if (!needsPages && (list.next === null || held().length > wanted - TOP_UP_AT)) return;
+    await readPages().catch((error) => {
+      update({}, { loading: false, error });
+      throw error;
+    });
   }
 
   return {
-    refresh,
+    code,
     save,
-    async loadMore() {
-      if (list.next === null) return;
-      wanted += MEETUPS_PER_LOAD;
-      await refresh();
+
+    /** Whether the socket has been announcing every change since the list was last compared. */
+    isFollowed: false,
+
+    /** Loads the pages that are missing, if any. */
+    fill: () => (filling ??= fill().finally(() => (filling = null))),
+
+    /** Resolves once the cache is read and no page is on its way. */
+    idle: () => Promise.allSettled([restored, filling]),
+
+    wantMore() {
+      wanted = held().length + MEETUPS_PER_LOAD;
     },
-    applyChanges(items) {
-      if (load) load.list = withItems(load.list, items);
-      list = withItems(list, items);
-      publish();
+
+    /** What to send to the server for a comparison, or null if pages are needed instead. */
+    digest() {
+      if (!list.reach) needsPages = true;
+      return needsPages ? null : { area: code, last: list.last, digest: digestOf(held()) };
     },
-    /** Notes that live changes have kept the list current until now. */
-    markCurrent() {
-      if (status.loading || status.error) return;
-      list = { ...list, loadedAt: now() };
-      publish();
+
+    /** Takes the server's answer to `asked`, a digest that was sent at the mark `askedAt`. */
+    compared(asked, { reach, buckets, items, reload }, askedAt) {
+      if (stopped) return;
+      needsPages = reload;
+      if (reload) return;
+      const differing = new Set(buckets);
+      const range = { reach, last: asked.last };
+      const covers = (meetup) => differing.has(bucketOf(meetup.id)) && isWithin(range, meetup);
+      if (differing.size > 0) copies.settle({ items, covers, askedAt, isExact: true });
+      update({ reach, loadedAt: now() }, { error: null });
     },
-    stop() {
-      stopped = true;
-      load = null;
+
+    fail: (error) => update({}, { error }),
+
+    /** Notes that live changes kept the list right until `instant`. */
+    wasRightAt(instant) {
+      if (list.loadedAt !== null && instant > list.loadedAt) update({ loadedAt: instant });
     },
+
+    stop: () => (stopped = true),
   };
 }

@@ -1,0 +1,20 @@
+const WATCH_TIMEOUT_MS = 5000;
+export const MEETUPS_PER_PAGE = 500;
+
+/** The calls that keep the screens current, on an axios instance and a socket. */
+export const createLiveApi = (http, socket) => ({
+  /** One page of the meetups within 3 km of a dong's bounds. */
+  fetchAreaPage: async (area, cursor) =>
+    (await http.get('/meetups', { params: { area, limit: MEETUPS_PER_PAGE, cursor } })).data,
+
+  /** The server's settings, the account, and where it disagrees with the digests in `areas`. */
+  catchUp: async (areas, signal) => (await http.post('/catch-up', { areas }, { signal })).data,
+
+  /** Replaces one of the socket's subscriptions. Resolves to why that failed, or to undefined. */
+  async watch(event, payload) {
+    const noAnswer = { error: { code: 'network' } };
+    if (!socket.connected) return noAnswer.error;
+    const asking = socket.timeout(WATCH_TIMEOUT_MS).emitWithAck(event, payload);
+    return (await asking.catch(() => noAnswer)).error;
+  },
+});

@@ -1,0 +1,9 @@
+import { queryClient, refresh } from '../queryClient';
+import { REFRESHES } from './sync/refreshTable.js';
+
+/**
+ * After the member's own action, fetches what its `account:changed` event would, without waiting
+ * for the socket. If that event has come, the two are one fetch.
+ */
+export const refreshAccount = (change) =>
+  refresh(...REFRESHES['account:changed'](change, queryClient));

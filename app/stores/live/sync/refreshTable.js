@@ -1,0 +1,64 @@
+import { partialMatchKey } from '@tanstack/query-core';
+
+const ME = ['me'];
+const MY_MEETUPS = ['myMeetups'];
+// A detail says whether the member can join, which follows from the account.
+const DETAILS = ['meetup'];
+// Updates, and the reminders of the member's meetups.
+const INBOX = ['notifications'];
+
+const detailOf = (cache, meetupId) => cache.getQueryData([...DETAILS, meetupId]);
+
+const isAmongMine = (cache, meetupId) =>
+  cache
+    .getQueriesData({ queryKey: MY_MEETUPS })
+    .some(([, list]) => list?.pages?.some(({ items }) => items.some(({ id }) => id === meetupId)));
+
+/** By the `changed` of `account:changed`. */
+const ACCOUNT_REFRESHES = {
+  settings: ({ values }, cache) => (partialMatchKey(cache.getQueryData(ME), values) ? [] : [ME]),
+  profile: () => [ME, DETAILS],
+  neighborhoods: () => [ME, DETAILS],
+  blocks: () => [ME, DETAILS, ['blocks'], ['user'], INBOX],
+  meetups({ meetupId, state }, cache) {
+    const details = cache.getQueryCache().findAll({ queryKey: DETAILS });
+    const isKnown = ([, id]) =>
+      id === meetupId && state && detailOf(cache, id)?.viewer.state === state;
+    return [
+      ME,
+      MY_MEETUPS,
+      INBOX,
+      ...details.map(({ queryKey }) => queryKey).filter((k) => !isKnown(k)),
+    ];
+  },
+};
+
+/**
+ * What each socket event makes stale, as the starts of query keys. An entry gets the payload and the
+ * query client, and leaves out what the phone already has. An event that is not here is skipped.
+ */
+export const REFRESHES = {
+  'account:changed': (change, cache) =>
+    ACCOUNT_REFRESHES[change.changed]?.(change, cache) ?? [ME, MY_MEETUPS, DETAILS],
+
+  'meetup:touched'({ meetupId, version }, cache) {
+    const me = cache.getQueryData(ME);
+    const isMember = me?.activeMeetupIds.includes(meetupId);
+    return [
+      // Without a version, what changed is not the meetup's own row: a request, or a profile.
+      detailOf(cache, meetupId)?.version >= version
+        ? [...DETAILS, meetupId, 'requests']
+        : [...DETAILS, meetupId],
+      ...(isAmongMine(cache, meetupId) ? [MY_MEETUPS] : []),
+      ...(isMember ? [INBOX] : []),
+    ];
+  },
+
+  // The lists take the event itself. A block or an unblock also closes or opens a detail.
+  'meetup:changed'({ id, status }, cache) {
+    const detail = cache.getQueryState([...DETAILS, id]);
+    return detail && (status === 'hidden' || detail.error) ? [[...DETAILS, id]] : [];
+  },
+
+  'user:changed': ({ userId }) => [['user', userId]],
+};

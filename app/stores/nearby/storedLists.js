@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { meetupCopies } from '../meetups/meetupCopies';
+import { useSession } from '../session/session';
+import { openListCache, useAreaLists } from './areaLists';
+import { speaksFor } from './sync/areaFeed.js';
+
+const NONE = [];
+
+async function restoreStoredLists(accountId) {
+  const stored = await openListCache(accountId).values();
+  const fresher = Object.values(useAreaLists.getState());
+  for (const { items, ...list } of stored.sort((a, b) => b.loadedAt - a.loadedAt)) {
+    // What a fresher list covers and lacks has been cancelled or moved since.
+    meetupCopies.restore(items.filter((item) => !fresher.some((one) => speaksFor(one, item))));
+    fresher.push({ ...list, knownUntil: list.knownUntil ?? Infinity });
+  }
+  return stored.map(({ reach, loadedAt }) => ({ reach, loadedAt }));
+}
+
+/**
+ * While `enabled`, brings the meetups of every list in storage into the copies, for someone who is
+ * offline in a dong that has no list. Returns each list's `{ reach, loadedAt }`.
+ */
+export function useStoredLists(enabled) {
+  const accountId = useSession((session) => session.accountId);
+  const { data } = useQuery({
+    queryKey: ['stored lists', enabled],
+    queryFn: () => restoreStoredLists(accountId),
+    enabled,
+  });
+  return data ?? NONE;
+}
