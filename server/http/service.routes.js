@@ -6,9 +6,7 @@ import { configSchema, readConfig } from './config.js';
 const config = { access: 'public' };
 
 export default async function serviceRoutes(api) {
-  const { db } = api.services;
   const canWrite = createHealthCheck(api.services);
-
   api.get(
     '/api/health',
     {

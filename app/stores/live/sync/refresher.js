@@ -12,8 +12,8 @@ export function createRefresher(queryClient) {
   let underWay = 0;
   let timer = null;
 
-  async function run(matches) {
-    const predicate = ({ queryKey }) => matches(queryKey);
+  async function run(matches, isSpared = () => false) {
+    const predicate = (query) => matches(query.queryKey) && !isSpared(query);
     underWay += 1;
     // A first fetch may have been answered too early, and invalidating would only wait for it.
     const isFirstFetch = (query) =>
@@ -53,8 +53,12 @@ export function createRefresher(queryClient) {
       runWaitingIfFree();
     },
 
-    /** Every follower, and every query whose `staleTime` is not 'static'. */
-    refreshAllBut: (name) => run(([first]) => first !== name),
+    /** Every follower, and every query whose `staleTime` is not Infinity or 'static'. */
+    refreshAllBut: (name) =>
+      run(
+        ([first]) => first !== name,
+        ({ options }) => options.staleTime === Infinity
+      ),
 
     /** Calls `handler` when the key `[name]` is refreshed. Returns the function that stops. */
     onRefresh(name, handler) {
