@@ -31,11 +31,12 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
   const listeners = new Set();
   const emitted = [];
   let sendRefusal = null;
+  let isLosingEvents = false;
   let count = 0;
   const newId = () => `id-${(count += 1)}`;
 
   const emit = (event, payload) =>
-    [...listeners].forEach((one) => one.event === event && one.listener(payload));
+    isLosingEvents || [...listeners].forEach((one) => one.event === event && one.listener(payload));
 
   function post(meetupId, fields) {
     const room = rooms.get(meetupId);
@@ -198,6 +199,14 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     post,
     change,
     refuseSends: (code, details) => (sendRefusal = code && { code, ...details }),
+
+    /** What the server does inside `act` never reaches the phone. */
+    unheard(act) {
+      isLosingEvents = true;
+      const result = act();
+      isLosingEvents = false;
+      return result;
+    },
 
     setConnected(connected) {
       socket.connected = connected;

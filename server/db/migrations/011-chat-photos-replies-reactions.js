@@ -27,4 +27,23 @@ export default [
   update messages set hidden_with_meetup = true, change_seq = rooms.head_seq from rooms
   where meetup_id = rooms.id
     and (kind = 'proposal' or (kind = 'system' and (text <> '' or data->>'event' = 'place_changed')))`,
+
+  // Proposals that should have ended, end.
+  `with judged as (
+    select proposal.id, meetup_id, case
+      when sender_id is null or sender_id <> all(member_ids) then 'author_left'
+      when exists (
+        select from messages line
+        where line.meetup_id = proposal.meetup_id and line.seq > proposal.seq
+          and proposal.data->'plan' ? case line.data->>'event'
+            when 'time_changed' then 'startAt' when 'place_changed' then 'placeName' end)
+        then 'superseded' end as state
+    from messages proposal join meetups on meetups.id = meetup_id
+    where kind = 'proposal' and data->>'state' = 'open'
+  ), rooms as (
+    update meetups set head_seq = head_seq + 1
+    where id in (select meetup_id from judged where state is not null) returning id, head_seq)
+  update messages set data = data || jsonb_build_object('state', state), change_seq = head_seq
+  from judged join rooms on rooms.id = judged.meetup_id
+  where messages.id = judged.id and state is not null`,
 ];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import fc from 'fast-check';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
+import { pass, settle } from '../../../testing/stoppedClock.js';
 import { createChatSync } from './chatSync.js';
 import { messageKey, totalUnread } from './selectors.js';
 
@@ -9,14 +10,6 @@ import { messageKey, totalUnread } from './selectors.js';
 
 let server, room, sync, socket, storage;
 
-const settle = () => new Promise(setImmediate);
-async function pass(ms) {
-  await settle();
-  for (let left = ms; left > 0; left -= 500) {
-    mock.timers.tick(Math.min(left, 500));
-    await settle();
-  }
-}
 async function launch(overrides) {
   sync?.stop();
   await settle();
@@ -39,12 +32,6 @@ const texts = () =>
 const waiting = () =>
   (state().outbox[room] ?? []).map(({ text, delivery }) => `${text} ${delivery}`);
 const boSays = (text) => server.post(room, { senderId: 'bo', text });
-/** What the server does inside `act` never reaches the phone. */
-function unheard(act) {
-  const deaf = createChatStandIn({ userId: 'me' });
-  deaf.rooms.set(room, server.rooms.get(room));
-  return act((text) => deaf.post(room, { id: `lost ${text}`, senderId: 'bo', text }), deaf);
-}
 
 beforeEach(() => {
   mock.timers.enable({ apis: ['setTimeout', 'Date'], now: 1.8e12 });
@@ -110,7 +97,7 @@ test('a late acknowledgement clears "failed"', async (t) => {
   await pass(30_000);
   assert.deepEqual(waiting(), ['slow failed']);
   const [, payload, acknowledge] = sends.mock.calls[0].arguments;
-  acknowledge(unheard((_, deaf) => deaf.post(room, { ...payload, senderId: 'me' })));
+  acknowledge(server.unheard(() => server.post(room, { ...payload, senderId: 'me' })));
   assert.deepEqual([waiting(), texts()], [[], ['slow']]);
 });
 
@@ -149,7 +136,7 @@ test('a passing refusal loses no text, and a lasting one fails with its reason',
 });
 
 test('five missed messages and a live sixth come out in order', async () => {
-  unheard((say) => [...'12345'].forEach(say));
+  server.unheard(() => [...'12345'].forEach(boSays));
   boSays('6');
   sync.markRead(room);
   await settle();
@@ -157,7 +144,7 @@ test('five missed messages and a live sixth come out in order', async () => {
 });
 
 test('a phone heals by itself when nobody sends again', async () => {
-  unheard((say) => say('lost'));
+  server.unheard(() => boSays('lost'));
   await pass(20_000);
   assert.deepEqual(texts(), ['lost']);
 });
@@ -180,8 +167,8 @@ test('events that are lost, doubled and reordered end as a fresh fetch would', a
         change === 'react'
           ? { hidden, reactions: { bo: String(index) } }
           : { hidden: change === 'hide' };
-      const message = unheard((say, deaf) =>
-        change ? deaf.change(room, id, fields) : say(String(index))
+      const message = server.unheard(() =>
+        change ? server.change(room, id, fields) : boSays(String(index))
       );
       return Array(copies).fill({ message, ...arrival });
     });
@@ -214,7 +201,7 @@ test('a room read offline stays read, and the server hears of it later', async (
 });
 
 test('a room scrolls back to its start, and the cache stays bounded', async () => {
-  unheard((say) => Array.from({ length: 900 }, (_, n) => say(`${n} ${'가'.repeat(990)}`)));
+  server.unheard(() => Array.from({ length: 900 }, (_, n) => boSays(`${n} ${'가'.repeat(990)}`)));
   await sync.refresh();
   assert.equal(messages().length, 50);
   await sync.openRoom(room);
@@ -257,7 +244,7 @@ test('a room that never loaded leaves nothing behind, even if it fails after clo
 test('a server restored from a backup replaces what the phone had', async () => {
   ['a', 'b'].forEach(boSays);
   Object.assign(server.rooms.get(room), { headSeq: 1, messages: messages().slice(0, 1) });
-  unheard((say) => say('c'));
+  server.unheard(() => boSays('c'));
   await sync.refresh();
   assert.deepEqual(texts(), ['c']);
 });

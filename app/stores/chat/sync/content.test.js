@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import { PHOTO_LIMITS } from '../../../../rules/chat.js';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
+import { pass, settle } from '../../../testing/stoppedClock.js';
 import { createChatSync } from './chatSync.js';
 import { withOwnReactions } from './selectors.js';
 
@@ -11,14 +12,6 @@ const PHOTO = { uri: 'picked', width: 4000, height: 3000 };
 
 let server, room, sync, http, files;
 
-const settle = () => new Promise(setImmediate);
-async function pass(ms) {
-  await settle();
-  for (let left = ms; left > 0; left -= 500) {
-    mock.timers.tick(Math.min(left, 500));
-    await settle();
-  }
-}
 async function launch() {
   await sync?.stop();
   sync = createChatSync({ userId: 'me', ...server.dependencies });
@@ -31,12 +24,6 @@ const waiting = () =>
   (state().outbox[room] ?? []).map(({ kind, delivery }) => `${kind} ${delivery}`);
 const boSays = (text, fields) => server.post(room, { senderId: 'bo', text, ...fields });
 const pathsOf = (spy) => spy.mock.calls.map(({ arguments: [path] }) => path);
-/** What the server does inside `act` never reaches the phone. */
-function unheard(act) {
-  const deaf = createChatStandIn({ userId: 'me' });
-  deaf.rooms.set(room, server.rooms.get(room));
-  return act(deaf);
-}
 /** Requests by `method` wait until the test calls `answer` or `refuse` on them. */
 function hold(t, method) {
   const real = http[method];
@@ -149,7 +136,7 @@ test('quotes from outside the history share a request, and follow changes, unhea
 
   server.change(room, first.id, { takenBack: true, text: '' });
   assert.deepEqual(quoted(), [null, '', 'second']);
-  unheard((deaf) => deaf.change(room, second.id, { hidden: true, text: '' }));
+  server.unheard(() => server.change(room, second.id, { hidden: true, text: '' }));
   await pass(20_000);
   assert.deepEqual(quoted(), [null, '', '']);
   sync.closeRoom(room);
