@@ -12,13 +12,11 @@ const accountCode = {
   throwOnError: true,
 };
 
-function SignedIn() {
-  const { data: AccountNavigator } = useQuery(accountCode);
-  return AccountNavigator ? <AccountNavigator /> : <StartingScreen />;
-}
-
 export default function RootNavigator() {
   const phase = useSession((session) => session.phase);
-  if (phase === 'starting') return <StartingScreen />;
-  return phase === 'signedOut' ? <GuestNavigator /> : <SignedIn />;
+  // The code downloads while the account is fetched.
+  const enabled = useSession((session) => session.accountId !== null);
+  const { data: AccountNavigator } = useQuery({ ...accountCode, enabled });
+  if (phase === 'signedOut') return <GuestNavigator />;
+  return phase !== 'starting' && AccountNavigator ? <AccountNavigator /> : <StartingScreen />;
 }

@@ -14,8 +14,10 @@ function show(toast, route) {
 
 export const showToast = (text) => show({ type: 'success', text1: text });
 
-/** Takes whatever `errorText` does. */
-export const showError = (error) => show({ type: 'error', text1: errorText(error) });
+/** Takes whatever `errorText` does. A request that signing out aborted is nothing to report. */
+export function showError(error) {
+  if (error?.code !== 'aborted') show({ type: 'error', text1: errorText(error) });
+}
 
 /** For a notification or a message in another room. A tap calls `open(route)`. */
 export function showBanner({ title, text, icon = 'bell-outline', visibleMs, route }, open) {

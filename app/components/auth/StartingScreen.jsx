@@ -1,13 +1,11 @@
-import { probeServer, useOnline } from '../../stores/live/connection';
+import { refreshMe, useSession } from '../../stores/session/session';
 import ErrorState from '../common/ErrorState';
 import LoadingState from '../common/LoadingState';
 import Screen from '../common/Screen';
 
 export default function StartingScreen() {
-  const online = useOnline();
+  const error = useSession((session) => session.error);
   return (
-    <Screen>
-      {online ? <LoadingState /> : <ErrorState error="network" onRetry={probeServer} />}
-    </Screen>
+    <Screen>{error ? <ErrorState error={error} onRetry={refreshMe} /> : <LoadingState />}</Screen>
   );
 }
