@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
+import { DORMANT_AFTER_MS } from '../../rules/signIn.js';
 import { announceAccountChange } from './users.js';
 
 /**
  * Deleting an account and signing up again before the purge escapes no block and no removal.
- * Nothing that the earlier account did passes on, since the number may have a new owner.
+ * An account that had long been unused passes nothing on, since its number has a new owner.
  */
 export async function inheritBars(work, userId, phoneHash) {
   const now = new Date(work.now);
   const earlierAccounts = sql`select id from users
-    where phone_hash = ${phoneHash} and status = 'deleted' and purged_at is null`;
+    where phone_hash = ${phoneHash} and status = 'deleted' and purged_at is null
+      and deleted_at - coalesce(last_used_at, created_at) < ${DORMANT_AFTER_MS} * interval '1 ms'`;
   const { rows } = await sql`
     insert into blocks (blocker_id, blocked_id, created_at)
     select blocker_id, ${userId}, created_at from blocks where blocked_id in (${earlierAccounts})

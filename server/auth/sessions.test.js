@@ -7,6 +7,7 @@ import { ADULT, newPhone, signInByCode } from '../testing/accounts.js';
 import { inChat } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { DEMO_CODE } from './codes.js';
+import { hashPhone } from './phoneSecrets.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -48,10 +49,11 @@ describe('signing out', () => {
 
 describe('an account unused for 30 days', () => {
   async function dormantPerson() {
-    const person = await server.person({ bio: '옛 주인' });
+    const phone = newPhone();
+    const phoneHash = hashPhone(server.services.secret, phone);
+    const person = await server.person({ bio: '옛 주인', phone, phoneHash });
     await person.host();
     server.clock.advance(DORMANT_AFTER_MS);
-    const { phone } = person;
     await guest.post('/api/auth/code', { phone });
     const answer = async (more) =>
       (await guest.request('POST', '/api/auth/session', { phone, code: DEMO_CODE, ...more })).body;
@@ -73,6 +75,8 @@ describe('an account unused for 30 days', () => {
 
   test('gives few tries, in parallel or with new codes, and can be left behind', async () => {
     const { id, phone, birthDate, answer } = await dormantPerson();
+    const blocker = await server.person();
+    await blocker.put(`/api/blocks/${id}`);
     const guesses = await Promise.all(
       Array.from({ length: 12 }, (_, year) => answer({ birthDate: `${1970 + year}-01-01` }))
     );
@@ -86,6 +90,7 @@ describe('an account unused for 30 days', () => {
     const me = await newcomer.put('/api/me/profile', ADULT);
     assert.deepEqual([needsProfile, me.id === id, me.bio], [true, false, '']);
     assert.deepEqual((await newcomer.get('/api/chats')).items, []);
+    assert.equal((await blocker.get(`/api/users/${me.id}`)).blocked, false);
     assert.equal((await newcomer.get(`/api/users/${id}`)).deleted, true);
   });
 
