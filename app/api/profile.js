@@ -7,7 +7,7 @@ export const updateMe = (changes) => client.patch('/me', changes);
 export async function uploadPhoto({ base64 }) {
   const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
   await client.put('/me/photo', bytes.buffer, {
-    headers: { 'Content-Type': 'image/jpeg' },
+    headers: { 'Content-Type': 'application/octet-stream' },
     timeout: 60_000,
   });
 }

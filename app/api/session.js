@@ -2,13 +2,15 @@ import { client } from './client';
 
 export const requestCode = async (phone) => (await client.post('/auth/code', { phone })).data;
 
-export const createSession = async (phone, code) =>
-  (await client.post('/auth/session', { phone, code })).data;
+export const createSession = async (phone, code, answer) =>
+  (await client.post('/auth/session', { phone, code, ...answer })).data;
 
 export const renewToken = async () => (await client.post('/auth/renew')).data.token;
 
 export const revokeToken = (token) =>
   client.delete('/auth/session', { headers: { Authorization: `Bearer ${token}` } });
+
+export const revokeOtherTokens = () => client.delete('/auth/other-sessions');
 
 export const fetchMe = async () => (await client.get('/me')).data;
 

@@ -4,7 +4,7 @@ import { scalePhoto } from './scalePhoto';
 const LONGEST_SIDE_PX = 1024;
 
 /**
- * Resolves to `{ uri, base64 }` of a small JPEG, or to null when the user backs out, and rejects
+ * Resolves to `{ uri, base64 }` of a small picture, or to null when the user backs out, and rejects
  * when the file is no image. The system's picker needs no permission.
  */
 export async function pickPhoto() {

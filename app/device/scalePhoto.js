@@ -1,14 +1,18 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+// A phone's JPEG encoder turns transparency black. These stay PNG, and the server fills in white.
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif/;
+
 /**
- * Saves a picked picture as a JPEG of at most `sidePx` a side, and rejects when the file is no
+ * Saves a picked picture at most `sidePx` a side, and rejects when the file is no
  * image. Encoding it anew drops its EXIF data, so the place where it was taken never leaves the phone.
  */
-export async function scalePhoto({ uri, width, height }, sidePx, options) {
+export async function scalePhoto({ uri, width, height, mimeType = '' }, sidePx, options) {
   const picture = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > sidePx) {
     picture.resize({ [width > height ? 'width' : 'height']: sidePx });
   }
   const rendered = await picture.renderAsync();
-  return rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, ...options });
+  const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  return rendered.saveAsync({ format, compress: 0.85, ...options });
 }

@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
+import ReportSheet from '../components/safety/ReportSheet';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
 import { isShowing, navigationRef } from '../stores/navigation';
@@ -42,6 +43,7 @@ function MemberNavigator({ accountId }) {
       linking={linking}
       onStateChange={() => dismissBannerIf(isShowing)}
       onReady={verifyAfterSignUp}>
+      <ReportSheet />
       <SanctionDialog />
     </StackRoot>
   );

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import ToastHost from '../components/common/ToastHost';
+import ReportSheet from '../components/safety/ReportSheet';
 import { routePaths } from '../navigation/routePaths';
 import { useConnection } from '../stores/live/connection';
 import { navigationRef } from '../stores/navigation';
@@ -73,6 +74,7 @@ export async function renderScreen(Screen, { params, me = {}, api, online = true
               <Stack.Screen key={name} name={name} component={Blank} />
             ))}
           </Stack.Navigator>
+          <ReportSheet />
         </PaperProvider>
       </NavigationContainer>
       <ToastHost />

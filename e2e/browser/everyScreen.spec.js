@@ -23,7 +23,6 @@ const TOURS = {
     await tap('auth.sendCode');
     await check('code', 'auth.codeSent');
     await type('auth.code', '000000');
-    await tap('auth.signIn');
     await tap('auth.profile.continue');
     await check('profile-errors', 'errors.adult_confirmation_required');
     await type('auth.profile.nickname', LONGEST.host);

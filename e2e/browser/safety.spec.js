@@ -29,7 +29,7 @@ test('acceptance 9: Block hides meetups', async ({ server, openApp }) => {
   await named(page, '사라질 커피 모임').click();
   await named(page, '밤산책').first().click();
   await expect(shown(page, '강변을 걸어요')).toBeVisible();
-  await expect(shown(page, 'Joined 1 meetup')).toBeVisible();
+  await expect(shown(page, 'Manner starts at 50')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Block').click();
   await confirm(page, 'Block');

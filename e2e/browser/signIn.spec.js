@@ -38,7 +38,6 @@ test('a new user is told what is wrong, then signs up and goes on to verify', as
   await expect(page.getByRole('alert')).toContainText('not the code');
   await expectAccessible(page);
   await page.getByLabel('Code', { exact: true }).fill('Code: 000 000');
-  await page.keyboard.press('Enter');
 
   await submitProfile(page, { nickname: '가'.repeat(13), birthDate: '19950230' });
   await expect(page.getByRole('alert')).toHaveText([/too long/, /real date/]);

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useBlockedUsers } from '../../stores/safety/blocks';
 import { nameOf } from '../../stores/chat/chatWording';
+import { spacing } from '../../theme';
 import Avatar from '../common/Avatar';
 import ListRow from '../common/ListRow';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import BlockButton from '../safety/BlockButton';
+import ReportButton from '../safety/ReportButton';
 import QueryList from '../common/QueryList';
 import RowGroup from './common/RowGroup';
 
@@ -22,7 +25,12 @@ export default function BlockedUsersScreen() {
             <ListRow
               left={<Avatar user={user.deleted ? null : user} />}
               title={nameOf(user)}
-              right={<BlockButton small user={user} />}
+              right={
+                <View style={styles.actions}>
+                  <ReportButton small user={user} />
+                  <BlockButton small user={user} />
+                </View>
+              }
             />
           </RowGroup>
         )}
@@ -35,3 +43,7 @@ export default function BlockedUsersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -10,8 +10,8 @@ import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
 /**
- * Picks a photo without uploading it. `value` is null or has a `uri`; hand a picked one to
- * `uploadPhoto` of stores/session/photo. `nickname` gives the letter shown while there is none.
+ * Picks a photo without uploading it. `value` is null or has a `uri`.
+ * `nickname` gives the letter shown while there is none.
  */
 export default function PhotoPicker({ value, onChange, nickname, error }) {
   const { t } = useTranslation();
@@ -41,7 +41,10 @@ export default function PhotoPicker({ value, onChange, nickname, error }) {
           small
           variant="text"
           label={t('account.photo.remove')}
-          onPress={() => onChange(null)}
+          onPress={() => {
+            picking.reset();
+            onChange(null);
+          }}
         />
       ) : null}
     </Field>

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBlockedIds } from '../../stores/safety/blocks';
 import { useUserProfile } from '../../stores/session/profile';
 import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
-import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import ListRow from '../common/ListRow';
@@ -14,27 +12,10 @@ import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import BlockButton from '../safety/BlockButton';
-import ReportSheet from '../safety/ReportSheet';
+import ReportButton from '../safety/ReportButton';
 import ProfileSummary from './common/ProfileSummary';
 import RowGroup from './common/RowGroup';
 import ScrollPage from './common/ScrollPage';
-
-function SafetyActions({ user }) {
-  const { t } = useTranslation();
-  const [target, setTarget] = useState(null);
-  return (
-    <View style={styles.actions}>
-      <Button
-        variant="outline"
-        label={t('account.report.action')}
-        onPress={() => setTarget({ targetType: 'user', targetId: user.id })}
-        style={styles.action}
-      />
-      <BlockButton user={user} style={styles.action} />
-      <ReportSheet target={target} onClose={() => setTarget(null)} />
-    </View>
-  );
-}
 
 function Profile({ userId }) {
   const { t } = useTranslation();
@@ -62,7 +43,12 @@ function Profile({ userId }) {
           title={t('account.meetups.joinedCount', { count: user.meetupCount })}
         />
       </RowGroup>
-      {!isMe && <SafetyActions user={user} />}
+      {!isMe && (
+        <View style={styles.actions}>
+          <ReportButton user={user} style={styles.action} />
+          <BlockButton user={user} style={styles.action} />
+        </View>
+      )}
     </ScrollPage>
   );
 }

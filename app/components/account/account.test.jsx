@@ -126,7 +126,11 @@ test('a moderator sees the content, and is asked before a ban', async () => {
     createdAt: '2030-01-01T00:00:00Z',
     reporter: sampleMe,
     subject: latte,
-    snapshot: { text: '코인 방' },
+    reports: [{ id: 'r1', reporter: sampleMe, reason: 'spam', createdAt: '2030-01-01T00:00:00Z' }],
+    lines: [
+      { id: 'm1', kind: 'text', sender: latte, text: '코인 방', sentAt: '2030-01-01T00:00Z' },
+    ],
+    earlierSanctions: [],
     actions: [],
     availableActions: ['ban'],
   };

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '../../stores/leaveWarning';
-import { uploadPhoto } from '../../stores/session/photo';
-import { completeProfile, signOut } from '../../stores/session/session';
+import { signOut } from '../../stores/session/session';
+import { completeProfile } from '../../stores/session/signUp';
 import { showError } from '../../stores/toast';
 import { applyFieldErrors } from '../../utils/errors';
 import PhotoPicker from '../account/PhotoPicker';
@@ -29,14 +29,13 @@ export default function ProfileSetupScreen() {
     mode: 'onTouched',
   });
   const { isDirty, isSubmitting } = formState;
-  useLeaveWarning(isDirty);
+  const unsaved = isDirty || photo !== null;
+  useLeaveWarning(unsaved);
   const nickname = useWatch({ control, name: 'nickname' });
 
   const save = handleSubmit(async (profile) => {
-    // A photo that fails must not hold up the sign-up: it can be added from My page.
-    const addPhoto = () => photo && uploadPhoto(photo).catch(() => showError('photo_not_saved'));
     try {
-      await completeProfile(profile, addPhoto);
+      await completeProfile(profile, photo);
     } catch (error) {
       if (!applyFieldErrors(error, setError)) showError(error);
     }
@@ -47,7 +46,7 @@ export default function ProfileSetupScreen() {
       header={
         <ScreenHeader
           title={t('auth.profile.title')}
-          onBack={isDirty ? () => setLeaving(true) : signOut}
+          onBack={unsaved ? () => setLeaving(true) : signOut}
         />
       }
       footer={

@@ -1,38 +1,58 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { serverNow } from '../../stores/clock';
-import { requestCode } from '../../stores/session/session';
+import { requestCode, signIn } from '../../stores/session/session';
 import CodeStep from './common/CodeStep';
+import OwnerStep from './common/OwnerStep';
 import PhoneStep from './common/PhoneStep';
 
 export default function SignInScreen() {
   const [phone, setPhone] = useState('');
-  const [step, setStep] = useState('phone');
-  const [sent, setSent] = useState(null);
+  const [step, setStep] = useState({ name: 'phone' });
+  const [resendAt, setResendAt] = useState(0);
+
+  function awaitCode(resendAfterS) {
+    setResendAt(serverNow() + resendAfterS * 1000);
+    setStep({ name: 'code' });
+  }
 
   const sending = useMutation({
     mutationFn: () => requestCode(phone),
-    onSuccess: ({ resendAfterS }) => {
-      setSent({ phone, resendAt: serverNow() + resendAfterS * 1000 });
-      setStep('code');
+    onSuccess: ({ resendAfterS }) => awaitCode(resendAfterS),
+    // After a restart, a lost answer or a look at the number, the earlier code still works.
+    onError: ({ hasGoodCode, retryAfterS = 0 }) => hasGoodCode && awaitCode(retryAfterS),
+  });
+
+  const entering = useMutation({
+    mutationFn: ({ code, ...answer }) => signIn(phone, code, answer),
+    onError({ code: refusal, triesLeft }, { code }) {
+      if (refusal === 'code_expired') setStep({ name: 'code' });
+      if (refusal === 'birth_date_required' || refusal === 'wrong_birth_date') {
+        setStep({ name: 'owner', code, triesLeft });
+      }
     },
   });
 
-  if (step === 'code') {
-    return <CodeStep {...sent} sending={sending} onBack={() => setStep('phone')} />;
+  function clearErrors() {
+    for (const mutation of [sending, entering]) if (mutation.isError) mutation.reset();
   }
+  const shared = { phone, sending, entering, onEdit: clearErrors };
+  const onBack = () => {
+    clearErrors();
+    setStep({ name: 'phone' });
+  };
 
-  // Someone who only went back to check the number still has their code.
-  const hasFreshCode = () => sent?.phone === phone && serverNow() < sent.resendAt;
+  if (step.name === 'code') return <CodeStep {...shared} resendAt={resendAt} onBack={onBack} />;
+  if (step.name === 'owner') return <OwnerStep {...shared} {...step} onBack={onBack} />;
   return (
     <PhoneStep
       phone={phone}
       sending={sending}
       onChange={(text) => {
         setPhone(text);
-        sending.reset();
+        clearErrors();
       }}
-      onSubmit={() => (hasFreshCode() ? setStep('code') : sending.mutate())}
+      onSubmit={() => sending.mutate()}
     />
   );
 }

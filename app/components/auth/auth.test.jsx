@@ -44,11 +44,9 @@ test('signing in waits before a resend, words a wrong code and keeps the token',
   expect(await screen.findByRole('button', { name: /new code in \d+ s/ })).toBeDisabled();
 
   type('Code', '111111');
-  press('Sign in');
   expect(await screen.findByText(en.errors.wrong_code)).toBeOnTheScreen();
 
   type('Code', '246 810');
-  press('Sign in');
   await waitFor(() => expect(useSession.getState().phase).toBe('member'));
   expect(await require('expo-secure-store').getItemAsync('beongae.token')).toBe(token);
 });

@@ -4,8 +4,10 @@ import { isUpcoming, statusOf } from '../../../rules/meetupStatus.js';
 import { useNow } from '../../stores/clock';
 import { useJoinRequests, useMeetup } from '../../stores/meetups/meetupDetail';
 import { switchMeetupScreen } from '../../stores/navigation';
+import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import { isUnavailable } from '../../stores/meetups/meetupViewer';
+import { errorText } from '../../utils/errors';
 import { tellApart } from '../../utils/namesakes';
 import { formatDayAndTime } from '../../utils/time';
 import EmptyState from '../common/EmptyState';
@@ -20,6 +22,7 @@ export default function JoinRequestsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { meetupId } = route.params;
   const now = useNow();
+  const suspended = useMe().status === 'suspended';
   const detail = useMeetup(meetupId);
   const requests = useJoinRequests(meetupId);
   const meetup = detail.data;
@@ -37,9 +40,10 @@ export default function JoinRequestsScreen({ route, navigation }) {
     : [];
   const waiting = tellApart([...members, ...asking]).slice(members.length);
   const seatFree = statusOf(meetup, now) === 'open';
-  const notice = seatFree
-    ? { text: t('meetup.requests.deadline', { time: formatDayAndTime(meetup.startAt, now) }) }
-    : { text: t('meetup.requests.full'), tone: 'warning' };
+  const obstacle = suspended ? errorText('suspended') : !seatFree && t('meetup.requests.full');
+  const notice = obstacle
+    ? { text: obstacle, tone: 'warning' }
+    : { text: t('meetup.requests.deadline', { time: formatDayAndTime(meetup.startAt, now) }) };
 
   return (
     <Screen header={header}>
@@ -61,7 +65,7 @@ export default function JoinRequestsScreen({ route, navigation }) {
           />
         }
         renderItem={({ item }) => (
-          <RequestCard meetupId={meetupId} request={item} seatFree={seatFree} now={now} />
+          <RequestCard meetupId={meetupId} request={item} canApprove={!obstacle} now={now} />
         )}
       />
     </Screen>

@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REPORT_REASONS, TEXT_LENGTH } from '../../../rules/limits.js';
 import { cleanText, textFault } from '../../../rules/text.js';
-import { useSendReport } from '../../stores/safety/reports';
+import { useLeaveWarning } from '../../stores/leaveWarning';
+import { closeReport, useReportTarget, useSendReport } from '../../stores/safety/reports';
 import { showToast } from '../../stores/toast';
 import { sizes } from '../../theme';
 import { errorText } from '../../utils/errors';
 import Button from '../common/Button';
-import DiscardGuard, { DiscardDialog } from '../common/DiscardGuard';
+import { DiscardDialog } from '../common/DiscardGuard';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -42,7 +43,7 @@ function Reasons({ value, onChange }) {
   );
 }
 
-function ReportForm({ target: { targetType, targetId }, onClose }) {
+function ReportForm({ target, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
@@ -50,6 +51,13 @@ function ReportForm({ target: { targetType, targetId }, onClose }) {
   const report = useSendReport();
   const noteFault = textFault(cleanText(note), TEXT_LENGTH.reportNote);
 
+  const unsaved = Boolean(note.trim());
+  useLeaveWarning(unsaved);
+
+  const editWith = (set) => (value) => {
+    set(value);
+    if (report.isError) report.reset();
+  };
   const onSuccess = () => {
     showToast(t('account.report.sent'));
     onClose();
@@ -61,7 +69,7 @@ function ReportForm({ target: { targetType, targetId }, onClose }) {
         label={t('account.report.send')}
         disabled={!reason || Boolean(noteFault)}
         loading={report.isPending}
-        onPress={() => report.mutate({ targetType, targetId, reason, note }, { onSuccess })}
+        onPress={() => report.mutate({ ...target, reason, note }, { onSuccess })}
       />
     </>
   );
@@ -70,29 +78,30 @@ function ReportForm({ target: { targetType, targetId }, onClose }) {
     <>
       <Sheet
         visible
-        title={t(`account.report.title.${targetType}`)}
+        title={t(`account.report.title.${target.targetType}`)}
         footer={footer}
-        onClose={note.trim() ? () => setLeaving(true) : onClose}>
-        <Reasons value={reason} onChange={setReason} />
+        onClose={unsaved ? () => setLeaving(true) : onClose}>
+        <Reasons value={reason} onChange={editWith(setReason)} />
         <TextField
           multiline
           label={t('common.optional', { label: t('account.report.note') })}
           hint={t('account.report.private')}
           maxLength={TEXT_LENGTH.reportNote.max}
           value={note}
-          onChangeText={setNote}
+          onChangeText={editWith(setNote)}
           error={noteFault && errorText(noteFault, TEXT_LENGTH.reportNote)}
         />
       </Sheet>
-      <DiscardGuard unsaved={Boolean(note.trim())} />
       <DiscardDialog visible={leaving} onConfirm={onClose} onClose={() => setLeaving(false)} />
     </>
   );
 }
 
-/** Shows while `target`, a `{ targetType, targetId }`, is set. */
-export default function ReportSheet({ target, onClose }) {
-  return target ? <ReportForm key={target.targetId} target={target} onClose={onClose} /> : null;
+/** Mounted once, over every screen. `openReport` shows it. */
+export default function ReportSheet() {
+  const { target } = useReportTarget();
+  useEffect(() => closeReport, []);
+  return target && <ReportForm key={target.targetId} target={target} onClose={closeReport} />;
 }
 
 const styles = StyleSheet.create({ reason: { minHeight: sizes.touch } });

@@ -9,6 +9,7 @@ import { findBoundary } from './boundaries';
 import { serverNow } from '../clock';
 import { onBackOnline } from '../live/connection';
 import { useServerConfig } from '../serverConfig';
+import { useSession } from '../session/session';
 
 export { openLocationSettings };
 
@@ -68,7 +69,10 @@ export function locate({ ask = false } = {}) {
   return mine.done;
 }
 
-/** Demo only: stands the user at `{ name, lat, lng }`, or with null goes back to the device. */
+const mayStandAtSpots = () =>
+  useServerConfig.getState().demo || useSession.getState().me?.reviewSpots;
+
+/** For the demo or a reviewer: stands the user at `{ name, lat, lng }`, or with null goes back to the device. */
 export function standAt(demoSpot) {
   search = null;
   setState({ demoSpot });
@@ -80,7 +84,7 @@ export function startLocation(accountId) {
   const storage = accountStorage(accountId);
   let running = true;
   storage.get('demoSpot').then((spot) => {
-    if (running && spot && useServerConfig.getState().demo) standAt(spot);
+    if (running && spot && mayStandAtSpots()) standAt(spot);
   });
   const retry = createRetry(locate);
   const stops = [

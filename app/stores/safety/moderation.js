@@ -4,6 +4,8 @@ import { usePagedQuery } from '../pagedQuery';
 import { queryClient } from '../queryClient';
 import { showError } from '../toast';
 
+export { photoSourceOf } from '../../api/photoSource';
+
 const QUEUES = ['moderation'];
 
 /** `status` is open or decided. */

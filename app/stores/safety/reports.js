@@ -1,4 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { createReport } from '../../api/safety';
+
+/** What the report sheet is open for. No screen holds it, since a lost seat can take one away. */
+export const useReportTarget = create(() => ({ target: null }));
+
+/** `target` is `{ targetType, targetId }`, with `meetupId` for a person who was met there. */
+export const openReport = (target) => useReportTarget.setState({ target });
+export const closeReport = () => openReport(null);
 
 export const useSendReport = () => useMutation({ mutationFn: createReport });

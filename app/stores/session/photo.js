@@ -1,2 +1,1 @@
-export { uploadPhoto } from '../../api/profile';
 export { pickPhoto } from '../../device/photoLibrary';

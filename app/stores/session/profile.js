@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as profileApi from '../../api/profile';
+import { revokeOtherTokens } from '../../api/session';
 import { refreshAccount } from '../live/accountChanges';
 import { useWatch } from '../live/watched';
 import { meetupCopies, useNewestOfEach } from '../meetups/meetupCopies';
@@ -27,7 +28,8 @@ export function useMyMeetups(role) {
 export async function saveProfile(changes, photo) {
   const { accountId } = useSession.getState();
   try {
-    await profileApi.updateMe(changes);
+    if (Object.keys(changes).length > 0) await profileApi.updateMe(changes);
+    editMe(changes);
     if (photo) await profileApi.uploadPhoto(photo);
     if (photo === null) await profileApi.removePhoto();
   } finally {
@@ -48,6 +50,9 @@ export const useSaveNotificationSettings = () =>
 
 /** Signs out even when the server cannot be told to forget this device. */
 export const useSignOut = () => useMutation({ mutationFn: unregisterDevice, onSettled: signOut });
+
+export const useSignOutOthers = () =>
+  useMutation({ mutationFn: revokeOtherTokens, onError: showError });
 
 export const useDeleteAccount = () =>
   useMutation({

@@ -4,7 +4,12 @@ import { create } from 'zustand';
 import { DAY_MS } from '../../../rules/time.js';
 import { getToken, setToken } from '../../api/client';
 import * as sessionApi from '../../api/session';
-import { accountStorage, eraseAccountStorage, reopenAccountStorage } from '../../caching/storage';
+import {
+  accountStorage,
+  eraseAccountStorage,
+  publicStorage,
+  reopenAccountStorage,
+} from '../../caching/storage';
 import { forgetOpenedLink } from '../../device/openedLink';
 import { tokenStore } from '../../device/tokenStore';
 import { errorText } from '../../utils/errors';
@@ -15,6 +20,7 @@ import { showError, showToast } from '../toast';
 // A token lasts 30 days, so this renews it about once for each day of use.
 const RENEW_WITHIN_MS = 29 * DAY_MS;
 const ME = ['me'];
+const EXPIRED_ACCOUNT = 'expiredAccount';
 
 const nobody = {
   accountId: null,
@@ -66,7 +72,13 @@ function mirrorMe({ data: me, error, isFetching }) {
   if (me === undefined) return isFetching || setState({ error });
   if (me === null) return setState({ phase: 'needsProfile' });
   if (me !== getState().me) {
-    setState({ me, error: null, phase: 'member' });
+    const { phase, justSignedUp } = getState();
+    setState({
+      me,
+      error: null,
+      phase: 'member',
+      justSignedUp: justSignedUp || phase === 'needsProfile',
+    });
     accountStorage(getState().accountId)
       .set('me', me)
       .catch(() => {});
@@ -90,6 +102,9 @@ export function followMe(known) {
 
 /** Never rejects: on a failure the last `me` stays, and it is fetched again later. */
 export const refreshMe = () => refresh(ME);
+
+/** Takes the account as the server has just sent it. */
+export const adoptMe = (me) => queryClient.setQueryData(ME, me);
 
 /** Shows at once what the server has just agreed to. */
 export const editMe = (changes) =>
@@ -119,9 +134,19 @@ export async function restoreSession() {
 
 export const { requestCode } = sessionApi;
 
-export async function signIn(phone, code) {
-  const { token, needsProfile } = await sessionApi.createSession(phone, code);
+/** The screen that was open when a session expired waits for that account, and for no other. */
+async function forgetAnotherAccountsScreen() {
+  const expiredId = await publicStorage.get(EXPIRED_ACCOUNT);
+  if (!expiredId) return;
+  if (expiredId !== getState().accountId) forgetOpenedLink();
+  await publicStorage.set(EXPIRED_ACCOUNT, null);
+}
+
+/** `answer` is `{ birthDate }` or `{ startAfresh: true }`, for an account that was long unused. */
+export async function signIn(phone, code, answer) {
+  const { token, needsProfile } = await sessionApi.createSession(phone, code, answer);
   adoptToken(token);
+  await forgetAnotherAccountsScreen().catch(() => {});
   reopenAccountStorage(getState().accountId);
   await tokenStore.write(token);
   if (needsProfile) {
@@ -135,14 +160,6 @@ export async function signIn(phone, code) {
   if (getState().accountId && !getState().me) setState({ phase: 'starting' });
 }
 
-/** `afterSave` runs once the account exists and before the app moves on. */
-export async function completeProfile(profile, afterSave) {
-  await sessionApi.createProfile(profile);
-  await afterSave?.();
-  setState({ justSignedUp: true });
-  await queryClient.fetchQuery({ ...meQuery, staleTime: 0 });
-}
-
 async function closeSession({ keepData }) {
   const { accountId } = getState();
   if (!accountId) return;
@@ -152,7 +169,9 @@ async function closeSession({ keepData }) {
   queryClient.clear();
   if (!keepData) forgetOpenedLink();
   try {
-    if (!keepData) await eraseAccountStorage(accountId);
+    await (keepData
+      ? publicStorage.set(EXPIRED_ACCOUNT, accountId)
+      : eraseAccountStorage(accountId));
   } finally {
     // Last: after a kill, the token that is left leads the next launch to the data that is left.
     await tokenStore.erase();

@@ -4,7 +4,6 @@ export async function signInByCode(page, phone, code = '000000') {
   await page.getByLabel('Phone number').fill(phone);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('Code', { exact: true }).fill(code);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 export async function submitProfile(page, { nickname, birthDate = '19950302' }) {

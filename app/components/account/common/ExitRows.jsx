@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccount, useSignOut } from '../../../stores/session/profile';
+import { useDeleteAccount, useSignOut, useSignOutOthers } from '../../../stores/session/profile';
+import { showToast } from '../../../stores/toast';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import ListRow from '../../common/ListRow';
 import RowGroup from './RowGroup';
 
-/** Sign out and Delete account, each behind a question. */
+/** The ways of signing out, and Delete account, each behind a question. */
 export default function ExitRows() {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(null);
   const leaving = useSignOut();
+  const others = useSignOutOthers();
   const deletion = useDeleteAccount();
   const question = (name) => ({
     visible: asking === name,
@@ -18,6 +20,10 @@ export default function ExitRows() {
     confirmLabel: t(`account.${name}.confirm`),
     onClose: () => setAsking(null),
   });
+  const onOthersSignedOut = () => {
+    setAsking(null);
+    showToast(t('account.signOutOthers.done'));
+  };
 
   return (
     <RowGroup>
@@ -26,6 +32,12 @@ export default function ExitRows() {
         title={t('account.signOut.confirm')}
         right={null}
         onPress={() => setAsking('signOut')}
+      />
+      <ListRow
+        icon="cellphone-off"
+        title={t('account.signOutOthers.action')}
+        right={null}
+        onPress={() => setAsking('signOutOthers')}
       />
       <ListRow
         danger
@@ -38,6 +50,11 @@ export default function ExitRows() {
         {...question('signOut')}
         loading={leaving.isPending}
         onConfirm={() => leaving.mutate()}
+      />
+      <ConfirmDialog
+        {...question('signOutOthers')}
+        loading={others.isPending}
+        onConfirm={() => others.mutate(undefined, { onSuccess: onOthersSignedOut })}
       />
       <ConfirmDialog
         {...question('delete')}

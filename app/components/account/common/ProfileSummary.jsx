@@ -22,6 +22,9 @@ export default function ProfileSummary({ user, children }) {
           </View>
         </View>
       </View>
+      <Text variant="caption" color="muted">
+        {t('account.mannerMeaning')}
+      </Text>
       {user.bio ? <UserText color="textSoft" foldAfter={5} text={user.bio} /> : null}
       {children}
     </Card>

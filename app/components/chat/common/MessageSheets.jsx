@@ -9,6 +9,7 @@ import { oneLine } from '../../../stores/chat/chatWording';
 import { personIn } from '../../../stores/chat/people';
 import { serverNow } from '../../../stores/clock';
 import { copyText } from '../../../stores/meetups/meetupSharing';
+import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
 import ConfirmDialog from '../../common/ConfirmDialog';
@@ -64,7 +65,7 @@ function MessageMenu({ message, chat: { meetup }, picker, onReply, onClose }) {
         icon: 'flag-outline',
         danger: true,
         label: t('chat.report'),
-        onPress: () => openSheet({ name: 'report', targetId: message.id }),
+        onPress: () => openReport({ targetType: 'message', targetId: message.id }),
       },
   ];
   if (!actions.some(Boolean)) return null;

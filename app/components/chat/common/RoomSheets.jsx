@@ -2,9 +2,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
 import { serverNow } from '../../../stores/clock';
+import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
-import ReportSheet from '../../safety/ReportSheet';
 import LeaveDialog from './LeaveDialog';
 import MembersSheet from './MembersSheet';
 import MessageSheets, { MESSAGE_SHEETS } from './MessageSheets';
@@ -20,11 +20,14 @@ export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
   const { openSheet } = useRoomActions();
   const myId = useMe()?.id;
   const { meetup } = chat;
-  const { name, message, subject, targetId, draft } = sheet ?? {};
+  const { name, message, subject, draft } = sheet ?? {};
 
   const onClose = useCallback(() => openSheet(null), [openSheet]);
   const shownAs = (sheetName) => ({ visible: name === sheetName, onClose });
-  const report = (messageId) => openSheet({ name: 'report', targetId: messageId });
+  const report = (targetId) => {
+    onClose();
+    openReport({ targetType: 'message', targetId });
+  };
   const editNote = () => openSheet({ name: 'note' });
 
   const planningActions = [
@@ -77,10 +80,6 @@ export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
       )}
       {name === 'note' && <NoteSheet {...shownAs('note')} meetup={meetup} draft={draft} />}
       <LeaveDialog {...shownAs('leave')} meetupId={meetup.id} />
-      <ReportSheet
-        target={name === 'report' ? { targetType: 'message', targetId } : null}
-        onClose={onClose}
-      />
     </>
   );
 }

@@ -6,11 +6,11 @@ import { participationIn, removalRefusal } from '../../../../rules/participation
 import { useOnline } from '../../../stores/live/connection';
 import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
 import { shareMeetup } from '../../../stores/meetups/meetupSharing';
+import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
 import { editingRefusal, leaveWarningOf } from '../../../stores/meetups/meetupViewer';
 import ActionSheet from '../../common/ActionSheet';
 import IconButton from '../../common/IconButton';
-import ReportSheet from '../../safety/ReportSheet';
 import ConfirmAction from '../ConfirmAction';
 import GuestsSheet from './GuestsSheet';
 
@@ -50,7 +50,12 @@ export default function MeetupMenu({ meetup, now }) {
       guests.length > 0 &&
       !removalRefusal(meetup, now) &&
       opening('guests', 'account-remove-outline', 'meetup.detail.removeMember'),
-    !hosting && opening('report', 'flag-outline', 'meetup.detail.report'),
+    !hosting && {
+      icon: 'flag-outline',
+      label: t('meetup.detail.report'),
+      disabled: !online,
+      onPress: () => openReport({ targetType: 'meetup', targetId: meetup.id }),
+    },
     hosting &&
       isLive(meetup, now) &&
       opening('cancel', 'calendar-remove-outline', 'meetup.confirm.cancel.action', true),
@@ -70,10 +75,6 @@ export default function MeetupMenu({ meetup, now }) {
         visible={shown === 'menu'}
         title={meetup.title}
         actions={actions}
-        onClose={close}
-      />
-      <ReportSheet
-        target={shown === 'report' ? { targetType: 'meetup', targetId: meetup.id } : null}
         onClose={close}
       />
       {shown === 'guests' && <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />}

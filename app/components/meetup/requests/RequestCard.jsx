@@ -13,7 +13,7 @@ import UserText from '../../common/UserText';
 import ConfirmAction from '../ConfirmAction';
 import PersonRow from '../common/PersonRow';
 
-export default function RequestCard({ meetupId, request, seatFree, now }) {
+export default function RequestCard({ meetupId, request, canApprove, now }) {
   const { t } = useTranslation();
   const online = useOnline();
   const answer = useAnswerRequest(meetupId, request.id);
@@ -45,7 +45,7 @@ export default function RequestCard({ meetupId, request, seatFree, now }) {
         <Button
           small
           label={t('meetup.requests.approve')}
-          disabled={!online || !seatFree}
+          disabled={!online || !canApprove}
           loading={answer.isPending && !rejecting}
           onPress={approve}
           style={pair.half}

@@ -1,73 +1,117 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../../stores/clock';
-import { colors, radius, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
-import { formatAgo } from '../../../utils/time';
+import { useNow } from '../../../stores/clock';
+import { spacing } from '../../../theme';
+import { formatAgo, formatDateAndTime, formatFullDate } from '../../../utils/time';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
+import Notice from '../../common/Notice';
 import Text from '../../common/Text';
+import UserText from '../../common/UserText';
+import { Conversation, Snapshot } from './Evidence';
 import Rulings from './Rulings';
 
-/** The profile, meetup or message as it was when reported. */
-function Snapshot({ snapshot }) {
-  const { t } = useTranslation();
-  const { nickname, bio, photoUrl, title, description, placeName, placeAddress, text } = snapshot;
-  const heading = nickname ?? title;
-  const body = bio || description || text;
-  const place = [placeName, placeAddress].filter(Boolean).join(' · ');
+/** One for each wording that was reported. Every report has its own copy of a photo. */
+const distinctSnapshots = (reports) => [
+  ...new Map(
+    reports.map(({ snapshot }) => [
+      JSON.stringify({ ...snapshot, photoUrl: Boolean(snapshot.photoUrl) }),
+      snapshot,
+    ])
+  ),
+];
 
+function EarlierSanctions({ sanctions }) {
+  const { t } = useTranslation();
+  const list = sanctions.map(({ type, reason, createdAt }) =>
+    t('account.moderation.earlier.one', {
+      action: t(`account.moderation.actions.${type}`),
+      reason: t(`account.reasons.${reason}`),
+      date: formatFullDate(createdAt),
+    })
+  );
+  return list.length > 0 ? (
+    <Notice
+      tone="danger"
+      icon="history"
+      text={t('account.moderation.earlier.some', { list: list.join(', ') })}
+    />
+  ) : (
+    <Text variant="caption" color="muted">
+      {t('account.moderation.earlier.none')}
+    </Text>
+  );
+}
+
+function Filing({ report: { reporter, reason, note, createdAt }, now }) {
+  const { t } = useTranslation();
+  const by = { name: nameOf(reporter), ago: formatAgo(createdAt, now) };
   return (
-    <View style={styles.snapshot}>
-      {photoUrl ? <Avatar user={snapshot} size={120} style={styles.photo} /> : null}
-      {heading ? <Text variant="subheading">{heading}</Text> : null}
-      {body ? <Text color="textSoft">{body}</Text> : null}
-      {place || !(heading || body) ? (
-        <Text variant="caption" color="textSoft">
-          {place || t('account.moderation.erased')}
-        </Text>
-      ) : null}
+    <View>
+      <Text variant="caption" color="muted">
+        {`${t('account.moderation.reportedBy', by)} · ${t(`account.reasons.${reason}`)}`}
+      </Text>
+      {note ? <UserText variant="small" foldAfter={4} text={note} /> : null}
     </View>
   );
 }
 
+/** A case: every report about one thing, which get one ruling. */
 export default function ReportCard({ report }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(60_000);
-  const { reason, targetType, subject, reporter, note } = report;
+  const { targetType, targetId, subject, meetup, lines, reports, reportCount } = report;
   const hasProfile = isPresent(subject);
   const openProfile = () => navigation.navigate('UserProfile', { userId: subject.id });
+  const reasons = [...new Set(reports.map(({ reason }) => reason))];
 
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.badges}>
-        <Badge
-          tone={reason === 'underage' ? 'danger' : 'warning'}
-          label={t(`account.reasons.${reason}`)}
-        />
+        {reasons.map((reason) => (
+          <Badge
+            key={reason}
+            tone={reason === 'underage' ? 'danger' : 'warning'}
+            label={t(`account.reasons.${reason}`)}
+          />
+        ))}
         <Badge label={t(`account.moderation.targets.${targetType}`)} />
+        {reportCount > 1 && (
+          <Badge tone="primary" label={t('account.moderation.reportCount', { reportCount })} />
+        )}
       </View>
       <ListRow
         left={<Avatar user={hasProfile ? subject : null} size={40} />}
         title={nameOf(subject)}
         subtitle={hasProfile && t('account.manner', { score: subject.mannerScore })}
         onPress={hasProfile ? openProfile : undefined}
-        style={styles.subject}
+        style={styles.row}
       />
-      <Snapshot snapshot={report.snapshot} />
-      <View>
-        <Text variant="caption" color="muted">
-          {t('account.moderation.reportedBy', {
-            name: nameOf(reporter),
-            ago: formatAgo(report.createdAt, now),
-          })}
-        </Text>
-        {note ? <Text variant="small">{note}</Text> : null}
-      </View>
+      {subject && <EarlierSanctions sanctions={report.earlierSanctions} />}
+      {targetType !== 'message' &&
+        distinctSnapshots(reports).map(([key, snapshot]) => (
+          <Snapshot key={key} snapshot={snapshot} />
+        ))}
+      {meetup && (
+        <ListRow
+          icon="calendar-outline"
+          title={meetup.title}
+          subtitle={`${formatDateAndTime(meetup.startAt)} · ${meetup.placeName}`}
+          style={styles.row}
+        />
+      )}
+      {!meetup && reasons.includes('no-show') && (
+        <Notice tone="neutral" text={t('account.moderation.noSharedMeetup')} />
+      )}
+      {lines.length > 0 && <Conversation lines={lines} reportedId={targetId} />}
+      {reports.map((one) => (
+        <Filing key={one.id} report={one} now={now} />
+      ))}
       <Rulings report={report} />
     </Card>
   );
@@ -76,12 +120,5 @@ export default function ReportCard({ report }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  subject: { paddingVertical: 0 },
-  snapshot: {
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.fill,
-  },
-  photo: { borderRadius: radius.badge },
+  row: { paddingVertical: 0 },
 });
