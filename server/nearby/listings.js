@@ -33,15 +33,14 @@ function needsByTile(wishes) {
 
 // One JSON value: for thousands of rows that takes a fraction of the time that rows would.
 async function readTile(db, tile, { box, until }, now) {
-  const { rows } = await liveWithin(db, box, now)
-    .select(
-      sql`json_agg(json_build_array(id, version, host_id,
-        (extract(epoch from start_at) * 1000)::float8, place_lat, place_lng))::text`.as('rows')
-    )
-    .where('startAt', '>=', new Date(earliestRunning(now)))
-    .$if(until < Infinity, (query) => query.where('startAt', '<=', new Date(until)))
-    .executeTakeFirstOrThrow();
-  return JSON.parse(rows ?? '[]')
+  const columns = sql`id, version, host_id, start_at, place_lat, place_lng`;
+  const inTime = sql`and start_at between ${new Date(earliestRunning(now))}
+    and ${until < Infinity ? new Date(until) : 'infinity'}`;
+  const { rows } = await sql`
+    select json_agg(json_build_array(id, version, host_id,
+      (extract(epoch from start_at) * 1000)::float8, place_lat, place_lng))::text as found
+    from ${liveWithin(box, now, columns, inTime)}`.execute(db);
+  return JSON.parse(rows[0].found ?? '[]')
     .map(([id, version, hostId, start, lat, lng]) => ({ id, version, hostId, start, lat, lng }))
     .filter((row) => tileOf(row) === tile);
 }

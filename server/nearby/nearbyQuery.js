@@ -5,9 +5,10 @@ import { DURATION_MIN } from '../../rules/limits.js';
 import { isLive } from '../../rules/meetupStatus.js';
 import { nextSeoulMidnight } from '../../rules/seoulTime.js';
 import { MINUTE_MS, toMs } from '../../rules/time.js';
-import { readMeetupPage } from '../meetups/paging.js';
+import { toPage } from '../http/paging.js';
 
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+const CELLS_PER_DEGREE = 20;
 
 export const reachSchema = z
   .object({ minLat: z.number(), minLng: z.number(), maxLat: z.number(), maxLng: z.number() })
@@ -29,28 +30,58 @@ export function toCriteria(dong, { category, when, cursor, limit }, now) {
   };
 }
 
-/** A query, with nothing selected yet, of the live meetups in `box`. */
-export const liveWithin = (db, box, now) =>
-  db
-    .selectFrom('meetups')
-    .where('cancelledAt', 'is', null)
-    .where('hiddenAt', 'is', null)
-    // Not `end_at`: the planner would count the ended meetups out twice, and choose to sort.
-    .where(sql`start_at + duration_min * interval '1 minute'`, '>', new Date(now))
-    .where((eb) => eb.between('placeLat', box.minLat, box.maxLat))
-    .where((eb) => eb.between('placeLng', box.minLng, box.maxLng));
+/** The cells that a box touches, as `cell_of` in the database numbers them. */
+function cellsOf({ minLat, minLng, maxLat, maxLng }) {
+  const indexOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
+  const cells = [];
+  for (let row = indexOf(minLat); row <= indexOf(maxLat); row++) {
+    for (let column = indexOf(minLng); column <= indexOf(maxLng); column++) {
+      cells.push(row * 10_000 + column);
+    }
+  }
+  return cells;
+}
+
+/**
+ * SQL for a table `live` with `columns` of the live meetups in `box`. Each cell is read by itself,
+ * in order of start, so meetups elsewhere cost nothing. `rest` goes on from its `where`.
+ */
+export const liveWithin = (box, now, columns, rest) => sql`
+  (select found.* from unnest(${cellsOf(box)}::integer[]) as cell, lateral (
+    select ${columns} from meetups
+    where cell_of(place_lat, place_lng) = cell and cancelled_at is null and hidden_at is null
+      and start_at + duration_min * interval '1 minute' > ${new Date(now).toISOString()}
+      and place_lat between ${box.minLat} and ${box.maxLat}
+      and place_lng between ${box.minLng} and ${box.maxLng} ${rest}
+    offset 0) as found) as live`;
 
 /** Which meetups a page holds, as `{ rows, next }`. */
-export function readNearby(db, criteria, now, hiddenHostIds = []) {
+export async function readNearby(db, criteria, now, hiddenHostIds = []) {
   const { box, category, cursor, limit, startsFrom, startsBefore } = criteria;
-  const nearby = liveWithin(db, box, now)
-    .select(['id', 'version', 'startAt'])
-    .$if(Boolean(startsBefore), (query) => query.where('startAt', '<', new Date(startsBefore)))
-    .$if(Boolean(category), (query) => query.where('category', '=', category))
-    .$if(hiddenHostIds.length > 0, (query) => query.where('hostId', 'not in', hiddenHostIds));
   // One lower bound only, or the index scan may start from the earlier of the two.
-  const after = cursor && cursor[0] >= startsFrom ? cursor : [startsFrom, LOWEST_ID];
-  return readMeetupPage(nearby, after, limit);
+  const [start, id] = cursor && cursor[0] >= startsFrom ? cursor : [startsFrom, LOWEST_ID];
+  const inEachCell = sql.join(
+    [
+      sql`and (start_at, id) > (${new Date(start).toISOString()}, ${id})`,
+      startsBefore && sql`and start_at < ${new Date(startsBefore).toISOString()}`,
+      category && sql`and category = ${category}`,
+      hiddenHostIds.length > 0 && sql`and host_id <> all(${hiddenHostIds})`,
+      sql`order by start_at, id limit ${limit + 1}`,
+    ].filter(Boolean),
+    sql` `
+  );
+  // The cells are read from the index alone, and the page comes back as one value.
+  const { rows } = await sql`
+    select json_agg(json_build_array(id, (select version from meetups where id = page.id),
+      (extract(epoch from start_at) * 1000)::float8) order by start_at, id)::text as found
+    from (select * from ${liveWithin(box, now, sql`id, start_at`, inEachCell)}
+      order by start_at, id limit ${limit + 1}) as page`.execute(db);
+  const found = JSON.parse(rows[0].found ?? '[]').map(([id, version, start]) => ({
+    id,
+    version,
+    start,
+  }));
+  return toPage(found, limit, (row) => [row.start, row.id]);
 }
 
 /** Whether `readNearby` would find this meetup on some page. */
