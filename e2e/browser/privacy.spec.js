@@ -147,10 +147,14 @@ test('two fixes in one dong and tile cause the same requests, and are found nowh
     new Set(first.asked.map((line) => line.split(' ')[1]).filter((url) => url.includes(part)));
   expect(distinct(`area=${MANGWON.code}`).size).toBe(PAGES);
   expect(distinct('/streets/').size).toBeGreaterThan(0);
-  const { sent } = first.traffic;
-  expect(sent.filter((line) => line.includes(`"referer":"${server.url}/"`))).toEqual(
-    sent.filter((line) => line.includes('/streets/'))
-  );
+  const referersTo = (path) =>
+    new Set(
+      first.traffic.sent
+        .filter((line) => line.includes(path))
+        .map((line) => line.match(/"referer":"(.*?)"/)?.[1] ?? '')
+    );
+  expect(referersTo('/streets/')).toEqual(new Set([`${server.url}/`]));
+  expect(referersTo('/api/')).toEqual(new Set(['']));
   expect(server.logLines.join()).not.toContain(MANGWON.code);
 
   // Nothing derived from the fix is stored either: the cached lists and tiles are the same.
