@@ -1,6 +1,8 @@
 import { joinRefusal, STATUS_REFUSALS } from './joining.js';
 import { endOf, isLive, isUpcoming, statusOf } from './meetupStatus.js';
-import { toMs } from './time.js';
+import { HOUR_MS, toMs } from './time.js';
+
+const UP_NEXT_LEAD_MS = 3 * HOUR_MS;
 
 export const PARTICIPATION_STATES = ['pending', 'joined', 'rejected', 'left', 'removed'];
 
@@ -56,12 +58,20 @@ export const couldTakeFreedSeat = (meetup, me, now) =>
 export const removalRefusal = (meetup, now) =>
   isLive(meetup, now) ? null : STATUS_REFUSALS[statusOf(meetup, now)];
 
+const byStart = (a, b) => toMs(a.startAt) - toMs(b.startAt);
+
+/** Those of `mine` that are about to start or are running, by start. */
+export const upNextAmong = (mine, now) =>
+  mine
+    .filter((one) => isLive(one, now) && toMs(one.startAt) - now <= UP_NEXT_LEAD_MS)
+    .sort(byStart);
+
 /** Those of `mine` that take place during `plan`, by start. Back to back is no clash. */
 export const clashesWith = (plan, mine, now) =>
   mine
     .filter((other) => other.id !== plan.id && isLive(other, now))
     .filter((other) => toMs(other.startAt) < endOf(plan) && toMs(plan.startAt) < endOf(other))
-    .sort((a, b) => toMs(a.startAt) - toMs(b.startAt));
+    .sort(byStart);
 
 /** Why a member cannot host this meetup again, or null. */
 export function repeatRefusal(meetup, now) {

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { canJoin, clashesWith, PARTICIPATION_STATES, participationIn } from './participation.js';
+import {
+  canJoin,
+  clashesWith,
+  PARTICIPATION_STATES,
+  participationIn,
+  upNextAmong,
+} from './participation.js';
 import { HOUR_MS, MINUTE_MS } from './time.js';
 
 const meetup = {
@@ -74,4 +80,11 @@ test('every live meetup that overlaps is a clash, and one that only touches is n
     clashes.map(({ id }) => id),
     ['early', 'late']
   );
+});
+
+test('a meetup is up next from 3 hours before its start until its end', () => {
+  const isUpNextAt = (now) => upNextAmong([meetup], now).length === 1;
+  const edges = [-2 * HOUR_MS - 1, -2 * HOUR_MS, 2 * HOUR_MS - 1, 2 * HOUR_MS];
+  assert.deepEqual(edges.map(isUpNextAt), [false, true, true, false]);
+  assert.deepEqual(upNextAmong([{ ...meetup, status: 'cancelled' }], 0), []);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { createCaller } from '../../server/testing/caller.js';
+import { createCaller, eventually } from '../../server/testing/caller.js';
 import { MANGWON, meetupInput } from '../../server/testing/people.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 import { startTestServer } from '../../server/testing/startTestServer.js';
@@ -61,6 +61,31 @@ test('racing joins, creates and approvals never make a fourth meetup', async () 
     assert.equal(tally(codes).ok, 3);
     assert.equal((await guest.get('/api/me')).activeMeetupIds.length, 3);
   }
+});
+
+test('approval turned off everywhere at once makes no fourth meetup', async () => {
+  const [hosts, guests] = [await people(5), await people(3)];
+  const meetups = await Promise.all(hosts.map((host) => host.host({ approvalRequired: true })));
+  await Promise.all(guests.flatMap((guest) => meetups.map(guest.join)));
+  await Promise.all(
+    meetups.map(({ id }, at) => hosts[at].patch(`/api/meetups/${id}`, { approvalRequired: false }))
+  );
+  for (const guest of guests) {
+    const { activeMeetupIds, pendingMeetupIds } = await guest.get('/api/me');
+    assert.deepEqual([activeMeetupIds.length, pendingMeetupIds], [3, []]);
+  }
+});
+
+test('two nodes that announce together tell of five meetups a day, each once', async () => {
+  const [waiting, ...hosts] = await people(13);
+  await waiting.put(`/api/me/neighborhoods/${MANGWON.code}/alert`);
+  await Promise.all(hosts.map((host) => host.host()));
+  await eventually(async () => {
+    await Promise.all(nodes.map((node) => node.runJobs()));
+    return (await rowsOf(sql`select from unannounced_meetups`)).length === 0;
+  });
+  const { items } = await waiting.get('/api/notifications');
+  assert.deepEqual([items.length, new Set(items.map(({ meetupId }) => meetupId)).size], [5, 5]);
 });
 
 test('a storm of every kind of write neither deadlocks nor parts seats from members', async () => {

@@ -3,9 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { statusOf } from '../../../rules/meetupStatus.js';
+import { participationIn } from '../../../rules/participation.js';
 import { seoulDate } from '../../../rules/seoulTime.js';
 import { MINUTE_MS } from '../../../rules/time.js';
-import { useClock, useNow } from '../../stores/clock';
+import { serverNow, useClock, useNow } from '../../stores/clock';
+import { remedyFor } from '../../stores/meetups/meetupViewer';
 import { useSession } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import { conditionLabels, formatDistance } from '../../stores/nearby/nearbyLabels';
@@ -16,10 +18,17 @@ import CategoryTile from '../common/CategoryTile';
 import Countdown from '../common/Countdown';
 import Text from '../common/Text';
 
-function participationIn({ id, hostId }, me) {
-  if (hostId === me?.id) return 'hosting';
-  if (me?.activeMeetupIds.includes(id)) return 'joined';
-  return me?.pendingMeetupIds.includes(id) ? 'pending' : null;
+const ROLE_BADGES = { host: 'hosting', guest: 'joined', waiting: 'pending' };
+const BADGE_TONES = {
+  hosting: 'success',
+  joined: 'success',
+  pending: 'warning',
+  verify: 'warning',
+};
+
+function badgeOf(meetup, me, now) {
+  const { role, refusal } = participationIn(meetup, me, now);
+  return remedyFor(refusal) === 'VerifyNeighborhood' ? 'verify' : ROLE_BADGES[role];
 }
 
 /**
@@ -31,7 +40,7 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
   const navigation = useNavigation();
   const status = useClock((now) => statusOf(meetup, now));
   const minute = useNow(MINUTE_MS);
-  const participation = useSession(({ me }) => participationIn(meetup, me));
+  const badge = useSession(({ me }) => me && badgeOf(meetup, me, serverNow()));
 
   const { id, title, category, startAt, placeName } = meetup;
   const seats = { taken: meetup.participantCount, seats: meetup.maxParticipants };
@@ -87,12 +96,7 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
           {seoulDate(startAt) !== seoulDate(minute) && (
             <Badge icon="calendar-blank-outline" label={formatDay(startAt, minute)} />
           )}
-          {participation && (
-            <Badge
-              tone={participation === 'pending' ? 'warning' : 'success'}
-              label={t(`nearby.card.${participation}`)}
-            />
-          )}
+          {badge && !over && <Badge tone={BADGE_TONES[badge]} label={t(`nearby.card.${badge}`)} />}
           {conditionLabels(meetup).map((label) => (
             <Badge key={label} label={label} />
           ))}

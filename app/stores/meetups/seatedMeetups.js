@@ -1,6 +1,16 @@
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { upNextAmong } from '../../../rules/participation.js';
 import { useChats } from '../chat/chat';
+import { useNow } from '../clock';
+
+const meetupsOf = ({ chats }) => Object.values(chats).map(({ meetup }) => meetup);
 
 /** The meetups in which the member has a seat. Each has a chat, so this takes no request. */
-export const useSeatedMeetups = () =>
-  useChats(useShallow(({ chats }) => Object.values(chats).map(({ meetup }) => meetup)));
+export const useSeatedMeetups = () => useChats(useShallow(meetupsOf));
+
+export function useUpNext() {
+  const seated = useSeatedMeetups();
+  const now = useNow();
+  return useMemo(() => upNextAmong(seated, now), [seated, now]);
+}

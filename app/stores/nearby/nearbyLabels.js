@@ -16,7 +16,7 @@ function ageLabel({ minAge, maxAge }) {
 /** Such as "Women only", "Age 25–35" and "Approval". */
 export const conditionLabels = (meetup) =>
   [
-    meetup.genderLimit !== 'any' && word(`card.gender_${meetup.genderLimit}`),
+    ['m', 'f'].includes(meetup.genderLimit) && word(`card.gender_${meetup.genderLimit}`),
     ageLabel(meetup),
     meetup.approvalRequired && word('card.approval'),
   ].filter(Boolean);

@@ -1,7 +1,7 @@
 import { centerOf, distanceKm, venueOf } from '../../../rules/distance.js';
-import { joinRefusal } from '../../../rules/joining.js';
 import { NEARBY_KM } from '../../../rules/limits.js';
 import { isLive } from '../../../rules/meetupStatus.js';
+import { canJoin } from '../../../rules/participation.js';
 import { nextSeoulMidnight } from '../../../rules/seoulTime.js';
 import { HOUR_MS, toMs } from '../../../rules/time.js';
 
@@ -52,9 +52,6 @@ export function windowOf({ day, soon }, now) {
   const midnight = nextSeoulMidnight(now);
   return day === 'today' ? [-Infinity, midnight] : [midnight, Infinity];
 }
-
-const canJoin = (meetup, me, now) =>
-  !me.pendingMeetupIds.includes(meetup.id) && joinRefusal(meetup, me, now) === null;
 
 export function filterRows(rows, filters, { me, blockedIds, now }) {
   const [from, until] = windowOf(filters, now);

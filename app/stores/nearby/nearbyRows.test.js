@@ -9,6 +9,7 @@ const origin = { lat: 37.5, lng: 127 };
 const home = { code: 'home', centerLat: 37.5, centerLng: 127, expiresAt: now + DAY_MS };
 const work = { ...home, code: 'work', centerLat: 37.6 };
 const me = {
+  id: 'me',
   age: 30,
   gender: 'f',
   status: 'active',
@@ -71,7 +72,7 @@ test('Can join leaves out what would be refused, and blocked hosts never show', 
     meetup('open', 20),
     meetup('full', 21, 1, { participantCount: 4 }),
     meetup('men', 22, 1, { genderLimit: 'm' }),
-    meetup('asked', 23),
+    meetup('asked', 23, 1, { approvalRequired: true }),
     meetup('blocked', 24, 1, { hostId: 'blocked host' }),
     meetup('cancelled', 25, 1, { status: 'cancelled' })
   );

@@ -12,6 +12,7 @@ import { datedTime } from '../../../stores/chat/chatWording';
 import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import Pinned from '../../common/Pinned';
+import HostAgainButton from '../../meetup/HostAgainButton';
 import Composer from './Composer';
 import KeptDraft from './KeptDraft';
 
@@ -55,6 +56,7 @@ function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
     return (
       <Pinned>
         <KeptDraft meetupId={meetup.id} />
+        <HostAgainButton small meetup={meetup} style={styles.again} />
         <Notice
           tone={suspended ? 'warning' : 'neutral'}
           icon="lock-outline"
@@ -68,6 +70,7 @@ function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
   return (
     <Pinned>
       {arrivalOpen && <ArrivalChips meetupId={meetup.id} mine={myArrival} />}
+      <HostAgainButton small meetup={meetup} style={[styles.again, styles.closing]} />
       {!live && (
         <Notice
           tone="neutral"
@@ -87,5 +90,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: 6, paddingHorizontal: spacing.md },
   readOnly: { margin: spacing.md },
+  again: { marginHorizontal: spacing.md, marginTop: spacing.xs },
   closing: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { refreshAreaLists } from '../../../stores/live/live';
+import { useUpNext } from '../../../stores/meetups/seatedMeetups';
 import { useBrowsing } from '../../../stores/nearby/browsing';
 import { locate } from '../../../stores/nearby/location';
 import { colors, radius, sizes, spacing } from '../../../theme';
@@ -10,6 +11,7 @@ import ListRow from '../../common/ListRow';
 import ListEnd from './ListEnd';
 import MeetupCard from '../MeetupCard';
 import PullToRefresh from './PullToRefresh';
+import UpNext from './UpNext';
 import { useSteadyRows } from './useSteadyRows';
 
 const CARDS_PER_SCREEN = 5;
@@ -22,14 +24,16 @@ const renderRow = ({ item: { meetup, km, gone } }) => (
   </View>
 );
 
-/** The cards of `nearby` (from `useNearby`). Running meetups cannot be joined, so they fold. */
+/** The cards of `nearby`, under the member's own. Running ones cannot be joined, so they fold. */
 function SteadyList({ nearby, header }) {
   const { t } = useTranslation();
   const [rows, touchHandlers] = useSteadyRows(nearby.rows);
   const [unfolded, setUnfolded] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
-  const coming = rows.filter((row) => !row.running);
-  const runningCount = rows.length - coming.length;
+  const upNext = useUpNext();
+  const others = rows.filter((row) => !upNext.some(({ id }) => id === row.id));
+  const coming = others.filter((row) => !row.running);
+  const runningCount = others.length - coming.length;
 
   async function refresh() {
     setRefreshing(true);
@@ -52,7 +56,7 @@ function SteadyList({ nearby, header }) {
   return (
     <FlatList
       testID="meetup-list"
-      data={unfolded ? rows : coming}
+      data={unfolded ? others : coming}
       renderItem={renderRow}
       initialNumToRender={CARDS_PER_SCREEN}
       maxToRenderPerBatch={CARDS_PER_SCREEN}
@@ -60,6 +64,9 @@ function SteadyList({ nearby, header }) {
       maintainVisibleContentPosition={KEEP_PLACE}
       ListHeaderComponent={
         <>
+          {upNext.map((meetup) => (
+            <UpNext key={meetup.id} meetup={meetup} />
+          ))}
           {header}
           {fold}
         </>

@@ -14,6 +14,7 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import ListRow from '../../common/ListRow';
 import AreaMap from '../../map/AreaMap';
+import NearbyAlertButton from '../NearbyAlertButton';
 
 export default function NeighborhoodCard({ neighborhood, name, onRenew, onRemove }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export default function NeighborhoodCard({ neighborhood, name, onRenew, onRemove
         highlightCodes={[code]}
         style={styles.map}
       />
+      {!isExpired(neighborhood, now) && <NearbyAlertButton {...{ neighborhood, name }} />}
       <View style={pair.row}>
         <Button
           small

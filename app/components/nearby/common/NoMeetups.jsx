@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../stores/clock';
+import { useListedMeetups } from '../../../stores/meetups/meetupCopies';
+import { useAreaLists } from '../../../stores/nearby/areaLists';
+import { chooseScope, setFilters } from '../../../stores/nearby/browsing';
+import { dongName } from '../../../stores/nearby/nearbyLabels';
+import { meetupsElsewhere, neighborhoodsAround } from '../../../stores/nearby/waysOn';
+import { useBlockedIds } from '../../../stores/safety/blocks';
+import { useMe } from '../../../stores/session/session';
+import Button from '../../common/Button';
+import EmptyState from '../../common/EmptyState';
+import NearbyAlertButton from '../../neighborhood/NearbyAlertButton';
+import { useCreateAction } from './CreateButton';
+
+/** An empty Home, with every way on from it. */
+export default function NoMeetups({ nearby }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const create = useCreateAction();
+  const me = useMe();
+  const now = useNow();
+  const viewer = { me, now, blockedIds: useBlockedIds() };
+  const elsewhere = meetupsElsewhere(nearby, useListedMeetups(), useAreaLists(), viewer);
+  const { scope, filters, wider } = nearby;
+  const around = neighborhoodsAround(scope, me.neighborhoods, now);
+  const canHost = around.length > 0;
+  const nameOf = (neighborhood) => dongName(neighborhood, me.neighborhoods);
+
+  const verify = {
+    label: t('nearby.verify.title'),
+    onPress: () => navigation.navigate('VerifyNeighborhood'),
+  };
+  const hint = canHost ? 'nearby.list.emptyHint' : 'nearby.list.verifyHint';
+
+  function show(other) {
+    chooseScope(other.neighborhood.code);
+    setFilters(other.filters);
+  }
+
+  return (
+    <EmptyState
+      icon="lightning-bolt"
+      title={t('nearby.list.empty')}
+      message={t(wider ? 'nearby.list.widerHint' : hint)}
+      action={canHost ? create : verify}>
+      {around.map((neighborhood) => (
+        <NearbyAlertButton
+          key={neighborhood.code}
+          neighborhood={neighborhood}
+          name={nameOf(neighborhood)}
+          named={around.length > 1}
+          category={filters.category}
+        />
+      ))}
+      {wider && (
+        <Button
+          variant="text"
+          label={t('nearby.list.wider', { count: wider.count })}
+          onPress={() => setFilters(wider.filters)}
+        />
+      )}
+      {elsewhere
+        .filter((other) => !wider || other.filters === filters)
+        .map((other) => (
+          <Button
+            key={other.neighborhood.code}
+            variant="text"
+            label={t('nearby.list.elsewhere', {
+              count: other.count,
+              name: nameOf(other.neighborhood),
+            })}
+            onPress={() => show(other)}
+          />
+        ))}
+    </EmptyState>
+  );
+}
