@@ -53,7 +53,11 @@ test('two sample accounts share a chat, and the moderator has reports', async ()
   assert.deepEqual((await first.get('/api/notifications?unseen=true')).items, []);
   const [shared] = (await second.get('/api/chats')).items;
   const { items } = await first.get(`/api/meetups/${shared.meetupId}/messages`);
-  assert.ok(['text', 'proposal'].every((kind) => items.some((message) => message.kind === kind)));
+  assert.deepEqual(
+    new Set(items.map(({ kind }) => kind)),
+    new Set(['system', 'text', 'photo', 'proposal'])
+  );
+  assert.ok(items.some(({ replyToId, reactions }) => replyToId && Object.keys(reactions).length));
   assert.equal((await first.get(`/api/meetups/${shared.meetupId}`)).host.isSample, true);
 
   assert.equal((await (await signInAs(-1)).get('/api/me')).role, 'moderator');
