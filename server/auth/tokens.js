@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../rules/time.js';
 import { refuseAccess } from './access.js';
 
@@ -12,8 +13,9 @@ export function createTokens({ secret, clock }) {
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
-    cache: 20_000,
   });
+  // The verifier's own cache hashes the token on every request.
+  const verified = new LRUCache({ max: 20_000, memoMethod: (token) => verify(token) });
 
   return {
     /**
@@ -25,7 +27,7 @@ export function createTokens({ secret, clock }) {
 
     read(token) {
       try {
-        return verify(token);
+        return verified.memo(token);
       } catch {
         throw refuseAccess('signed_out');
       }
