@@ -42,6 +42,7 @@ export function createHistories(context, { onFetched, onRefused }) {
     update(meetupId, (one) => (one.status === 'loading' ? { ...one, status: 'error' } : one));
 
   function enqueue(meetupId, key, task) {
+    if (!histories.get(meetupId)) return false;
     if (!queues.has(meetupId)) queues.set(meetupId, createTaskQueue(context));
     const queue = queues.get(meetupId);
     const isCurrent = () => queues.get(meetupId) === queue;
