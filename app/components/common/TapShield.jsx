@@ -16,18 +16,22 @@ export default function TapShield() {
 
   if (!point) return null;
   return (
-    <View
-      aria-hidden
-      testID="tap-shield"
-      collapsable={false}
-      // Or a browser would take the focus from the field that the first tap gave it to.
-      onMouseDown={(event) => event.preventDefault()}
-      style={[styles.shield, { left: point.x - SLIP_PX, top: point.y - SLIP_PX }]}
-    />
+    <View style={styles.clip}>
+      <View
+        aria-hidden
+        testID="tap-shield"
+        collapsable={false}
+        // Or a browser would take the focus from the field that the first tap gave it to.
+        onMouseDown={(event) => event.preventDefault()}
+        style={[styles.shield, { left: point.x - SLIP_PX, top: point.y - SLIP_PX }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Near an edge, the square would otherwise make a browser's page wider.
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   shield: {
     position: 'absolute',
     width: 2 * SLIP_PX,
