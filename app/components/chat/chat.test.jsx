@@ -1,49 +1,19 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { FlatList, Linking, TextInput } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
+import { useChats } from '../../stores/chat/chat';
 import { useBlocks } from '../../stores/safety/blocks';
-import { startChat } from '../../stores/chat/chat';
-import { createChatStandIn } from '../../testing/chatStandIn.js';
+import { addRoom, happen, openRoom, post, propose, server, show } from '../../testing/chatScreen';
 import { press } from '../../testing/press';
-import { renderScreen } from '../../testing/renderScreen';
 import ChatsScreen from './ChatsScreen';
-import MeetupChatScreen from './MeetupChatScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.useFakeTimers();
 
-const LATTE = { id: 'latte', nickname: '라떼' };
 const inMs = (ms) => new Date(Date.now() + ms).toISOString();
 
-let server;
-let stopChat;
-
-beforeEach(() => {
-  server = createChatStandIn({ userId: 'me' });
-  useBlocks.setState({ ids: new Set() });
-});
-
-afterEach(() => stopChat());
-
-const addRoom = (meetup) => server.addChat({ meetup: { id: 'room', ...meetup }, others: [LATTE] });
-const post = (fields, meetupId = 'room') => server.post(meetupId, { senderId: 'latte', ...fields });
-const propose = (plan) =>
-  post({ kind: 'proposal', data: { plan, votes: { latte: 'yes' }, state: 'open' } });
-
-function show(Screen, options) {
-  stopChat = startChat('me', server.dependencies);
-  return renderScreen(Screen, options);
-}
-
-async function openRoom(options) {
-  const rendered = await show(MeetupChatScreen, { params: { meetupId: 'room' }, ...options });
-  await screen.findByText(/created the meetup/);
-  return rendered;
-}
-
 const box = () => screen.getByLabelText('Message');
-const happen = (event) => act(async () => void event());
 const sends = () => server.emitted.filter(({ event }) => event === 'message:send');
 
 async function send(text) {
@@ -205,6 +175,19 @@ describe('the plan', () => {
     await waitFor(() => expect(screen.getByTestId('plan')).toHaveTextContent(/옆집 카페/));
   });
 
+  test('a proposal ends when the host declines it, or its author withdraws it', async () => {
+    addRoom();
+    propose({ startAt: inMs(DAY_MS) });
+    propose({ startAt: inMs(2 * HOUR_MS) }, 'me');
+    await openRoom();
+    press('Decline');
+    expect(await screen.findByText('Declined by the host')).toBeVisible();
+    expect(screen.getByText(/^Tomorrow, /)).toBeVisible();
+    press('Withdraw');
+    await screen.findByText('Withdrawn');
+    expect(screen.queryByText('Confirm this plan')).toBeNull();
+  });
+
   test('a proposal that has become impossible says so', async () => {
     addRoom();
     propose({ startAt: inMs(10 * MINUTE_MS) });
@@ -218,6 +201,24 @@ describe('the chat list', () => {
   test('it says what to do when empty', async () => {
     await show(ChatsScreen);
     expect(await screen.findByText('No chats yet')).toBeVisible();
+  });
+
+  test('a draft hides no change of plan, and does not outlast the room', async () => {
+    addRoom({ hostId: 'latte' });
+    await show(ChatsScreen);
+    await happen(() => useChats.getState().sync.setDraft('room', '쓰다 만 글'));
+    await screen.findByRole('button', { name: /Draft, 쓰다 만 글/ });
+
+    const change = { from: { placeName: '시장' }, to: { placeName: '공원' } };
+    await happen(() => post({ kind: 'system', data: { event: 'plan_changed', ...change } }));
+    await screen.findByRole('button', { name: /1 unread, Plan changed, Place: 시장 → 공원/ });
+    await happen(() => post({ text: '네' }));
+    await screen.findByRole('button', { name: /Plan changed, 라떼: 네/ });
+
+    server.rooms.get('room').meetup.status = 'cancelled';
+    await happen(() => server.emit('meetup:touched', { meetupId: 'room' }));
+    await happen(() => useChats.getState().sync.markRead('room'));
+    await screen.findByRole('button', { name: /^Coffee after work, 라떼: 네/ });
   });
 
   test('it is live, with past meetups below current ones', async () => {

@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { PHOTO_LIMITS } from '../../../rules/chat.js';
+import { openPhotoFiles } from '../../device/photoFiles';
+import { addRoom, happen, openRoom, server } from '../../testing/chatScreen';
+import { press } from '../../testing/press';
+
+jest.useFakeTimers();
+jest.mock('expo-image-picker');
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const PICKED = { uri: 'file:///picked.heic', width: 3000, height: 4000 };
+const resize = jest.fn();
+
+async function saveScaled() {
+  const file = new File('file:///mock/cache/scaled.jpg');
+  file.write('small');
+  return { uri: file.uri };
+}
+
+const photosStored = () => server.rooms.get('room').messages.filter(({ kind }) => kind === 'photo');
+
+async function choose(source) {
+  press('Send a photo');
+  await happen(() => press(source));
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => ({ saveAsync: saveScaled }),
+  });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [PICKED] });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [PICKED] });
+  addRoom();
+  await openRoom({ dependencies: { photoFiles: openPhotoFiles('me') } });
+});
+
+test.each([
+  ['Choose from library', 0],
+  ['Take a photo', 1],
+])('%s: it shows at once, waits scaled down, and is stored once', async (source, prompts) => {
+  const upload = jest.spyOn(server.dependencies.http, 'post');
+  await happen(() => server.setConnected(false));
+  await choose(source);
+  expect(ImagePicker.requestCameraPermissionsAsync).toHaveBeenCalledTimes(prompts);
+  expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(prompts);
+  expect(screen.getByTestId('chat-photo')).toHaveProp('source', [{ uri: PICKED.uri }]);
+  expect(screen.getByRole('progressbar', { name: 'Uploading the photo' })).toBeVisible();
+  await waitFor(() => expect(resize).toHaveBeenCalledWith({ height: PHOTO_LIMITS.sidePx }));
+
+  await happen(() => server.setConnected(true));
+  await screen.findByLabelText('1 yet to read');
+  expect(photosStored()).toHaveLength(1);
+  expect(upload.mock.calls[0][1].byteLength).toBe('small'.length);
+  press('Photo from Me');
+  expect(screen.getAllByTestId('chat-photo')).toHaveLength(2);
+});
+
+test('backing out sends nothing, and a picker that fails says so', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  await choose('Choose from library');
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('No camera'));
+  await choose('Take a photo');
+  expect(await screen.findByText(/camera could not be opened/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('chat-photo')).toBeNull();
+});
+
+test('a refused camera leads to the settings', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await choose('Take a photo');
+  await happen(() => press('Open settings'));
+  expect(openSettings).toHaveBeenCalled();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
