@@ -77,6 +77,7 @@ export const chatSchema = z.object({
     maxParticipants: z.int(),
     note: z.string(),
     noteMessageId: id.nullable(),
+    version: z.int(),
   }),
   members: z.array(
     z.object({ id, joinedSeq: z.int(), readSeq: z.int(), arrival: z.enum(ARRIVALS).nullable() })

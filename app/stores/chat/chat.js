@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import { MINUTE_MS } from '../../../rules/time.js';
@@ -12,6 +13,7 @@ import { EMPTY_STATE } from './sync/state.js';
 import { previewOf, titleOf } from './chatWording';
 import { onBlocksChanged, useBlocks } from '../safety/blocks';
 import { serverNow, useNow } from '../clock';
+import { useNewest } from '../meetups/meetupCopies';
 import { isShowing, openRoute } from '../navigation';
 import { showBanner } from '../toast';
 
@@ -19,7 +21,16 @@ import { showBanner } from '../toast';
 export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
 
 export const useChatSync = () => useChats((state) => state.sync);
-export const useChat = (meetupId) => useChats((state) => state.chats[meetupId]);
+
+export function useChat(meetupId) {
+  const chat = useChats((state) => state.chats[meetupId]);
+  const meetup = useNewest(meetupId, chat?.meetup);
+  return useMemo(
+    () => (chat && meetup !== chat.meetup ? { ...chat, meetup } : chat),
+    [chat, meetup]
+  );
+}
+
 export const useUnreadTotal = () => useChats((state) => totalUnread(state.chats));
 
 export function useSortedChats() {

@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { fetchJoinRequests, fetchMeetup } from '../../api/meetups';
+import { useChats } from '../chat/chat';
 import { useWatch } from '../live/watched';
 import { queryClient, refresh } from '../queryClient';
 import { meetupCopies, useNewest } from './meetupCopies';
+import { withNewer } from './sync/meetupCopies.js';
 
 const queryKeyOf = (meetupId) => ['meetup', meetupId];
 
@@ -36,7 +39,10 @@ export function useMeetup(meetupId) {
     queryKey: queryKeyOf(meetupId),
     queryFn: () => loadMeetup(meetupId),
   });
-  return { data: useNewest(meetupId, data), error, refetch };
+  const held = useNewest(meetupId, data);
+  // A room has too few of a meetup's fields to be one of the copies, but it may be the newest.
+  const inRoom = useChats((state) => state.chats[meetupId]?.meetup);
+  return { data: useMemo(() => held && withNewer(held, inRoom), [held, inRoom]), error, refetch };
 }
 
 /** Live on a screen that also has `useMeetup`. */

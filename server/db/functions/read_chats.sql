@@ -14,7 +14,7 @@ declare
 begin
   return (
     select coalesce(json_agg(chat), '[]') from (
-      select (room).id, (room).host_id as "hostId", (room).title, (room).category,
+      select (room).id, (room).host_id as "hostId", (room).title, (room).category, (room).version,
         (room).start_at as "startAt", (room).duration_min as "durationMin",
         (room).place_name as "placeName", (room).place_address as "placeAddress",
         (room).place_lat as "placeLat", (room).place_lng as "placeLng",

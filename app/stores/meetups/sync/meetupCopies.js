@@ -8,8 +8,12 @@ const itemOf = ({ viewer, host, participants, description, placeAddress, note, .
 };
 
 /** `held`, with the fields of `copy` if that is newer. Either may be missing. */
-export const withNewer = (held, copy) =>
-  !held || copy?.version > held.version ? copy && { ...held, ...copy } : held;
+export function withNewer(held, copy) {
+  if (!held || !(copy?.version > held.version)) return held ?? copy;
+  const hasMoved = copy.placeLat !== held.placeLat || copy.placeLng !== held.placeLng;
+  // A list's item has no address, and the old one would lead people to the old place.
+  return { ...held, ...(hasMoved && held.placeAddress && { placeAddress: '' }), ...copy };
+}
 
 /**
  * The phone's one copy of each meetup, in which the higher version wins. The state's `records` maps
