@@ -26,8 +26,8 @@ export const setSeatAlert = async (meetupId, on) =>
 export const leaveMeetup = async (meetupId) =>
   (await client.post(`${pathOf(meetupId)}/leave`)).data;
 
-export const cancelMeetup = async (meetupId) =>
-  (await client.post(`${pathOf(meetupId)}/cancel`)).data;
+export const cancelMeetup = async (meetupId, cancellation) =>
+  (await client.post(`${pathOf(meetupId)}/cancel`, cancellation)).data;
 
 export const fetchJoinRequests = async (meetupId) =>
   (await client.get(`${pathOf(meetupId)}/requests`)).data.items;

@@ -1,9 +1,9 @@
 import { client } from './client';
 
-export const fetchUnseenNotifications = async (cursor) =>
-  (await client.get('/notifications', { params: { unseen: true, cursor } })).data;
+export const fetchNotifications = async (cursor, signal) =>
+  (await client.get('/notifications', { params: { cursor }, signal })).data;
 
-export const markNotificationsSeen = (ids) => client.post('/notifications/seen', { ids });
+export const markNotifications = (marks) => client.post('/notifications/seen', marks);
 
 export const registerDevice = (device) => client.put('/me/devices', device);
 

@@ -11,3 +11,13 @@ export function onAppStateChange(handler) {
 /** The same, for each return to the foreground. */
 export const onAppResume = (handler) =>
   onAppStateChange((state) => state === 'active' && handler());
+
+/** Resolves once someone is using the app, which means that the phone is unlocked. */
+export const untilInFront = () =>
+  new Promise((resolve) => {
+    if (AppState.currentState === 'active') return resolve();
+    const stop = onAppResume(() => {
+      stop();
+      resolve();
+    });
+  });

@@ -19,14 +19,14 @@ const stateOf = ({ granted, canAskAgain }) => {
   return canAskAgain ? 'askable' : 'denied';
 };
 
-const post = ({ id, title, text, route }, when) =>
+const post = ({ id, topic, title, text, route }, when) =>
   Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: { title, body: text, sound: true, data: { route } },
+    identifier: topic,
+    content: { title, body: text, sound: true, data: { id, route } },
     trigger: { channelId: channelId(), ...when },
   });
 
-/** The system's tray. A notice is `{ id, title, text, route }`; one with the same id replaces it. */
+/** The system's tray. A notice is `{ id, topic, title, text, route }`, and replaces one on its topic. */
 export const notificationTray = {
   /** Creates Android's channel, which its settings list under `name`. */
   async prepare(name) {
@@ -40,7 +40,12 @@ export const notificationTray = {
   askPermission: async () => stateOf(await Notifications.requestPermissionsAsync()),
 
   show: (notice) => post(notice),
-  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  shown: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => ({
+      id: request.content.data?.id,
+      topic: request.identifier,
+    })),
+  dismiss: (topic) => Notifications.dismissNotificationAsync(topic),
 
   /** `at` is by the phone's clock. */
   schedule: (notice, at) =>
@@ -55,11 +60,11 @@ export const notificationTray = {
       Notifications.dismissAllNotificationsAsync(),
     ]),
 
-  /** Gives `handler` a tapped notice's route, that of the tap which launched the app included. */
+  /** Gives `handler` a tapped notice's `{ id, route }`, also for the tap that launched the app. */
   onTap(handler) {
     const open = ({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      handler(notification.request.content.data.route);
+      handler(notification.request.content.data);
     };
     const launchingTap = Notifications.getLastNotificationResponse();
     if (launchingTap) open(launchingTap);

@@ -6,7 +6,7 @@ export const notificationTray = {
   prepare: nothing,
   permission: unavailable,
   askPermission: unavailable,
-  dismiss: nothing,
+  shown: async () => [],
   scheduledIds: async () => [],
   clear: nothing,
   onTap: () => nothing,

@@ -20,13 +20,11 @@ import { renderScreen, sampleMe } from '../testing/renderScreen';
 import { tray } from '../testing/trayStandIn';
 import { readFix } from './location';
 import { notificationTray } from './notificationTray';
+import { tokenStore } from './tokenStore';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('expo-linking', () => ({ createURL: () => 'beongae://', getLinkingURL: () => null }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async () => `a.${btoa(JSON.stringify({ sub: 'me', role: 'member', exp: 4e9 }))}.z`,
-}));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   hasServicesEnabledAsync: jest.fn(async () => false),
@@ -44,6 +42,10 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
   dispatchCommand: jest.fn(),
 }));
+
+beforeAll(() =>
+  tokenStore.write(`a.${btoa(JSON.stringify({ sub: 'me', role: 'member', exp: 4e9 }))}.z`)
+);
 
 const isAndroid = Platform.OS === 'android';
 const TAB_ROLE = isAndroid ? 'tab' : 'button';

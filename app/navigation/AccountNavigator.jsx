@@ -2,10 +2,9 @@ import { useEffect, useLayoutEffect } from 'react';
 import ReportSheet from '../components/safety/ReportSheet';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
-import { isShowing, navigationRef } from '../stores/navigation';
+import { navigationRef } from '../stores/navigation';
 import { useSeatExpiry } from '../stores/meetups/seatExpiry';
 import { useSession } from '../stores/session/session';
-import { dismissBannerIf } from '../stores/toast';
 import { linking } from './linking';
 import { stackScreens } from './screens';
 import StackRoot from './StackRoot';
@@ -41,7 +40,6 @@ function MemberNavigator({ accountId }) {
       ref={navigationRef}
       screens={memberScreens}
       linking={linking}
-      onStateChange={() => dismissBannerIf(isShowing)}
       onReady={verifyAfterSignUp}>
       <ReportSheet />
       <SanctionDialog />

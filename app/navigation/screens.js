@@ -24,7 +24,7 @@ export const stackScreens = {
   MyMeetups: () => require('../components/account/MyMeetupsScreen').default,
   BlockedUsers: () => require('../components/account/BlockedUsersScreen').default,
   NotificationSettings: () => require('../components/account/NotificationSettingsScreen').default,
-  Updates: () => require('../components/account/UpdatesScreen').default,
+  Updates: () => require('../components/notifications/UpdatesScreen').default,
   Moderation: () => require('../components/safety/ModerationScreen').default,
   Policy: () => require('../components/auth/PolicyScreen').default,
 };

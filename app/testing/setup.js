@@ -18,6 +18,9 @@ jest.mock(
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-notifications', () => require('./trayStandIn'));
+jest.mock('expo-secure-store', () => require('./keychainStandIn'));
+jest.mock('expo-task-manager', () => require('./taskStandIn'));
+jest.mock('expo-background-task', () => require('./taskStandIn'));
 jest.mock('../api/serverUrl', () => ({ serverUrl: 'http://127.0.0.1' }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

@@ -5,6 +5,11 @@ export const tray = {
   reset(permission) {
     Object.assign(tray, { permission, scheduled: new Map(), shown: new Map(), lastTap: null });
   },
+  /** For a tap that launches the app. */
+  tap(identifier) {
+    tray.lastTap = { notification: { request: tray.shown.get(identifier) } };
+    tray.shown.delete(identifier);
+  },
   ring(identifier) {
     tray.shown.set(identifier, tray.scheduled.get(identifier));
     tray.scheduled.delete(identifier);
@@ -25,6 +30,8 @@ export const scheduleNotificationAsync = async (request) =>
 export const getAllScheduledNotificationsAsync = async () => [...tray.scheduled.values()];
 export const cancelScheduledNotificationAsync = async (id) => tray.scheduled.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => tray.scheduled.clear();
+export const getPresentedNotificationsAsync = async () =>
+  [...tray.shown.values()].map((request) => ({ request }));
 export const dismissNotificationAsync = async (id) => tray.shown.delete(id);
 export const dismissAllNotificationsAsync = async () => tray.shown.clear();
 

@@ -159,8 +159,8 @@ const TOURS = {
 
   async 'catching up'(open, { guest }) {
     const { text, check } = await open({ as: guest, withBanners: true });
-    await text('account.updates.count_other').click();
-    await check('updates', 'account.notices.request_approved');
+    await text('news.count_other').click();
+    await check('updates', 'news.kinds.request_approved');
   },
 
   async moderating(open, { moderator, guest, applicant }) {

@@ -96,7 +96,7 @@ test('the host removes a guest, then cancels, and each sees it live', async ({
   await expect(shown(hostPage, '1/4 · 3 seats left')).toBeVisible();
 
   await chooseFromMenu(hostPage, 'Cancel meetup');
-  await confirm(hostPage, 'Cancel meetup');
+  await button(hostPage.getByRole('dialog', { name: 'Cancel this' }), 'Cancel meetup').click();
   await expect(button(page, 'Cancelled')).toBeDisabled();
   expect(await read()).toMatchObject({ status: 'cancelled' });
 });

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { sendAs } from '../../server/testing/accounts.js';
-import { setVisibility } from './support/account.js';
-import { banner, button, field } from './support/controls.js';
+import { sendReport, setVisibility } from './support/account.js';
+import { banner, button, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { detailPath } from './support/meetups.js';
 
@@ -23,48 +23,103 @@ async function guestOf(server) {
   return { host, me, meetup };
 }
 
-test('a host hears of requests and new participants', async ({ server, openApp }) => {
-  const [me, guest] = [await server.person(), await server.person({ nickname: '라떼' })];
-  const [open, strict] = [await me.host(), await me.host({ approvalRequired: true })];
-  const page = await openApp({ as: me, path: '/me' });
+const bell = (page, count) => button(page, count ? `Updates, ${count} new` : 'Updates');
 
-  await guest.join(open);
-  await guest.join(strict);
-  await expectBannerToOpen(page, '라떼 joined the meetup', detailPath(open));
-  await expectBannerToOpen(page, '라떼 asks to join', `${detailPath(strict)}/requests`);
+test('a host hears of each join, and sees the waiting requests everywhere', async ({
+  server,
+  openApp,
+}) => {
+  const me = await server.person();
+  const guests = await Promise.all(
+    ['라떼', '모카', '녹차'].map((nickname) => server.person({ nickname }))
+  );
+  const [open, strict] = [await me.host(), await me.host({ approvalRequired: true })];
+  for (const guest of guests) await guest.join(open);
+  const page = await openApp({ as: me, path: '/chats' });
+  const joins = banner(page, '3 updates');
+  await expect(joins).toContainText(/라떼 joined.*모카 joined.*녹차 joined/);
+  await button(joins, 'Put this banner away').click();
+
+  await guests[0].join(strict);
+  await expectBannerToOpen(page, '라떼 asked to join', `${detailPath(strict)}/requests`);
+  await guests[1].join(strict);
+  await button(banner(page, '모카 asked'), 'Put this banner away').click();
+  await expect(shown(page, '2 requests waiting')).toHaveCount(1);
+  await bell(page, 5).click();
+  await expect(page.getByRole('button', { name: '2 requests waiting' })).toBeVisible();
+  await answer(me, strict, guests[0], 'approve');
+  await expect(shown(page, '1 request waiting')).toHaveCount(1);
+  await button(page, 'Back').click();
+  await expect(bell(page, 1)).toBeVisible();
+  await page.goto('/me/meetups');
+  await expect(shown(page, '1 request waiting')).toHaveCount(1);
 });
 
-test('what happened while the app was closed shows once', async ({ server, openApp }) => {
+test('a changed plan and a cancellation outlast a message, and a restart', async ({
+  server,
+  openApp,
+}) => {
   const { host, me, meetup } = await guestOf(server);
-  const [approved, rejected] = [
-    await host.host({ approvalRequired: true }),
-    await host.host({ approvalRequired: true }),
-  ];
-  await me.join(approved);
-  await me.join(rejected);
-  await answer(host, approved, me, 'approve');
-  await answer(host, rejected, me, 'reject');
-  await sendAs(host, meetup, '어디쯤이세요?');
+  const other = await host.host({ title: '다른 모임이에요' });
+  await me.join(other);
+  const page = await openApp({ as: me });
+  const hostPage = await openApp({ as: host, path: detailPath(meetup) });
+  await bell(page).waitFor();
 
-  const page = await openApp({ as: me, path: '/me' });
-  await banner(page, '3 updates').click();
-  for (const [name, path] of [
-    ['Your request was approved', detailPath(approved)],
-    ['Your request was not approved', detailPath(rejected)],
-    ['밤산책: 어디쯤이세요?', `${detailPath(meetup)}/chat`],
-  ]) {
-    await page.getByRole('button', { name }).click();
-    await expect(page).toHaveURL(path);
-    await button(page, 'Back').click();
-  }
+  await host.patch(`/api/meetups/${meetup.id}`, { placeName: '옆 가게', placeLat: 37.556 });
+  await expect(banner(page, 'Place: 망원시장 입구 → 옆 가게')).toBeVisible();
+  await button(hostPage, 'More').click();
+  await button(hostPage, 'Cancel meetup').click();
+  await field(hostPage, 'Reason').fill('비가 와요');
+  await button(
+    hostPage.getByRole('dialog', { name: 'Cancel this meetup?' }),
+    'Cancel meetup'
+  ).click();
+  const cancellation = banner(page, /was cancelled.*Reason: 비가 와요/s);
+  await cancellation.waitFor();
+  await sendAs(host, other, '여긴 그대로 해요');
+  await expect
+    .poll(async () => (await unseenBy(me)).map(({ kind }) => kind))
+    .not.toContain('meetup_cancelled');
+  await button(cancellation, 'Put this banner away').click();
+  await expect(banner(page, '여긴 그대로 해요')).toBeVisible();
   await expect.poll(() => unseenBy(me)).toEqual([]);
 
-  // Banners come oldest first, so a repeat would show before this one.
-  await page.close();
-  await host.post(`/api/meetups/${meetup.id}/cancel`);
-  const otherDevice = await openApp({ as: me, path: '/me' });
-  await otherDevice.getByRole('alert').waitFor();
-  expect(await otherDevice.getByRole('alert').textContent()).toContain('was cancelled');
+  await page.reload();
+  await bell(page, 1).click();
+  await expect(page.getByRole('button', { name: /망원시장 입구 → 옆 가게/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /비가 와요.*New/s }).click();
+  await expect(page).toHaveURL(detailPath(meetup));
+  await expect
+    .poll(async () =>
+      (await me.get('/api/notifications')).items.filter(({ read }) => !read).map(({ kind }) => kind)
+    )
+    .toEqual(['chat_message']);
+});
+
+test('an approval gives way to the lost seat, whose host can be reported', async ({
+  server,
+  openApp,
+}) => {
+  const [host, me] = [await server.person(), await server.person()];
+  const meetup = await host.host({ approvalRequired: true });
+  await me.join(meetup);
+  const page = await openApp({ as: me, path: '/me' });
+  await bell(page).waitFor();
+  await setVisibility(page, 'hidden');
+  await answer(host, meetup, me, 'approve');
+  await host.put(`/api/blocks/${me.id}`);
+  await setVisibility(page, 'visible');
+  await page.getByRole('alert').waitFor();
+  expect(await page.getByRole('alert').textContent()).toContain('no longer have a seat');
+
+  await page.getByRole('alert').click();
+  await button(page, 'Report the host').click();
+  await expect(shown(page, 'was approved')).toHaveCount(0);
+  await sendReport(page, 'Harassment');
+  const reports = await server.db.selectFrom('reports').select('subjectId').execute();
+  expect(reports).toEqual([{ subjectId: host.id }]);
 });
 
 test('a message in the background, and a reminder, open the chat', async ({ server, openApp }) => {
@@ -104,7 +159,7 @@ test('a report being written waits under the screen that a banner opens', async 
 test('a kind that is turned off stays silent', async ({ server, openApp }) => {
   const { host, me, meetup } = await guestOf(server);
   const page = await openApp({ as: me, path: '/me/notifications' });
-  for (const name of ['New participants', 'Chat messages', 'Reminders']) {
+  for (const name of [/^Participants/, 'Chat messages', 'Reminders']) {
     await page.getByRole('switch', { name }).click();
   }
   await expect
@@ -129,9 +184,9 @@ test("a banner leaves Home's switcher within reach", async ({ server, openApp })
   const { host, me, meetup } = await guestOf(server);
   await host.post(`/api/meetups/${meetup.id}/cancel`);
   const page = await openApp({ as: me });
-  const shown = banner(page, 'was cancelled');
-  await shown.hover();
-  const { y, height } = await shown.boundingBox();
+  const notice = banner(page, 'was cancelled');
+  await notice.hover();
+  const { y, height } = await notice.boundingBox();
   const switcher = await page.getByRole('button', { name: /^Browse from/ }).boundingBox();
   expect(y + height).toBeLessThanOrEqual(switcher.y + 4);
 });

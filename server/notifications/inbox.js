@@ -21,7 +21,8 @@ const unreadRooms = (userId, since) => sql`
   from participations join meetups on meetups.id = meetup_id
   cross join lateral (
     select id, seq, sender_id, sent_at, text from messages
-    where meetup_id = meetups.id and seq > read_seq and kind <> 'system'
+    where meetup_id = meetups.id and seq > read_seq 
+      and (kind <> 'system' or (data ->> 'event' = 'note_changed' and text <> ''))
       and not hidden and taken_back_at is null
       and sender_id <> all(array(
         select blocked_id from blocks where blocker_id = ${userId}) || ${userId}::uuid)

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { NOTIFICATION_SETTINGS } from '../../../rules/notifications.js';
 import {
   allowNotifications,
+  hasExactAlarmSwitch,
+  openExactAlarmSwitch,
   useNotificationPermission,
 } from '../../stores/notifications/notificationPermission';
 import { useSaveNotificationSettings } from '../../stores/session/profile';
@@ -62,6 +64,16 @@ export default function NotificationSettingsScreen() {
               />
             }
           />
+        )}
+        {hasExactAlarmSwitch() && (
+          <RowGroup>
+            <ListRow
+              icon="alarm"
+              title={t('news.exactAlarms.title')}
+              subtitle={t('news.exactAlarms.hint')}
+              onPress={openExactAlarmSwitch}
+            />
+          </RowGroup>
         )}
         <RowGroup>
           {NOTIFICATION_SETTINGS.map((setting) => (

@@ -10,14 +10,6 @@ import PolicyScreen from './PolicyScreen';
 import ProfileSetupScreen from './ProfileSetupScreen';
 import SignInScreen from './SignInScreen';
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('../../assets/useAppFonts', () => ({ useAppFonts: () => true }));
 
@@ -48,7 +40,7 @@ test('signing in waits before a resend, words a wrong code and keeps the token',
 
   type('Code', '246 810');
   await waitFor(() => expect(useSession.getState().phase).toBe('member'));
-  expect(await require('expo-secure-store').getItemAsync('beongae.token')).toBe(token);
+  expect(await require('../../device/tokenStore').tokenStore.read()).toBe(token);
 });
 
 test('profile setup sends nothing for a minor, and never cuts the nickname', async () => {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../stores/session/session';
 import { pressedStyle, sizes, spacing } from '../../theme';
+import Bell from '../notifications/Bell';
 import Avatar from './Avatar';
 import Wordmark from './Wordmark';
 import Tappable from './Tappable';
 
-/** The tabs' header: the wordmark, and the member's avatar, which leads to My page. */
+/** The tabs' header: the wordmark, the bell, and the member's avatar, which leads to My page. */
 export default function BrandHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,7 +16,10 @@ export default function BrandHeader() {
 
   return (
     <View style={styles.header}>
-      <Wordmark />
+      <View style={styles.wordmark}>
+        <Wordmark />
+      </View>
+      <Bell />
       <Tappable
         role="button"
         aria-label={t('common.myProfile')}
@@ -31,8 +35,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,
   },
+  wordmark: { flex: 1, alignItems: 'flex-start' },
 });

@@ -1,40 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useToastCoversHeader } from '../../stores/toast';
+import { hideToast, useToastCoversHeader } from '../../stores/toast';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import Banner from '../notifications/Banner';
 import Icon from './Icon';
 import Pinned from './Pinned';
 import Tappable from './Tappable';
 import Text from './Text';
 
-function ToastCard({ isVisible, icon, color, text1, text2, onPress }) {
+function ToastCard({ isVisible, icon, color, text1 }) {
   if (!isVisible) return null;
   return (
-    <Tappable role="alert" onPress={onPress} style={styles.card}>
+    <Tappable role="alert" onPress={hideToast} style={styles.card}>
       <Icon name={icon} size={22} color={color} />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={text2 ? 1 : undefined}>
-          {text1}
-        </Text>
-        {text2 ? (
-          <Text variant="small" color="textSoft" numberOfLines={2}>
-            {text2}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="label" style={styles.fill}>
+        {text1}
+      </Text>
     </Tappable>
   );
 }
 
-const dismiss = () => Toast.hide();
-
 const config = {
-  success: (toast) => (
-    <ToastCard {...toast} icon="check-circle" color="success" onPress={dismiss} />
-  ),
-  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" onPress={dismiss} />,
-  banner: (toast) => <ToastCard {...toast} icon={toast.props.icon} color="primary" />,
+  success: (toast) => <ToastCard {...toast} icon="check-circle" color="success" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" />,
 };
 
 export default function ToastHost() {
@@ -45,7 +34,10 @@ export default function ToastHost() {
   return (
     <View style={[styles.stage, { top: top + offset }]}>
       <Pinned>
-        <Toast config={config} topOffset={0} />
+        <Banner />
+        <View style={styles.fill}>
+          <Toast config={config} topOffset={0} />
+        </View>
       </Pinned>
     </View>
   );
@@ -65,5 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  texts: { flex: 1 },
+  fill: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -17,6 +17,7 @@ import Card from '../common/Card';
 import CategoryTile from '../common/CategoryTile';
 import Countdown from '../common/Countdown';
 import Text from '../common/Text';
+import WaitingBadge, { useWaitingLabel } from '../notifications/WaitingBadge';
 
 const ROLE_BADGES = { host: 'hosting', guest: 'joined', waiting: 'pending' };
 const BADGE_TONES = {
@@ -39,6 +40,7 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useClock((now) => statusOf(meetup, now));
+  const waiting = useWaitingLabel(meetup.id);
   const minute = useNow(MINUTE_MS);
   const badge = useSession(({ me }) => me && badgeOf(meetup, me, serverNow()));
 
@@ -97,6 +99,7 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
             <Badge icon="calendar-blank-outline" label={formatDay(startAt, minute)} />
           )}
           {badge && !over && <Badge tone={BADGE_TONES[badge]} label={t(`nearby.card.${badge}`)} />}
+          <WaitingBadge label={waiting} />
           {conditionLabels(meetup).map((label) => (
             <Badge key={label} label={label} />
           ))}

@@ -5,17 +5,15 @@ import { MINUTE_MS } from '../../../rules/time.js';
 import { client } from '../../api/client';
 import { socket } from '../../api/socket';
 import { accountStorage } from '../../caching/storage';
-import { isAppActive, onAppStateChange } from '../../device/appState';
+import { onAppStateChange } from '../../device/appState';
 import { openPhotoFiles } from '../../device/photoFiles';
 import { createChatSync } from './sync/chatSync.js';
 import { sortChats, totalUnread, withOwnReactions } from './sync/selectors.js';
 import { EMPTY_STATE } from './sync/state.js';
-import { previewOf, titleOf } from './chatWording';
 import { onBlocksChanged, useBlocks } from '../safety/blocks';
 import { serverNow, useNow } from '../clock';
 import { useNewest } from '../meetups/meetupCopies';
-import { isShowing, openRoute } from '../navigation';
-import { showBanner } from '../toast';
+import { hearMessage } from '../notifications/incomingMessages';
 
 /** The signed-in member's chat `sync`, and a mirror of its state. `sync/state.js` describes that. */
 export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
@@ -38,22 +36,6 @@ export function useSortedChats() {
   return sortChats(chats, useNow(MINUTE_MS));
 }
 
-function raiseBanner({ message, chat }) {
-  const route = { name: 'MeetupChat', params: { meetupId: chat.meetupId } };
-  // The chat list shows the message by itself.
-  const isOnScreen = isShowing(route) || isShowing({ name: 'Chats' });
-  if (isOnScreen || !isAppActive()) return;
-  showBanner(
-    {
-      icon: 'chat-outline',
-      title: titleOf(chat.meetup),
-      text: previewOf(message, chat.people),
-      route,
-    },
-    openRoute
-  );
-}
-
 /** Tests pass the stand-in's `dependencies`. */
 export function startChat(accountId, dependencies) {
   const sync = createChatSync({
@@ -73,7 +55,7 @@ export function startChat(accountId, dependencies) {
   const stops = [
     onAppStateChange((state) => (state === 'active' ? sync.refresh() : sync.flush())),
     sync.store.subscribe((state) => useChats.setState(withOwnReactions(state, accountId))),
-    sync.onIncoming(raiseBanner),
+    sync.onIncoming(hearMessage),
     onBlocksChanged(() => sync.refresh()),
   ];
   sync.start();

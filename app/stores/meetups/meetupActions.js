@@ -35,7 +35,9 @@ export const useSeatAlert = (meetupId) =>
 /** Gives up a seat, or withdraws a request. */
 export const useLeave = (meetupId) => useAction(meetupId, () => meetupsApi.leaveMeetup(meetupId));
 
-export const useCancel = (meetupId) => useAction(meetupId, () => meetupsApi.cancelMeetup(meetupId));
+/** Takes `{ reason }`. */
+export const useCancel = (meetupId) =>
+  useAction(meetupId, (cancellation) => meetupsApi.cancelMeetup(meetupId, cancellation));
 
 /** Takes the member's id. */
 export const useRemoveMember = (meetupId) =>

@@ -1,73 +1,121 @@
 import i18next from 'i18next';
-import { create } from 'zustand';
-import { isAppActive, onAppResume } from '../../device/appState';
-import { showBanner } from '../toast';
+import { useBanner } from '../toast';
+import { UPDATES_ROUTE } from './notices';
 
-const BANNER_MS = 4000;
+const SHOWN_MS = { plain: 4000, long: 8000 };
+// A banner counts as seen only after it could be read.
+const SEEN_AFTER_MS = 2000;
 // Long enough for one catch-up to arrive whole.
-const GATHER_MS = 50;
+const GATHER_MS = 30;
 const DIGEST_FROM = 3;
-const DIGEST_MS = 8000;
 
-/** The notices that shared a banner, newest first, for the Updates screen. */
-export const useDigest = create(() => ({ notices: [] }));
+const [MESSAGE, NEWS, URGENT] = [0, 1, 2];
+function rankOf({ notice }) {
+  if (notice.urgent) return URGENT;
+  return notice.kind === 'chat_message' ? MESSAGE : NEWS;
+}
+const topRank = (entries) => Math.max(...entries.map(rankOf));
 
-function digestOf(notices) {
-  useDigest.setState((held) => ({ notices: [...[...notices].reverse(), ...held.notices] }));
-  // A cancellation is what would send someone to an empty table, so it is read without a tap.
-  const lead = notices.find(({ urgent }) => urgent) ?? notices.at(-1);
+/** The latest of the most urgent leads, since that is what would send someone to an empty table. */
+function digestOf(entries) {
+  const lead = entries.findLast((entry) => rankOf(entry) === topRank(entries)).notice;
+  const alike = entries
+    .map(({ notice }) => notice)
+    .filter(({ kind, meetupId }) => kind === lead.kind && meetupId === lead.meetupId);
   return {
-    title: `${i18next.t('account.updates.count', { count: notices.length })} · ${lead.title}`,
-    text: lead.text,
-    route: { name: 'Updates' },
-    visibleMs: DIGEST_MS,
+    ...lead,
+    title: `${i18next.t('news.count', { count: entries.length })} · ${lead.title}`,
+    text: lead.urgent ? lead.text : alike.map(({ text }) => text).join(' '),
+    route: UPDATES_ROUTE,
   };
 }
 
+/** Messages are not in Updates, so they share no digest. */
+function pickNext(waiting) {
+  const updates = waiting.filter((entry) => rankOf(entry) > MESSAGE);
+  if (updates.length >= DIGEST_FROM) return updates;
+  const rank = topRank(waiting);
+  return rank === MESSAGE ? waiting.slice(-1) : [waiting.find((entry) => rankOf(entry) === rank)];
+}
+
 /**
- * Shows notices only while the app is in view: in turn, or in one banner when several are waiting.
- * `open` takes a route.
+ * The one queue of banners. Urgent news goes before other news, and that before messages. What is
+ * pushed aside before it could be read has another turn. A tap calls `onOpen(route, ids)`.
  */
-export function createBannerQueue(open) {
-  const waiting = new Map();
-  let timer;
+export function createBannerQueue(onOpen) {
+  let waiting = [];
+  let showing = [];
+  let timers = [];
+  let gathering;
+
+  function settle(entries, wasSeen) {
+    for (const entry of entries) {
+      entry.isSettled = true;
+      entry.resolve(wasSeen);
+    }
+  }
+
+  function draw() {
+    if (showing.length === 0) return useBanner.setState(null, true);
+    const notice = showing.length > 1 ? digestOf(showing) : showing[0].notice;
+    const readIds = showing.length > 1 ? [] : [notice.id];
+    const open = () => {
+      dismiss();
+      onOpen(notice.route, readIds);
+    };
+    useBanner.setState({ ...notice, open, dismiss }, true);
+  }
 
   function showNext() {
-    timer = undefined;
-    if (!isAppActive()) return;
-    const all = [...waiting.values()];
-    const news = all.filter(({ isStillNews }) => isStillNews());
-    const shown = news.length < DIGEST_FROM ? news.slice(0, 1) : news;
-    for (const entry of all.filter((one) => shown.includes(one) || !news.includes(one))) {
-      waiting.delete(entry.notice.topic);
-      entry.settle();
-    }
-    if (shown.length === 0) return;
-    const notices = shown.map(({ notice }) => notice);
-    const banner = notices.length > 1 ? digestOf(notices) : { ...notices[0], visibleMs: BANNER_MS };
-    timer = setTimeout(showNext, banner.visibleMs);
-    showBanner(banner, open);
+    timers.forEach(clearTimeout);
+    waiting = [...showing.filter(({ isSettled }) => !isSettled), ...waiting];
+    showing = waiting.length > 0 ? pickNext(waiting) : [];
+    waiting = waiting.filter((entry) => !showing.includes(entry));
+    draw();
+    if (showing.length === 0) return;
+    const isLong = showing.length > 1 || topRank(showing) === URGENT;
+    timers = [
+      setTimeout(() => settle(showing, true), SEEN_AFTER_MS),
+      setTimeout(dismiss, isLong ? SHOWN_MS.long : SHOWN_MS.plain),
+    ];
   }
-  const showSoon = () => (timer ??= setTimeout(showNext, GATHER_MS));
-  const stopResuming = onAppResume(showSoon);
+
+  function dismiss() {
+    settle(showing, true);
+    showNext();
+  }
+
+  function makeWay() {
+    gathering = undefined;
+    if (waiting.length === 0) return;
+    // Chats keeps the messages, so the newest simply takes the place of the one before.
+    if (topRank(showing) === MESSAGE) dismiss();
+    else if (topRank(waiting) > topRank(showing)) showNext();
+  }
+
+  function drop(isOver, wasSeen) {
+    const over = [...showing, ...waiting].filter(isOver);
+    if (over.length === 0) return;
+    settle(over, wasSeen);
+    const wasShowing = showing.some((entry) => over.includes(entry));
+    waiting = waiting.filter((entry) => !over.includes(entry));
+    showing = showing.filter((entry) => !over.includes(entry));
+    if (wasShowing && showing.length === 0) showNext();
+    else draw();
+  }
 
   return {
-    /** Resolves once the notice has had its turn, or gives way to a newer one on the same topic. */
-    add: (notice, isStillNews) =>
-      new Promise((settle) => {
-        waiting.get(notice.topic)?.settle();
-        waiting.set(notice.topic, { notice, isStillNews, settle });
-        showSoon();
+    /** Resolves to true once the notice needs no more showing, and to false after `handBack`. */
+    show: (notice, isStillNews) =>
+      new Promise((resolve) => {
+        waiting.push({ notice, isStillNews, resolve });
+        gathering ??= setTimeout(makeWay, GATHER_MS);
       }),
-    withdraw(id) {
-      for (const [topic, { notice }] of waiting) if (notice.id === id) waiting.delete(topic);
-      useDigest.setState(({ notices }) => ({ notices: notices.filter((one) => one.id !== id) }));
-    },
-    stop() {
-      stopResuming();
-      clearTimeout(timer);
-      waiting.clear();
-      useDigest.setState({ notices: [] });
-    },
+
+    /** Takes down whatever is no longer news. */
+    review: () => drop(({ isStillNews }) => !isStillNews(), true),
+
+    /** Empties the queue and the screen, for when nobody is looking. */
+    handBack: () => drop(() => true, false),
   };
 }

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import i18next from 'i18next';
 import { create } from 'zustand';
 import { onAppResume } from '../../device/appState';
+import { exactAlarms } from '../../device/exactAlarms';
 import { notificationTray } from '../../device/notificationTray';
 import { useSession } from '../session/session';
 
@@ -18,10 +19,15 @@ export async function allowNotifications() {
   else setState({ permission: await notificationTray.askPermission() });
 }
 
+export const { haveSwitch: hasExactAlarmSwitch, openSwitch: openExactAlarmSwitch } = exactAlarms;
+
 async function readPermission() {
-  await notificationTray.prepare(i18next.t('account.notices.channel'));
+  await notificationTray.prepare(i18next.t('news.channel'));
   setState({ permission: await notificationTray.permission() });
 }
+
+/** For just after the member asked for something that they will want to hear of. */
+export const askIfAskable = () => getState().permission === 'askable' && allowNotifications();
 
 const countMeetups = ({ me }) => (me ? me.activeMeetupIds.length + me.pendingMeetupIds.length : 0);
 
@@ -31,8 +37,7 @@ export function startNotificationPermission() {
   const stops = [
     onAppResume(readPermission),
     useSession.subscribe((now, before) => {
-      const joined = countMeetups(now) > countMeetups(before);
-      if (joined && getState().permission === 'askable') allowNotifications();
+      if (countMeetups(now) > countMeetups(before)) askIfAskable();
     }),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,20 +1,27 @@
+import i18next from 'i18next';
 import uuid from 'react-native-uuid';
-import { DURATION_MIN } from '../../../rules/limits.js';
-import { wantsNotification } from '../../../rules/notifications.js';
-import { MINUTE_MS, toMs } from '../../../rules/time.js';
+import { URGENT_KINDS, wantsNotification } from '../../../rules/notifications.js';
+import { updateMe } from '../../api/profile';
 import { listenToSocket } from '../../api/socket';
 import { publicStorage } from '../../caching/storage';
-import { isAppActive } from '../../device/appState';
+import { isAppActive, onAppStateChange, untilInFront } from '../../device/appState';
+import { backgroundTask } from '../../device/backgroundTask';
 import { notificationTray } from '../../device/notificationTray';
 import { createPushService } from '../../device/PushService';
-import { toNotice } from './notices';
-import { createBannerQueue } from './bannerQueue';
-import { useChats } from '../chat/chat';
 import { serverNow } from '../clock';
-import { isShowing, openRoute } from '../navigation';
-import { isTrayAllowed } from './notificationPermission';
-import { createReminders } from './reminders';
+import { isShowing, navigationRef, openRoute } from '../navigation';
+import { refresh } from '../queryClient';
 import { useSession } from '../session/session';
+import { createBannerQueue } from './bannerQueue';
+import { addToInbox, followInbox, INBOX_KEY, isUpdate, showAsRead, useInbox } from './inbox';
+import { hearChangedMessage } from './incomingMessages';
+import { routeOf, toNotice, UPDATES_ROUTE } from './notices';
+import { isTrayAllowed, useNotificationPermission } from './notificationPermission';
+import { clearTray, hasRung, planReminders, showInTray, tidyTray } from './tray';
+import { isWorthShowing } from './worthShowing';
+
+// What fails in the background is done again at the next change, connection or launch.
+const laterAgain = () => {};
 
 let push;
 
@@ -25,65 +32,143 @@ async function readDeviceToken() {
   return token;
 }
 
-const registerDevice = async () => push.register(await readDeviceToken());
 export const unregisterDevice = async () => push.unregister(await readDeviceToken());
 
-const SHOWN_BY_CHAT = ['chat_message', 'participant_joined', 'meetup_cancelled'];
-
-function isWorthShowing({ kind, meetupId, startAt }) {
-  const { me } = useSession.getState();
-  if (!me || !wantsNotification(me.notificationSettings, kind)) return false;
-  const chat = { name: 'MeetupChat', params: { meetupId } };
-  if (SHOWN_BY_CHAT.includes(kind) && isAppActive() && isShowing(chat)) return false;
-  // There is nothing left to get ready for, or to approve, after the start.
-  if (kind === 'meetup_reminder' || kind === 'join_requested') return toMs(startAt) > serverNow();
-  // After days away, news of a meetup that is long over is only noise.
-  return kind === 'chat_message' || toMs(startAt) + DURATION_MIN.max * MINUTE_MS > serverNow();
+/** Tells the server of this device, and the language in which to write its texts. */
+async function introduceDevice() {
+  const { language } = i18next;
+  if (useSession.getState().me.language !== language) await updateMe({ language });
+  await push.register(await readDeviceToken());
 }
 
-/** In the foreground the chat shows a message by itself, in its room or as its own banner. */
-function hearMessage({ message, chat, isOpen }) {
-  if (isAppActive()) return isOpen || push.skip(message.id);
-  push.deliver({
-    id: message.id,
-    kind: 'chat_message',
-    meetupId: chat.meetupId,
-    meetupTitle: chat.meetup.title,
-    startAt: chat.meetup.startAt,
-    actor: chat.people[message.senderId],
-    text: message.text,
-  });
+/** Takes the notifications with these ids off the bell's count, on every device. */
+export function markRead(ids) {
+  const { items } = useInbox.getState();
+  const unreadIds = ids.filter((id) => !items.find((one) => one.id === id)?.read);
+  if (unreadIds.length === 0) return;
+  push.markRead(unreadIds);
+  showAsRead(unreadIds);
+}
+
+const SHOWN_BY_ROOM = [
+  'chat_message',
+  'participant_joined',
+  'participant_left',
+  'plan_changed',
+  'meetup_cancelled',
+];
+
+/** Whether the screen in view says it by itself. */
+function isOnScreen(notification) {
+  const { kind, meetupId } = notification;
+  if (!isAppActive()) return false;
+  if (isShowing(isUpdate(notification) ? UPDATES_ROUTE : { name: 'Chats' })) return true;
+  return SHOWN_BY_ROOM.includes(kind) && isShowing({ name: 'MeetupChat', params: { meetupId } });
+}
+
+/** Reaching a notification's screen by another way reads it, unless it is too urgent to guess so. */
+function readWhatIsReached() {
+  const isReached = (one) =>
+    URGENT_KINDS.includes(one.kind) || isShowing(UPDATES_ROUTE)
+      ? isOnScreen(one)
+      : isShowing(routeOf(one));
+  markRead(
+    useInbox
+      .getState()
+      .items.filter(isReached)
+      .map(({ id }) => id)
+  );
+}
+
+const settings = () => useSession.getState().me?.notificationSettings ?? {};
+
+function isNews(id) {
+  const current = useInbox.getState().items.find((one) => one.id === id);
+  return (
+    Boolean(current) &&
+    !isOnScreen(current) &&
+    isWorthShowing(current, settings(), serverNow(), isAppActive())
+  );
+}
+
+// A reminder that the phone rang by itself has an id that the server does not know.
+const isNotificationId = (id) => Boolean(id) && !id.startsWith('reminder:');
+
+function open(route, ids) {
+  markRead(ids);
+  openRoute(route);
 }
 
 /** Shows each notification once: in the system's tray while the app is away, else as a banner. */
 export function startNotifications(accountId) {
   push = createPushService();
-  const banners = createBannerQueue(openRoute);
-  const reminders = createReminders(accountId);
+  const banners = createBannerQueue(open);
+  let returning = null;
+
+  // What waited for the member may have been overtaken while the app was asleep.
+  const untilBack = () =>
+    (returning ??= untilInFront()
+      .then(() => refresh(INBOX_KEY))
+      .finally(() => (returning = null)));
+
+  async function plan() {
+    const { agenda } = useInbox.getState();
+    if (!agenda || useNotificationPermission.getState().permission === null) return;
+    const isWanted = isTrayAllowed() && wantsNotification(settings(), 'meetup_reminder');
+    await planReminders(accountId, isWanted ? agenda : []).catch(laterAgain);
+  }
 
   async function show(notification) {
-    if (notification.kind === 'meetup_reminder' && (await reminders.hasRung(notification))) return;
-    const isNews = () => isWorthShowing(notification);
-    if (!isNews()) return;
-    const notice = toNotice(notification, serverNow());
-    if (isAppActive() || !isTrayAllowed()) await banners.add(notice, isNews);
-    else await notificationTray.show(notice);
+    const { id, kind } = notification;
+    if (kind === 'meetup_reminder' && (await plan().then(() => hasRung(accountId, notification))))
+      return;
+    if (isUpdate(notification) && isOnScreen(notification)) return markRead([id]);
+    while (isNews(id)) {
+      if (isAppActive()) {
+        if (await banners.show(toNotice(notification, serverNow()), () => isNews(id))) return;
+      } else if (isTrayAllowed()) return showInTray(notification);
+      else await untilBack();
+    }
+  }
+
+  function followChange(inbox, before) {
+    banners.review();
+    if (inbox.agenda !== before.agenda) plan();
+    if (inbox.agenda) tidyTray(inbox).catch(laterAgain);
+    push.deliver(inbox.items.filter(({ seen }) => !seen).reverse());
   }
 
   const stops = [
     push.onNotification(show),
-    useChats.getState().sync.onIncoming(hearMessage),
-    notificationTray.onTap(openRoute),
-    listenToSocket({
-      connect: registerDevice,
-      'message:hidden': ({ id }) => {
-        banners.withdraw(id);
-        notificationTray.dismiss(id);
-      },
+    useInbox.subscribe(followChange),
+    followInbox(),
+    useSession.subscribe(
+      ({ me }, before) =>
+        me && me.notificationSettings !== before.me?.notificationSettings && plan()
+    ),
+    // Read again at each resume, which also makes the alarms exact once that is allowed.
+    useNotificationPermission.subscribe(plan),
+    onAppStateChange(() => isAppActive() || banners.handBack()),
+    navigationRef.addListener('state', () => {
+      readWhatIsReached();
+      banners.review();
     }),
-    banners.stop,
-    reminders.stop,
-    notificationTray.clear,
+    notificationTray.onTap(({ route, id }) => open(route, isNotificationId(id) ? [id] : [])),
+    listenToSocket({
+      connect: () => introduceDevice().catch(laterAgain),
+      notification: addToInbox,
+      'message:hidden': hearChangedMessage,
+      'message:changed': hearChangedMessage,
+    }),
+    banners.handBack,
   ];
-  return () => stops.forEach((stop) => stop());
+  backgroundTask.start().catch(laterAgain);
+
+  return () => {
+    stops.forEach((stop) => stop());
+    // Android also takes the screens down when the app is swiped away, and reminders outlive that.
+    if (useSession.getState().accountId === accountId) return;
+    clearTray(accountId).catch(laterAgain);
+    backgroundTask.stop().catch(laterAgain);
+  };
 }

@@ -15,7 +15,7 @@ import { tokenStore } from '../../device/tokenStore';
 import { errorText } from '../../utils/errors';
 import { serverNow } from '../clock';
 import { queryClient, refresh } from '../queryClient';
-import { showError, showToast } from '../toast';
+import { hideToast, showError, showToast } from '../toast';
 
 // A token lasts 30 days, so this renews it about once for each day of use.
 const RENEW_WITHIN_MS = 29 * DAY_MS;
@@ -180,6 +180,7 @@ async function closeSession({ keepData }) {
 
 /** The phone signs out at once, and does not wait to hear whether the server revoked the token. */
 export function signOut() {
+  hideToast();
   const token = getToken();
   const closing = closeSession({ keepData: false });
   if (token) sessionApi.revokeToken(token).catch(() => {});

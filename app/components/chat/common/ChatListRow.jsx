@@ -21,6 +21,7 @@ import Icon from '../../common/Icon';
 import Pinned from '../../common/Pinned';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
+import WaitingBadge, { useWaitingLabel } from '../../notifications/WaitingBadge';
 
 /** The latest change of plan that the member has yet to see. */
 const useUnreadPlanNews = ({ meetupId, lastMessage, readSeq }, myId) =>
@@ -58,12 +59,14 @@ function ChatListRow({ chat, past }) {
   const navigation = useNavigation();
   const { meetupId, meetup, members, lastMessage, unreadCount, muted } = chat;
   const { flag, text } = usePreview(chat);
+  const waiting = useWaitingLabel(meetupId);
   const stamp = useClock((now) => lastMessage && stampOf(lastMessage.sentAt, now));
 
   const spoken = [
     titleOf(meetup),
     unreadCount > 0 && t('chat.list.unread', { count: unreadCount }),
     muted && t('chat.list.muted'),
+    waiting,
     flag,
     text,
     stamp,
@@ -94,6 +97,7 @@ function ChatListRow({ chat, past }) {
           {flag && <Text variant="small" color="dangerText">{`${flag} `}</Text>}
           {text}
         </Text>
+        <WaitingBadge label={waiting} style={styles.waiting} />
       </View>
       <Pinned>
         <View style={styles.aside}>
@@ -119,6 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pressed: { backgroundColor: colors.fill },
+  waiting: { alignSelf: 'flex-start' },
   faded: { opacity: 0.6 },
   texts: { flex: 1, gap: 2 },
   titles: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../../rules/meetupStatus.js';
 import { participationIn, removalRefusal } from '../../../../rules/participation.js';
 import { useOnline } from '../../../stores/live/connection';
-import { useCancel, useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
+import { useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
 import { shareMeetup } from '../../../stores/meetups/meetupSharing';
 import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
@@ -12,6 +12,7 @@ import { editingRefusal, leaveWarningOf } from '../../../stores/meetups/meetupVi
 import ActionSheet from '../../common/ActionSheet';
 import IconButton from '../../common/IconButton';
 import ConfirmAction from '../ConfirmAction';
+import CancelSheet from './CancelSheet';
 import GuestsSheet from './GuestsSheet';
 
 /** The overflow button, its menu, and whatever the menu opens. */
@@ -22,7 +23,7 @@ export default function MeetupMenu({ meetup, now }) {
   const online = useOnline();
   const [shown, setShown] = useState(null);
   const [unwanted, setUnwanted] = useState(null);
-  const mutations = { leave: useLeave(meetup.id), cancel: useCancel(meetup.id) };
+  const leave = useLeave(meetup.id);
   const remove = useRemoveMember(meetup.id);
   const close = () => setShown(null);
 
@@ -78,11 +79,14 @@ export default function MeetupMenu({ meetup, now }) {
         onClose={close}
       />
       {shown === 'guests' && <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />}
-      {shown in mutations && (
+      {shown === 'cancel' && (
+        <CancelSheet meetupId={meetup.id} canExplain={me.status === 'active'} onClose={close} />
+      )}
+      {shown === 'leave' && (
         <ConfirmAction
-          kind={shown}
-          warning={shown === 'leave' ? leaveWarningOf(meetup, now) : null}
-          mutation={mutations[shown]}
+          kind="leave"
+          warning={leaveWarningOf(meetup, now)}
+          mutation={leave}
           onClose={close}
         />
       )}

@@ -1,4 +1,5 @@
 import { partialMatchKey } from '@tanstack/query-core';
+import { URGENT_KINDS } from '../../../../rules/notifications.js';
 
 const ME = ['me'];
 const MY_MEETUPS = ['myMeetups'];
@@ -39,7 +40,7 @@ const ACCOUNT_REFRESHES = {
  */
 export const REFRESHES = {
   'account:changed': (change, cache) =>
-    ACCOUNT_REFRESHES[change.changed]?.(change, cache) ?? [ME, MY_MEETUPS, DETAILS],
+    ACCOUNT_REFRESHES[change.changed]?.(change, cache) ?? [ME, MY_MEETUPS, DETAILS, INBOX],
 
   'meetup:touched'({ meetupId, version }, cache) {
     const me = cache.getQueryData(ME);
@@ -59,6 +60,12 @@ export const REFRESHES = {
     const detail = cache.getQueryState([...DETAILS, id]);
     return detail && (status === 'hidden' || detail.error) ? [[...DETAILS, id]] : [];
   },
+
+  // The inbox takes the event itself. Urgent news can also make earlier news false.
+  notification: ({ kind }) => (URGENT_KINDS.includes(kind) ? [INBOX] : []),
+
+  // The line may have been a cancellation's reason.
+  'message:hidden': ({ kind }) => (kind === 'system' ? [INBOX] : []),
 
   'user:changed': ({ userId }) => [['user', userId]],
 };
