@@ -91,6 +91,20 @@ export default defineConfig([
     },
   },
   {
+    files: ['app/{components,navigation}/**'],
+    ignores: ['app/components/common/Tappable.jsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message: 'Use Tappable, which guards against a second tap.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/stores/*/sync/**'],
     rules: {
       'no-restricted-imports': [

@@ -68,3 +68,13 @@ export const categoryLooks = {
   study: { icon: 'book-open-page-variant', color: '#0B6E75', tint: '#E0F4F5' },
   hobby: { icon: 'palette', color: '#BE2468', tint: '#FDEAF3' },
 };
+
+/** Drawn as icons, so that they look the same on every phone and need no emoji font. */
+export const reactionLooks = {
+  '👍': { icon: 'thumb-up', color: '#1060B8' },
+  '❤️': { icon: 'heart', color: '#D03B3B' },
+  '😂': { icon: 'emoticon-lol', color: '#B86E00' },
+  '😮': { icon: 'alert-decagram', color: '#8E2DA8' },
+  '😢': { icon: 'emoticon-cry', color: '#0B6E75' },
+  '👌': { icon: 'check-circle', color: '#15753A' },
+};

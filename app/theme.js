@@ -4,7 +4,7 @@ import { configureFonts } from 'react-native-paper';
 import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { colors } from './palette';
 
-export { avatarTones, categoryLooks, colors, tones } from './palette';
+export { avatarTones, categoryLooks, colors, reactionLooks, tones } from './palette';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 };
 export const radius = { badge: 8, control: 12, card: 20, pill: 999 };

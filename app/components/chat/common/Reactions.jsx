@@ -7,12 +7,18 @@ import { personIn } from '../../../stores/chat/people';
 import { useOnline } from '../../../stores/live/connection';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useMe } from '../../../stores/session/session';
-import { colors, pressedStyle, radius, sizes, spacing } from '../../../theme';
+import { colors, pressedStyle, radius, reactionLooks, sizes, spacing } from '../../../theme';
 import Avatar from '../../common/Avatar';
+import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import { useRoomActions } from './roomActions';
+
+function Reaction({ emoji, size }) {
+  const { icon, color } = reactionLooks[emoji];
+  return <Icon name={icon} color={color} size={size} />;
+}
 
 function useReactions(message) {
   const blockedIds = useBlockedIds();
@@ -38,8 +44,9 @@ export function ReactionCounts({ message, mine }) {
         <View
           key={reaction.emoji}
           style={[styles.count, reaction.userIds.includes(myId) && styles.chosen]}>
+          <Reaction emoji={reaction.emoji} size={16} />
           <Text variant="badge" color="textSoft">
-            {countOf(reaction)}
+            {reaction.userIds.length}
           </Text>
         </View>
       ))}
@@ -75,9 +82,7 @@ export function ReactionPicker({ message, onPicked }) {
             emoji === chosen && styles.chosen,
             (pressed || !online) && pressedStyle,
           ]}>
-          <Text variant="title" allowFontScaling={false} selectable={false}>
-            {emoji}
-          </Text>
+          <Reaction emoji={emoji} size={26} />
         </Tappable>
       ))}
     </View>
@@ -95,7 +100,11 @@ export function ReactionNames({ message, people }) {
           key={id}
           left={<Avatar user={person?.deleted ? null : person} size={36} />}
           title={nameOf(person)}
-          right={<Text variant="heading">{emoji}</Text>}
+          right={
+            <View accessible role="img" aria-label={emoji}>
+              <Reaction emoji={emoji} size={24} />
+            </View>
+          }
         />
       ))}
     </View>
@@ -117,6 +126,9 @@ const styles = StyleSheet.create({
   },
   myCounts: { alignSelf: 'flex-end', justifyContent: 'flex-end' },
   count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderWidth: 1,

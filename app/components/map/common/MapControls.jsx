@@ -15,8 +15,18 @@ export default function MapControls({ onRecenter, onZoom }) {
       />
       {onZoom && (
         <>
-          <IconButton icon="plus" label={t('nearby.map.zoomIn')} onPress={() => onZoom(1)} />
-          <IconButton icon="minus" label={t('nearby.map.zoomOut')} onPress={() => onZoom(-1)} />
+          <IconButton
+            repeats
+            icon="plus"
+            label={t('nearby.map.zoomIn')}
+            onPress={() => onZoom(1)}
+          />
+          <IconButton
+            repeats
+            icon="minus"
+            label={t('nearby.map.zoomOut')}
+            onPress={() => onZoom(-1)}
+          />
         </>
       )}
     </View>

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { categoryLooks, colors, pressedStyle, radius, shadows, sizes } from '../../../theme';
 import Icon from '../../common/Icon';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
 const PLACE_LOOK = { icon: 'map-marker', color: colors.primary };
@@ -22,13 +23,13 @@ export function MapMarker({ marker: { ids, category, label }, onPress }) {
   );
   if (!onPress) return <View style={[styles.target, styles.inert]}>{face}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress(ids)}
       style={({ pressed }) => [styles.target, pressed && pressedStyle]}>
       {face}
-    </Pressable>
+    </Tappable>
   );
 }
 

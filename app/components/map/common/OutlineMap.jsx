@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { lngDegrees } from '../../../../rules/distance.js';
 import { flatProjection, outlinesOf, zoomOf } from '../../../stores/nearby/mapView';
 import { sizes } from '../../../theme';
+import Tappable from '../../common/Tappable';
 import MapControls from './MapControls';
 import MapLabel from './MapLabel';
 import { circlesToDraw, mapLook } from './mapLook';
@@ -66,7 +67,8 @@ export default function OutlineMap(props) {
         </View>
       ))}
       {props.onPress && (
-        <Pressable
+        <Tappable
+          repeats
           aria-label={t('nearby.map.choose')}
           onPress={press}
           style={StyleSheet.absoluteFill}
