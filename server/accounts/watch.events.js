@@ -9,7 +9,7 @@ export default async function watchEvents(api) {
     { schema: z.object({ userId: id.nullable() }) },
     ({ userId }, { socket, viewer }) => {
       // A refusal would tell of the block.
-      const mayHear = userId && !viewer.estrangedIds.includes(userId);
+      const mayHear = userId && !viewer.blockedEitherWayIds.includes(userId);
       watchOnly(socket, profileRoom, mayHear ? [userId] : []);
     }
   );

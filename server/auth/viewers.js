@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { refuseAccess, requireAccess, requireUnexpired } from './access.js';
 
 /** SQL for the ids of everyone who blocks, or is blocked by, the user in `column`. */
-export const estrangedFrom = (column) => sql`array(
+export const blockedEitherWay = (column) => sql`array(
   select blocked_id from blocks where blocker_id = ${sql.ref(column)}
   union all
   select blocker_id from blocks where blocked_id = ${sql.ref(column)})`;
@@ -12,7 +12,7 @@ export const estrangedFrom = (column) => sql`array(
 function createViewerReader(db) {
   const query = sql`
     select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,
-      ${estrangedFrom('users.id')} as estranged_ids
+      ${blockedEitherWay('users.id')} as blocked_either_way_ids
     from users where id = any(${[]})`.compile(db);
   return async (ids) => {
     const { rows } = await db.executeQuery({ ...query, parameters: [ids] });
@@ -33,7 +33,7 @@ const findEndedSignUp = (db, { sub, sid }) =>
     .executeTakeFirst();
 
 /**
- * `authorize(claims, level)` returns `{ id, role, status, suspendedUntil, estrangedIds }`, read
+ * `authorize(claims, level)` returns `{ id, role, status, suspendedUntil, blockedEitherWayIds }`, read
  * from the database on every call, so a sanction, a block or a sign-out holds at once.
  * Calls that arrive together share one query; nothing is cached.
  */

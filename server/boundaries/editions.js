@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import { readFact, writeFact } from '../db/facts.js';
+import { readInstallationValue, writeInstallationValue } from '../db/installationValues.js';
 import { coveredBy } from './coverage.js';
 import { parseDongs } from './parseDongs.js';
 
 // The name of the whole map, and of the files that were imported last.
-const EDITION_FACT = 'boundariesEdition';
-const LAST_IMPORT_FACT = 'boundariesLastImport';
+const EDITION_NAME = 'boundariesEdition';
+const LAST_IMPORT_NAME = 'boundariesLastImport';
 // Phones keep a tile for as long as its edition lasts. Raise this when a tile's content changes.
 const TILE_FORMAT = 2;
 const ROWS_PER_INSERT = 200;
@@ -18,7 +18,7 @@ const nameOf = (values) => digest(String(values)).slice(0, 16);
 export const editionOf = (files) => nameOf(files.map(({ bytes }) => digest(bytes)).sort());
 
 export async function readEdition(db) {
-  const edition = await readFact(db, EDITION_FACT);
+  const edition = await readInstallationValue(db, EDITION_NAME);
   return edition && `${edition}.${TILE_FORMAT}`;
 }
 
@@ -30,8 +30,8 @@ export async function hasRealBoundaries(db) {
 }
 
 const isImported = async (db, { name, replace }) =>
-  (await readFact(db, EDITION_FACT)) === name ||
-  (!replace && (await readFact(db, LAST_IMPORT_FACT)) === name);
+  (await readInstallationValue(db, EDITION_NAME)) === name ||
+  (!replace && (await readInstallationValue(db, LAST_IMPORT_NAME)) === name);
 
 const hasCodeOf = (dongs) => sql`code = any(${dongs.map(({ code }) => code)})`;
 
@@ -71,11 +71,15 @@ export async function storeEdition(db, files, { replace = false, name = editionO
     // Of two nodes that start together, the second waits here and then finds the work done.
     await sql`lock table dongs in exclusive mode`.execute(transaction);
     if (await isImported(transaction, { name, replace })) return null;
-    const before = await readFact(transaction, EDITION_FACT);
+    const before = await readInstallationValue(transaction, EDITION_NAME);
     // Nothing of the sample map's invented outlines may stay beside real ones.
     const counts = await storeDongs(transaction, dongs, replace || isSampleEdition(before));
-    await writeFact(transaction, EDITION_FACT, counts.kept === 0 ? name : nameOf([before, name]));
-    await writeFact(transaction, LAST_IMPORT_FACT, name);
+    await writeInstallationValue(
+      transaction,
+      EDITION_NAME,
+      counts.kept === 0 ? name : nameOf([before, name])
+    );
+    await writeInstallationValue(transaction, LAST_IMPORT_NAME, name);
     return counts;
   });
 }

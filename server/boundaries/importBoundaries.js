@@ -1,10 +1,10 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { readFact, writeFact } from '../db/facts.js';
+import { readInstallationValue, writeInstallationValue } from '../db/installationValues.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { editionOf, storeEdition } from './editions.js';
 
-const SETTING_FACT = 'boundariesSetting';
+const SETTING_NAME = 'boundariesSetting';
 const GEOJSON_NAME = /^[^.].*\.(geo)?json$/i;
 
 async function filesAt(location) {
@@ -29,8 +29,8 @@ export const importBoundaries = async (db, locations, options) =>
 export async function importChangedBoundaries(db, location) {
   const files = await readFiles([location]);
   const name = editionOf(files);
-  if ((await readFact(db, SETTING_FACT)) === name) return null;
+  if ((await readInstallationValue(db, SETTING_NAME)) === name) return null;
   const counts = await storeEdition(db, files, { name });
-  await writeFact(db, SETTING_FACT, name);
+  await writeInstallationValue(db, SETTING_NAME, name);
   return counts;
 }

@@ -1,5 +1,5 @@
 import { hasRealBoundaries } from '../boundaries/editions.js';
-import { readFact, writeFact } from '../db/facts.js';
+import { readInstallationValue, writeInstallationValue } from '../db/installationValues.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { readSettings } from '../runtime/settings.js';
 import { startServer } from '../startServer.js';
@@ -24,7 +24,7 @@ async function inspect(settings) {
     });
   }
   const db = environment?.db;
-  if (db && (await readFact(db, 'usedBy')) === 'demo') faults.push(USED_BY_DEMO);
+  if (db && (await readInstallationValue(db, 'usedBy')) === 'demo') faults.push(USED_BY_DEMO);
   if (!settings.boundaries && !(db && (await hasRealBoundaries(db)))) faults.push(NO_BOUNDARIES);
   return { environment, faults };
 }
@@ -37,6 +37,6 @@ export async function serve() {
   }
   const { db } = environment;
   await applyBoundariesSetting(environment);
-  await writeFact(db, 'usedBy', 'serve');
+  await writeInstallationValue(db, 'usedBy', 'serve');
   closeOnSignal(await startServer(environment), environment);
 }

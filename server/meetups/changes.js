@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { announceAccountChange } from '../accounts/users.js';
-import { estrangedFrom } from '../auth/viewers.js';
+import { blockedEitherWay } from '../auth/viewers.js';
 import { userRoom } from '../realtime/realtime.js';
 import { toMeetup, toMeetupItem } from './shapes.js';
 
@@ -23,13 +23,15 @@ export function announceTouched(work, { id, memberIds, pendingIds = [] }, versio
 
 /** Every write to a listed field goes through here, so that lists and their caches follow. */
 async function writeAndAnnounce(work, statement, before) {
-  const { estrangedIds, pendingIds, ...row } = await statement
+  const { blockedEitherWayIds, pendingIds, ...row } = await statement
     .returningAll()
-    .returning([estrangedFrom('meetups.hostId').as('estrangedIds'), pendingIdsOfMeetup])
+    .returning([blockedEitherWay('meetups.hostId').as('blockedEitherWayIds'), pendingIdsOfMeetup])
     .executeTakeFirstOrThrow();
   const item = toMeetupItem(row, work.now);
   const formerVenue = before && venueOf(before);
-  work.afterCommit(() => work.bus.publish('meetup', { item, formerVenue, estrangedIds }));
+  // The field keeps its released name, since nodes of two versions run together in an upgrade.
+  const change = { item, formerVenue, estrangedIds: blockedEitherWayIds };
+  work.afterCommit(() => work.bus.publish('meetup', change));
   announceTouched(work, { ...row, pendingIds }, row.version);
   // An account lists only the meetups that are neither cancelled nor hidden.
   if (before && ['cancelledAt', 'hiddenAt'].some((column) => !row[column] !== !before[column])) {

@@ -10,7 +10,8 @@ import { toMeetup } from './shapes.js';
 
 /** Members keep a meetup that has started, since losing it would tell them of the block. */
 const isVisibleTo = (viewer, row) =>
-  !row.hiddenAt && (row.memberIds.includes(viewer.id) || !viewer.estrangedIds.includes(row.hostId));
+  !row.hiddenAt &&
+  (row.memberIds.includes(viewer.id) || !viewer.blockedEitherWayIds.includes(row.hostId));
 
 export async function readVisibleMeetup(db, meetupId, viewer) {
   const row = await db

@@ -1,5 +1,5 @@
 import { requireAccess } from '../auth/access.js';
-import { areEstranged } from '../blocks/estranged.js';
+import { isBlockedEitherWay } from '../blocks/eitherWay.js';
 import { lockRows } from '../db/transactions.js';
 import { refuse } from './refusals.js';
 import { toMeetup } from './shapes.js';
@@ -29,7 +29,7 @@ export async function lockMeetup(work, meetupId) {
 export const isVisibleTo = async (db, meetup, userId) =>
   Boolean(meetup) &&
   !meetup.hiddenAt &&
-  (meetup.memberIds.includes(userId) || !(await areEstranged(db, userId, meetup.hostId)));
+  (meetup.memberIds.includes(userId) || !(await isBlockedEitherWay(db, userId, meetup.hostId)));
 
 export async function requireVisible(db, meetup, userId) {
   if (!(await isVisibleTo(db, meetup, userId))) throw refuse('meetup_unavailable');

@@ -1,4 +1,4 @@
-import { estrangedFrom } from '../auth/viewers.js';
+import { blockedEitherWay } from '../auth/viewers.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 /**
@@ -10,7 +10,7 @@ export async function announceListsOfPair(work, userId, otherId) {
     .selectFrom('participations')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .selectAll('meetups')
-    .select(estrangedFrom('meetups.hostId').as('estrangedIds'))
+    .select(blockedEitherWay('meetups.hostId').as('blockedEitherWayIds'))
     .where('userId', 'in', [userId, otherId])
     .whereRef('hostId', '=', 'userId')
     .where('endAt', '>', new Date(work.now))
@@ -20,7 +20,7 @@ export async function announceListsOfPair(work, userId, otherId) {
   for (const row of rows) {
     const viewerId = row.hostId === userId ? otherId : userId;
     const item = toMeetupItem(row, work.now);
-    if (row.estrangedIds.includes(viewerId)) item.status = 'hidden';
+    if (row.blockedEitherWayIds.includes(viewerId)) item.status = 'hidden';
     work.afterCommit(() => work.bus.publish('meetup for one', { item, viewerId }));
   }
 }

@@ -12,7 +12,7 @@ export function createComparer(services, entriesFor) {
   const readListings = createListings(services);
 
   return async (viewer, dong, { last, digest }) => {
-    const hiddenHosts = new Set(viewer.estrangedIds);
+    const hiddenHosts = new Set(viewer.blockedEitherWayIds);
     const isPastLast = ({ start, id }) => start === last?.[0] && sortsAfter([start, id], last);
     const rows = (await readListings(dong.reach, last?.[0] ?? Infinity)).filter(
       (row) => !isPastLast(row) && !(hiddenHosts.size > 0 && hiddenHosts.has(row.hostId))

@@ -20,7 +20,7 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
     ({ areas }, { socket }) => watchOnly(socket, areaRoom, areas)
   );
 
-  bus.subscribe('meetup', ({ item, formerVenue, estrangedIds }) => {
+  bus.subscribe('meetup', ({ item, formerVenue, estrangedIds: blockedEitherWayIds }) => {
     const venues = formerVenue ? [venueOf(item), formerVenue] : [venueOf(item)];
     const areas = new Set(
       venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code)
@@ -30,7 +30,7 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
     pages.follow(item, areas);
     realtime.io.local
       .to([...areas].map(areaRoom))
-      .except(estrangedIds.map(userRoom))
+      .except(blockedEitherWayIds.map(userRoom))
       .emit('meetup:changed', eventOf(item));
   });
 

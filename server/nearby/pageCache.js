@@ -41,8 +41,8 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
   return {
     async pageFor(viewer, dong, query) {
       const page = await sharedPage(dong, query);
-      return page.showsAnyOf(viewer.estrangedIds)
-        ? readPage(dong, query, viewer.estrangedIds)
+      return page.showsAnyOf(viewer.blockedEitherWayIds)
+        ? readPage(dong, query, viewer.blockedEitherWayIds)
         : page;
     },
 

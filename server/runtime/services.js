@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createTokens } from '../auth/tokens.js';
 import { createAuthorizer } from '../auth/viewers.js';
 import { createAtlas } from '../boundaries/atlas.js';
-import { keepFirstFact } from '../db/facts.js';
+import { keepFirstInstallationValue } from '../db/installationValues.js';
 import { installFunctions } from '../db/functions.js';
 import { sharing } from '../db/servingPools.js';
 import { createTransactionRunner } from '../db/transactions.js';
@@ -18,7 +18,8 @@ import { connectRedis } from './redis.js';
  */
 export async function createServices({ settings, db, pools = sharing(db), clock, log }) {
   const secret =
-    settings.secret ?? (await keepFirstFact(db, 'secret', randomBytes(32).toString('hex')));
+    settings.secret ??
+    (await keepFirstInstallationValue(db, 'secret', randomBytes(32).toString('hex')));
   const functions = await installFunctions(db);
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 

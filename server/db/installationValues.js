@@ -1,6 +1,7 @@
 // Single values about this installation, such as its secret and its boundary edition.
+// Their table is named `facts`.
 
-export async function readFact(db, name) {
+export async function readInstallationValue(db, name) {
   const row = await db
     .selectFrom('facts')
     .select('value')
@@ -9,7 +10,7 @@ export async function readFact(db, name) {
   return row?.value;
 }
 
-export const writeFact = (db, name, value) =>
+export const writeInstallationValue = (db, name, value) =>
   db
     .insertInto('facts')
     .values({ name, value })
@@ -17,11 +18,11 @@ export const writeFact = (db, name, value) =>
     .execute();
 
 /** Stores `value` unless another node got there first, and returns whichever is stored. */
-export async function keepFirstFact(db, name, value) {
+export async function keepFirstInstallationValue(db, name, value) {
   await db
     .insertInto('facts')
     .values({ name, value })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return readFact(db, name);
+  return readInstallationValue(db, name);
 }

@@ -1,5 +1,5 @@
 /** Whether either blocks the other. */
-export async function areEstranged(db, userId, otherId) {
+export async function isBlockedEitherWay(db, userId, otherId) {
   const block = await db
     .selectFrom('blocks')
     .select('blockerId')
