@@ -47,7 +47,11 @@ export default function DiscardGuard({ unsaved, onDiscard, dropDraft }) {
   }
 
   return (
-    <DiscardDialog visible={Boolean(held)} onConfirm={discard} onClose={() => setHeld(null)}>
+    <DiscardDialog
+      {...(dropDraft && { message: t('common.discard.draftMessage') })}
+      visible={Boolean(held)}
+      onConfirm={discard}
+      onClose={() => setHeld(null)}>
       {dropDraft && <Button variant="text" label={t('common.discard.keep')} onPress={held?.go} />}
     </DiscardDialog>
   );

@@ -23,7 +23,7 @@ export default function RequestNoteSheet({ meetupId, note = '', label, onClose }
   return (
     <Sheet
       visible
-      title={t('meetup.request.note')}
+      title={t('meetup.actions.request')}
       unsaved={formState.isDirty}
       onClose={onClose}
       footer={
@@ -33,7 +33,7 @@ export default function RequestNoteSheet({ meetupId, note = '', label, onClose }
         autoFocus
         control={control}
         name="note"
-        aria-label={t('meetup.request.note')}
+        label={t('meetup.request.note')}
         placeholder={t('meetup.request.example')}
         hint={t('meetup.request.hint')}
         maxLength={TEXT_LENGTH.requestNote.max}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../stores/live/connection';
 import { useSeatAlert } from '../../../stores/meetups/meetupActions';
+import { askIfAskable } from '../../../stores/notifications/notificationPermission';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
@@ -29,7 +30,7 @@ export default function SeatAlert({ meetup, label }) {
         label={t(isOn ? 'meetup.seatAlert.stop' : 'meetup.seatAlert.ask')}
         disabled={!online}
         loading={save.isPending}
-        onPress={() => save.mutate(!isOn)}
+        onPress={() => save.mutate(!isOn, { onSuccess: () => isOn || askIfAskable() })}
       />
     </>
   );
