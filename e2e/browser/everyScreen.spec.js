@@ -41,6 +41,15 @@ const TOURS = {
     await check('chats-empty', 'chat.list.emptyTitle');
   },
 
+  async 'coming back'(open, { dormant }) {
+    const { tap, type, check, peek } = await open({});
+    await type('auth.phone', dormant.phone);
+    await tap('auth.sendCode');
+    await type('auth.code', '000000');
+    await check('owner', 'auth.owner.title');
+    await peek('owner-afresh', 'auth.owner.notMe', 'auth.owner.afresh.title');
+  },
+
   async browsing(open, { guest, full }) {
     const { page, tap, check, peek } = await open({ as: guest, fix: HOME });
     await check('home', LONGEST.title);

@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { pickPhoto } from '../../stores/session/photo';
 import { useSession } from '../../stores/session/session';
 import { refusal } from '../../testing/fakeApi';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
@@ -14,10 +15,12 @@ import UserProfileScreen from './UserProfileScreen';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: {},
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: () => ({
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:a', base64: '/9j/' }) }),
+      renderAsync: async () => ({
+        saveAsync: async ({ format }) => ({ uri: `file:a.${format}`, base64: '/9j/' }),
+      }),
     }),
   },
 }));
@@ -62,6 +65,16 @@ test('Edit profile uploads the bytes of a picked photo, and shows a refusal', as
   expect([...new Uint8Array(bodiesOf(requests, 'PUT /me/photo')[0])]).toEqual([255, 216, 255]);
 });
 
+test('a picture that may be transparent is not made a JPEG, which would blacken it', async () => {
+  for (const [mimeType, uri] of [
+    ['image/png', 'file:a.png'],
+    ['image/heic', 'file:a.jpeg'],
+  ]) {
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ width: 9, height: 9, mimeType }] });
+    expect(await pickPhoto()).toMatchObject({ uri });
+  }
+});
+
 test('My meetups works out the status from the clock', async () => {
   const meetup = {
     id: 'm1',
@@ -82,6 +95,7 @@ test('My meetups works out the status from the clock', async () => {
 test('the blocked list unblocks', async () => {
   let blocked = [latte];
   await renderScreen(BlockedUsersScreen, {
+    me: { blockedIds: ['u2'] },
     api: { 'GET /blocks': () => listOf(...blocked), 'DELETE /blocks/u2': () => (blocked = []) },
   });
   await press('Unblock');
@@ -93,7 +107,7 @@ test('a setting that cannot be saved goes back to what it was', async () => {
   await press(/Reminders/, 'switch');
   await screen.findByText(/Cannot reach the server/);
   expect(bodiesOf(requests, 'PATCH /me')).toEqual([{ notificationSettings: { reminders: false } }]);
-  await waitFor(() => expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(5));
+  await waitFor(() => expect(screen.getByRole('switch', { name: /Reminders/ })).toBeChecked());
 });
 
 test('a report needs a reason and a note that fits, and outlives a failure', async () => {

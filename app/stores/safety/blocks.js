@@ -6,7 +6,7 @@ import { editMe, useSession } from '../session/session';
 import { showError } from '../toast';
 
 /** `ids` is `me.blockedIds` as a Set. It is replaced only when that changes. */
-export const useBlocks = create(() => ({ ids: new Set() }));
+export const useBlocks = create(() => ({ ids: new Set(useSession.getState().me?.blockedIds) }));
 export const useBlockedIds = () => useBlocks((blocks) => blocks.ids);
 
 useSession.subscribe(({ me }, before) => {

@@ -32,6 +32,7 @@ export async function buildTown(server) {
   const applicant = await person(LONGEST.applicant);
   const blocked = await person('차단한사람');
   const moderator = await person('운영자', { role: 'moderator' });
+  const dormant = await person('오랜만', { createdAt: new Date(0) });
   const { title, placeName, description, note } = LONGEST;
   const wordy = { title, placeName, description, placeAddress: '서울특별시 마포구 마포나루길 407' };
 
@@ -80,5 +81,5 @@ export async function buildTown(server) {
   await guest.put(`/api/chats/${meetup.id}/arrival`, { arrival: 'late' });
   await reportOn(guest, 'meetup', meetup, { reason: 'inappropriate', note: PROSE.repeat(3) });
 
-  return { host, guest, applicant, moderator, meetup, full, cancelled };
+  return { host, guest, applicant, moderator, dormant, meetup, full, cancelled };
 }

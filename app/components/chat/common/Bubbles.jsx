@@ -65,23 +65,22 @@ export function PhotoBubble({ message, mine, sender, onOpen, onMenu }) {
   );
 }
 
-/** Stands in for a message that is not shown. With `onShow`, a tap unfolds it. */
-export function WithheldBubble({ icon, text, onShow }) {
-  const { t } = useTranslation();
+/** Stands in for a message that is not shown. With an `action`, `{ label, onPress }`, it is a button. */
+export function WithheldBubble({ icon, text, action }) {
   return (
     <Tappable
-      role={onShow && 'button'}
-      disabled={!onShow}
-      onPress={onShow}
-      style={[styles.bubble, styles.withheld, onShow && styles.tappable]}>
+      role={action && 'button'}
+      disabled={!action}
+      onPress={action?.onPress}
+      style={[styles.bubble, styles.withheld, action && styles.tappable]}>
       <Icon name={icon} size={16} color="muted" />
       <View style={styles.labels}>
         <Text variant="small" color="muted">
           {text}
         </Text>
-        {onShow && (
+        {action && (
           <Text variant="label" color="primary">
-            {t('chat.show')}
+            {action.label}
           </Text>
         )}
       </View>

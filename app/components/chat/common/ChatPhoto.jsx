@@ -45,7 +45,7 @@ function Picture({ message, contentFit }) {
       <Image
         testID="chat-photo"
         source={source}
-        alt={t('chat.photo.label')}
+        accessibilityLabel={t('chat.photo.label')}
         cachePolicy="memory"
         contentFit={contentFit}
         onError={() => setFailed(true)}

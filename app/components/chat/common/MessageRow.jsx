@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isWithheld } from '../../../../rules/chat.js';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
+import { openReport } from '../../../stores/safety/reports';
 import Avatar from '../../common/Avatar';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
@@ -44,11 +45,15 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
 
   function renderContent() {
     if (message.hidden) return <WithheldBubble icon="eye-off-outline" text={t('chat.hidden')} />;
-    if (message.takenBack) return <WithheldBubble icon="undo-variant" text={t('chat.takenBack')} />;
+    if (message.takenBack) {
+      // Taking back what was said must not put it beyond a report.
+      const onPress = () => openReport({ targetType: 'message', targetId: message.id });
+      const action = mine ? undefined : { label: t('chat.report'), onPress };
+      return <WithheldBubble icon="undo-variant" text={t('chat.takenBack')} action={action} />;
+    }
     if (collapsed) {
-      return (
-        <WithheldBubble icon="cancel" text={t('chat.blocked')} onShow={() => setRevealed(true)} />
-      );
+      const action = { label: t('chat.show'), onPress: () => setRevealed(true) };
+      return <WithheldBubble icon="cancel" text={t('chat.blocked')} action={action} />;
     }
     if (isCard) return <ProposalCard message={message} onMenu={openMenu} style={styles.card} />;
     if (message.kind === 'text')

@@ -59,7 +59,7 @@ function Line({ line, name, isReported }) {
       {photoUrl && (
         <Image
           source={photoSourceOf(photoUrl)}
-          alt={t('account.moderation.marks.photo')}
+          accessibilityLabel={t('account.moderation.marks.photo')}
           cachePolicy="memory"
           contentFit="contain"
           style={styles.photo}
