@@ -4,4 +4,4 @@ import { createRefresher } from './live/sync/refresher.js';
 export const queryClient = createQueryClient();
 
 export const refresher = createRefresher(queryClient);
-export const { refresh, refreshSoon, onRefresh } = refresher;
+export const { refresh } = refresher;

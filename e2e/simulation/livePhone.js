@@ -35,15 +35,17 @@ export function startLivePhone(url, token, { areas, cache, now = Date.now, ...op
   const live = createLiveData({ ...parts, api, cache, now, timing, isOnline, onConfig() {} });
   const connection = keepConnected(socket, { timing, onSessionEnded() {} });
   const closers = new Set();
+  const get = async (path) => (await client.get(path)).data;
 
   return {
     ...parts,
     live,
     client,
+    get,
 
-    /** Holds a query of `path` as a screen would. Returns the function that closes the screen. */
-    show(queryKey, path, select = (data) => data) {
-      const queryFn = async () => select((await client.get(path)).data);
+    /** Holds a query as a screen would. Returns the function that closes the screen. */
+    show(queryKey, pathOrFetch) {
+      const queryFn = typeof pathOrFetch === 'string' ? () => get(pathOrFetch) : pathOrFetch;
       const close = new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {});
       closers.add(close);
       return close;

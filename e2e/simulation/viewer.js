@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios, { AxiosError } from 'axios';
 import { withNewer } from '../../app/stores/meetups/sync/meetupCopies.js';
+import { createInboxOverlay } from '../../app/stores/notifications/sync/inboxOverlay.js';
 import { memoryStorage } from '../../app/testing/memoryStorage.js';
 import { boxContains, venueOf } from '../../rules/distance.js';
 import { isLive } from '../../rules/meetupStatus.js';
@@ -27,12 +28,16 @@ const adapterUnder = (weather) => async (config) => {
 
 const byId = (meetups) => Object.fromEntries(meetups.map((meetup) => [meetup.id, meetup]));
 
+const updatesOf = (overlay, page) =>
+  page?.items && { items: byId(overlay.itemsOf([page])), agenda: page.agenda };
+
 /** A member with Home, My meetups and Updates open, and perhaps a detail and a profile. */
 export function startViewer(server, person, { areas, weather }) {
   const cache = memoryStorage();
   const open = { meetupId: null, userId: null };
   const closers = {};
   let phone;
+  let inbox;
 
   function showDetail() {
     closers.detail?.();
@@ -58,7 +63,15 @@ export function startViewer(server, person, { areas, weather }) {
       httpOptions: { adapter: adapterUnder(weather) },
     });
     phone.show(['me'], '/me');
-    phone.show(['myMeetups'], '/me/meetups', (page) => ({ pages: [page] }));
+    const { get } = phone;
+    phone.show(['myMeetups'], async () => ({ pages: [await get('/me/meetups')] }));
+    const overlay = createInboxOverlay();
+    phone.socket.on('notification', overlay.hear);
+    phone.show(['notifications'], async () => {
+      const heardBefore = overlay.mark();
+      return { ...(await get('/notifications')), heardBefore };
+    });
+    inbox = overlay;
     showDetail();
     showProfile();
   }
@@ -124,6 +137,7 @@ export function startViewer(server, person, { areas, weather }) {
     screens: () => ({
       home: areas.map(shownList),
       me: shown(['me']),
+      updates: updatesOf(inbox, shown(['notifications'])),
       mine: shown(['myMeetups'])?.pages?.[0].items.map(newest),
       detail: open.meetupId && newest(shown(['meetup', open.meetupId])),
       profile: open.userId && shown(['user', open.userId]),
@@ -132,6 +146,7 @@ export function startViewer(server, person, { areas, weather }) {
     fetchScreens: async () => ({
       home: await Promise.all(areas.map(fetchList)),
       me: await fetchOrRefusal('/me'),
+      updates: updatesOf(createInboxOverlay(), await fetchOrRefusal('/notifications')),
       mine: (await fetchOrRefusal('/me/meetups')).items,
       detail: open.meetupId && (await fetchOrRefusal(`/meetups/${open.meetupId}`)),
       profile: open.userId && (await fetchOrRefusal(`/users/${open.userId}`)),

@@ -1,10 +1,10 @@
 import { InfiniteQueryObserver, useInfiniteQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { topicOf } from '../../../rules/notifications.js';
 import { DAY_MS } from '../../../rules/time.js';
 import { fetchNotifications } from '../../api/notifications';
 import { queryClient } from '../queryClient';
 import { isKnownKind } from './notices';
+import { createInboxOverlay } from './sync/inboxOverlay.js';
 
 export const INBOX_KEY = ['notifications'];
 
@@ -14,15 +14,12 @@ export const INBOX_KEY = ['notifications'];
  */
 export const useInbox = create(() => ({ items: [], agenda: null }));
 
-// An answer may have been under way when these happened, so they are laid over it.
-const nothingYet = () => ({ heard: [], readIds: new Set(), withdrawnIds: new Set() });
-let since = nothingYet();
-let heardCount = 0;
+let overlay = createInboxOverlay();
 
 const inboxQuery = {
   queryKey: INBOX_KEY,
   async queryFn({ pageParam, signal }) {
-    const heardBefore = heardCount;
+    const heardBefore = overlay.mark();
     return { ...(await fetchNotifications(pageParam, signal)), heardBefore };
   },
   initialPageParam: undefined,
@@ -34,29 +31,19 @@ const inboxQuery = {
 
 function publish() {
   const pages = queryClient.getQueryData(INBOX_KEY)?.pages ?? [];
-  const { heardBefore = 0, agenda = null } = pages[0] ?? {};
-  since.heard = since.heard.filter(({ position }) => position > heardBefore);
-  const latest = new Map();
-  for (const one of [...since.heard, ...pages.flatMap((page) => page.items)]) {
-    if (!isKnownKind(one) || since.withdrawnIds.has(one.id) || latest.has(topicOf(one))) continue;
-    latest.set(topicOf(one), since.readIds.has(one.id) ? { ...one, read: true } : one);
-  }
-  useInbox.setState({ items: [...latest.values()], agenda });
+  const items = overlay.itemsOf(pages).filter(isKnownKind);
+  useInbox.setState({ items, agenda: pages[0]?.agenda ?? null });
 }
+
+const publishing = (change) => (value) => {
+  overlay[change](value);
+  publish();
+};
 
 /** Takes a notification that came live. */
-export function addToInbox(notification) {
-  since.heard.unshift({ ...notification, position: ++heardCount });
-  publish();
-}
-
-function remember(ids, newIds) {
-  newIds.forEach((id) => ids.add(id));
-  publish();
-}
-
-export const showAsRead = (ids) => remember(since.readIds, ids);
-export const withdrawFromInbox = (id) => remember(since.withdrawnIds, [id]);
+export const addToInbox = publishing('hear');
+export const showAsRead = publishing('read');
+export const withdrawFromInbox = publishing('withdraw');
 
 /** Keeps `useInbox` equal to its query, which `stores/live` fetches and refreshes. */
 export function followInbox() {
@@ -67,7 +54,7 @@ export function followInbox() {
   const stop = observer.subscribe(publish);
   return () => {
     stop();
-    since = nothingYet();
+    overlay = createInboxOverlay();
     useInbox.setState(useInbox.getInitialState());
   };
 }

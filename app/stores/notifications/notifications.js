@@ -11,7 +11,7 @@ import { createPushService } from '../../device/PushService';
 import { serverNow } from '../clock';
 import { isShowing, navigationRef, openRoute } from '../navigation';
 import { refresh } from '../queryClient';
-import { useSession } from '../session/session';
+import { editMe, useSession } from '../session/session';
 import { createBannerQueue } from './bannerQueue';
 import { addToInbox, followInbox, INBOX_KEY, isUpdate, showAsRead, useInbox } from './inbox';
 import { hearChangedMessage } from './incomingMessages';
@@ -37,7 +37,10 @@ export const unregisterDevice = async () => push.unregister(await readDeviceToke
 /** Tells the server of this device, and the language in which to write its texts. */
 async function introduceDevice() {
   const { language } = i18next;
-  if (useSession.getState().me.language !== language) await updateMe({ language });
+  if (useSession.getState().me.language !== language) {
+    await updateMe({ language });
+    editMe({ language });
+  }
   await push.register(await readDeviceToken());
 }
 

@@ -17,7 +17,9 @@ const isAmongMine = (cache, meetupId) =>
 
 /** By the `changed` of `account:changed`. */
 const ACCOUNT_REFRESHES = {
-  settings: ({ values }, cache) => (partialMatchKey(cache.getQueryData(ME), values) ? [] : [ME]),
+  // No screen shows the language, which is the other value that can come.
+  settings: ({ values: { notificationSettings = {} } }, cache) =>
+    partialMatchKey(cache.getQueryData(ME)?.notificationSettings, notificationSettings) ? [] : [ME],
   profile: () => [ME, DETAILS],
   neighborhoods: () => [ME, DETAILS],
   blocks: () => [ME, DETAILS, ['blocks'], ['user'], INBOX],

@@ -2,37 +2,30 @@ import { partialMatchKey } from '@tanstack/query-core';
 
 const LONGEST_WAIT_MS = 1000;
 
-/**
- * Fetches queries again, by the start of their keys. A query that no screen shows is only marked.
- * What is not a query can follow a key's first word through `onRefresh`.
- */
+/** Fetches queries again, by the start of their keys. A query that no screen shows is only marked. */
 export function createRefresher(queryClient) {
-  const followers = new Set();
-  let waiting = [];
+  const waiting = [];
   let underWay = 0;
   let timer = null;
 
-  async function run(matches, isSpared = () => false) {
-    const predicate = (query) => matches(query.queryKey) && !isSpared(query);
+  async function run(predicate) {
     underWay += 1;
     // A first fetch may have been answered too early, and invalidating would only wait for it.
     const isFirstFetch = (query) =>
       predicate(query) && query.state.data === undefined && query.isActive() && !query.isStatic();
     await queryClient.cancelQueries({ predicate: isFirstFetch });
-    await Promise.allSettled([
-      queryClient.invalidateQueries({ predicate }),
-      ...[...followers].filter(({ name }) => matches([name])).map(async ({ handler }) => handler()),
-    ]);
+    await queryClient.invalidateQueries({ predicate });
     underWay -= 1;
     runWaitingIfFree();
   }
 
   /** Fetches now, together with whatever was waiting. Never rejects. */
   async function refresh(...keys) {
-    const due = [...keys, ...waiting.flatMap((keysOf) => keysOf())];
     clearTimeout(timer);
-    [waiting, timer] = [[], null];
-    if (due.length > 0) await run((key) => due.some((start) => partialMatchKey(key, start)));
+    timer = null;
+    const due = [...keys, ...waiting.splice(0).flatMap((keysOf) => keysOf())];
+    if (due.length > 0)
+      await run(({ queryKey }) => due.some((key) => partialMatchKey(queryKey, key)));
   }
 
   // The member's own action is announced before it is answered, and its answer may be enough.
@@ -53,18 +46,8 @@ export function createRefresher(queryClient) {
       runWaitingIfFree();
     },
 
-    /** Every follower, and every query whose `staleTime` is not Infinity or 'static'. */
+    /** Every other query, unless its `staleTime` says that it never changes. */
     refreshAllBut: (name) =>
-      run(
-        ([first]) => first !== name,
-        ({ options }) => options.staleTime === Infinity
-      ),
-
-    /** Calls `handler` when the key `[name]` is refreshed. Returns the function that stops. */
-    onRefresh(name, handler) {
-      const follower = { name, handler };
-      followers.add(follower);
-      return () => followers.delete(follower);
-    },
+      run(({ queryKey, options }) => queryKey[0] !== name && options.staleTime !== Infinity),
   };
 }
