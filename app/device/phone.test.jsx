@@ -181,7 +181,7 @@ test.each([
 ])('in %s, a notice goes to a channel that exists', async (_, inExpoGo, channelId) => {
   isRunningInExpoGo.mockReturnValue(inExpoGo);
   await notificationTray.prepare('Meetups');
-  await notificationTray.show({ id: 'n1' });
+  await notificationTray.show({ topic: 'n1' });
   expect(Notifications.setNotificationChannelAsync.mock.lastCall?.[0]).toBe(channelId);
   expect(tray.shown.get('n1').trigger).toEqual({ channelId });
 });

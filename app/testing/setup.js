@@ -21,6 +21,10 @@ jest.mock('expo-notifications', () => require('./trayStandIn'));
 jest.mock('expo-secure-store', () => require('./keychainStandIn'));
 jest.mock('expo-task-manager', () => require('./taskStandIn'));
 jest.mock('expo-background-task', () => require('./taskStandIn'));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('../api/serverUrl', () => ({ serverUrl: 'http://127.0.0.1' }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

@@ -1,13 +1,11 @@
 import { isWithheld } from '../../../rules/chat.js';
-import { isAppActive } from '../../device/appState';
 import { previewOf } from '../chat/chatWording';
-import { isShowing } from '../navigation';
 import { addToInbox, useInbox, withdrawFromInbox } from './inbox';
+import { isInOpenRoom } from './onScreen';
 
 /** A message that counts as unread. The server stores no notification for it. */
 export function hearMessage({ message, chat }) {
-  const room = { name: 'MeetupChat', params: { meetupId: chat.meetupId } };
-  if (isAppActive() && isShowing(room)) return;
+  if (isInOpenRoom({ kind: 'chat_message', meetupId: chat.meetupId })) return;
   // A change of plan and a cancellation come as notifications of their own.
   if (message.kind === 'system' && message.data.event !== 'note_changed') return;
   addToInbox({

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import uuid from 'react-native-uuid';
-import { URGENT_KINDS, wantsNotification } from '../../../rules/notifications.js';
+import { wantsNotification } from '../../../rules/notifications.js';
 import { updateMe } from '../../api/profile';
 import { listenToSocket } from '../../api/socket';
 import { publicStorage } from '../../caching/storage';
@@ -9,14 +9,15 @@ import { backgroundTask } from '../../device/backgroundTask';
 import { notificationTray } from '../../device/notificationTray';
 import { createPushService } from '../../device/PushService';
 import { serverNow } from '../clock';
-import { isShowing, navigationRef, openRoute } from '../navigation';
+import { navigationRef, openRoute } from '../navigation';
 import { refresh } from '../queryClient';
 import { editMe, useSession } from '../session/session';
 import { createBannerQueue } from './bannerQueue';
 import { addToInbox, followInbox, INBOX_KEY, isUpdate, showAsRead, useInbox } from './inbox';
 import { hearChangedMessage } from './incomingMessages';
-import { routeOf, toNotice, UPDATES_ROUTE } from './notices';
+import { toNotice } from './notices';
 import { isTrayAllowed, useNotificationPermission } from './notificationPermission';
+import { isInOpenRoom, isOnScreen, isReached } from './onScreen';
 import { clearTray, hasRung, planReminders, showInTray, tidyTray } from './tray';
 import { isWorthShowing } from './worthShowing';
 
@@ -53,36 +54,6 @@ export function markRead(ids) {
   showAsRead(unreadIds);
 }
 
-const SHOWN_BY_ROOM = [
-  'chat_message',
-  'participant_joined',
-  'participant_left',
-  'plan_changed',
-  'meetup_cancelled',
-];
-
-/** Whether the screen in view says it by itself. */
-function isOnScreen(notification) {
-  const { kind, meetupId } = notification;
-  if (!isAppActive()) return false;
-  if (isShowing(isUpdate(notification) ? UPDATES_ROUTE : { name: 'Chats' })) return true;
-  return SHOWN_BY_ROOM.includes(kind) && isShowing({ name: 'MeetupChat', params: { meetupId } });
-}
-
-/** Reaching a notification's screen by another way reads it, unless it is too urgent to guess so. */
-function readWhatIsReached() {
-  const isReached = (one) =>
-    URGENT_KINDS.includes(one.kind) || isShowing(UPDATES_ROUTE)
-      ? isOnScreen(one)
-      : isShowing(routeOf(one));
-  markRead(
-    useInbox
-      .getState()
-      .items.filter(isReached)
-      .map(({ id }) => id)
-  );
-}
-
 const settings = () => useSession.getState().me?.notificationSettings ?? {};
 
 function isNews(id) {
@@ -92,6 +63,13 @@ function isNews(id) {
     !isOnScreen(current) &&
     isWorthShowing(current, settings(), serverNow(), isAppActive())
   );
+}
+
+/** A room keeps its own read position, so the server need not hear of a message. */
+function readWhatIsReached() {
+  const reached = useInbox.getState().items.filter((one) => !one.read && isReached(one));
+  markRead(reached.filter(isUpdate).map(({ id }) => id));
+  if (!reached.every(isUpdate)) showAsRead(reached.map(({ id }) => id));
 }
 
 // A reminder that the phone rang by itself has an id that the server does not know.
@@ -125,7 +103,7 @@ export function startNotifications(accountId) {
     const { id, kind } = notification;
     if (kind === 'meetup_reminder' && (await plan().then(() => hasRung(accountId, notification))))
       return;
-    if (isUpdate(notification) && isOnScreen(notification)) return markRead([id]);
+    if (isUpdate(notification) && isInOpenRoom(notification)) return markRead([id]);
     while (isNews(id)) {
       if (isAppActive()) {
         if (await banners.show(toNotice(notification, serverNow()), () => isNews(id))) return;
