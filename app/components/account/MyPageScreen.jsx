@@ -11,7 +11,7 @@ import SanctionNotice from '../safety/SanctionNotice';
 import ExitRows from './common/ExitRows';
 import ProfileSummary from './common/ProfileSummary';
 import RowGroup from './common/RowGroup';
-import ScrollPage from './common/ScrollPage';
+import ScrollPage from '../common/ScrollPage';
 
 export default function MyPageScreen({ navigation }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import Text from '../common/Text';
 import RowGroup from './common/RowGroup';
-import ScrollPage from './common/ScrollPage';
+import ScrollPage from '../common/ScrollPage';
 
 function SettingRow({ setting }) {
   const { t } = useTranslation();

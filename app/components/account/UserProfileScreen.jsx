@@ -15,7 +15,7 @@ import BlockButton from '../safety/BlockButton';
 import ReportButton from '../safety/ReportButton';
 import ProfileSummary from './common/ProfileSummary';
 import RowGroup from './common/RowGroup';
-import ScrollPage from './common/ScrollPage';
+import ScrollPage from '../common/ScrollPage';
 
 function Profile({ userId }) {
   const { t } = useTranslation();

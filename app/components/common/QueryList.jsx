@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
-import { pageContent } from '../account/common/ScrollPage';
+import { pageContent } from './ScrollPage';
 
 /**
  * The items of `query`, paged or not, fetched again whenever the screen comes back into view.

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing } from '../../theme';
 
 export const { pageContent } = StyleSheet.create({
   pageContent: {
