@@ -1,6 +1,5 @@
 import { boxContains, venueOf } from '../../../../rules/distance.js';
 import { bucketOf, digestOf, sortsAfter } from '../../../../rules/listDigest.js';
-import { isLive } from '../../../../rules/meetupStatus.js';
 import { toMs } from '../../../../rules/time.js';
 
 export const MEETUPS_PER_LOAD = 1000;
@@ -16,13 +15,14 @@ const NOTHING = { reach: null, knownUntil: -Infinity, last: null, next: null, lo
 
 const placeOf = (meetup) => [toMs(meetup.startAt), meetup.id];
 
-const isWithin = ({ reach, last }, meetup) =>
+const isWithin = ({ reach, last }, meetup, start) =>
   Boolean(reach) &&
   boxContains(reach, venueOf(meetup)) &&
-  !(last && sortsAfter(placeOf(meetup), last));
+  (!last || start < last[0] || !sortsAfter([start, meetup.id], last));
 
 /** Whether `list` vouches for this meetup's being listed or not. */
-export const speaksFor = (list, meetup) => list.knownUntil > -Infinity && isWithin(list, meetup);
+export const speaksFor = (list, meetup, start = toMs(meetup.startAt)) =>
+  list.knownUntil > -Infinity && isWithin(list, meetup, start);
 
 /**
  * Keeps one dong's list: from the cache at once, by pages the first time, and after that by
@@ -44,7 +44,10 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
 
   const held = () => {
     const at = now();
-    return copies.listed().filter((meetup) => speaksFor(list, meetup) && isLive(meetup, at));
+    return copies.listed(
+      ({ meetup, start, end }) =>
+        end > at && meetup.status !== 'cancelled' && speaksFor(list, meetup, start)
+    );
   };
 
   function save() {
@@ -74,7 +77,7 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
       next,
       knownUntil: next === null ? Infinity : (last?.[0] ?? -Infinity),
     };
-    const covers = (meetup) => speaksFor(to, meetup) && !speaksFor(from, meetup);
+    const covers = (...record) => speaksFor(to, ...record) && !speaksFor(from, ...record);
     if (!stopped) copies.settle({ items, covers, askedAt });
     return { to, count: items.length };
   }
@@ -131,7 +134,8 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
       if (reload) return;
       const differing = new Set(buckets);
       const range = { reach, last: asked.last };
-      const covers = (meetup) => differing.has(bucketOf(meetup.id)) && isWithin(range, meetup);
+      const covers = (meetup, start) =>
+        isWithin(range, meetup, start) && differing.has(bucketOf(meetup.id));
       if (differing.size > 0) copies.settle({ items, covers, askedAt, isExact: true });
       update({ reach, loadedAt: now() }, { error: null });
     },
