@@ -1,4 +1,5 @@
-const WATCH_TIMEOUT_MS = 5000;
+// Longer than a busy server keeps an event waiting.
+const WATCH_TIMEOUT_MS = 10_000;
 export const MEETUPS_PER_PAGE = 500;
 
 /** The calls that keep the screens current, on an axios instance and a socket. */

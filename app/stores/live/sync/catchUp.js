@@ -63,6 +63,8 @@ export function createCatchUp(needs, { watching, feeds }) {
   async function steps(signal) {
     const unwatched = socket.connected ? await watching.renew() : { code: 'network' };
     if (signal.aborted) return undefined;
+    // A server that is too busy to subscribe would have to answer all this twice.
+    if (unwatched?.retryAfterS) return unwatched;
     if (owed.queries) refresher.refreshAllBut(ME[0]);
     owed.queries = false;
 
