@@ -17,6 +17,8 @@ const FIXES = [
   { lat: 37.554691, lng: 126.905329 },
 ];
 const ABOUT_A_PLACE = /meetups|boundaries|neighborhoods|streets|landmarks|watch_areas|catch-up/;
+// These follow the clock, so one visit may see more of them than the other.
+const HEARTBEAT = /^socket (\["rooms:check",\{"current":true\}\])?$/;
 const PAGES = 2;
 const QUIET_MS = 1000;
 
@@ -93,7 +95,7 @@ async function visit(openApp, me, fix) {
   const storage = await page.context().storageState({ indexedDB: true });
   const session = await page.evaluate(() => JSON.stringify([sessionStorage, history.state]));
   await page.context().close();
-  const asked = traffic.sent.slice(sentBeforeFix).filter((line) => line !== 'socket ');
+  const asked = traffic.sent.slice(sentBeforeFix).filter((line) => !HEARTBEAT.test(line));
   return { traffic, asked: asked.sort(), cards, storage, session };
 }
 

@@ -6,7 +6,7 @@ import { distanceFrom, isInBox } from './spot.js';
 const MAX_LANDMARKS = 3000;
 // Of the other places, one in each such square is about as many as a map can name.
 const SQUARE_KM = 0.05;
-const PLACES_TO_THIN = 20_000;
+const PLACES_TO_THIN = 10_000;
 
 const toLandmark = (place) => ({
   name: baseName(place),

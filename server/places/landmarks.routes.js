@@ -9,10 +9,12 @@ import { otherPlaces, stationsAndParks } from './landmarks.js';
 import { placeSchema } from './shapes.js';
 
 const LAYERS = { wide: stationsAndParks, close: otherPlaces };
+const LIMIT = { count: 60, perSeconds: 60 };
 const CACHE = { ttl: 10 * MINUTE_MS, maxSize: 10e6, sizeCalculation: ({ length }) => length };
 
 export default async function landmarkRoutes(api) {
-  const { db, atlas } = api.services;
+  const { db, atlas, defineLimit } = api.services;
+  const spend = defineLimit('landmarks', LIMIT);
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   const replies = new LRUCache({
@@ -39,7 +41,8 @@ export default async function landmarkRoutes(api) {
         },
       },
     },
-    async ({ query: { area, layer } }, reply) => {
+    async ({ query: { area, layer }, viewer }, reply) => {
+      await spend(viewer.id);
       const context = { dong: requireDong(atlas, area), layer };
       const json = await replies.fetch(`${area} ${layer}`, { context });
       return reply.type('application/json; charset=utf-8').send(json);

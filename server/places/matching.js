@@ -5,7 +5,7 @@ import { distanceFrom, isInBox } from './spot.js';
 
 // The queries behind a search. Each finds the nearest places that match in one way.
 
-const MATCHES = 20;
+export const MATCHES = 20;
 const LANDMARK_MATCHES = 4;
 const NEAREST_PLACES = 10_000;
 

@@ -1,6 +1,12 @@
 import { distanceKm } from '../../rules/distance.js';
 import { TEXT_LENGTH } from '../../rules/limits.js';
-import { addressesHolding, namesHolding, parksNamed, stationsStartingWith } from './matching.js';
+import {
+  addressesHolding,
+  MATCHES,
+  namesHolding,
+  parksNamed,
+  stationsStartingWith,
+} from './matching.js';
 import { addressIn, exitIn } from './queryParts.js';
 import { baseName, withoutRepeats } from './repeats.js';
 import { searchTerm } from './spelling.js';
@@ -51,22 +57,27 @@ const byAddress = async (db, words, origin) =>
   nearestFirst(await addressesHolding(db, words, origin), origin);
 
 /**
- * The places that `typed` may mean: the stations and parks that it names, the places at its
- * address, those whose name holds it, and those on its road. Each group is nearest first.
+ * The places that `typed` may mean. An exit or an address that exists is the whole answer.
+ * Otherwise come the stations and parks that it names, the places whose name holds it and, if
+ * those are few, the places on its road. Each group is nearest first.
  */
 export async function searchPlaces(db, typed, origin) {
   const text = typed.replace(/\s+/g, ' ');
   const term = searchTerm(text);
   if (!term) return [];
   const { street, number } = addressIn(text) ?? {};
-  const couldBeName = text.length <= TEXT_LENGTH.placeName.max;
+  const exact = [
+    ...(await stationExits(db, text, origin)),
+    ...(number ? await byAddress(db, [street, number], origin) : []),
+  ];
+  if (exact.length > 0 || text.length > TEXT_LENGTH.placeName.max) return withoutRepeats(exact);
+
   const groups = await Promise.all([
-    stationExits(db, text, origin),
     stationsNamed(db, term, origin),
     parks(db, term, origin),
-    number ? byAddress(db, [street, number], origin) : [],
-    couldBeName ? byName(db, text, term, origin) : [],
-    street && !number ? byAddress(db, [street], origin) : [],
+    byName(db, text, term, origin),
   ]);
-  return withoutRepeats(groups.flat());
+  const named = groups.flat();
+  const wantsRoad = street && !number && named.length < MATCHES;
+  return withoutRepeats(wantsRoad ? [...named, ...(await byAddress(db, [street], origin))] : named);
 }
