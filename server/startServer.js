@@ -10,9 +10,10 @@ const DRAIN_MS = 10_000;
 const BACKLOG = 4096;
 
 /** Serves the API and the socket on one port, and returns the function that drains them. */
-function joinServers(http, { realtime: { io }, jobs }) {
+function joinServers(http, { realtime: { io }, jobs, noteConnection }) {
   const connections = new Set();
   http.server.on('connection', (connection) => {
+    noteConnection();
     connections.add(connection);
     connection.once('close', () => connections.delete(connection));
   });

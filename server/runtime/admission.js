@@ -1,4 +1,5 @@
 import { PATIENCE_MS, serverBusy } from './busy.js';
+import { watchDialing } from './dialing.js';
 
 export const MAX_RUNNING = 64;
 /** A queue this short is never shed, however slow the machine. */
@@ -26,6 +27,8 @@ export function createAdmission({ isDatabaseBehind }) {
   const lanes = { chat: createLane(), other: createLane() };
   const inOrder = Object.values(lanes);
   const running = new Set();
+  const { isRush, noteConnection } = watchDialing(fill);
+  const hasRoom = () => running.size < MAX_RUNNING && !isRush();
   // It advances only while something waits.
   let time = 0;
   let timer, lastTickAt, lastUse;
@@ -39,8 +42,7 @@ export function createAdmission({ isDatabaseBehind }) {
 
   function fill() {
     for (const lane of inOrder) {
-      while (running.size < MAX_RUNNING && lane.queue.length > 0)
-        run(lane, lane.queue.shift().start);
+      while (hasRoom() && lane.queue.length > 0) run(lane, lane.queue.shift().start);
     }
   }
 
@@ -79,17 +81,19 @@ export function createAdmission({ isDatabaseBehind }) {
     if (inOrder.every(({ queue }) => queue.length === 0)) timer = void clearInterval(timer);
   }
 
-  return (laneName, start, refuse) => {
+  function admit(laneName, start, refuse) {
     const lane = lanes[laneName];
     const isAnyoneAhead = lane.queue.length + lanes.chat.queue.length > 0;
-    if (running.size < MAX_RUNNING && !isAnyoneAhead) return run(lane, start);
+    if (hasRoom() && !isAnyoneAhead) return run(lane, start);
     if (lane.queue.length >= lane.limit) return refuse(serverBusy(RETRY_AFTER_S));
     lane.queue.push({ start, refuse, since: time });
     if (timer) return;
     for (const one of inOrder) one.perSecond = 0;
     noteTick();
     timer = setInterval(onTick, TICK_MS).unref();
-  };
+  }
+
+  return { admit, noteConnection };
 }
 
 /** Runs an async `task` in its turn. */

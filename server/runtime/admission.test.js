@@ -14,9 +14,10 @@ function setUp(t, { isDatabaseBehind = () => true, utilization = 1 } = {}) {
   t.mock.method(performance, 'eventLoopUtilization', () => ({ utilization }));
   t.mock.method(globalThis, 'setInterval', (callback) => ((onTick = callback), { unref: () => 1 }));
   t.mock.method(globalThis, 'clearInterval', () => (onTick = undefined));
-  const admit = createAdmission({ isDatabaseBehind });
+  const { admit, noteConnection } = createAdmission({ isDatabaseBehind });
   const [started, refused, endings] = [[], [], []];
   return {
+    noteConnection,
     started,
     refused,
     offer(count, lane = 'other') {
@@ -97,6 +98,26 @@ for (const [utilization, ticks] of [
     assert.equal(started.length, MAX_RUNNING + 1);
   });
 }
+
+test('no work starts while connections keep arriving, but not for long', async (t) => {
+  const { offer, tick, noteConnection, started } = setUp(t);
+  async function dial(turns) {
+    for (let left = turns; left > 0; left--) {
+      noteConnection();
+      offer(1);
+      await nextTurn();
+    }
+  }
+  await dial(10);
+  assert.equal(started.length, 0);
+  await nextTurn();
+  assert.equal(started.length, 10);
+
+  await dial(10);
+  tick(5);
+  await dial(10);
+  assert.equal(started.length, 30);
+});
 
 test('an overloaded server answers 503 with Retry-After, and still chats', async (t) => {
   const server = await startTestServer();

@@ -24,7 +24,7 @@ export async function createServices({ settings, db, pools = sharing(db), clock,
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
   const services = { settings, ...pools, clock, log, secret, functions, redis };
-  services.admit = createAdmission(pools);
+  Object.assign(services, createAdmission(pools));
   services.jobs = createJobs(services);
   services.tokens = createTokens(services);
   services.authorize = createAuthorizer(services);
