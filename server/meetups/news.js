@@ -21,8 +21,8 @@ export async function tellOfPlanChange(work, before, after) {
   if (!change) return;
   // The typed part is the text too, which is what a report keeps.
   const written = { senderId: after.hostId, text: change.to.placeName ?? '' };
-  await postSystemLine(work, after.id, { event: 'plan_changed', ...change }, written);
-  const event = { kind: 'plan_changed', meetupId: after.id, data: { change } };
+  const line = await postSystemLine(work, after.id, { event: 'plan_changed', ...change }, written);
+  const event = { kind: 'plan_changed', meetupId: after.id, data: { change, lineId: line.id } };
   await notify(work, await readAudience(work.db, after), event);
 }
 

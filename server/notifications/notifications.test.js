@@ -143,6 +143,8 @@ test('an edit is one notification and one line, old and new', async () => {
     lines.map(({ data }) => data),
     [{ event: 'plan_changed', ...change }]
   );
+  await hide(reader, 'message', lines[0]);
+  assert.deepEqual(await inboxOf(reader), []);
 });
 
 test("a cancellation's reason goes when it is hidden, and only its author hears why", async () => {

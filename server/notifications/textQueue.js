@@ -42,7 +42,7 @@ async function readDueCases(db, now) {
       group by 1, 2 order by min(due_at) limit ${CLAIM_BATCH})
     select due.*, own.*, phone, language, start_at, end_at, cancelled_at, duration_min,
       place_name, place_lat, place_lng,
-      status in ('active', 'suspended') and not is_sample
+      status in ('active', 'suspended') and phone is not null
         and notification_settings ->> 'texts' is distinct from 'false' as is_wanted
     from due join users on users.id = user_id join meetups on meetups.id = meetup_id
     cross join lateral (

@@ -8,6 +8,7 @@ const isMember = (userId) => sql`${sql.ref(userId)} = any(meetups.member_ids)`;
 const seatOf = (userId, column) => sql`(select ${sql.ref(column)} from participations
   where meetup_id = event.meetup_id and user_id = ${sql.ref(userId)})`;
 
+const isItsLine = sql`id = (event.data ->> 'lineId')::uuid`;
 const isOn = sql`meetups.cancelled_at is null`;
 const isInvolved = sql`${seatOf('event.user_id', 'state')} in ('joined', 'pending')`;
 const isOffered = sql`${isOn} and not exists (select from blocks
@@ -25,6 +26,8 @@ const trueWhile = (now) => ({
   seat_lost: sql`not ${isInvolved}`,
   meetup_reminder: sql`${isOn} and ${isMember('event.user_id')} and meetups.end_at > ${now}
     and meetups.start_at - event.created_at <= ${`${REMINDER_LEAD_MS} milliseconds`}::interval`,
+  // Its line in the chat holds the same typed place, and is what gets reported.
+  plan_changed: sql`not exists (select from messages where ${isItsLine} and hidden)`,
   meetup_hidden: sql`meetups.hidden_at is not null`,
   meetup_restored: isOn,
   seat_opened: isOffered,
@@ -61,7 +64,7 @@ export const selectTrueNotifications = (events, now) => sql`
         'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
       from users where id = event.actor_id) as actor,
     (select nullif(text, '') from messages
-      where id = (event.data ->> 'lineId')::uuid and not hidden) as line_text
+      where ${isItsLine} and not hidden and event.kind = 'meetup_cancelled') as line_text
   from ${events} as event left join meetups on meetups.id = event.meetup_id
   where (meetups.hidden_at is null or event.kind in ('meetup_hidden', 'content_hidden'))
     and ${byKind(trueWhile(new Date(now)))}

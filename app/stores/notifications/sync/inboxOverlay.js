@@ -10,7 +10,10 @@ export function createInboxOverlay() {
   return {
     /** A first page notes this, as `heardBefore`, when it is asked for. */
     mark: () => heardCount,
-    hear: (notification) => heard.unshift({ notification, position: ++heardCount }),
+    hear(notification) {
+      const others = heard.filter((one) => topicOf(one.notification) !== topicOf(notification));
+      heard = [{ notification, position: ++heardCount }, ...others];
+    },
     read: (ids) => ids.forEach((id) => readIds.add(id)),
     withdraw: (id) => withdrawnIds.add(id),
 
