@@ -94,6 +94,37 @@ test('undoing a hide, racing a create and a block, makes no fourth meetup', asyn
   });
 });
 
+test('reports and rulings that race on both nodes cost one message its points once', async () => {
+  const [host, ...guests] = await inTurns(7, (node) => node.person());
+  const meetup = await host.host({ maxParticipants: 10 });
+  for (const guest of guests) await guest.join(meetup);
+  const message = await sendAs(host, meetup, '광고');
+  const [early, late] = [guests.slice(0, 4), guests.slice(4)];
+  const reports = await Promise.all(early.map((guest) => reportOn(guest, 'message', message)));
+  const rulings = await Promise.all([
+    ...reports.map((report) => ruleOn(moderator, report, 'warn')),
+    ...late.map(async (guest) =>
+      ruleOn(moderator, await reportOn(guest, 'message', message), 'warn')
+    ),
+  ]);
+  assert.equal(new Set(rulings.slice(0, early.length).map(({ id }) => id)).size, 1);
+  assert.equal((await host.get('/api/me')).mannerScore, 45);
+});
+
+test('blocks follow a number, and other devices are signed out, across nodes', async () => {
+  const [phone, blocker] = [newPhone(), await one.person()];
+  const first = await signInByCode(one, phone);
+  await blocker.put(`/api/blocks/${(await first.put('/api/me/profile', ADULT)).id}`);
+  await first.delete('/api/me');
+  const lost = await signInByCode(two, phone);
+  const { id } = await lost.put('/api/me/profile', ADULT);
+  assert.equal((await blocker.get(`/api/users/${id}`)).blocked, true);
+
+  const socket = await lost.connect();
+  await (await signInByCode(one, phone)).delete('/api/auth/other-sessions');
+  await eventually(() => socket.disconnected, 'the socket to close');
+});
+
 test('the nodes count rate limits, resends and guesses together', async () => {
   const [reporter, subject] = [await one.person(), await one.person()];
   const report = { targetType: 'user', targetId: subject.id, reason: 'spam' };

@@ -68,7 +68,8 @@ async function meetup(work, { targetId, reporterId }) {
 /** A message is never edited, so its own row is the snapshot. After the purge it has no subject. */
 async function message(work, { targetId, reporterId }) {
   const row = await findMessage(work.db, targetId);
-  if (!row || row.hidden) return undefined;
+  const isErased = row && !row.text && (!row.data || row.data.erased);
+  if (!row || row.hidden || isErased) return undefined;
   const subjectId = row.senderId ?? row.formerSenderId;
   if (row.kind === 'system' && !subjectId && !row.text) return undefined;
   const room = await findMeetup(work.db, row.meetupId);

@@ -121,6 +121,11 @@ describe('what the moderator sees', () => {
     const statusFor = async (caller) =>
       (await caller.request('GET', found.lines[2].photoUrl)).status;
     assert.deepEqual([await statusFor(moderator), await statusFor(reporter)], [200, 404]);
+
+    server.clock.advance(REPORTABLE_FOR_MS);
+    await server.runJobs();
+    assert.equal(await statusFor(moderator), 200);
+    await isRefused(reportOn(reporter, 'message', sent[1][1]));
   });
 
   test('a no-show names its meetup, and each meetup missed costs points', async () => {
