@@ -31,8 +31,12 @@ async function assertEqualsFreshFetch({ person, state, blockedIds, keptFiles }) 
   );
   for (const { meetupId, readSeq, unreadCount } of items) {
     const stored = await fetchHistory(person, meetupId);
-    const { messages, hasOlder } = state().histories[meetupId];
+    const { messages, hasOlder, excerpt } = state().histories[meetupId];
     assert.deepEqual(messages, hasOlder ? stored.slice(-messages.length) : stored);
+    if (excerpt) {
+      const isInside = ({ seq }) => seq >= excerpt.fromSeq && seq <= excerpt.toSeq;
+      assert.deepEqual(excerpt.messages, stored.filter(isInside));
+    }
     for (const [id, quoted] of Object.entries(state().quotes[meetupId]?.byId ?? {})) {
       assert.deepEqual(quoted, stored.find((message) => message.id === id) ?? null);
     }
@@ -60,6 +64,7 @@ async function assertHeals(phone) {
 async function assertScrollsBackWhole({ person, sync, state }) {
   for (const meetupId of Object.keys(state().chats)) {
     await sync.openRoom(meetupId);
+    sync.showLatest(meetupId);
     while (state().histories[meetupId].hasOlder) assert.ok(await sync.loadOlder(meetupId));
     assert.deepEqual(state().histories[meetupId].messages, await fetchHistory(person, meetupId));
   }

@@ -81,6 +81,11 @@ function mishaps(server, random, meetups) {
     if (message) attempt(phone.sync.takeBack(meetupId, message.id));
   }
 
+  function jumpBack({ sync, state }, meetupId) {
+    const chat = state().chats[meetupId];
+    if (chat) sync.showAround(meetupId, chat.joinedSeq + below(chat.headSeq - chat.joinedSeq + 1));
+  }
+
   function lookAtQuote(phone, meetupId) {
     const reply = anyMessage(phone, meetupId, ({ replyToId }) => replyToId);
     if (reply) phone.sync.loadQuote(meetupId, reply.replyToId);
@@ -91,6 +96,8 @@ function mishaps(server, random, meetups) {
     [0.01, ({ sync }, meetupId) => void sync.openRoom(meetupId)],
     [0.01, ({ sync }, meetupId) => sync.closeRoom(meetupId)],
     [0.01, ({ sync }, meetupId) => void sync.loadOlder(meetupId)],
+    [0.01, ({ sync }, meetupId) => void sync.loadNewer(meetupId)],
+    [0.01, jumpBack],
     [0.01, (phone) => phone.retryFailed()],
     [0.01, (phone) => phone.dropConnection()],
     [0.005, (phone) => phone.restart()],
