@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openPhotoFiles } from '../device/photoFiles';
 
 const prefixOf = (owner) => `beongae:${owner}:`;
 
@@ -51,6 +52,7 @@ export async function eraseAccountStorage(accountId) {
   erasedAccounts.add(accountId);
   const keys = await storageOf(accountId).keys();
   await AsyncStorage.multiRemove(keys.map((key) => prefixOf(accountId) + key));
+  await openPhotoFiles(accountId).removeAll();
 }
 
 export const reopenAccountStorage = (accountId) => erasedAccounts.delete(accountId);
