@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import * as meetupsApi from '../../api/meetups';
+import { MEETUP_LISTS } from '../live/sync/refreshTable.js';
 import { refreshMeetup, rememberMeetup } from './meetupDetail';
-import { refreshMe } from '../session/session';
+import { editMe, refreshMe, useSession } from '../session/session';
 import { showError } from '../toast';
 
 /** A mutation that creates a meetup from its input, or with a `meetupId` applies an edit. */
@@ -14,7 +15,7 @@ export const useSaveMeetup = (meetupId) =>
   });
 
 // A refusal usually means that the phone's copy was old, so both outcomes bring it up to date.
-const useAction = (meetupId, mutationFn) =>
+const useAction = (meetupId, mutationFn, options) =>
   useMutation({
     mutationFn,
     onSuccess: (reply) => (reply.viewer ? rememberMeetup(reply) : refreshMeetup(meetupId)),
@@ -23,10 +24,26 @@ const useAction = (meetupId, mutationFn) =>
       refreshMeetup(meetupId);
     },
     onSettled: () => void refreshMe(),
+    ...options,
   });
 
+/** A join's reply says all that it changed in the account, unless that was fetched meanwhile. */
+function noteJoin(reply, error, request, meBefore) {
+  const { me } = useSession.getState();
+  const list = MEETUP_LISTS[reply?.viewer.state];
+  if (!list || me !== meBefore) return void refreshMe();
+  const without = (ids) => ids.filter((id) => id !== reply.id);
+  editMe({
+    pendingMeetupIds: without(me.pendingMeetupIds),
+    [list]: [...without(me[list]), reply.id],
+  });
+}
+
 export const useJoin = (meetupId) =>
-  useAction(meetupId, (request) => meetupsApi.joinMeetup(meetupId, request));
+  useAction(meetupId, (request) => meetupsApi.joinMeetup(meetupId, request), {
+    onMutate: () => useSession.getState().me,
+    onSettled: noteJoin,
+  });
 
 /** Takes whether to be told when a seat opens. */
 export const useSeatAlert = (meetupId) =>

@@ -8,6 +8,13 @@ const DETAILS = ['meetup'];
 // Updates, and the reminders of the member's meetups.
 const INBOX = ['notifications'];
 
+/** The list of the account that holds a meetup, by the member's state in it. */
+export const MEETUP_LISTS = { joined: 'activeMeetupIds', pending: 'pendingMeetupIds' };
+
+// While it is being fetched, an older answer may still replace it.
+const settledMe = (cache) =>
+  cache.isFetching({ queryKey: ME }) ? undefined : cache.getQueryData(ME);
+
 const detailOf = (cache, meetupId) => cache.getQueryData([...DETAILS, meetupId]);
 
 const isAmongMine = (cache, meetupId) =>
@@ -19,7 +26,7 @@ const isAmongMine = (cache, meetupId) =>
 const ACCOUNT_REFRESHES = {
   // No screen shows the language, which is the other value that can come.
   settings: ({ values: { notificationSettings = {} } }, cache) =>
-    partialMatchKey(cache.getQueryData(ME)?.notificationSettings, notificationSettings) ? [] : [ME],
+    partialMatchKey(settledMe(cache)?.notificationSettings, notificationSettings) ? [] : [ME],
   profile: () => [ME, DETAILS],
   neighborhoods: () => [ME, DETAILS],
   blocks: () => [ME, DETAILS, ['blocks'], ['user'], INBOX],
@@ -27,8 +34,9 @@ const ACCOUNT_REFRESHES = {
     const details = cache.getQueryCache().findAll({ queryKey: DETAILS });
     const isKnown = ([, id]) =>
       id === meetupId && state && detailOf(cache, id)?.viewer.state === state;
+    const isInAccount = settledMe(cache)?.[MEETUP_LISTS[state]]?.includes(meetupId);
     return [
-      ME,
+      ...(isInAccount ? [] : [ME]),
       MY_MEETUPS,
       INBOX,
       ...details.map(({ queryKey }) => queryKey).filter((k) => !isKnown(k)),
