@@ -73,8 +73,8 @@ export const categoryLooks = {
 export const reactionLooks = {
   '👍': { icon: 'thumb-up', color: '#1060B8' },
   '❤️': { icon: 'heart', color: '#D03B3B' },
-  '😂': { icon: 'emoticon-lol', color: '#B86E00' },
+  '😂': { icon: 'emoticon-excited', color: '#B86E00' },
   '😮': { icon: 'alert-decagram', color: '#8E2DA8' },
-  '😢': { icon: 'emoticon-cry', color: '#0B6E75' },
+  '😢': { icon: 'emoticon-sad', color: '#0B6E75' },
   '👌': { icon: 'check-circle', color: '#15753A' },
 };

@@ -5,7 +5,7 @@ import { weakLine } from './support/chatRoom.js';
 import { expect, PHONE, SMALL_PHONE, setFix, test } from './support/fixtures.js';
 import { withPlaces } from './support/meetups.js';
 import { HOME } from './support/nearby.js';
-import { buildTown, LONGEST } from './tour/town.js';
+import { buildTown, LONGEST, shareInChat } from './tour/town.js';
 import { visit } from './tour/visitor.js';
 
 // With SCREENSHOTS=<folder>, every stop is also photographed.
@@ -125,6 +125,20 @@ const TOURS = {
     await hosting.text('chat.sending').waitFor();
     await hosting.page.clock.fastForward(30_000);
     await hosting.check('chat-failed', 'chat.notSent');
+  },
+
+  async sharing(open, town) {
+    const { host, meetup } = town;
+    await shareInChat(town);
+    const { tap, text, check, peek } = await open({ as: host, path: `/m/${meetup.id}/chat` });
+    await check('chat-shared', 'chat.system.planChanged');
+    await peek('chat-photo', 'chat.photo.from', LONGEST.guest);
+    await peek('chat-reactions', 'chat.reactions.counts', 'chat.reactions.title');
+    await peek('chat-photo-source', 'chat.photo.send', 'chat.photo.camera');
+    await text('그 테이블이요').click({ button: 'right' });
+    await check('chat-own-menu', 'chat.note.fromMessage');
+    await tap('chat.reply.action');
+    await check('chat-replying', 'chat.reply.to');
   },
 
   async 'my page'(open, { guest, host }) {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { REACTIONS } from '../../../rules/chat.js';
 import { TEXT_LENGTH } from '../../../rules/limits.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { sampleDongs } from '../../../server/boundaries/sampleMap.js';
 import { reportOn, ruleOn, sendAs } from '../../../server/testing/accounts.js';
+import { inChat, samplePicture } from '../../../server/testing/chatRoom.js';
 import { MANGWON } from '../../../server/testing/people.js';
 
 const longest = (field, words) => ''.padEnd(TEXT_LENGTH[field].max - 1, words) + '끝';
@@ -82,4 +84,23 @@ export async function buildTown(server) {
   await reportOn(guest, 'meetup', meetup, { reason: 'inappropriate', note: PROSE.repeat(3) });
 
   return { host, guest, applicant, moderator, dormant, meetup, full, cancelled };
+}
+
+/** Ends the town's main chat with a changed plan, a photo, reactions and a reply. */
+export async function shareInChat({ host, guest, meetup }) {
+  const path = `/api/meetups/${meetup.id}`;
+  const [hosting, visiting] = [await inChat(host, meetup), await inChat(guest, meetup)];
+  await host.patch(path, {
+    durationMin: 90,
+    placeName: '망원역 2번 출구',
+    placeLat: 37.556,
+    placeLng: 126.91,
+  });
+  const photo = await visiting.sendPhoto(await samplePicture(640, 480));
+  for (const [index, member] of [host, guest].entries()) {
+    await member.put(`${path}/messages/${photo.id}/reaction`, { emoji: REACTIONS[index] });
+  }
+  const { seq } = await hosting.reply(photo.id, '그 테이블이요');
+  await hosting.ask('room:read', { seq });
+  [hosting, visiting].forEach(({ socket }) => socket.close());
 }

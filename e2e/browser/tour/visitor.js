@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { NAMESPACES, stringsOf } from '../../../app/testing/strings.js';
+import { doubleTap } from '../support/doubleTap.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { enlargeText, findFaults, scrollOn } from './inspect.js';
 
@@ -40,7 +41,11 @@ export async function visit(openApp, phone, { withBanners, ...options }) {
   };
   const last = (locator) => locator.filter({ visible: true }).last();
   const text = (key) => last(page.getByText(wording(key)));
-  const tap = (key, role = 'button') => last(page.getByRole(role, { name: wording(key) })).click();
+  function tap(key, role = 'button') {
+    const control = last(page.getByRole(role, { name: wording(key) }));
+    // The tab bar never moves, so it needs no guard against a second tap.
+    return role === 'tab' ? control.click() : doubleTap(control);
+  }
 
   /** Waits for the text `key`, and holds the page to every rule. */
   const check = (name, key) =>
