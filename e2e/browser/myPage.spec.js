@@ -25,10 +25,10 @@ test('acceptance 12: Account deletion', async ({ server, openApp }) => {
 
   await button(page, 'Delete account').click();
   await confirm(page, 'Delete');
+  await banner(guestPage, 'was cancelled').click();
   await expect(field(page, /phone/i)).toBeVisible();
   await expect.poll(() => storedKeysOf(page, host)).toEqual([]);
 
-  await banner(guestPage, 'This meetup was cancelled').click();
   await expect(guestPage).toHaveURL(detailPath(meetup));
   await expect(shown(guestPage, 'Deleted user')).toBeVisible();
   expect(await guest.get(`/api/meetups/${meetup.id}`)).toMatchObject({ status: 'cancelled' });
