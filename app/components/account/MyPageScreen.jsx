@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isExpired } from '../../../rules/neighborhood.js';
 import { useNow } from '../../stores/clock';
+import { dongName } from '../../stores/nearby/nearbyLabels';
 import { useIsModerator, useMe } from '../../stores/session/session';
 import BrandHeader from '../common/BrandHeader';
 import Button from '../common/Button';
@@ -20,7 +21,10 @@ export default function MyPageScreen({ navigation }) {
   const now = useNow(60_000);
 
   const neighborhoods = me.neighborhoods
-    .map((one) => (isExpired(one, now) ? t('account.expired', { name: one.name }) : one.name))
+    .map((one) => {
+      const name = dongName(one, me.neighborhoods);
+      return isExpired(one, now) ? t('account.expired', { name }) : name;
+    })
     .join(' · ');
   const activeCount = me.activeMeetupIds.length;
   const leadsTo = (route) => ({
