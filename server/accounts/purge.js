@@ -80,7 +80,7 @@ export async function purgeDeletedAccounts(work) {
   // A reporter's note often names the person.
   await db
     .updateTable('reports')
-    .set({ note: '', snapshot: sql`snapshot - 'nickname' - 'bio'` })
+    .set({ note: '', snapshot: sql`snapshot - 'nickname' - 'bio' - 'requestNote'` })
     .where('subjectId', 'in', ids)
     .execute();
   return ids.length;

@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { lockRows } from '../db/transactions.js';
+import { reportsRestingOn } from '../reports/restingOn.js';
 import { changeMessages } from './messages.js';
 
 const ERASURE_BATCH = 200;
 
-const hasNoOpenReport = (column) => sql`not exists (
-  select from reports where target_id = ${sql.ref(column)} and reports.status = 'open')`;
+const hasNoOpenReport = (messageId, authorId) => sql`not exists (
+  select from ${reportsRestingOn(messageId, authorId)} where resting.status = 'open')`;
 
 /** The messages stay, and say that their photo is gone. */
 async function erasePhotos(work, photos) {
@@ -39,7 +40,7 @@ export async function erasePhotosOfClosedChats(work) {
       sql`(end_at <= ${new Date(closedBy - CHAT_OPEN_AFTER_END_MS)}
         or least(cancelled_at, hidden_at) <= ${new Date(closedBy)})`
     )
-    .where(hasNoOpenReport('messageId'))
+    .where(hasNoOpenReport(sql`message_id`, sql`author_id`))
     .limit(ERASURE_BATCH)
     .execute();
   await erasePhotos(work, due);
@@ -56,7 +57,8 @@ export async function eraseTakenBack({ db, now }) {
       update messages set text = '', data = null where id = any(array(
         select id from messages
         where taken_back_at <= ${new Date(now - REPORTABLE_FOR_MS)}
-          and (text <> '' or data is not null) and ${hasNoOpenReport('messages.id')}
+          and (text <> '' or data is not null)
+          and ${hasNoOpenReport(sql`messages.id`, sql`coalesce(sender_id, former_sender_id)`)}
         limit ${ERASURE_BATCH} for no key update skip locked))
       returning id
     ), photos as (

@@ -14,6 +14,9 @@ export function newMessageId(now) {
 export const findMessage = (db, messageId) =>
   db.selectFrom('messages').selectAll().where('id', '=', messageId).executeTakeFirst();
 
+/** For reports, which find a deleted account behind its messages until the purge. */
+export const authorOf = (row) => row.senderId ?? row.formerSenderId;
+
 /** A member reads from their own join onward, plus the note and the open proposals. */
 export const mayRead = (seat, row) =>
   row.meetupId === seat.id &&

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { PHOTO_LIMITS } from '../../rules/chat.js';
 import { lockActiveUser } from '../meetups/locks.js';
+import { reportsRestingOn } from '../reports/restingOn.js';
 import { findSeat, lockSeat, requireWritable } from './membership.js';
 import {
   appendMessage,
+  authorOf,
   findEarlierTry,
   findMessage,
   mayRead,
@@ -46,14 +48,16 @@ export async function storePhoto(work, send, { jpeg, width, height }) {
   return message;
 }
 
-const isReported = (db, messageId) =>
-  db.selectFrom('reports').select('id').where('targetId', '=', messageId).executeTakeFirst();
+async function isReported(db, row) {
+  const reports = reportsRestingOn(sql.val(row.id), sql.val(authorOf(row)));
+  return (await sql`select from ${reports} limit 1`.execute(db)).rows.length > 0;
+}
 
-/** Those who may read a photo's message may see it, and so may moderators once it is reported. */
+/** A photo is for those who may read its message and, once reported, for moderators but its author. */
 export async function requirePhotoAccess(db, { id, messageId }, { userId, isModerator }) {
   const [seat, row] = await Promise.all([findSeat(db, id, userId), findMessage(db, messageId)]);
   const isKept = row?.meetupId === id && row.kind === 'photo' && row.data && !row.data.erased;
-  if (isKept && isModerator && (await isReported(db, messageId))) return;
+  if (isKept && isModerator && authorOf(row) !== userId && (await isReported(db, row))) return;
   if (!seat) throw refuseChat('not_member');
   if (!isKept || !mayRead(seat, row) || !toMessage(row).data) throw refuseChat('message_not_found');
 }

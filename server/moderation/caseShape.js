@@ -14,6 +14,7 @@ const snapshotSchema = z
   .object({
     nickname: words,
     bio: words,
+    requestNote: words.describe("Their line in a request to join the reporter's meetup"),
     photoUrl: z.string().nullable(),
     title: words,
     description: words,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { availableActions, SANCTION_TYPES } from '../../rules/moderation.js';
 import { photoUrlOf, readPeople } from '../accounts/publicProfile.js';
+import { authorOf } from '../chat/messages.js';
 
 // A case is stored as its first report. A page of them takes the same few queries as one.
 
@@ -52,14 +53,13 @@ async function readEarlierSanctions(db, caseIds) {
   return rows;
 }
 
-const authorOf = (message) => message.senderId ?? message.formerSenderId;
-
 /** What others had hidden or took back is none of this case's business. */
 function toLine(message, { targetId, subjectId }, personOf) {
   const takenBack = Boolean(message.takenBackAt);
   const isShown = authorOf(message) === subjectId || !(message.hidden || takenBack);
   const { id, meetupId, kind, text, data } = message;
-  const hasPhoto = id === targetId && kind === 'photo' && data && !data.erased;
+  const isReported = [id, authorOf(message)].includes(targetId);
+  const hasPhoto = isReported && kind === 'photo' && data && !data.erased;
   return {
     ...message,
     takenBack,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { findUser } from '../accounts/users.js';
-import { findMessage } from '../chat/messages.js';
+import { authorOf, findMessage } from '../chat/messages.js';
 import { isVisibleTo } from '../meetups/locks.js';
 import { lineIdsAround, lineIdsAroundLastOf, readStays, stayShowing } from './readable.js';
 
@@ -40,6 +40,17 @@ function findSharedMeetup({ db, now }, { reporterId, targetId, meetupId, reason 
     .executeTakeFirst();
 }
 
+/** The line goes with the host's answer, so the report keeps a copy. */
+const findRequestNote = (db, { reporterId, targetId }) =>
+  db
+    .selectFrom('participations')
+    .innerJoin('meetups', 'meetups.id', 'meetupId')
+    .select('requestNote')
+    .where((eb) => eb.and({ userId: targetId, hostId: reporterId, state: 'pending' }))
+    .where('requestNote', '<>', '')
+    .orderBy('updatedAt', 'desc')
+    .executeTakeFirst();
+
 /** Whoever lost a seat has no chat left to pick a message from, so the report brings the lines. */
 async function user(work, report) {
   const subject = await findUser(work.db, report.targetId);
@@ -49,7 +60,7 @@ async function user(work, report) {
   const stay = meetup && (await readStays(work, meetup, report.reporterId)).at(-1);
   return {
     subjectId: id,
-    snapshot: { nickname, bio, photoId },
+    snapshot: { nickname, bio, photoId, ...(await findRequestNote(work.db, report)) },
     meetupId: meetup?.id ?? null,
     lineIds: stay ? await lineIdsAroundLastOf(work.db, meetup.id, stay, id) : [],
   };
@@ -70,7 +81,7 @@ async function message(work, { targetId, reporterId }) {
   const row = await findMessage(work.db, targetId);
   const isErased = row && !row.text && (!row.data || row.data.erased);
   if (!row || row.hidden || isErased) return undefined;
-  const subjectId = row.senderId ?? row.formerSenderId;
+  const subjectId = authorOf(row);
   if (row.kind === 'system' && !subjectId && !row.text) return undefined;
   const room = await findMeetup(work.db, row.meetupId);
   const stay = stayShowing(await readStays(work, room, reporterId), room, row);

@@ -5,8 +5,8 @@ import sharp from 'sharp';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { HOUR_MS } from '../../rules/time.js';
 import { PURGE_DELAY_MS } from '../accounts/purge.js';
-import { reportOn, ruleOn } from '../testing/accounts.js';
-import { openChatRoom } from '../testing/chatRoom.js';
+import { reportOn, ruleOn, tablesHolding } from '../testing/accounts.js';
+import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { addModerator } from '../testing/moderation.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
@@ -49,6 +49,34 @@ describe('after losing a seat', () => {
       server.clock.advance(-REPORTABLE_FOR_MS);
     });
   }
+
+  test("a report of the host shows the host's photo, and keeps what they took back", async () => {
+    const { host, guests, path } = await openChatRoom(server, 2);
+    const [guest, bystander] = guests;
+    const theirs = await bystander.sendPhoto(await samplePicture());
+    const sent = [await host.sendPhoto(await samplePicture()), await host.say('곧 지울 욕설')];
+    for (const { id } of sent) await host.delete(`${path}/messages/${id}`);
+    await host.delete(`${path}/participants/${guest.id}`);
+    const report = await reportOn(guest, 'user', host);
+    const statusOf = async ({ id }) =>
+      (await moderator.request('GET', `${path}/messages/${id}/photo`)).status;
+
+    server.clock.advance(REPORTABLE_FOR_MS);
+    await server.runJobs();
+    const found = await moderator.caseOf(report);
+    assert.deepEqual(textsOf(found), ['', '', '곧 지울 욕설']);
+    assert.deepEqual(
+      found.lines.map(({ photoUrl }) => photoUrl),
+      [null, `${path}/messages/${sent[0].id}/photo`, null]
+    );
+    assert.deepEqual([await statusOf(theirs), await statusOf(sent[0])], [403, 200]);
+
+    await ruleOn(moderator, report, 'dismiss');
+    await server.runJobs();
+    assert.equal(await statusOf(sent[0]), 403);
+    assert.deepEqual(await tablesHolding(server.db, '곧 지울 욕설'), []);
+    server.clock.advance(-REPORTABLE_FOR_MS);
+  });
 
   test('coming back keeps the first stay reportable, and not the time between', async () => {
     const { host, guests, meetup, path } = await openChatRoom(server, 1);
@@ -126,6 +154,34 @@ describe('what the moderator sees', () => {
     await server.runJobs();
     assert.equal(await statusFor(moderator), 200);
     await isRefused(reportOn(reporter, 'message', sent[1][1]));
+  });
+
+  test("a moderator's own photo does not tell them that it was reported", async () => {
+    const { host, meetup, path } = await openChatRoom(server, 0);
+    const author = await addModerator(server);
+    await author.join(meetup);
+    const photo = await author.post(`${path}/photos?clientId=a`, await samplePicture());
+    await author.delete(`${path}/messages/${photo.id}`);
+    await reportOn(host, 'message', photo);
+    assert.equal((await author.request('GET', `${path}/messages/${photo.id}/photo`)).status, 404);
+  });
+
+  test("a join request's line, when its host reports the person, until their purge", async () => {
+    const [host, asker, stranger] = await Promise.all([1, 2, 3].map(() => server.person()));
+    const path = `/api/meetups/${(await host.host({ approvalRequired: true })).id}`;
+    await asker.post(`${path}/join`, { note: '요청에 적은 욕설' });
+    const reports = [await reportOn(host, 'user', asker), await reportOn(stranger, 'user', asker)];
+    await host.post(`${path}/requests/${asker.id}/reject`);
+    const cases = await Promise.all(reports.map(moderator.caseOf));
+    assert.deepEqual(
+      cases.map(({ snapshot }) => snapshot.requestNote),
+      ['요청에 적은 욕설', undefined]
+    );
+    await asker.delete('/api/me');
+    server.clock.advance(PURGE_DELAY_MS);
+    await server.runJobs();
+    assert.deepEqual(await tablesHolding(server.db, '요청에 적은 욕설'), []);
+    server.clock.advance(-PURGE_DELAY_MS);
   });
 
   test('a no-show names its meetup, and each meetup missed costs points', async () => {

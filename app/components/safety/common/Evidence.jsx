@@ -23,6 +23,11 @@ export function Snapshot({ snapshot }) {
       {photoUrl ? <Avatar user={snapshot} size={120} style={styles.portrait} /> : null}
       {heading ? <Text variant="subheading">{heading}</Text> : null}
       {body ? <UserText color="textSoft" text={body} /> : null}
+      {snapshot.requestNote ? (
+        <Text color="textSoft">
+          {t('account.moderation.requestNote', { note: snapshot.requestNote })}
+        </Text>
+      ) : null}
       {place || !heading ? (
         <Text variant="caption" color="textSoft">
           {place || t('account.moderation.erased')}
