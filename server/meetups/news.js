@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { isLive } from '../../rules/meetupStatus.js';
 import { planChangeOf } from '../../rules/planChange.js';
 import { postSystemLine } from '../chat/systemLines.js';
 import { notify } from '../notifications/notify.js';
@@ -53,18 +52,23 @@ export async function tellOfRestoring(work, meetup) {
   await notify(work, audience, { kind: 'meetup_restored', meetupId: meetup.id });
 }
 
-// In the two below, `meetup` is as it was while the guest still had the seat.
-const heldLiveSeat = ({ now }, meetup, guestId) =>
-  guestId !== meetup.hostId && meetup.memberIds.includes(guestId) && isLive(meetup, now);
+// In the two below, `meetup` is as it was while the guest still had the seat. A hidden one counts,
+// since it may be shown again.
+const heldSeatThatMatters = ({ now }, { hostId, memberIds, cancelledAt, endAt }, guestId) =>
+  guestId !== hostId && memberIds.includes(guestId) && !cancelledAt && endAt > now;
 
 export async function tellOfLeaving(work, meetup, guestId) {
-  if (!heldLiveSeat(work, meetup, guestId)) return;
+  if (!heldSeatThatMatters(work, meetup, guestId)) return;
   const event = { kind: 'participant_left', meetupId: meetup.id, actorId: guestId };
   await notify(work, [meetup.hostId], event);
 }
 
-/** It names no actor and no cause, so a block reads as a removal does. */
+/**
+ * It names no actor and no cause, so a block reads as a removal does. The guest hears of no later
+ * change, so it keeps the times that they knew.
+ */
 export async function tellOfLostSeat(work, meetup, guestId) {
-  if (!heldLiveSeat(work, meetup, guestId)) return;
-  await notify(work, [guestId], { kind: 'seat_lost', meetupId: meetup.id });
+  if (!heldSeatThatMatters(work, meetup, guestId)) return;
+  const data = { lastTimes: { startAt: meetup.startAt, endAt: meetup.endAt } };
+  await notify(work, [guestId], { kind: 'seat_lost', meetupId: meetup.id, data });
 }

@@ -101,7 +101,9 @@ export async function claimTexts({ db, now, settings, log }) {
   for (const { ids, dueIds, ...one } of cases) {
     const missed = unseen.filter(({ id }) => ids.includes(id));
     const isDue = missed.some(({ id }) => dueIds.includes(id));
-    const text = isDue && one.isWanted && toMs(one.endAt) > now && textFor(missed, one, now);
+    const lostSeat = missed.find(({ kind, isNews }) => kind === 'seat_lost' && isNews);
+    const meetup = { ...one, ...lostSeat?.data.lastTimes };
+    const text = isDue && one.isWanted && toMs(meetup.endAt) > now && textFor(missed, meetup, now);
     const claimedNow = texts.filter(({ to }) => to === one.phone).length;
     const isAllowed = text && (one.cancelledAt || isWithinOwnCaps(one, claimedNow));
     if (isAllowed && texts.length < allowance) {

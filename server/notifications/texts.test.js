@@ -6,7 +6,9 @@ import { LANGUAGES, URGENT_KINDS } from '../../rules/notifications.js';
 import { planChangeOf } from '../../rules/planChange.js';
 import { fromSeoulWallClock, nextSeoulMidnight } from '../../rules/seoulTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { reportOn, ruleOn } from '../testing/accounts.js';
 import { eventually } from '../testing/caller.js';
+import { addModerator } from '../testing/moderation.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
 import { textFor } from './textWording.js';
@@ -34,7 +36,9 @@ async function seatGuest(fields, { on = server, guest } = {}) {
   return {
     guest: seated,
     host,
+    meetup,
     path,
+    remove: () => host.delete(`${path}/participants/${seated.id}`),
     edit: (changes) => host.patch(path, changes),
     cancel: (body) => host.post(`${path}/cancel`, body),
   };
@@ -92,7 +96,7 @@ test('only the latest state is sent, under the start that the guest last knew', 
   await movedBack.edit({ startAt: at(19.25) });
   const removed = await seatGuest({ approvalRequired: true });
   await removed.host.post(`${removed.path}/requests/${removed.guest.id}/approve`);
-  await removed.host.delete(`${removed.path}/participants/${removed.guest.id}`);
+  await removed.remove();
   const left = await seatGuest();
   await left.edit({ durationMin: 90 });
   await left.guest.post(`${left.path}/leave`);
@@ -112,6 +116,30 @@ test('only the latest state is sent, under the start that the guest last knew', 
       [],
     ]
   );
+});
+
+test('a lost seat is told under the start that it had, whatever the meetup does next', async () => {
+  const moderator = await addModerator(server);
+  const hide = async ({ guest, meetup }) =>
+    ruleOn(moderator, await reportOn(guest, 'meetup', meetup), 'hide');
+  const scenes = await Promise.all([1, 2, 3, 4].map(() => seatGuest({ startAt: at(23) })));
+  const [hidden, putOff, broughtForward, blockedWhileHidden] = scenes;
+  for (const { remove } of [hidden, putOff, broughtForward]) await remove();
+  await hide(hidden);
+  await putOff.edit({ startAt: at(24 + 19) });
+  await broughtForward.edit({ startAt: at(18.5) });
+  const report = await hide(blockedWhileHidden);
+  await blockedWhileHidden.host.put(`/api/blocks/${blockedWhileHidden.guest.id}`);
+  await moderator.undo(report);
+
+  await pass(2 * HOUR_MS);
+  for (const [index, { guest }] of scenes.entries()) {
+    assert.deepEqual(
+      [(await unseenBy(guest)).map(({ kind, startAt }) => [kind, startAt]), textsTo(guest)],
+      [[['seat_lost', at(23)]], ['[번개] 오늘 23:00 모임에 더 이상 참여할 수 없어요']],
+      `scene ${index}`
+    );
+  }
 });
 
 test('3 a meetup and 6 a day, and a cancellation gets through both', async () => {

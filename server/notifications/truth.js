@@ -4,6 +4,9 @@ import { REMINDER_LEAD_MS } from '../../rules/limits.js';
 // A notification stores ids, and is held against the present on every read. So nothing hidden,
 // blocked or purged lingers in it, and no change has to remember to take one back.
 
+// Whoever lost a seat is not told of a later hide, and must still know not to come.
+const SHOWN_WHILE_HIDDEN = ['meetup_hidden', 'content_hidden', 'seat_lost'];
+
 const isMember = (userId) => sql`${sql.ref(userId)} = any(meetups.member_ids)`;
 const seatOf = (userId, column) => sql`(select ${sql.ref(column)} from participations
   where meetup_id = event.meetup_id and user_id = ${sql.ref(userId)})`;
@@ -57,7 +60,8 @@ function byKind(conditions) {
 
 /** Those of `events` that are still true, with their words. It ends in a `where` clause. */
 export const selectTrueNotifications = (events, now) => sql`
-  select event.*, meetups.start_at, meetups.host_id,
+  select event.*, meetups.host_id,
+    coalesce((event.data #>> '{lastTimes,startAt}')::timestamptz, meetups.start_at) as start_at,
     coalesce(case when meetups.hidden_at is null then meetups.title end, '') as meetup_title,
     not ${byKind(newsWhile(new Date(now)))} as settled,
     (select json_build_object('id', id, 'nickname', nickname, 'photoId', photo_id,
@@ -66,7 +70,7 @@ export const selectTrueNotifications = (events, now) => sql`
     (select nullif(text, '') from messages
       where ${isItsLine} and not hidden and event.kind = 'meetup_cancelled') as line_text
   from ${events} as event left join meetups on meetups.id = event.meetup_id
-  where (meetups.hidden_at is null or event.kind in ('meetup_hidden', 'content_hidden'))
+  where (meetups.hidden_at is null or event.kind = any(${SHOWN_WHILE_HIDDEN}))
     and ${byKind(trueWhile(new Date(now)))}
     and not exists (
       select from blocks where blocker_id = event.user_id and blocked_id = event.actor_id)`;
