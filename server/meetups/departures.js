@@ -53,6 +53,8 @@ export async function separate(work, userId, otherId) {
         eb.or([eb.and({ userId, hostId: otherId }), eb.and({ userId: otherId, hostId: userId })])
       )
       .where('startAt', '>', new Date(work.now))
+      // As with a removal, a cancelled meetup stays in its guest's history.
+      .where('cancelledAt', 'is', null)
   );
   for (const meetup of meetups) {
     const guestId = meetup.hostId === userId ? otherId : userId;

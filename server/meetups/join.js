@@ -16,7 +16,9 @@ export async function joinMeetup(work, meetupId, userId, request) {
   // Asked after the lock on the user, which a block takes too, so that none slips in between.
   await requireVisible(work.db, meetup, userId);
   const person = await readEligibility(work.db, user, work.now);
-  const { role, refusal } = participationIn(meetup, person, work.now);
+  // By the stored state, since a host whose ban was undone has no seat in their own meetup.
+  const viewer = { state: await readState(work.db, meetupId, userId) };
+  const { role, refusal } = participationIn({ ...meetup, viewer }, person, work.now);
   enforce(refusal);
   await dropSeatAlert(work.db, meetupId, userId);
 

@@ -52,6 +52,15 @@ describe('blocks', () => {
     });
   }
 
+  test('a block takes no cancelled meetup from its guest, as no removal can', async () => {
+    const { host, guest, path } = await hostAndGuest();
+    await host.post(`${path}/cancel`);
+    await host.put(`/api/blocks/${guest.id}`);
+    for (const suffix of ['', '/messages']) {
+      assert.equal(await guest.refusalOf('GET', path + suffix), undefined);
+    }
+  });
+
   test('nobody blocks themselves or an unknown id', async () => {
     const person = await server.person();
     assert.equal(await person.refusalOf('PUT', `/api/blocks/${person.id}`), 'cannot_block_self');
@@ -175,6 +184,7 @@ describe('rulings', () => {
     assert.equal((await guest.get(`/api/meetups/${other.id}`)).participantCount, 1);
     await undo(report);
     assert.equal((await host.get('/api/me')).status, 'active');
+    assert.equal(await host.refusalOf('POST', `${path}/join`), 'meetup_cancelled');
   });
 
   test("a suspended host's meetup takes no requests, until an undo", async () => {
