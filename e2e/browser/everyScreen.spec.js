@@ -180,6 +180,23 @@ const TOURS = {
     await moving.peek('verify-replace', 'nearby.verify.verify', 'nearby.verify.replaceTitle');
   },
 
+  async 'ways on'(open, { guest, moderator, meetup, full, cancelled }) {
+    await moderator.host({ title: LONGEST.unbrokenTitle });
+    await moderator.post(`/api/meetups/${full.id}/leave`);
+    const asking = await open({ as: moderator, path: `/m/${meetup.id}` });
+    await asking.check('detail-clash', 'meetup.clash');
+    await asking.peek('request-line', 'meetup.request.addNote', 'meetup.request.hint');
+
+    const { page, tap, type, check, peek } = await open({ as: guest, path: '/me/neighborhoods' });
+    await peek('alert', 'nearby.alert.ask', 'nearby.alert.hint');
+    await page.goto(`/m/${cancelled.id}`);
+    await tap('meetup.hostAgain');
+    await type('meetup.form.title', LONGEST.title);
+    page.once('dialog', (dialog) => dialog.accept());
+    await page.reload();
+    await check('form-draft', 'meetup.form.draftRestored');
+  },
+
   async 'catching up'(open, { guest }) {
     const { text, check } = await open({ as: guest, withBanners: true });
     await text('news.count_other').click();
