@@ -119,6 +119,16 @@ test('chat outlives the stop of the backends that store it, and health answers m
   assert.deepEqual(await textsIn(first), ['하나', '둘']);
 });
 
+test("another node's migration fails no request, though it outdates the kept plans", async () => {
+  const person = await cluster.person();
+  const calls = [() => person.get('/api/me'), () => person.patch('/api/me', { bio: '안녕' })];
+  for (const [at, call] of calls.entries()) {
+    for (let uses = 0; uses < 30; uses++) await call();
+    await execute(`alter table users add column later_${at} text`);
+    await times(5, call);
+  }
+});
+
 test('health is 503 while writes fail, whether or not anyone tries one', async () => {
   const host = await cluster.person();
   const talker = await inChat(host, await host.host());

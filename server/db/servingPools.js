@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createKeptPlans, isStalePlan } from './keptPlans.js';
 import { openPostgresPool } from './postgresPool.js';
 import { queryBuilderOn } from './queryBuilder.js';
 
@@ -24,16 +25,22 @@ const CANNOT_WRITE = ['53100', '58030', '25006'];
  */
 export function openServingPools(databaseUrl, log) {
   let writeFaultAt = -Infinity;
+  const plans = createKeptPlans();
 
   class Client extends pg.Client {
-    async query(...args) {
+    async query(text, values) {
+      const isInTransaction = this.getTransactionStatus() === 'T';
       // pg's own `query_timeout` would hand the stuck connection to the next caller.
       const hangUp = setTimeout(() => this.end(), SILENCE_LIMIT_MS);
       try {
-        return await super.query(...args);
+        return await super.query({ name: plans.nameOf(text, values), text, values });
       } catch (error) {
         if (CANNOT_WRITE.includes(error.code)) writeFaultAt = performance.now();
-        throw error;
+        if (!isStalePlan(error)) throw error;
+        plans.forgetAll();
+        // A transaction has failed as a whole, and `inTransaction` runs it again.
+        if (isInTransaction) throw error;
+        return await super.query(text, values);
       } finally {
         clearTimeout(hangUp);
       }

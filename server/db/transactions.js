@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex, Semaphore } from 'async-mutex';
 import { sql } from 'kysely';
 import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
+import { isStalePlan } from './keptPlans.js';
 
 // Fewer than the pool has, so that reads always find a connection.
 const MAX_OPEN = 8;
@@ -68,7 +69,7 @@ export function createTransactionRunner(services) {
       try {
         return await outcome;
       } catch (error) {
-        if (!metHeldLock(error)) throw error;
+        if (!metHeldLock(error) && !isStalePlan(error)) throw error;
         // The pause lets others have the rows that this one holds while it waits.
         outcome = sleep(PAUSE_MS).then(() => inLine(error.wantedRows, retry));
       }
