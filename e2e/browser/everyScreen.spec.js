@@ -197,10 +197,15 @@ const TOURS = {
     await check('form-draft', 'meetup.form.draftRestored');
   },
 
-  async 'catching up'(open, { guest }) {
-    const { text, check } = await open({ as: guest, withBanners: true });
-    await text('news.count_other').click();
-    await check('updates', 'news.kinds.request_approved');
+  async 'catching up'(open, { host, guest, meetup }) {
+    const path = `/api/meetups/${meetup.id}`;
+    await host.patch(path, { durationMin: 150, placeLat: meetup.placeLat + 0.001 });
+    await host.patch(path, { placeName: '옆 가게' });
+    const { page, check } = await open({ as: guest, withBanners: true });
+    await check('banner', 'news.count_other');
+    await host.delete(`${path}/participants/${guest.id}`);
+    await page.goto('/updates');
+    await check('updates', 'news.reportHost');
   },
 
   async moderating(open, { moderator, guest, applicant }) {

@@ -15,6 +15,7 @@ const WORDS = {
     time: (when, to) => `${when} 모임 시간이 바뀌었어요: ${to}`,
     timeAndPlace: (when, to) => `${when} 모임 시간과 장소가 바뀌었어요: ${to}, 장소는 앱에서 확인`,
     place: (when) => `${when} 모임 장소가 바뀌었어요. 앱에서 확인하세요`,
+    placeName: (when) => `${when} 모임 장소의 이름이 바뀌었어요. 앱에서 확인하세요`,
     duration: (when, to, end) => `${when} 모임이 끝나는 시간이 바뀌었어요: ${end}`,
   },
   en: {
@@ -28,6 +29,7 @@ const WORDS = {
     time: (when, to) => `Your meetup (${when}) moved to ${to}`,
     timeAndPlace: (when, to) => `Meetup (${when}) moved to ${to} and a new place. See the app`,
     place: (when) => `Your meetup (${when}) has a new place. See the app`,
+    placeName: (when) => `The place of your meetup (${when}) has a new name. See the app`,
     duration: (when, to, end) => `Your meetup (${when}) now ends ${end}`,
   },
 };
@@ -39,8 +41,11 @@ function subjectOf(kinds, change) {
   if (ending) return ending;
   if (kinds.includes('request_approved')) return change ? 'approvedAndChanged' : 'approved';
   if (!change || !kinds.includes('plan_changed')) return null;
-  if (change.to.startAt) return change.to.placeName ? 'timeAndPlace' : 'time';
-  return change.to.placeName ? 'place' : 'duration';
+  const { from, to } = change;
+  const hasMoved = from.placeLat !== to.placeLat || from.placeLng !== to.placeLng;
+  if (to.startAt) return hasMoved ? 'timeAndPlace' : 'time';
+  if (hasMoved) return 'place';
+  return to.placeName ? 'placeName' : 'duration';
 }
 
 /**

@@ -87,7 +87,7 @@ test('only the latest state is sent, under the start that the guest last knew', 
   await moved.edit({ startAt: at(20) });
   await moved.edit({ startAt: at(24 + 19) });
   const movedCloser = await seatGuest({ startAt: at(24 + 19) });
-  await movedCloser.edit({ startAt: at(20), placeName: '옆 가게' });
+  await movedCloser.edit({ startAt: at(20), placeName: '옆 가게', placeLat: 37.556 });
   const movedAndCancelled = await seatGuest();
   await movedAndCancelled.edit({ startAt: at(24 + 19) });
   await movedAndCancelled.cancel();
@@ -228,6 +228,7 @@ test('every text fits the 90 bytes of a Korean SMS, and holds no place name', ()
     startAt: fc.constantFrom(0, 1, 5).map((days) => new Date(now + days * DAY_MS + HOUR_MS)),
     durationMin: fc.constantFrom(30, 240),
     placeName: fc.constantFrom('TYPED 1', 'TYPED 2'),
+    placeLat: fc.constantFrom(37.555, 37.556),
   });
   const kinds = fc.subarray(URGENT_KINDS, { minLength: 1, maxLength: 2 });
   fc.assert(

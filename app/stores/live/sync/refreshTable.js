@@ -55,13 +55,17 @@ export const REFRESHES = {
   'meetup:touched'({ meetupId, version }, cache) {
     const me = cache.getQueryData(ME);
     const isMember = me?.activeMeetupIds.includes(meetupId);
+    const detail = detailOf(cache, meetupId);
+    // A guest's own join comes as `account:changed` too. Fetching for both would be twice.
+    const isOwnJoin =
+      detail?.version === version &&
+      detail?.participants?.at(-1)?.id === me?.id &&
+      detail?.hostId !== me?.id;
     return [
       // Without a version, what changed is not the meetup's own row: a request, or a profile.
-      detailOf(cache, meetupId)?.version >= version
-        ? [...DETAILS, meetupId, 'requests']
-        : [...DETAILS, meetupId],
+      detail?.version >= version ? [...DETAILS, meetupId, 'requests'] : [...DETAILS, meetupId],
       ...(isAmongMine(cache, meetupId) ? [MY_MEETUPS] : []),
-      ...(isMember ? [INBOX] : []),
+      ...(isMember && !isOwnJoin ? [INBOX] : []),
     ];
   },
 
