@@ -178,15 +178,15 @@ test('a gateway that hangs delays no reminder', async () => {
   const [cancelled, soon] = [await seatGuest(), await seatGuest()];
   await cancelled.cancel();
   const held = new Promise((resolve) => gateway.answerNextWith(resolve));
-  server.clock.advance(UNSEEN_MS);
+  const sending = pass(UNSEEN_MS);
   const response = await held;
   await soon.edit({ startAt: at(18.4) });
-  server.clock.advance(5000);
-  await eventually(async () => (await unseenBy(soon.guest))[0].kind === 'meetup_reminder');
+  await server.runJobs();
+  assert.equal((await unseenBy(soon.guest))[0].kind, 'meetup_reminder');
   assert.equal(textsTo(cancelled.guest).length, 1);
   assert.equal(response.destroyed, false);
   response.end();
-  await pass(0);
+  await sending;
 });
 
 test('NOTICE_TEXTS_PER_DAY caps the news of a day, and no sign-in code', async (t) => {

@@ -1,6 +1,4 @@
-import { sql } from 'kysely';
 import { sendDueTexts } from '../notifications/texts.js';
-import { eventually } from './caller.js';
 import { startSmsGateway } from './smsGateway.js';
 import { startTestServer } from './startTestServer.js';
 
@@ -12,13 +10,8 @@ export async function startTextingServer(env) {
     env: { SMS_GATEWAY_URL: gateway.url, ...env },
   });
 
-  // The server's own job may have claimed some first.
-  async function isSettled() {
-    await sendDueTexts(server.services);
-    const { rows } = await sql`select from notice_texts where due_at is not null
-      and (due_at <= ${new Date(server.clock.now())} or sent_at is not null)`.execute(server.db);
-    return rows.length === 0;
-  }
+  // Texts go only when the test says so.
+  await server.services.jobs.stop();
 
   return {
     server,
@@ -27,7 +20,7 @@ export async function startTextingServer(env) {
     /** Moves the clock on, and resolves once every text that is due has had its try. */
     async pass(ms) {
       server.clock.advance(ms);
-      await eventually(isSettled, 'the texts that are due');
+      await sendDueTexts(server.services);
     },
     close: () => server.close().finally(gateway.close),
   };
