@@ -147,7 +147,7 @@ test('an edit is one notification and one line, old and new', async () => {
   assert.deepEqual(await inboxOf(reader), []);
 });
 
-test("a cancellation's reason goes when it is hidden, and only its author hears why", async () => {
+test("a cancellation's reason goes when it is hidden or blocked, and only its author hears why", async () => {
   const { host, reader, other, path } = await roomOfThree();
   const cancel = (reason) => host.refusalOf('POST', `${path}/cancel`, { reason });
   assert.ok(await cancel('가'.repeat(101)));
@@ -163,6 +163,9 @@ test("a cancellation's reason goes when it is hidden, and only its author hears 
   assert.deepEqual(await newest(host), ['content_hidden', null, 'spam']);
   await undo();
   assert.ok(!(await kindsOf(host)).includes('content_hidden'));
+  await reader.put(`/api/blocks/${host.id}`);
+  assert.deepEqual(await newest(reader), ['meetup_cancelled', null, null]);
+  assert.deepEqual(await newest(other), ['meetup_cancelled', '비가 와요', null]);
 });
 
 test('a hidden meetup leaves no words in the inbox, and only its host hears why', async () => {

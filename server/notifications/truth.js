@@ -10,6 +10,8 @@ const SHOWN_WHILE_HIDDEN = ['meetup_hidden', 'content_hidden', 'seat_lost'];
 const isMember = (userId) => sql`${sql.ref(userId)} = any(meetups.member_ids)`;
 const seatOf = (userId, column) => sql`(select ${sql.ref(column)} from participations
   where meetup_id = event.meetup_id and user_id = ${sql.ref(userId)})`;
+const readerBlocks = (userId) => sql`exists (
+  select from blocks where blocker_id = event.user_id and blocked_id = ${sql.ref(userId)})`;
 
 const isItsLine = sql`id = (event.data ->> 'lineId')::uuid`;
 const isOn = sql`meetups.cancelled_at is null`;
@@ -68,9 +70,9 @@ export const selectTrueNotifications = (events, now) => sql`
         'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
       from users where id = event.actor_id) as actor,
     (select nullif(text, '') from messages
-      where ${isItsLine} and not hidden and event.kind = 'meetup_cancelled') as line_text
+      where ${isItsLine} and not hidden and event.kind = 'meetup_cancelled'
+        and not ${readerBlocks('sender_id')}) as line_text
   from ${events} as event left join meetups on meetups.id = event.meetup_id
   where (meetups.hidden_at is null or event.kind = any(${SHOWN_WHILE_HIDDEN}))
     and ${byKind(trueWhile(new Date(now)))}
-    and not exists (
-      select from blocks where blocker_id = event.user_id and blocked_id = event.actor_id)`;
+    and not ${readerBlocks('event.actor_id')}`;
