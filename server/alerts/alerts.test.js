@@ -114,6 +114,18 @@ describe('an alert for a seat', () => {
     assert.deepEqual(await newlyTold(), []);
   });
 
+  test('ends with an approval too', async () => {
+    const [host, first, second] = await people(3);
+    const meetup = await host.host({ maxParticipants: 2, approvalRequired: true });
+    const approve = ({ id }) => host.post(pathOf(meetup, `/requests/${id}/approve`));
+    for (const person of [first, second]) await person.join(meetup);
+    await approve(first);
+    await second.put(pathOf(meetup, '/seat-alert'));
+    await first.post(pathOf(meetup, '/leave'));
+    await approve(second);
+    assert.equal((await second.get(pathOf(meetup))).viewer.seatAlert, false);
+  });
+
   test('ends at the start', async () => {
     const { meetup, guest, others, newlyTold } = await fullMeetup(1);
     const isOn = async () => (await others[0].get(pathOf(meetup))).viewer.seatAlert;

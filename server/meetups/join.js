@@ -20,12 +20,12 @@ export async function joinMeetup(work, meetupId, userId, request) {
   const viewer = { state: await readState(work.db, meetupId, userId) };
   const { role, refusal } = participationIn({ ...meetup, viewer }, person, work.now);
   enforce(refusal);
-  await dropSeatAlert(work.db, meetupId, userId);
 
   if (role === 'waiting') {
     if (note !== undefined) await setRequestNote(work, meetup, userId, note);
   } else if (meetup.approvalRequired) {
     await setRequestState(work, meetup, userId, 'pending', note);
+    await dropSeatAlert(work.db, meetupId, userId);
     await notify(work, [meetup.hostId], { kind: 'join_requested', meetupId, actorId: userId });
   } else {
     await takeSeat(work, meetup, userId);

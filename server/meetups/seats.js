@@ -1,5 +1,5 @@
 import { announceAccountChange } from '../accounts/users.js';
-import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
+import { dropSeatAlert, tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../chat/systemLines.js';
 import { announceTouched, updateMeetup } from './changes.js';
 
@@ -55,6 +55,7 @@ export async function admitToChat(work, meetupId, userId, event) {
 export async function takeSeat(work, meetup, userId) {
   const seated = await updateMeetup(work, meetup, { memberIds: [...meetup.memberIds, userId] });
   await admitToChat(work, meetup.id, userId, 'joined');
+  await dropSeatAlert(work.db, meetup.id, userId);
   return seated;
 }
 
