@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { canReact, canTakeBack, REACTIONS } from '../../rules/chat.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { setMessageHidden } from '../../server/chat/moderation.js';
+import { setMessageHidden } from '../../server/chat/withholding.js';
 import { samplePicture } from '../../server/testing/chatRoom.js';
 import { auditPhones } from './audit.js';
 import { startPhone } from './phone.js';

@@ -1,9 +1,7 @@
 import * as z from 'zod';
 import { TEXT_LENGTH } from '../limits.js';
-import { id, instant, text } from './fields.js';
+import { clientId, id, instant, text } from './fields.js';
 import { venueFields } from './meetup.js';
-
-const clientId = z.string().regex(/^[!-~]{1,64}$/);
 
 const sendFields = { clientId, replyToId: id.nullish() };
 

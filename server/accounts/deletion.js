@@ -1,4 +1,4 @@
-import { anonymiseMessages } from '../chat/moderation.js';
+import { anonymiseMessages } from '../chat/anonymising.js';
 import { lockRows } from '../db/transactions.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
 import { forgetDevices } from '../notifications/devices.js';

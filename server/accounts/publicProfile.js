@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
+import { isAnyOf } from '../db/queryBuilder.js';
 
 export const PERSON_COLUMNS = [
   'users.id',
@@ -39,7 +40,7 @@ export async function readPeople(db, ids) {
   const users = await db
     .selectFrom('users')
     .select(PERSON_COLUMNS)
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids.filter(Boolean)))))
+    .where(isAnyOf('id', ids.filter(Boolean)))
     .execute();
   const people = new Map(users.map((user) => [user.id, toPerson(user)]));
   return (userId) => people.get(userId) ?? null;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/time.js';
 import { erasePhotosOf } from '../chat/erasure.js';
-import { anonymiseMessages } from '../chat/moderation.js';
+import { anonymiseMessages } from '../chat/anonymising.js';
 import { isInForce } from '../moderation/sanctions.js';
 import { announceAccountChange } from './users.js';
 

@@ -2,17 +2,14 @@ import { sql } from 'kysely';
 import { canJoin, repeatRefusal } from '../../rules/participation.js';
 import { enforce, refuse } from '../meetups/refusals.js';
 import { toMeetup } from '../meetups/shapes.js';
+import { findMeetup } from '../meetups/visibility.js';
 import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
 
 /** Invites to `meetup` those who were with its host in the past meetup `repeatOf`. */
 export async function inviteFormerMembers(work, meetup, repeatOf) {
   const { db, now } = work;
   const { hostId } = meetup;
-  const past = await db
-    .selectFrom('meetups')
-    .selectAll()
-    .where('id', '=', repeatOf)
-    .executeTakeFirst();
+  const past = await findMeetup(db, repeatOf);
   // One answer for every outsider, so that it tells nothing of a block or a hidden meetup.
   if (!past?.memberIds.includes(hostId)) throw refuse('meetup_unavailable');
   enforce(repeatRefusal(toMeetup(past, now), now));

@@ -1,12 +1,7 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { blockedEitherWay } from '../blocks/eitherWay.js';
 import { refuseAccess, requireAccess, requireUnexpired } from './access.js';
-
-/** SQL for the ids of everyone who blocks, or is blocked by, the user in `column`. */
-export const blockedEitherWay = (column) => sql`array(
-  select blocked_id from blocks where blocker_id = ${sql.ref(column)}
-  union all
-  select blocker_id from blocks where blocked_id = ${sql.ref(column)})`;
 
 /** Every request runs this, so it is compiled once. */
 function createViewerReader(db) {

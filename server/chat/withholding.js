@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
 import { canTakeBack } from '../../rules/chat.js';
+import { lockRows } from '../db/transactions.js';
 import { lockSeat, requireWritable } from './membership.js';
-import { changeMessage, changeMessages, requireMessage } from './messages.js';
+import { changeMessage, changeMessages, findMessage, requireMessage } from './messages.js';
 import { refuseChat } from './refusals.js';
 import { toMessage } from './shapes.js';
 
 // A withheld message keeps its content in the database, for a report or a moderator's undo.
 
 /** The note on the meetup's row is a copy of its line in the chat, and shows what that shows. */
-export async function changeWithNote(work, meetup, row, values) {
+async function changeWithNote(work, meetup, row, values) {
   const message = await changeMessage(work, row, values);
   if (meetup.noteMessageId === row.id) {
     const { hidden, takenBackAt } = { ...row, ...values };
@@ -31,7 +32,14 @@ export async function takeBack(work, { id, messageId }, userId) {
   return changeWithNote(work, seat, row, { takenBackAt: new Date(work.now), reactions: null });
 }
 
-/** Notes, places and the reason for cancelling are the meetup's own words, so they are hidden and shown again with it. */
+export async function setMessageHidden(work, messageId, hidden) {
+  const { meetupId } = await findMessage(work.db, messageId);
+  const [meetup] = await lockRows(work.db, 'meetups', [meetupId]);
+  const row = await findMessage(work.db, messageId);
+  if (row.hidden !== hidden) await changeWithNote(work, meetup, row, { hidden });
+}
+
+/** Notes, places and the reason for cancelling are the meetup's own words, and go with it. */
 export const setPlanWordsHidden = (work, meetupId, hiddenWithMeetup) =>
   changeMessages(
     work,

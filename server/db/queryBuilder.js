@@ -24,3 +24,6 @@ class Dialect extends PostgresDialect {
 /** Code says `startAt` where SQL says `start_at`. Keys inside JSON columns are left alone. */
 export const queryBuilderOn = (pool) =>
   new Kysely({ dialect: new Dialect({ pool }), plugins: [names] });
+
+/** Unlike `in`, it takes an empty list, and is one statement for lists of any length. */
+export const isAnyOf = (column, values) => (eb) => eb(column, '=', eb.fn.any(eb.val(values)));

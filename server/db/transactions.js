@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex, Semaphore } from 'async-mutex';
 import { sql } from 'kysely';
 import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
+import { isAnyOf } from './queryBuilder.js';
 import { isStalePlan } from './keptPlans.js';
 
 // Fewer than the pool has, so that reads always find a connection.
@@ -82,7 +83,7 @@ export const lockRows = (db, table, ids) =>
   db
     .selectFrom(table)
     .selectAll()
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .where(isAnyOf('id', ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute()

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { announceAccountChange } from '../accounts/users.js';
-import { blockedEitherWay } from '../auth/viewers.js';
+import { blockedEitherWay } from '../blocks/eitherWay.js';
 import { userRoom } from '../realtime/realtime.js';
 import { toMeetup, toMeetupItem } from './shapes.js';
 

@@ -7,11 +7,7 @@ import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
 import { readEligibility, readNeighborhoods } from './eligibility.js';
 import { refuse } from './refusals.js';
 import { toMeetup } from './shapes.js';
-
-/** Members keep a meetup that has started, since losing it would tell them of the block. */
-const isVisibleTo = (viewer, row) =>
-  !row.hiddenAt &&
-  (row.memberIds.includes(viewer.id) || !viewer.blockedEitherWayIds.includes(row.hostId));
+import { isVisible } from './visibility.js';
 
 export async function readVisibleMeetup(db, meetupId, viewer) {
   const row = await db
@@ -33,7 +29,8 @@ export async function readVisibleMeetup(db, meetupId, viewer) {
     ])
     .where('id', '=', meetupId)
     .executeTakeFirst();
-  if (!row || !isVisibleTo(viewer, row)) throw refuse('meetup_unavailable');
+  const isBlocked = (hostId) => viewer.blockedEitherWayIds.includes(hostId);
+  if (!(await isVisible(row, viewer.id, isBlocked))) throw refuse('meetup_unavailable');
   return row;
 }
 

@@ -1,11 +1,15 @@
 import { ageOn } from '../../rules/age.js';
 import { BARRED_STATES } from '../../rules/participation.js';
 import { standingOf } from '../../rules/standing.js';
-
-const amongUsers = (userIds) => (eb) => eb('userId', '=', eb.fn.any(eb.val(userIds)));
+import { isAnyOf } from '../db/queryBuilder.js';
 
 const selectNeighborhoods = (db, userIds) =>
-  db.selectFrom('neighborhoods').selectAll().where(amongUsers(userIds)).orderBy('code').execute();
+  db
+    .selectFrom('neighborhoods')
+    .selectAll()
+    .where(isAnyOf('userId', userIds))
+    .orderBy('code')
+    .execute();
 
 export const readNeighborhoods = (db, userId) => selectNeighborhoods(db, [userId]);
 
@@ -28,7 +32,7 @@ const readLiveParticipations = (db, userIds, now) =>
     .selectFrom('participations')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .select(['userId', 'meetupId', 'state'])
-    .where(amongUsers(userIds))
+    .where(isAnyOf('userId', userIds))
     .where('endAt', '>', new Date(now))
     .where('cancelledAt', 'is', null)
     .where('hiddenAt', 'is', null)

@@ -3,20 +3,17 @@ import { removalRefusal } from '../../rules/participation.js';
 import { lockRows } from '../db/transactions.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
-import { lockHostedMeetup, requireHost, requireVisible } from './locks.js';
+import { lockHostedMeetup, requireHost } from './locks.js';
 import { tellOfLostSeat } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { grantRequest, readRequests } from './requests.js';
 import { endParticipation, readState, setRequestState } from './seats.js';
+import { findMeetup, requireVisible } from './visibility.js';
 
 // What a host does about guests. Each action is harmless when repeated.
 
 export async function listRequests(db, meetupId, hostId) {
-  const meetup = await db
-    .selectFrom('meetups')
-    .select(['hostId', 'hiddenAt', 'memberIds'])
-    .where('id', '=', meetupId)
-    .executeTakeFirst();
+  const meetup = await findMeetup(db, meetupId);
   await requireVisible(db, meetup, hostId);
   requireHost(meetup, hostId);
   return readRequests(db, meetupId);

@@ -2,10 +2,11 @@ import { participationIn } from '../../rules/participation.js';
 import { dropSeatAlert } from '../alerts/seatAlerts.js';
 import { notify } from '../notifications/notify.js';
 import { readEligibility } from './eligibility.js';
-import { lockActiveUser, lockMeetup, requireVisible } from './locks.js';
+import { lockActiveUser, lockMeetup } from './locks.js';
 import { tellOfLeaving } from './news.js';
 import { enforce, refuse } from './refusals.js';
 import { endParticipation, readState, setRequestNote, setRequestState, takeSeat } from './seats.js';
+import { requireVisible } from './visibility.js';
 
 /** Takes a seat, or asks the host for one. Doing it twice changes only the request's `note`. */
 export async function joinMeetup(work, meetupId, userId, request) {

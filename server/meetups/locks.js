@@ -1,8 +1,8 @@
 import { requireAccess } from '../auth/access.js';
-import { isBlockedEitherWay } from '../blocks/eitherWay.js';
 import { lockRows } from '../db/transactions.js';
 import { refuse } from './refusals.js';
 import { toMeetup } from './shapes.js';
+import { requireVisible } from './visibility.js';
 
 /** The lock on a user makes their joins and creates take turns, and wait for a sanction. */
 export async function lockActiveUser(work, userId) {
@@ -20,19 +20,6 @@ export async function lockMeetup(work, meetupId) {
   const [meetup] = await lockMeetups(work, [meetupId]);
   if (!meetup) throw refuse('meetup_unavailable');
   return meetup;
-}
-
-/**
- * A meetup that is missing, hidden or behind a block gets one answer, so nobody can tell which.
- * Members keep one that has started, since losing it would tell them of the block.
- */
-export const isVisibleTo = async (db, meetup, userId) =>
-  Boolean(meetup) &&
-  !meetup.hiddenAt &&
-  (meetup.memberIds.includes(userId) || !(await isBlockedEitherWay(db, userId, meetup.hostId)));
-
-export async function requireVisible(db, meetup, userId) {
-  if (!(await isVisibleTo(db, meetup, userId))) throw refuse('meetup_unavailable');
 }
 
 export function requireHost(meetup, userId) {

@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import { availableActions, SANCTION_TYPES } from '../../rules/moderation.js';
 import { photoUrlOf, readPeople } from '../accounts/publicProfile.js';
 import { authorOf } from '../chat/messages.js';
+import { isAnyOf } from '../db/queryBuilder.js';
 
 // A case is stored as its first report. A page of them takes the same few queries as one.
 
 const REPORTS_SHOWN = 20;
 const SANCTIONS_SHOWN = 10;
 
-const isAnyOf = (column, values) => (eb) => eb(column, '=', eb.fn.any(eb.val(values)));
 const readByIds = (db, table, ids) =>
   db.selectFrom(table).selectAll().where(isAnyOf('id', ids)).execute();
 

@@ -1,6 +1,6 @@
 import { announceProfileChange } from '../accounts/announcements.js';
 import { announceAccountChange, updateUser } from '../accounts/users.js';
-import { setMessageHidden } from '../chat/moderation.js';
+import { setMessageHidden } from '../chat/withholding.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
 import { forgetDevices } from '../notifications/devices.js';

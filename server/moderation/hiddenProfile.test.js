@@ -21,7 +21,7 @@ async function owner() {
   };
   async function shown() {
     const { bio, photoUrl } = await reporter.get(`/api/users/${person.id}`);
-    const photo = photoUrl && (await readPhoto(server.db, 'id', photoUrl.split('/').at(-1)));
+    const photo = photoUrl && (await readPhoto(server.db, photoUrl.split('/').at(-1)));
     return { bio, photo: String(photo ?? '') };
   }
   return { ...person, write, shown };

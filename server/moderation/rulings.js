@@ -1,6 +1,7 @@
 import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.js';
 import { findUser, updateUser } from '../accounts/users.js';
 import { lockRows } from '../db/transactions.js';
+import { findMeetup } from '../meetups/visibility.js';
 import { lockTarget, reportsOfSameThing } from '../reports/sameThing.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 import { actionsOpenOn, findCase, readActions } from './cases.js';
@@ -22,11 +23,7 @@ async function lockAccountsOf(db, { subjectId, targetId }) {
   if (subject.phoneHash) await lockPhoneHash(db, subject.phoneHash);
   const accounts = await db.selectFrom('users').select('id').where(isSamePerson(subject)).execute();
   const accountIds = accounts.map(({ id }) => id);
-  const meetup = await db
-    .selectFrom('meetups')
-    .select('memberIds')
-    .where('id', '=', targetId)
-    .executeTakeFirst();
+  const meetup = await findMeetup(db, targetId);
   const users = await lockRows(db, 'users', [...accountIds, ...(meetup?.memberIds ?? [])]);
   return users.filter(({ id }) => accountIds.includes(id));
 }

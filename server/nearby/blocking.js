@@ -1,4 +1,4 @@
-import { blockedEitherWay } from '../auth/viewers.js';
+import { blockedEitherWay } from '../blocks/eitherWay.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 /**

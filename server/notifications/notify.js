@@ -6,7 +6,7 @@ import { selectTrueNotifications } from './truth.js';
 
 /** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
 export async function notifyEach(work, recipients, { kind, actorId = null, data = null }) {
-  if (recipients.length === 0) return [];
+  if (recipients.length === 0) return;
   const userIds = recipients.map(({ userId }) => userId);
   const meetupIds = recipients.map(({ meetupId }) => meetupId);
   // A row that is being marked seen is left in place: waiting for it could deadlock.
@@ -33,13 +33,11 @@ export async function notifyEach(work, recipients, { kind, actorId = null, data 
   work.afterCommit(() => {
     for (const row of rows) work.realtime.emitTo([row.userId], 'notification', toNotification(row));
   });
-  return rows.map(({ userId }) => userId);
 }
 
 /**
  * Stores a notification for each user who wants its kind, in place of their earlier one on that
  * topic, and tells their open apps on commit. Call it after the change that it tells of.
- * Resolves to the ids of those told.
  */
 export const notify = (work, userIds, { meetupId = null, ...event }) =>
   notifyEach(

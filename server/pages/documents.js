@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import iconv from 'iconv-lite';
+import { LANGUAGES } from '../../rules/notifications.js';
 import { encodingOf } from '../importing/encoding.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 
@@ -17,7 +18,6 @@ const WORDS = {
     noContact: "This server's operator has not given a contact.",
   },
 };
-export const LANGUAGES = Object.keys(WORDS);
 
 /** A line that starts with `#` is a heading, and every other line a paragraph. */
 async function readSections(file) {

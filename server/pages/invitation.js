@@ -1,12 +1,9 @@
 import { toMeetup } from '../meetups/shapes.js';
+import { findMeetup } from '../meetups/visibility.js';
 
 /** All that a meetup's link tells someone who is not signed in. Nothing, once it is hidden. */
 export async function readInvitation({ db, clock }, meetupId) {
-  const row = await db
-    .selectFrom('meetups')
-    .selectAll()
-    .where('id', '=', meetupId)
-    .executeTakeFirst();
+  const row = await findMeetup(db, meetupId);
   if (!row || row.hiddenAt) return undefined;
   const { title, category, startAt, neighborhoodName, status } = toMeetup(row, clock.now());
   return { title, category, startAt, neighborhoodName, status };

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../../rules/limits.js';
+import { LANGUAGES } from '../../rules/notifications.js';
 import { idParams, timestamp } from '../http/schemas.js';
 import { refuse } from '../meetups/refusals.js';
-import { LANGUAGES, readDocuments } from './documents.js';
+import { readDocuments } from './documents.js';
 import { readInvitation } from './invitation.js';
 
 const config = { access: 'public' };

@@ -1,11 +1,11 @@
 import { announceProfileChange } from '../accounts/announcements.js';
 import { updateUser } from '../accounts/users.js';
 
-export async function readPhoto(db, column, value) {
+export async function readPhoto(db, photoId) {
   const photo = await db
     .selectFrom('photos')
     .select('jpeg')
-    .where(column, '=', value)
+    .where('id', '=', photoId)
     .executeTakeFirst();
   return photo && Buffer.from(photo.jpeg);
 }

@@ -50,7 +50,7 @@ export default async function photoRoutes(api) {
     '/api/photos/:id',
     { config: { access: 'public' }, schema: { summary: 'A photo, as JPEG', params: idParams } },
     async ({ params }, reply) => {
-      const jpeg = await readPhoto(services.db, 'id', params.id);
+      const jpeg = await readPhoto(services.db, params.id);
       if (!jpeg) throw refusePhoto('not_found');
       return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(jpeg);
     }

@@ -2,14 +2,11 @@ import { sql } from 'kysely';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { findUser } from '../accounts/users.js';
 import { authorOf, findMessage } from '../chat/messages.js';
-import { isVisibleTo } from '../meetups/locks.js';
+import { findMeetup, isVisibleTo } from '../meetups/visibility.js';
 import { lineIdsAround, lineIdsAroundLastOf, readStays, stayShowing } from './readable.js';
 
 // For each type of target: who answers for it, and what a moderator needs to see of it. Each
 // returns undefined for what the reporter could not see.
-
-const findMeetup = (db, meetupId) =>
-  db.selectFrom('meetups').selectAll().where('id', '=', meetupId).executeTakeFirst();
 
 /**
  * The meetup that a report of a person is about. Unless the reporter names one, it is the last

@@ -51,7 +51,7 @@ export async function fileReport(work, reporterId, input) {
 
   const report = await addToCase(db, { ...filed, ...evidence, createdAt: new Date(work.now) });
   const { photoId } = evidence.snapshot;
-  const jpeg = photoId && (await readPhoto(db, 'id', photoId));
+  const jpeg = photoId && (await readPhoto(db, photoId));
   if (jpeg) await insertPhoto(db, { userId: report.subjectId, reportId: report.id, jpeg });
   return report;
 }
