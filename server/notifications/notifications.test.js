@@ -144,7 +144,11 @@ test('an edit is one notification and one line, old and new', async () => {
     [{ event: 'plan_changed', ...change }]
   );
   await hide(reader, 'message', lines[0]);
-  assert.deepEqual(await inboxOf(reader), []);
+  assert.deepEqual(
+    (await inboxOf(reader, '?unseen=true')).map((one) => [one.kind, one.change]),
+    [['plan_changed', null]],
+    'the words go with the line, but the meetup has still moved'
+  );
 });
 
 test("a cancellation's reason goes when it is hidden or blocked, and only its author hears why", async () => {

@@ -24,7 +24,10 @@ export const notificationSchema = z.object({
   startAt: timestamp.nullable(),
   actor: personSchema.nullable().describe('Who joined, left, asked, invited, wrote or is late'),
   text: z.string().nullable().describe("A room's latest unread message, or why the host cancelled"),
-  change: z.object({ from: planSchema, to: planSchema }).nullable().describe('What was edited'),
+  change: z
+    .object({ from: planSchema, to: planSchema })
+    .nullable()
+    .describe('What was edited, unless a moderator hid its line in the chat'),
   reason: z.enum(REPORT_REASONS).nullable().describe('Why it was hidden, for its author only'),
   seen: z.boolean().describe('Shown once, or no longer worth showing'),
   read: z.boolean().describe('Opened, or dealt with'),
@@ -52,7 +55,7 @@ export const toNotification = (row) => ({
   startAt: row.startAt,
   actor: row.actor && toPerson(row.actor),
   text: row.text ?? row.lineText,
-  change: row.data?.change ?? null,
+  change: row.isLineHidden ? null : (row.data?.change ?? null),
   reason: row.data?.reason ?? null,
   seen: row.seen || row.settled,
   read: row.read || row.settled,

@@ -13,6 +13,7 @@ const seatOf = (userId, column) => sql`(select ${sql.ref(column)} from participa
 const readerBlocks = (userId) => sql`exists (
   select from blocks where blocker_id = event.user_id and blocked_id = ${sql.ref(userId)})`;
 
+// A notification's typed words are those of its line in the chat, which is what gets reported.
 const isItsLine = sql`id = (event.data ->> 'lineId')::uuid`;
 const isOn = sql`meetups.cancelled_at is null`;
 const isInvolved = sql`${seatOf('event.user_id', 'state')} in ('joined', 'pending')`;
@@ -31,8 +32,6 @@ const trueWhile = (now) => ({
   seat_lost: sql`not ${isInvolved}`,
   meetup_reminder: sql`${isOn} and ${isMember('event.user_id')} and meetups.end_at > ${now}
     and meetups.start_at - event.created_at <= ${`${REMINDER_LEAD_MS} milliseconds`}::interval`,
-  // Its line in the chat holds the same typed place, and is what gets reported.
-  plan_changed: sql`not exists (select from messages where ${isItsLine} and hidden)`,
   meetup_hidden: sql`meetups.hidden_at is not null`,
   meetup_restored: isOn,
   seat_opened: isOffered,
@@ -69,6 +68,7 @@ export const selectTrueNotifications = (events, now) => sql`
     (select json_build_object('id', id, 'nickname', nickname, 'photoId', photo_id,
         'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
       from users where id = event.actor_id) as actor,
+    (select hidden from messages where ${isItsLine}) as is_line_hidden,
     (select nullif(text, '') from messages
       where ${isItsLine} and not hidden and event.kind = 'meetup_cancelled'
         and not ${readerBlocks('sender_id')}) as line_text
