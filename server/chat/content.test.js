@@ -8,7 +8,7 @@ import { setMeetupHidden } from '../meetups/hiding.js';
 import { reportOn } from '../testing/accounts.js';
 import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { setMessageHidden } from './moderation.js';
+import { setMessageHidden } from './withholding.js';
 
 let server;
 before(async () => (server = await startTestServer()));

@@ -7,7 +7,8 @@ import { withdrawEverywhere } from '../meetups/departures.js';
 import { reportOn } from '../testing/accounts.js';
 import { inChat, openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { anonymiseMessages, setMessageHidden } from './moderation.js';
+import { anonymiseMessages } from './anonymising.js';
+import { setMessageHidden } from './withholding.js';
 
 let server;
 before(async () => (server = await startTestServer()));

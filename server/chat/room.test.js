@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { setMessageHidden } from './moderation.js';
+import { setMessageHidden } from './withholding.js';
 
 let server;
 // Real limits, which these tests stay under except where they say so.
