@@ -1,2 +1,2 @@
-// public/page.css declares the fonts, and the browser swaps them in as they arrive.
+// public/index.html declares the fonts, and the browser swaps them in as they arrive.
 export const useAppFonts = () => true;
