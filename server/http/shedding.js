@@ -1,16 +1,22 @@
 const CHAT_ROUTE = /^\/api\/(chats|meetups\/:id\/(messages|photos|proposals|quotes))/;
 
-/** Every request but the health check waits for its turn, or gets a 503 from a node past its capacity. */
+/**
+ * Every request but the health check waits for its turn, or gets a 503 from a node past its capacity.
+ * One that is only waiting for work that it shares with others calls `request.endTurn()`.
+ */
 export function shedLoad(http) {
   const { admit } = http.services;
-  http.addHook('onRequest', ({ routeOptions: { url }, raw }, reply, next) => {
+  http.decorateRequest('endTurn', null);
+  http.addHook('onRequest', (request, reply, next) => {
+    const { url } = request.routeOptions;
     if (url === '/api/health') return next();
     admit(
       CHAT_ROUTE.test(url) ? 'chat' : 'other',
       (done) => {
         // Nobody is left to hear the answer.
-        if (raw.socket.destroyed) return done();
+        if (request.raw.socket.destroyed) return done();
         reply.raw.on('close', done);
+        request.endTurn = done;
         next();
       },
       next

@@ -53,10 +53,14 @@ export function addCatchUpRoute(api, entriesFor) {
     return { reach: dong.reach, ...(await compare(viewer, dong, held)) };
   }
 
-  api.post('/api/catch-up', { schema }, async ({ viewer, body, headers }, reply) => {
+  api.post('/api/catch-up', { schema }, async (request, reply) => {
+    const { viewer, body, headers } = request;
     await spend(viewer.id);
-    const areas = await Promise.all(body.areas.map((held) => differenceOf(viewer, held)));
-    const [config, me] = await Promise.all([readConfig(services), readMe(services, viewer.id)]);
+    const [areas, [config, me]] = await Promise.all([
+      Promise.all(body.areas.map((held) => differenceOf(viewer, held))),
+      // Or no more phones could share a read of the lists than may run at once.
+      Promise.all([readConfig(services), readMe(services, viewer.id)]).finally(request.endTurn),
+    ]);
     const account = reply.serializeInput({ config, me }, accountSchema);
     const json = `${account.slice(0, -1)},"areas":[${areas.map(differenceJson)}]}`;
 

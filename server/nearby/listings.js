@@ -46,7 +46,7 @@ async function readTile(db, tile, { box, until }, now) {
 }
 
 /**
- * `readListings(box, until)` gives `{ id, version, hostId, start }` of each live meetup in the box
+ * `readListings(box, until)` resolves to a function that gives `{ id, version, hostId, start }` of each live meetup in the box
  * that starts no later than `until`. Every answer comes from a read that began after the question,
  * so nothing is cached or can be stale; questions that wait together share one read a tile.
  */
@@ -75,12 +75,7 @@ export function createListings({ db, clock }) {
 
   return async (box, until) => {
     const tiles = await reads.load({ box, until });
-    const found = [];
-    for (const tile of tilesOfBox(box)) {
-      for (const row of tiles.get(tile)) {
-        if (row.start <= until && boxContains(box, row)) found.push(row);
-      }
-    }
-    return found;
+    const isWanted = (row) => row.start <= until && boxContains(box, row);
+    return () => [].concat(...tilesOfBox(box).map((tile) => tiles.get(tile).filter(isWanted)));
   };
 }
