@@ -1,12 +1,18 @@
 import { partialMatchKey } from '@tanstack/query-core';
 
-const LONGEST_WAIT_MS = 1000;
+// How long an event's refresh waits: for the rest of its burst, behind another refresh, and behind
+// the member's own action, which is announced before it is answered and whose answer may be enough.
+const WAIT_MS = { burst: 50, refresh: 1000, action: 5000 };
 
-/** Fetches queries again, by the start of their keys. A query that no screen shows is only marked. */
-export function createRefresher(queryClient) {
+/**
+ * Fetches queries again, by the start of their keys. A query that no screen shows is only marked.
+ * `timersRun()` is false while a timer might not fire, as in Android's background.
+ */
+export function createRefresher(queryClient, timersRun = () => true) {
   const waiting = [];
   let underWay = 0;
-  let timer = null;
+  let waitingSince;
+  let timer;
 
   async function run(predicate) {
     underWay += 1;
@@ -16,34 +22,33 @@ export function createRefresher(queryClient) {
     await queryClient.cancelQueries({ predicate: isFirstFetch });
     await queryClient.invalidateQueries({ predicate });
     underWay -= 1;
-    runWaitingIfFree();
+    schedule();
   }
 
   /** Fetches now, together with whatever was waiting. Never rejects. */
   async function refresh(...keys) {
     clearTimeout(timer);
-    timer = null;
     const due = [...keys, ...waiting.splice(0).flatMap((keysOf) => keysOf())];
     if (due.length > 0)
       await run(({ queryKey }) => due.some((key) => partialMatchKey(queryKey, key)));
   }
 
-  // The member's own action is announced before it is answered, and its answer may be enough.
-  // The timer is only a cap, since Android stops timers in the background.
-  function runWaitingIfFree() {
+  function schedule() {
     if (waiting.length === 0) return;
-    if (underWay === 0 && queryClient.isMutating() === 0) refresh();
-    else timer ??= setTimeout(refresh, LONGEST_WAIT_MS);
+    const reason = queryClient.isMutating() > 0 ? 'action' : underWay > 0 ? 'refresh' : 'burst';
+    clearTimeout(timer);
+    if (reason === 'burst' && !timersRun()) refresh();
+    else timer = setTimeout(refresh, Math.max(0, waitingSince + WAIT_MS[reason] - Date.now()));
   }
-  queryClient.getMutationCache().subscribe(runWaitingIfFree);
+  queryClient.getMutationCache().subscribe(schedule);
 
   return {
     refresh,
 
     /** Fetches the keys that `keysOf()` gives, once no action and no other refresh is under way. */
     refreshSoon(keysOf) {
-      waiting.push(keysOf);
-      runWaitingIfFree();
+      if (waiting.push(keysOf) === 1) waitingSince = Date.now();
+      schedule();
     },
 
     /** Every other query, unless its `staleTime` says that it never changes. */
