@@ -4,9 +4,12 @@ export const MEETUPS_PER_PAGE = 500;
 
 /** The calls that keep the screens current, on an axios instance and a socket. */
 export const createLiveApi = (http, socket) => ({
-  /** One page of the meetups within 3 km of a dong's bounds. */
-  fetchAreaPage: async (area, cursor) =>
-    (await http.get('/meetups', { params: { area, limit: MEETUPS_PER_PAGE, cursor } })).data,
+  /** One page of the meetups within 3 km of a dong's bounds, and the box that this is: its `reach`. */
+  async fetchAreaPage(area, cursor) {
+    const params = { area, limit: MEETUPS_PER_PAGE, cursor };
+    const { data, headers } = await http.get('/meetups', { params });
+    return { ...data, reach: JSON.parse(headers['list-reach'] ?? null) };
+  },
 
   /** The server's settings, the account, and where it disagrees with the digests in `areas`. */
   catchUp: async (areas, signal) => (await http.post('/catch-up', { areas }, { signal })).data,

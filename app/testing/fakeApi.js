@@ -19,7 +19,7 @@ export function fakeApi(routes = {}) {
 
     const answer = routes[route];
     const data = typeof answer === 'function' ? await answer(request) : answer;
-    if (!data?.error) return { status: 200, data, config };
+    if (!data?.error) return { status: 200, data, headers: {}, config };
     throw new AxiosError('Refused', undefined, config, null, { status: data.status, data });
   };
   return requests;

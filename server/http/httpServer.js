@@ -62,7 +62,10 @@ export async function createHttpServer(services) {
 
   // Expo's development server is another origin.
   if (settings.demo)
-    await http.register(cors, { methods: '*', exposedHeaders: ['date', 'retry-after'] });
+    await http.register(cors, {
+      methods: '*',
+      exposedHeaders: ['date', 'list-reach', 'retry-after'],
+    });
   shedLoad(http);
   await http.register(swagger, { openapi: REFERENCE, transform: jsonSchemaTransform });
   await http.register(features);

@@ -20,7 +20,7 @@ export class NearbyPage {
     return (this.#plain ??= Buffer.concat([
       OPENING,
       ...this.entries.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
-      Buffer.from(`],${JSON.stringify({ next: this.next, reach: this.criteria.box }).slice(1)}`),
+      Buffer.from(`],"next":${JSON.stringify(this.next)}}`),
     ]));
   }
 

@@ -9,13 +9,13 @@ import { meetupItemSchema } from '../meetups/shapes.js';
 import { addCatchUpRoute } from './catchUpRoute.js';
 import { createEntries } from './entries.js';
 import { keepListsLive } from './liveList.js';
-import { reachSchema } from './nearbyQuery.js';
 import { createPageCache } from './pageCache.js';
 
 const LARGEST_PAGE = 500;
 
 const schema = {
   summary: "Live meetups within 3 km of a dong's bounds, by start time",
+  description: 'The `List-Reach` header is the box that the list covers, as JSON.',
   querystring: z.object({
     area: dongCode,
     category: z.enum(CATEGORIES).optional(),
@@ -23,7 +23,7 @@ const schema = {
     limit: digits({ min: 1, max: LARGEST_PAGE }).default(PAGE_SIZE),
     cursor: meetupCursor,
   }),
-  response: { 200: listOf(meetupItemSchema).extend({ reach: reachSchema }) },
+  response: { 200: listOf(meetupItemSchema) },
 };
 
 export default async function nearbyRoutes(api) {
@@ -36,7 +36,7 @@ export default async function nearbyRoutes(api) {
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
     const dong = requireDong(atlas, query.area);
     const page = await pages.pageFor(viewer, dong, query);
-    reply.type('application/json; charset=utf-8');
+    reply.type('application/json; charset=utf-8').header('list-reach', JSON.stringify(dong.reach));
     if (!headers['accept-encoding']?.includes('gzip')) return page.plain;
     reply.header('content-encoding', 'gzip');
     return page.gzipped;

@@ -52,7 +52,6 @@ export function createCatchUp(needs, { watching, feeds }) {
       keepAccount(me, meBefore);
       asked.forEach(([feed, digest], index) => feed.compared(digest, areas[index], askedAt));
       owed.account = false;
-      feeds.saveSoon();
     } catch (error) {
       if (!signal.aborted) asked.forEach(([feed]) => feed.fail(error));
       throw error;

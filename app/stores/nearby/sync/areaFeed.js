@@ -138,6 +138,7 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
         isWithin(range, meetup, start) && differing.has(bucketOf(meetup.id));
       if (differing.size > 0) copies.settle({ items, covers, askedAt, isExact: true });
       update({ reach, loadedAt: now() }, { error: null });
+      save();
     },
 
     fail: (error) => update({}, { error }),
