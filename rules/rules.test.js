@@ -7,7 +7,7 @@ import { joinRefusal } from './joining.js';
 import { chatClosesAt, endOf, readOnlyReason, statusOf } from './meetupStatus.js';
 import { venueRefusal } from './neighborhood.js';
 import { profileSchema } from './schemas/profile.js';
-import { fromSeoulWallClock } from './seoulTime.js';
+import { fromSeoulWallClock } from './testing/seoulWallClock.js';
 import { DAY_MS } from './time.js';
 
 fc.configureGlobal({ seed: 20270106, numRuns: 500 });

@@ -5,9 +5,6 @@ const SEOUL_OFFSET_MIN = 540;
 
 export const inSeoul = (instant) => moment(instant).utcOffset(SEOUL_OFFSET_MIN);
 
-/** Reads a wall-clock time such as `2027-01-06T19:00` as Seoul's. */
-export const fromSeoulWallClock = (text) => moment.utc(text).utcOffset(SEOUL_OFFSET_MIN, true);
-
 export const seoulDate = (instant) => inSeoul(instant).format('YYYY-MM-DD');
 
 /** The midnight, in milliseconds, at which Today ends and Upcoming begins. */

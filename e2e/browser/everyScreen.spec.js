@@ -1,5 +1,5 @@
 import { centerOf } from '../../rules/distance.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { reportOn, ruleOn } from '../../server/testing/accounts.js';
 import { weakLine } from './support/chatRoom.js';
 import { expect, PHONE, SMALL_PHONE, setFix, test } from './support/fixtures.js';

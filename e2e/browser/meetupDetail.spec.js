@@ -1,6 +1,6 @@
 import { centerOf } from '../../rules/distance.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { setClockToNoon } from '../../server/testing/plantMeetups.js';
 import { banner, button, confirm, shown } from './support/controls.js';

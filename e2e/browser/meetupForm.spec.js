@@ -1,4 +1,5 @@
-import { fromSeoulWallClock, inSeoul } from '../../rules/seoulTime.js';
+import { inSeoul } from '../../rules/seoulTime.js';
+import { fromSeoulWallClock } from '../../rules/testing/seoulWallClock.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { alerts, button, confirm, field, shown } from './support/controls.js';
 import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';

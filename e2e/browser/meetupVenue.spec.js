@@ -1,5 +1,5 @@
 import { centerOf, distanceKm, venueOf } from '../../rules/distance.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { seatTwo } from './support/chatRoom.js';
 import { alerts, button, field, shown } from './support/controls.js';

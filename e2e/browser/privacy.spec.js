@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { MEETUPS_PER_PAGE } from '../../app/api/live.js';
 import { distanceKm } from '../../rules/distance.js';
 import { tileOf } from '../../rules/tiles.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
 import { tap } from './support/controls.js';

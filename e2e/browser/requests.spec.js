@@ -1,6 +1,6 @@
 import { centerOf } from '../../rules/distance.js';
 import { MINUTE_MS } from '../../rules/time.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
 import { button, openTab, shown, tap } from './support/controls.js';

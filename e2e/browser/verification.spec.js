@@ -1,6 +1,6 @@
 import { centerOf } from '../../rules/distance.js';
 import { DAY_MS } from '../../rules/time.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { tap } from './support/controls.js';
 import { expect, expectAccessible, setFix, test } from './support/fixtures.js';

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { plantMeetups, pointAt, setClockToNoon } from '../../server/testing/plantMeetups.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { centerOf, distanceKm } from '../../rules/distance.js';
 import { banner, button, field, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';

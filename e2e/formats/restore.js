@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { migratedDatabase } from '../../server/db/database.js';
-import { openMemoryPool } from '../../server/db/embeddedPool.js';
+import { openMemoryPool } from '../../server/testing/memoryPool.js';
 import { MIGRATIONS_FOLDER } from '../../server/db/migrate.js';
 import { startTestServer } from '../../server/testing/startTestServer.js';
 

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { centerOf } from '../../rules/distance.js';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
-import { sampleDongs } from '../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { setMeetupHidden } from '../../server/meetups/hiding.js';
 import { eventually } from '../../server/testing/caller.js';
 import { MANGWON, meetupInput } from '../../server/testing/people.js';

@@ -14,7 +14,8 @@ import { startTestServer } from '../testing/startTestServer.js';
 import { downloadBoundaries } from './download.js';
 import { readEdition, storeEdition } from './editions.js';
 import { parseDongs } from './parseDongs.js';
-import { sampleDongs, storeSampleMap } from './sampleMap.js';
+import { storeSampleMap } from './sampleMap.js';
+import { sampleDongs } from '../testing/sampleDongs.js';
 
 let server;
 before(async () => (server = await startTestServer({ env: { RATE_LIMIT_SCALE: '1' } })));

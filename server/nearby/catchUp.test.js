@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import { centerOf } from '../../rules/distance.js';
 import { bucketOf, digestOf } from '../../rules/listDigest.js';
 import { toMs } from '../../rules/time.js';
-import { sampleDongs } from '../boundaries/sampleMap.js';
+import { sampleDongs } from '../testing/sampleDongs.js';
 import { MANGWON } from '../testing/people.js';
 import { plantMeetups, pointAt } from '../testing/plantMeetups.js';
 import { startTestServer } from '../testing/startTestServer.js';

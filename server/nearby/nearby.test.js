@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
-import { fromSeoulWallClock } from '../../rules/seoulTime.js';
+import { fromSeoulWallClock } from '../../rules/testing/seoulWallClock.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { MANGWON } from '../testing/people.js';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { NEIGHBORHOOD_LIFETIME_MS } from '../../rules/limits.js';
 import { HOUR_MS } from '../../rules/time.js';
-import { sampleDongs } from '../boundaries/sampleMap.js';
+import { sampleDongs } from './sampleDongs.js';
 import { createCaller } from './caller.js';
 
 /** On the sample map and on the real one, this code and point are 망원1동's. */

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { migratedDatabase } from '../db/database.js';
-import { openMemoryPool } from '../db/embeddedPool.js';
+import { openMemoryPool } from './memoryPool.js';
 import { MIGRATIONS_FOLDER } from '../db/migrate.js';
 
 const CACHE = path.join(import.meta.dirname, '../../node_modules/.cache/beongae');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { startRefusal } from '../../../rules/planning.js';
-import { fromSeoulWallClock } from '../../../rules/seoulTime.js';
+import { fromSeoulWallClock } from '../../../rules/testing/seoulWallClock.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import {
   checkEdit,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fromSeoulWallClock } from '../../../rules/seoulTime.js';
+import { fromSeoulWallClock } from '../../../rules/testing/seoulWallClock.js';
 import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
 import { defaultFilters, filterRows, nearbyRows, scopeOf, widerFilters } from './nearbyRows.js';
 

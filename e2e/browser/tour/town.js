@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { REACTIONS } from '../../../rules/chat.js';
 import { TEXT_LENGTH } from '../../../rules/limits.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
-import { sampleDongs } from '../../../server/boundaries/sampleMap.js';
+import { sampleDongs } from '../../../server/testing/sampleDongs.js';
 import { reportOn, ruleOn, sendAs } from '../../../server/testing/accounts.js';
 import { inChat, samplePicture } from '../../../server/testing/chatRoom.js';
 import { MANGWON } from '../../../server/testing/people.js';
