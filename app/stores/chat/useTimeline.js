@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useInsertionEffect, useMemo, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { serverNow } from '../clock';
 import { useIsInView } from '../inView';
@@ -52,6 +52,15 @@ function useRows(chat, history, unsent, { visit, goal }) {
     blockedIds,
     visit,
   ]);
+}
+
+/** A function that never changes and calls the newest `handler`, even from a child's layout effect. */
+function useSteadyHandler(handler) {
+  const newest = useRef(handler);
+  useInsertionEffect(() => {
+    newest.current = handler;
+  });
+  return useCallback((input) => newest.current(input), []);
 }
 
 /** Whether `value` differs from the last draw's. */
@@ -133,6 +142,15 @@ export function useTimeline(chat) {
     return Boolean(range);
   }
 
+  /** The list says where it is: at its lower end or not, the lowest row seen, and the ends near. */
+  const onMove = useSteadyHandler(({ lowestSeen, nearEnds, ...place }) => {
+    const atEnd = place.atEnd && !ends.newer;
+    if (atEnd !== view.atEnd) amend({ atEnd });
+    if (lowestSeen) noteSeen(lowestSeen.order);
+    nearEnds.filter((side) => ends[side]).some(extend);
+  });
+  const retry = useSteadyHandler(load);
+
   const jumpTo = useCallback(
     async (seq) => {
       setView((current) => ({ ...current, goal: seq }));
@@ -158,16 +176,10 @@ export function useTimeline(chat) {
     /** Each null at the room's own end, or else 'loading' or 'failed'. */
     older: stateOf('older'),
     newer: stateOf('newer'),
-    retry: load,
+    retry,
     jumpTo,
     showLatest: () => setView((current) => goingToLatest(current, { following })),
 
-    /** The list says where it is: at its lower end or not, the lowest row seen, and the ends near. */
-    onMove({ lowestSeen, nearEnds, ...place }) {
-      const atEnd = place.atEnd && !ends.newer;
-      if (atEnd !== view.atEnd) amend({ atEnd });
-      if (lowestSeen) noteSeen(lowestSeen.order);
-      nearEnds.filter((side) => ends[side]).some(extend);
-    },
+    onMove,
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useImperativeHandle } from 'react';
+import { memo, useCallback, useEffect, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useChatSync } from '../../../stores/chat/chat';
@@ -37,7 +37,7 @@ function ListEnd({ side, state, onRetry }) {
 }
 
 /** Inverted, so that it rests at the latest message when the keyboard or the composer grows. */
-function RowList({ timeline, announcing }) {
+const RowList = memo(function RowList({ announcing, ...timeline }) {
   const { t } = useTranslation();
   const { rows, targetKey, following, latestTaps, retry } = timeline;
   const place = useListPlace(timeline);
@@ -55,6 +55,7 @@ function RowList({ timeline, announcing }) {
   return (
     <FlatList
       inverted
+      strictMode
       testID="timeline"
       role="log"
       aria-live={announcing && following ? 'polite' : 'off'}
@@ -72,24 +73,23 @@ function RowList({ timeline, announcing }) {
       {...place}
     />
   );
-}
+});
 
 /** The room's messages. Its ref has `jumpTo(seq)`. */
 export default function Timeline({ ref, chat }) {
   const sync = useChatSync();
   const { meetupId, people, unreadCount } = chat;
-  const timeline = useTimeline(chat);
-  const { rows, status, turn, isAway, jumpTo, showLatest } = timeline;
+  const { status, turn, isAway, jumpTo, showLatest, ...list } = useTimeline(chat);
   const announcing = useAnnouncements(chat);
   useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo]);
 
-  if (rows.length === 0 && status === 'loading') return <LoadingState />;
-  if (rows.length === 0 && status === 'error') {
+  if (list.rows.length === 0 && status === 'loading') return <LoadingState />;
+  if (list.rows.length === 0 && status === 'error') {
     return <ErrorState error="network" onRetry={() => sync.refresh()} style={styles.fill} />;
   }
   return (
     <View style={styles.fill}>
-      <RowList key={turn} timeline={timeline} announcing={announcing} />
+      <RowList key={turn} announcing={announcing} {...list} />
       {isAway && <LatestButton newCount={unreadCount} onPress={showLatest} />}
       <TypingLine meetupId={meetupId} people={people} />
     </View>
