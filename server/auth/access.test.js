@@ -111,7 +111,9 @@ test('every route and socket event has a row', () => {
 // Before the table, some of whose rows close the sockets.
 test('on every route and event, a block gets the answer that a hide would', async () => {
   const report = { body: { targetType: 'meetup', targetId: meetup.id, reason: 'spam' } };
-  const calls = [...Object.entries(table), ['POST /api/reports', [null, report]]];
+  // A link's preview needs no sign-in, so it cannot know of a block.
+  const { 'GET /api/meetups/:id/invitation': preview, ...signedIn } = table;
+  const calls = [...Object.entries(signedIn), ['POST /api/reports', [null, report]]];
   async function answersTo(kind, prepare) {
     const answers = [];
     for (const [row, [, input = {}]] of calls) {
