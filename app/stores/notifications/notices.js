@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { topicOf, URGENT_KINDS } from '../../../rules/notifications.js';
 import { formatDayAndTime, formatTime } from '../../utils/time';
 import { nameOf } from '../chat/chatWording';
@@ -37,8 +38,17 @@ export function routeOf({ kind, meetupId }) {
 
 const word = (key, values) => i18next.t(`news.${key}`, { replace: values });
 
+const OLD_PLACE_LENGTH = 14;
+
+/** A banner is cut at its end, and must not show only the place not to go to. */
+function withShortPast(row) {
+  const characters = [...splitGraphemes(row.from)];
+  if (row.field !== 'place' || characters.length <= OLD_PLACE_LENGTH) return row;
+  return { ...row, from: `${characters.slice(0, OLD_PLACE_LENGTH).join('')}…` };
+}
+
 function linesOf({ kind, meetupId, startAt, actor, text, change, reason, preview }, now) {
-  if (change) return planChangeRows(change, now).map((row) => word('plan.row', row));
+  if (change) return planChangeRows(change, now).map((row) => word('plan.row', withShortPast(row)));
   const name = nameOf(actor);
   if (kind === 'chat_message') {
     return [preview ?? word('kinds.chat_message', { name, text: text || word('newMessage') })];
