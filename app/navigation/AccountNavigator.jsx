@@ -5,6 +5,7 @@ import { startAccountServices } from '../stores/accountServices';
 import { navigationRef } from '../stores/navigation';
 import { useSeatExpiry } from '../stores/meetups/seatExpiry';
 import { useSession } from '../stores/session/session';
+import { finishSignUp } from '../stores/session/signUp';
 import { linking } from './linking';
 import { stackScreens } from './screens';
 import StackRoot from './StackRoot';
@@ -17,8 +18,8 @@ const signUpScreens = {
 const memberScreens = { Tabs: () => TabNavigator, ...stackScreens };
 
 // Verification opens over Home, or over the meetup whose link was followed, and goes back to it.
-function verifyAfterSignUp() {
-  if (!useSession.getState().justSignedUp) return;
+async function verifyAfterSignUp() {
+  if (!(await finishSignUp())) return;
   // A tick later, once the screen beneath has its own entry in the browser's history.
   setTimeout(() => navigationRef.navigate('VerifyNeighborhood', { onboarding: true }));
 }

@@ -28,7 +28,6 @@ const nobody = {
   expiresAt: null,
   me: null,
   error: null,
-  justSignedUp: false,
 };
 
 /**
@@ -72,13 +71,7 @@ function mirrorMe({ data: me, error, isFetching }) {
   if (me === undefined) return isFetching || setState({ error });
   if (me === null) return setState({ phase: 'needsProfile' });
   if (me !== getState().me) {
-    const { phase, justSignedUp } = getState();
-    setState({
-      me,
-      error: null,
-      phase: 'member',
-      justSignedUp: justSignedUp || phase === 'needsProfile',
-    });
+    setState({ me, error: null, phase: 'member' });
     accountStorage(getState().accountId)
       .set('me', me)
       .catch(() => {});

@@ -1,7 +1,12 @@
 import { uploadPhoto } from '../../api/profile';
 import { createProfile } from '../../api/session';
+import { accountStorage } from '../../caching/storage';
 import { showError } from '../toast';
 import { adoptMe, refreshMe, useSession } from './session';
+
+// Stored before the save, since the app can be killed between that and its answer.
+const KEY = 'signUp';
+const storage = () => accountStorage(useSession.getState().accountId);
 
 let stopWaiting;
 
@@ -18,6 +23,9 @@ function addPhotoOnceSignedUp(photo) {
 
 export async function completeProfile(profile, photo) {
   addPhotoOnceSignedUp(photo);
+  await storage()
+    .set(KEY, { hasPhoto: Boolean(photo) })
+    .catch(() => {});
   try {
     adoptMe(await createProfile(profile));
   } catch (error) {
@@ -25,4 +33,14 @@ export async function completeProfile(profile, photo) {
     await refreshMe();
     if (useSession.getState().phase !== 'member') throw error;
   }
+}
+
+/** Resolves to true, once, for a member who has just signed up here, in this run or a killed one. */
+export async function finishSignUp() {
+  const signUp = await storage().get(KEY);
+  if (!signUp) return false;
+  await storage().remove(KEY);
+  const wasKilled = !stopWaiting;
+  if (signUp.hasPhoto && wasKilled) showError('photo_not_saved');
+  return true;
 }
