@@ -54,6 +54,8 @@ export function followInbox() {
   const stop = observer.subscribe(publish);
   return () => {
     stop();
+    // Its pages count by this overlay, and the next observer would hear nothing of equal ones.
+    queryClient.removeQueries({ queryKey: INBOX_KEY });
     overlay = createInboxOverlay();
     useInbox.setState(useInbox.getInitialState());
   };
