@@ -10,7 +10,9 @@ export const useBanner = create(() => null);
 
 export const showToast = (text) => Toast.show({ type: 'success', text1: text });
 
-/** Takes whatever `errorText` does. */
-export const showError = (error) => Toast.show({ type: 'error', text1: errorText(error) });
+/** Takes whatever `errorText` does. A request that signing out aborted is no error of the next screen. */
+export function showError(error) {
+  if (error?.code !== 'aborted') Toast.show({ type: 'error', text1: errorText(error) });
+}
 
 export const hideToast = () => Toast.hide();

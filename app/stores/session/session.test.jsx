@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Toast from 'react-native-toast-message';
 import { HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { setToken } from '../../api/client';
 import { openDownloadCache } from '../../caching/downloadCache';
@@ -6,13 +7,15 @@ import { accountStorage } from '../../caching/storage';
 import { readFix } from '../../device/location';
 import { tokenStore } from '../../device/tokenStore';
 import { fakeApi, refusal } from '../../testing/fakeApi';
+import { errorText } from '../../utils/errors';
 import { useBlocks } from '../safety/blocks';
 import { serverNow, syncClock } from '../clock';
 import { startLocation } from '../nearby/location';
 import { saveProfile } from './profile';
 import { queryClient } from '../queryClient';
 import { refreshServerConfig, restoreServerConfig, useServerConfig } from '../serverConfig';
-import { followMe, restoreSession, signOut, useSession } from './session';
+import { showError } from '../toast';
+import { endSession, followMe, restoreSession, signOut, useSession } from './session';
 
 jest.mock('../../device/location', () => ({ readFix: jest.fn() }));
 
@@ -52,6 +55,19 @@ describe('signing out', () => {
     saved.resolve({});
     expect(await saving).toBe('aborted');
     expect(routesOf(requests)).toEqual(['PATCH /me', 'DELETE /auth/session']);
+  });
+
+  test('by a ban says so, and not that the work under way failed', async () => {
+    const toasts = jest.spyOn(Toast, 'show').mockImplementation(() => {});
+    const saved = pending();
+    fakeApi({ 'PATCH /me': () => saved.promise });
+    beSignedIn('banned');
+    const saving = saveProfile({ bio: '' }).catch(showError);
+    await pass(0);
+    await endSession('banned');
+    saved.resolve({});
+    await saving;
+    expect(toasts.mock.calls.map(([{ text1 }]) => text1)).toEqual([errorText('banned')]);
   });
 
   test('drops a fix that comes afterwards, with no tile fetched or stored', async () => {
