@@ -20,6 +20,10 @@ const privateParts = features
     message: "A feature's common/ is its own.",
   }));
 
+const awayFromSocket = readdirSync(new URL('app/stores', import.meta.url))
+  .filter((name) => name !== 'live' && name !== 'chat')
+  .map((name) => `./app/stores/${name}`);
+
 const importDirections = [
   { target: './rules', from: ['./app', './server'] },
   { target: './server', from: './app' },
@@ -27,6 +31,7 @@ const importDirections = [
   { target: screens, from: services, message: 'Screens go through stores/.' },
   { target: ['./app/stores', './app/utils'], from: screens },
   { target: [...services, './app/utils'], from: [...screens, './app/stores'] },
+  { target: awayFromSocket, from: './app/api/socket.js', message: 'Go through stores/live.' },
   ...privateParts,
 ];
 

@@ -12,8 +12,9 @@ import { sortChats, totalUnread, withOwnReactions } from './sync/selectors.js';
 import { EMPTY_STATE } from './sync/state.js';
 import { onBlocksChanged, useBlocks } from '../safety/blocks';
 import { serverNow, useNow } from '../clock';
+import { redial } from '../live/connection';
 import { useNewest } from '../meetups/meetupCopies';
-import { hearMessage } from '../notifications/incomingMessages';
+import { hearMessage, withdrawMessage } from '../notifications/incomingMessages';
 
 /** The signed-in member's chat `sync`, and a mirror of its state. `sync/state.js` describes that. */
 export const useChats = create(() => ({ ...EMPTY_STATE, sync: null }));
@@ -47,7 +48,8 @@ export function startChat(accountId, dependencies) {
     now: serverNow,
     newId: () => uuid.v4(),
     isBlocked: (userId) => useBlocks.getState().ids.has(userId),
-    onStalled: () => socket.disconnect().connect(),
+    onStalled: redial,
+    onWithheld: withdrawMessage,
     ...dependencies,
   });
   useChats.setState({ ...sync.store.getState(), sync });

@@ -24,6 +24,12 @@ export const onBackOnline = (handler) =>
     if (now.online && !before.online) handler();
   });
 
+/** The same, for each time that the socket connects. */
+export const onSocketConnected = (handler) => listenToSocket({ connect: handler });
+
+/** The error code for a request that failed, where only the failure was kept. */
+export const failureCode = () => (useConnection.getState().online ? 'server_error' : 'network');
+
 let probing = null;
 
 /** Asks the server for its settings and time. The client's observer hears how that went. */
@@ -63,6 +69,8 @@ export function watchConnection() {
   });
 
   const network = addNetworkStateListener(({ isConnected, type }) => {
+    // Android also reports each change of a network's strength or speed.
+    if (isConnected && type === networkType && useConnection.getState().online) return;
     // A socket on the network that was left would look alive until its pings ran out.
     if (socket.connected && (!isConnected || type !== networkType)) redial();
     networkType = type;

@@ -32,9 +32,11 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('going from Wi-Fi to mobile data dials again at once, and news of the same network does not', () => {
+test('going from Wi-Fi to mobile data dials again at once, and news of the same network costs nothing', async () => {
+  const requests = fakeApi(CONFIG);
   networkSays({ isConnected: true, type: 'WIFI' });
-  expect(socket.connect).not.toHaveBeenCalled();
+  await pass(0);
+  expect([socket.connect.mock.calls, requests]).toEqual([[], []]);
   networkSays({ isConnected: true, type: 'CELLULAR' });
   expect([socket.disconnect.mock.calls.length, socket.connect.mock.calls.length]).toEqual([1, 1]);
 });

@@ -1,5 +1,6 @@
 import { listenToSocket, socket } from '../../api/socket';
 import { onAppResume } from '../../device/appState';
+import { addToInbox } from '../notifications/inbox';
 import { endSession } from '../session/session';
 import { onBackOnline } from './connection';
 import { keepConnected } from './sync/keepConnected.js';
@@ -10,7 +11,7 @@ export function startSocketSession() {
   const stops = [
     onBackOnline(connection.hurry),
     onAppResume(connection.hurry),
-    listenToSocket({ 'session:ended': ({ code }) => endSession(code) }),
+    listenToSocket({ 'session:ended': ({ code }) => endSession(code), notification: addToInbox }),
     connection.stop,
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,4 +1,3 @@
-import { isWithheld } from '../../../rules/chat.js';
 import { previewOf } from '../chat/chatWording';
 import { addToInbox, useInbox, withdrawFromInbox } from './inbox';
 import { isInOpenRoom } from './onScreen';
@@ -6,8 +5,6 @@ import { isInOpenRoom } from './onScreen';
 /** A message that counts as unread. The server stores no notification for it. */
 export function hearMessage({ message, chat }) {
   if (isInOpenRoom({ kind: 'chat_message', meetupId: chat.meetupId })) return;
-  // A change of plan and a cancellation come as notifications of their own.
-  if (message.kind === 'system' && message.data.event !== 'note_changed') return;
   addToInbox({
     id: message.id,
     kind: 'chat_message',
@@ -18,7 +15,6 @@ export function hearMessage({ message, chat }) {
 }
 
 /** The words of one that is hidden or taken back leave the banner and the tray too. */
-export function hearChangedMessage(message) {
-  const isListed = useInbox.getState().items.some(({ id }) => id === message.id);
-  if (isListed && isWithheld(message)) withdrawFromInbox(message.id);
+export function withdrawMessage(message) {
+  if (useInbox.getState().items.some(({ id }) => id === message.id)) withdrawFromInbox(message.id);
 }

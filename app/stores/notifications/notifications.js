@@ -2,19 +2,18 @@ import i18next from 'i18next';
 import uuid from 'react-native-uuid';
 import { wantsNotification } from '../../../rules/notifications.js';
 import { updateMe } from '../../api/profile';
-import { listenToSocket } from '../../api/socket';
 import { publicStorage } from '../../caching/storage';
 import { isAppActive, onAppStateChange, untilInFront } from '../../device/appState';
 import { backgroundTask } from '../../device/backgroundTask';
 import { notificationTray } from '../../device/notificationTray';
 import { createPushService } from '../../device/PushService';
 import { serverNow } from '../clock';
+import { onSocketConnected } from '../live/connection';
 import { navigationRef, openRoute } from '../navigation';
 import { refresh } from '../queryClient';
 import { editMe, useSession } from '../session/session';
 import { createBannerQueue } from './bannerQueue';
-import { addToInbox, followInbox, INBOX_KEY, isUpdate, showAsRead, useInbox } from './inbox';
-import { hearChangedMessage } from './incomingMessages';
+import { followInbox, INBOX_KEY, isUpdate, showAsRead, useInbox } from './inbox';
 import { toNotice } from './notices';
 import { isTrayAllowed, useNotificationPermission } from './notificationPermission';
 import { isInOpenRoom, isOnScreen, isReached } from './onScreen';
@@ -135,12 +134,7 @@ export function startNotifications(accountId) {
       banners.review();
     }),
     notificationTray.onTap(({ route, id }) => open(route, isNotificationId(id) ? [id] : [])),
-    listenToSocket({
-      connect: () => introduceDevice().catch(laterAgain),
-      notification: addToInbox,
-      'message:hidden': hearChangedMessage,
-      'message:changed': hearChangedMessage,
-    }),
+    onSocketConnected(() => introduceDevice().catch(laterAgain)),
     banners.handBack,
   ];
   backgroundTask.start().catch(laterAgain);

@@ -29,9 +29,15 @@ const isToldHere = (message) =>
 /**
  * The phone's copy of its chats, and its outbox. It needs `userId`, `socket` (the caller connects
  * it), `http` (axios), `storage`, `photoFiles`, `now`, `newId`, and `onStalled`, which replaces a
- * socket that does not answer. `state.js` describes what `store` holds.
+ * socket that does not answer. `onWithheld` gets each message that turns out hidden or taken back.
+ * `state.js` describes what `store` holds.
  */
-export function createChatSync({ isBlocked = () => false, warn = console.warn, ...options }) {
+export function createChatSync({
+  isBlocked = () => false,
+  onWithheld = () => {},
+  warn = console.warn,
+  ...options
+}) {
   const { socket, userId } = options;
   const store = createStore(() => EMPTY_STATE);
   const timers = createTimers();
@@ -83,6 +89,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
   const histories = createHistories(context, {
     onFetched(meetupId, { items, headSeq }) {
       items.forEach(outbox.settle);
+      items.filter(isWithheld).forEach(onWithheld);
       if (headSeq > known.get(meetupId).headSeq) chats.refreshOne(meetupId);
     },
     onRefused: chats.refreshOne,
@@ -108,6 +115,7 @@ export function createChatSync({ isBlocked = () => false, warn = console.warn, .
     const chat = known.get(meetupId);
     const change = { isShownAsBefore: isShownAsBefore(message) };
     outbox.settle(message);
+    if (isWithheld(message)) onWithheld(message);
     quotes.hearMessage(message);
     histories.hearMessage(message);
     chats.hearMessage(message, change);
