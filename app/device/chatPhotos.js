@@ -10,8 +10,8 @@ export { openSettings as openCameraSettings } from 'expo-linking';
 const OPTIONS = { mediaTypes: ['images'], quality: 1 };
 
 /**
- * Resolves to `{ photo: { uri, width, height } }` from the `camera` or the `library`, to `{}` when
- * the user backs out, or to `{ denied: true }`. The system's picker needs no permission.
+ * Resolves to `{ photo: { uri, width, height, mimeType } }` from the `camera` or the `library`, to
+ * `{}` when the user backs out, or to `{ denied: true }`. The system's picker needs no permission.
  */
 export async function choosePhoto(source) {
   const fromCamera = source === 'camera';
@@ -20,6 +20,6 @@ export async function choosePhoto(source) {
     OPTIONS
   );
   if (canceled) return {};
-  const [{ uri, width, height }] = assets;
-  return { photo: { uri, width, height } };
+  const [{ uri, width, height, mimeType }] = assets;
+  return { photo: { uri, width, height, mimeType } };
 }

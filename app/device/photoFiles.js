@@ -2,13 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { PHOTO_LIMITS } from '../../rules/chat.js';
 import { scalePhoto } from './scalePhoto';
 
+// Expo leaves a copy of each picked photo here, with the place where it was taken.
+const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
 /** The photos of an account's outbox, by name. Not in the cache folder, which the system may empty. */
 export function openPhotoFiles(accountId) {
   const folder = () => new Directory(Paths.document, 'outbox', accountId);
   const fileOf = (name) => new File(folder(), name);
 
   return {
-    /** Stores a picked `{ uri, width, height }`, scaled down. */
+    /** Stores a picked photo, scaled down. */
     async keep(name, photo) {
       const scaled = await scalePhoto(photo, PHOTO_LIMITS.sidePx);
       folder().create({ intermediates: true, idempotent: true });
@@ -26,7 +29,8 @@ export function openPhotoFiles(accountId) {
       if (fileOf(name).exists) fileOf(name).delete();
     },
     async removeAll() {
-      if (folder().exists) folder().delete();
+      const copies = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name));
+      for (const one of [folder(), ...copies]) if (one.exists) one.delete();
     },
   };
 }

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { PHOTO_LIMITS } from '../../../rules/chat.js';
+import { eraseAccountStorage } from '../../caching/storage';
 import { openPhotoFiles } from '../../device/photoFiles';
 import { addRoom, happen, openRoom, server } from '../../testing/chatScreen';
 import { press } from '../../testing/press';
@@ -13,17 +14,17 @@ jest.mock('expo-image-picker');
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const PICKED = { uri: 'file:///picked.heic', width: 3000, height: 4000 };
 const resize = jest.fn();
 
-async function saveScaled() {
+const saveScaled = jest.fn(async () => {
   const file = new File('file:///mock/cache/scaled.jpg');
   file.write('small');
   return { uri: file.uri };
-}
+});
 
 const photosStored = () => server.rooms.get('room').messages.filter(({ kind }) => kind === 'photo');
 
@@ -64,6 +65,22 @@ test.each([
   expect(upload.mock.calls[0][1].byteLength).toBe('small'.length);
   press('Photo from Me');
   expect(screen.getAllByTestId('chat-photo')).toHaveLength(2);
+});
+
+test('a picture that may be transparent is not made a JPEG, which would blacken it', async () => {
+  const assets = [{ ...PICKED, mimeType: 'image/png' }];
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+  await choose('Choose from library');
+  await screen.findByLabelText('1 yet to read');
+  expect(saveScaled).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
+});
+
+test("signing out erases the picker's copies too", async () => {
+  new Directory(Paths.cache, 'ImagePicker').create({ intermediates: true });
+  const copy = new File(Paths.cache, 'ImagePicker', 'table.jpg');
+  copy.write('large');
+  await eraseAccountStorage('someone');
+  expect(copy.exists).toBe(false);
 });
 
 test('backing out sends nothing, and a picker that fails says so', async () => {
