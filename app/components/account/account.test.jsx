@@ -65,6 +65,18 @@ test('Edit profile uploads the bytes of a picked photo, and shows a refusal', as
   expect([...new Uint8Array(bodiesOf(requests, 'PUT /me/photo')[0])]).toEqual([255, 216, 255]);
 });
 
+test('a photo whose upload had no answer is removed on the server when it is taken out', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:a', width: 9, height: 9 }] });
+  const { requests } = await renderScreen(ProfileFormScreen, { api: { 'GET /me': sampleMe } });
+  await press('Add a photo');
+  await screen.findByText('Remove photo');
+  await press('Save');
+  await screen.findByText(/Cannot reach the server/);
+  await press('Remove photo');
+  await press('Save');
+  await waitFor(() => expect(bodiesOf(requests, 'DELETE /me/photo')).toHaveLength(1));
+});
+
 test('a picture that may be transparent is not made a JPEG, which would blacken it', async () => {
   for (const [mimeType, uri] of [
     ['image/png', 'file:a.png'],

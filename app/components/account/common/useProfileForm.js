@@ -19,6 +19,7 @@ export function useProfileForm(onSaved) {
   const [opened] = useState({ ...me, photo: me.photoUrl && { uri: me.photoUrl } });
   const [photo, setPhoto] = useState(opened.photo);
   const [sent, setSent] = useState({});
+  const [wasPhotoSent, setWasPhotoSent] = useState(false);
 
   const editable = ['nickname', 'bio', ...(me.gender === 'none' ? ['gender'] : [])];
   const touchedIn = (values) =>
@@ -32,10 +33,11 @@ export function useProfileForm(onSaved) {
     mode: 'onTouched',
   });
   const values = useWatch({ control });
-  const isPhotoTouched = photo !== opened.photo;
+  const isPhotoTouched = wasPhotoSent || photo !== opened.photo;
 
   const save = handleSubmit(async (changes) => {
     setSent({ ...sent, ...changes });
+    setWasPhotoSent(isPhotoTouched);
     try {
       await saveProfile(changes, isPhotoTouched ? photo : undefined);
       onSaved();
