@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useChats } from '../../../stores/chat/chat';
 import { useClock } from '../../../stores/clock';
+import { useNewest } from '../../../stores/meetups/meetupCopies';
 import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
 import {
@@ -57,7 +58,8 @@ function usePreview(chat) {
 function ChatListRow({ chat, past }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { meetupId, meetup, members, lastMessage, unreadCount, muted } = chat;
+  const { meetupId, members, lastMessage, unreadCount, muted } = chat;
+  const meetup = useNewest(meetupId, chat.meetup);
   const { flag, text } = usePreview(chat);
   const waiting = useWaitingLabel(meetupId);
   const stamp = useClock((now) => lastMessage && stampOf(lastMessage.sentAt, now));
