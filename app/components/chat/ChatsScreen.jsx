@@ -5,20 +5,19 @@ import { useChats, useChatSync, useSortedChats } from '../../stores/chat/chat';
 import { spacing } from '../../theme';
 import BrandHeader from '../common/BrandHeader';
 import EmptyState from '../common/EmptyState';
-import ErrorState from '../common/ErrorState';
 import LoadingState from '../common/LoadingState';
 import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
 import ChatListRow from './common/ChatListRow';
+import LoadFailure from './common/LoadFailure';
 
 function NoChats({ onBrowse }) {
   const { t } = useTranslation();
-  const sync = useChatSync();
   const status = useChats((state) => state.listStatus);
 
   if (status === 'loading') return <LoadingState />;
-  if (status === 'error') return <ErrorState error="network" onRetry={() => sync.refresh()} />;
+  if (status === 'error') return <LoadFailure />;
   return (
     <EmptyState
       icon="chat-outline"

@@ -2,20 +2,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useChat, useChats, useChatSync } from '../../stores/chat/chat';
+import { useChat, useChats } from '../../stores/chat/chat';
 import { useRoomPresence } from '../../stores/chat/chatRoom';
 import { useOnline } from '../../stores/live/connection';
 import { switchMeetupScreen, openTab } from '../../stores/navigation';
 import { useMe } from '../../stores/session/session';
 import { titleOf } from '../../stores/chat/chatWording';
 import EmptyState from '../common/EmptyState';
-import ErrorState from '../common/ErrorState';
 import IconButton from '../common/IconButton';
 import KeyboardSafe from '../common/KeyboardSafe';
 import LoadingState from '../common/LoadingState';
 import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import LoadFailure from './common/LoadFailure';
 import PlanCard from './common/PlanCard';
 import { RoomActions } from './common/roomActions';
 import RoomFooter from './common/RoomFooter';
@@ -87,7 +87,6 @@ function Room({ chat, navigation }) {
 
 function NoRoom({ meetupId }) {
   const { t } = useTranslation();
-  const sync = useChatSync();
   const online = useOnline();
   const gone = useChats((state) => state.gone[meetupId]);
   const failed = useChats((state) => state.histories[meetupId]?.status === 'error');
@@ -102,7 +101,7 @@ function NoRoom({ meetupId }) {
       />
     );
   }
-  if (failed || !online) return <ErrorState error="network" onRetry={() => sync.refresh()} />;
+  if (failed || !online) return <LoadFailure />;
   return <LoadingState />;
 }
 

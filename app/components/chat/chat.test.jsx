@@ -203,6 +203,15 @@ describe('the chat list', () => {
     expect(await screen.findByText('No chats yet')).toBeVisible();
   });
 
+  test.each([
+    [true, /wrong on the server/],
+    [false, /Cannot reach the server/],
+  ])('it blames the connection only when offline (online: %s)', async (online, words) => {
+    server.setConnected(false);
+    await show(ChatsScreen, { online });
+    expect(await screen.findByText(words)).toBeVisible();
+  });
+
   test('a draft hides no change of plan, and does not outlast the room', async () => {
     addRoom({ hostId: 'latte' });
     await show(ChatsScreen);

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useInsertionEffect, useMemo, useRef, useState }
 import { useShallow } from 'zustand/react/shallow';
 import { serverNow } from '../clock';
 import { useIsInView } from '../inView';
+import { failureCode } from '../live/connection';
 import { useBlockedIds } from '../safety/blocks';
 import { useMe } from '../session/session';
 import { showError } from '../toast';
@@ -158,7 +159,7 @@ export function useTimeline(chat) {
       if (holds(windowOf(held), seq) || (await sync.showAround(meetupId, seq))) return;
       setView((current) => (current.goal === seq ? { ...current, goal: null } : current));
       sync.cancelJump(meetupId);
-      showError('network');
+      showError(failureCode());
     },
     [sync, meetupId]
   );

@@ -28,7 +28,8 @@ export const onBackOnline = (handler) =>
 export const onSocketConnected = (handler) => listenToSocket({ connect: handler });
 
 /** The error code for a request that failed, where only the failure was kept. */
-export const failureCode = () => (useConnection.getState().online ? 'server_error' : 'network');
+export const failureCode = ({ online } = useConnection.getState()) =>
+  online ? 'server_error' : 'network';
 
 let probing = null;
 

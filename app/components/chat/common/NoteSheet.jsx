@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { meetupEditSchema } from '../../../../rules/schemas/meetup.js';
-import { useSaveMeetup } from '../../../stores/meetups/meetupActions';
+import { useChatAction } from '../../../stores/chat/chatRoom';
 import Button from '../../common/Button';
 import FormTextField from '../../common/FormTextField';
 import Sheet from '../../common/Sheet';
@@ -11,7 +11,9 @@ import Sheet from '../../common/Sheet';
 /** The host's note for finding the group. It starts from `draft`, if there is one. */
 export default function NoteSheet({ meetup, draft, ...sheet }) {
   const { t } = useTranslation();
-  const save = useSaveMeetup(meetup.id);
+  const save = useChatAction((sync, { note }) => sync.setNote(meetup.id, note), {
+    onError: undefined,
+  });
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(meetupEditSchema),
     defaultValues: { note: draft ?? meetup.note ?? '' },

@@ -1,14 +1,13 @@
 import { memo, useCallback, useEffect, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { useChatSync } from '../../../stores/chat/chat';
 import { useTimeline } from '../../../stores/chat/useTimeline';
 import { spacing } from '../../../theme';
 import Button from '../../common/Button';
-import ErrorState from '../../common/ErrorState';
 import LoadingState from '../../common/LoadingState';
 import Text from '../../common/Text';
 import LatestButton from './LatestButton';
+import LoadFailure from './LoadFailure';
 import TimelineRow from './TimelineRow';
 import TypingLine from './TypingLine';
 import { useAnnouncements } from './useAnnouncements';
@@ -77,7 +76,6 @@ const RowList = memo(function RowList({ announcing, ...timeline }) {
 
 /** The room's messages. Its ref has `jumpTo(seq)`. */
 export default function Timeline({ ref, chat }) {
-  const sync = useChatSync();
   const { meetupId, people, unreadCount } = chat;
   const { status, turn, isAway, jumpTo, showLatest, ...list } = useTimeline(chat);
   const announcing = useAnnouncements(chat);
@@ -85,7 +83,7 @@ export default function Timeline({ ref, chat }) {
 
   if (list.rows.length === 0 && status === 'loading') return <LoadingState />;
   if (list.rows.length === 0 && status === 'error') {
-    return <ErrorState error="network" onRetry={() => sync.refresh()} style={styles.fill} />;
+    return <LoadFailure style={styles.fill} />;
   }
   return (
     <View style={styles.fill}>
