@@ -5,7 +5,7 @@ import { sampleDongs } from '../../server/testing/sampleDongs.js';
 import { centerOf, distanceKm } from '../../rules/distance.js';
 import { banner, button, field, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { detailPath, submitNewMeetup, TITLE } from './support/meetups.js';
+import { detailPath, FORM, submitNewMeetup, TITLE } from './support/meetups.js';
 import { cardsOf, containing, HOME } from './support/nearby.js';
 
 const fromNow = (server, ms) => new Date(server.clock.now() + ms).toISOString();
@@ -94,8 +94,12 @@ test('my running meetup tops Home, and once cancelled a guest hosts it again', a
   await host.post(`/api/meetups/${meetup.id}/cancel`);
   await tap(page, 'Host it again');
   await expect(field(page, 'Description')).toHaveValue('가볍게 이야기해요');
+  const rival = await openApp({ as: host, path: `${FORM}?repeatOf=${meetup.id}` });
+  await expect(field(rival, 'Title')).toHaveValue(TITLE);
   await submitNewMeetup(page);
   await expect(shown(page, '1/6 · 5 seats left')).toBeVisible();
+  await tap(rival, 'See it');
+  await expect(button(rival, 'Join')).toBeVisible();
   const { items } = await host.get('/api/notifications');
   expect(items[0]).toMatchObject({ kind: 'invited', actor: { id: me.id } });
 });

@@ -170,6 +170,21 @@ describe('hosting it again', () => {
     assert.deepEqual(await toldOf(meetup, 'meetup_nearby'), []);
   });
 
+  test('the past meetup leads its members to the new one, while they could go', async () => {
+    const [host, guest, blocker, outsider] = await people(4);
+    const past = await host.host();
+    for (const person of [guest, blocker]) await person.join(past);
+    await blocker.put(`/api/blocks/${guest.id}`);
+    await host.post(pathOf(past, '/cancel'));
+    const repeatFor = async (person) => (await person.get(pathOf(past))).viewer.repeat;
+
+    const { id, startAt } = await guest.host({ repeatOf: past.id });
+    assert.deepEqual(await repeatFor(host), { id, startAt });
+    assert.deepEqual([await repeatFor(blocker), await repeatFor(outsider)], [null, null]);
+    await guest.post(pathOf({ id }, '/cancel'));
+    assert.equal(await repeatFor(host), null);
+  });
+
   test('cannot be used to pester', async () => {
     const [host, guest] = await people(2);
     const past = await host.host();

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { canJoin, repeatRefusal } from '../../rules/participation.js';
+import { announceTouched } from '../meetups/changes.js';
 import { enforce, refuse } from '../meetups/refusals.js';
 import { toMeetup } from '../meetups/shapes.js';
 import { findMeetup } from '../meetups/visibility.js';
@@ -13,6 +14,8 @@ export async function inviteFormerMembers(work, meetup, repeatOf) {
   // One answer for every outsider, so that it tells nothing of a block or a hidden meetup.
   if (!past?.memberIds.includes(hostId)) throw refuse('meetup_unavailable');
   enforce(repeatRefusal(toMeetup(past, now), now));
+  await db.updateTable('meetups').set({ repeatOf }).where('id', '=', meetup.id).execute();
+  announceTouched(work, past);
 
   const fromThisHost = sql`kind = 'invited' and actor_id = ${hostId}`;
   const members = await db

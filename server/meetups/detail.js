@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { joinRefusal } from '../../rules/joining.js';
-import { isUpcoming } from '../../rules/meetupStatus.js';
+import { isLive, isUpcoming } from '../../rules/meetupStatus.js';
 import { isExpired, neighborhoodCovering } from '../../rules/neighborhood.js';
 import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
 import { readEligibility, readNeighborhoods } from './eligibility.js';
@@ -41,6 +41,20 @@ const neighborhoodToName = (neighborhoods, meetup, now) =>
     .filter((one) => !isExpired(one, now))
     .sort((a, b) => b.verifiedAt - a.verifiedAt)[0];
 
+/** The next meetup that hosts `past` again, so that its members do not each start their own. */
+async function readRepeat(db, past, viewer, now) {
+  const repeats = await db
+    .selectFrom('meetups')
+    .select(['id', 'hostId', 'startAt'])
+    .where('repeatOf', '=', past.id)
+    .where('cancelledAt', 'is', null)
+    .where('hiddenAt', 'is', null)
+    .where('startAt', '>', new Date(now))
+    .orderBy('startAt')
+    .execute();
+  return repeats.find(({ hostId }) => !viewer.blockedEitherWayIds.includes(hostId)) ?? null;
+}
+
 export async function readMeetupDetail(db, meetupId, viewer, now) {
   const meetup = toMeetup(await readVisibleMeetup(db, meetupId, viewer), now);
   const [users, hostNeighborhoods] = await Promise.all([
@@ -70,6 +84,7 @@ export async function readMeetupDetail(db, meetupId, viewer, now) {
       blockedMemberIds: meetup.blockedMemberIds,
       seatAlert: meetup.seatAlert && isUpcoming(meetup, now),
       requestNote: meetup.requestNote ?? '',
+      repeat: isMember && !isLive(meetup, now) ? await readRepeat(db, meetup, viewer, now) : null,
     },
   };
 }

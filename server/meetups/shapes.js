@@ -44,6 +44,10 @@ export const meetupDetailSchema = meetupItemSchema.extend({
     blockedMemberIds: z.array(id),
     seatAlert: z.boolean().describe('Whether the caller is told when a seat opens'),
     requestNote: z.string().describe('What a pending request says to the host'),
+    repeat: z
+      .object({ id, startAt: timestamp })
+      .nullable()
+      .describe('For members: the next meetup that hosts this one again'),
   }),
 });
 

@@ -16,6 +16,7 @@ import OpenInAppButton from '../common/OpenInAppButton';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import MeetupPlaceholder from './common/MeetupPlaceholder';
+import RepeatNotice from './common/RepeatNotice';
 import FactsCard from './detail/FactsCard';
 import Headline from './detail/Headline';
 import MainAction from './detail/MainAction';
@@ -71,6 +72,7 @@ export default function MeetupDetailScreen({ route }) {
           />
         ) : null}
         <Headline meetup={meetup} now={now} />
+        <RepeatNotice past={meetup} />
         {meetup.viewer?.blockedMemberIds.length > 0 && (
           <Notice tone="warning" icon="alert-outline" text={t('meetup.detail.blockedMember')} />
         )}

@@ -3,6 +3,9 @@ export default [
   `create unique index meetups_by_client_id on meetups (host_id, client_id)
     where client_id is not null`,
 
+  `alter table meetups add column repeat_of uuid references meetups`,
+  `create index meetups_by_repeat_of on meetups (repeat_of) where repeat_of is not null`,
+
   `alter table participations add column request_note text not null default ''`,
 
   `create table seat_alerts (

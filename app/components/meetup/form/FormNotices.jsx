@@ -4,6 +4,7 @@ import { remedyFor } from '../../../stores/meetups/meetupViewer';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
+import RepeatNotice from '../common/RepeatNotice';
 
 const action = (label, onPress) => <Button small variant="text" {...{ label, onPress }} />;
 
@@ -29,6 +30,7 @@ export function FormOrigin({ past, draft, drafts: { published }, onStartOver }) 
           right={action(t('meetup.form.editPublished'), edit)}
         />
       )}
+      {past && <RepeatNotice past={past} />}
       {past && <Notice icon="email-outline" text={t('meetup.form.invites')} />}
     </>
   );
