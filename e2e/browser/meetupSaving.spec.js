@@ -1,6 +1,7 @@
 import { HOUR_MS, toMs } from '../../rules/time.js';
-import { alerts, button, confirm, field, shown, tap } from './support/controls.js';
+import { alerts, banner, button, confirm, field, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { loseNextAnswer } from './support/lostAnswer.js';
 import {
   chooseFromMenu,
   detailPath,
@@ -37,8 +38,11 @@ async function openFilledForm(openApp, as) {
 
 test('saves whose answers are lost end as the form last showed', async ({ server, openApp }) => {
   const page = await openFilledForm(openApp, await server.person());
+  const heardOfIt = page.waitForResponse(/\/api\/chats\/[\w-]+$/);
   await saveUnanswered(page, 'Create meetup');
+  await (await heardOfIt).finished();
   await field(page, 'Description').fill('2층에서 만나요');
+  await expect(shown(page, /overlaps/)).toHaveCount(0);
   await submitNewMeetup(page);
   expect(await storedMeetups(server)).toMatchObject([{ description: '2층에서 만나요' }]);
 
@@ -126,4 +130,22 @@ test('an open form follows a confirmed proposal, and its errors go once mended',
     startAt,
     ...place,
   });
+});
+
+test('a join whose answer is lost is not called a failure', async ({ server, openApp }) => {
+  const meetup = await (await server.person()).host();
+  const page = await openApp({ as: await server.person(), path: detailPath(meetup) });
+  await page.route('**/join', (route) => route.abort(), { times: 1 });
+  await tap(page, 'Join');
+  await banner(page, 'Cannot reach the server').click();
+
+  // Stopped, so that the toast cannot go by its own timer.
+  await page.evaluate(() => {
+    const wait = setTimeout;
+    window.setTimeout = (run, ms, ...rest) => (ms >= 2000 ? 0 : wait(run, ms, ...rest));
+  });
+  await loseNextAnswer(page, '**/join');
+  await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Join')]);
+  await expect(button(page, 'Open chat')).toBeVisible();
+  await expect(alerts(page)).toHaveCount(0);
 });

@@ -12,6 +12,9 @@ const queryKeyOf = (meetupId) => ['meetup', meetupId];
 /** Fetches a meetup and its requests again. */
 export const refreshMeetup = (meetupId) => refresh(queryKeyOf(meetupId));
 
+/** The detail as it was last fetched. */
+export const heldMeetup = (meetupId) => queryClient.getQueryData(queryKeyOf(meetupId));
+
 /** Keeps the server's reply to an action, unless a newer copy overtook it. */
 export function rememberMeetup(meetup) {
   const queryKey = queryKeyOf(meetup.id);

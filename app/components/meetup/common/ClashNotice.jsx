@@ -6,10 +6,11 @@ import { useSeatedMeetups } from '../../../stores/meetups/seatedMeetups';
 import { formatTime } from '../../../utils/time';
 import Notice from '../../common/Notice';
 
-/** Names the member's other meetups during `plan`. It warns, and stands in nobody's way. */
-export default function ClashNotice({ plan }) {
+/** Warns of the member's other meetups during `plan`: all, or those whose ids are in `among`. */
+export default function ClashNotice({ plan, among }) {
   const { t } = useTranslation();
-  const clashes = clashesWith(plan, useSeatedMeetups(), useNow());
+  const others = useSeatedMeetups().filter(({ id }) => !among || among.includes(id));
+  const clashes = clashesWith(plan, others, useNow());
   if (clashes.length === 0) return null;
 
   const names = clashes.map((meetup) =>

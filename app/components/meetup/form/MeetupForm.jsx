@@ -38,7 +38,7 @@ function OptionalText({ name, length, ...input }) {
   );
 }
 
-function Fields({ meetup }) {
+function Fields({ meetup, clashIds }) {
   const { t } = useTranslation();
   // Decided once: fields that hold typing must not vanish when the meetup starts.
   const [started] = useState(() => Boolean(meetup) && !isUpcoming(meetup, serverNow()));
@@ -56,7 +56,7 @@ function Fields({ meetup }) {
   return (
     <>
       <TopicFields />
-      <StartField meetup={meetup} />
+      <StartField meetup={meetup} clashIds={clashIds} />
       <VenueField />
       <SizeFields members={meetup?.participantCount} />
       <OptionalText multiline name="description" length={TEXT_LENGTH.description} />
@@ -70,7 +70,7 @@ function Form({ header, onStartOver, ...source }) {
   const { meetup, drafts } = source;
   const { t } = useTranslation();
   const online = useOnline();
-  const { form, submit, refusal, contested, saving, unsaved } = useMeetupForm(source);
+  const { form, submit, refusal, contested, saving, clashIds, unsaved } = useMeetupForm(source);
 
   const scroller = useRef(null);
   const fields = useRef(null);
@@ -97,7 +97,7 @@ function Form({ header, onStartOver, ...source }) {
         <ScrollToField value={scrollTo}>
           <View ref={fields} collapsable={false} style={styles.fields}>
             <FormOrigin {...source} onStartOver={onStartOver} />
-            <Fields meetup={meetup} />
+            <Fields meetup={meetup} clashIds={clashIds} />
           </View>
         </ScrollToField>
       </FormProvider>

@@ -1,20 +1,21 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
+import { spacing } from '../../../theme';
 import { errorText } from '../../../utils/errors';
 import StartTimePicker from '../StartTimePicker';
 import VenuePicker from '../VenuePicker';
 import ClashNotice from '../common/ClashNotice';
 import { useFormField } from './useFormField';
 
-export function StartField({ meetup }) {
+export function StartField({ meetup, clashIds }) {
   const [anchor, field] = useFormField('startAt');
   const durationMin = useWatch({ name: 'durationMin' });
   return (
-    <View ref={anchor} collapsable={false}>
+    <View ref={anchor} collapsable={false} style={styles.start}>
       <StartTimePicker {...field} current={meetup?.startAt} />
-      <ClashNotice plan={{ id: meetup?.id, startAt: field.value, durationMin }} />
+      <ClashNotice plan={{ id: meetup?.id, startAt: field.value, durationMin }} among={clashIds} />
     </View>
   );
 }
@@ -30,3 +31,5 @@ export function VenueField() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ start: { gap: spacing.sm } });

@@ -48,6 +48,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   const [clientId, setClientId] = useState(() => (meetup ? null : (draft?.clientId ?? uuid.v4())));
   const [refusal, setRefusal] = useState(null);
   const [contested, setContested] = useState(false);
+  const [idsBeforeSaving, setIdsBeforeSaving] = useState(null);
   const [hasTyped, setHasTyped] = useState(Boolean(draft));
 
   function resolver(values) {
@@ -108,6 +109,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   function send(input) {
     const unmark = typing.markSent(form.getValues());
     keepDraft();
+    setIdsBeforeSaving((ids) => ids ?? me.activeMeetupIds);
     // Not through the mutation's own callbacks, which are skipped once the form has closed.
     save
       .mutateAsync(meetup ? input : { ...input, clientId, repeatOf: past?.id })
@@ -132,6 +134,8 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
     refusal,
     contested: contested && !saving,
     saving,
+    // A save may arrive without its answer, and that meetup does not overlap itself.
+    clashIds: meetup ? null : idsBeforeSaving,
     unsaved: hasTyped && !save.isSuccess,
   };
 }
