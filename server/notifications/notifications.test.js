@@ -112,6 +112,18 @@ test('a reminder is void after leaving, or a move to a later time', async () => 
   assert.deepEqual(await kindsOf(reader), ['meetup_reminder', 'plan_changed']);
 });
 
+test('nobody is running late to a meetup that is cancelled or over', async () => {
+  const isTold = async ({ reader }) => (await kindsOf(reader)).includes('participant_late');
+  const [cancelled, ending] = [await roomOfThree(), await roomOfThree()];
+  for (const { other, meetup } of [cancelled, ending]) {
+    await other.put(`/api/chats/${meetup.id}/arrival`, { arrival: 'late' });
+  }
+  await cancelled.host.post(`${cancelled.path}/cancel`);
+  assert.deepEqual([await isTold(cancelled), await isTold(ending)], [false, true]);
+  server.clock.advance(2 * HOUR_MS);
+  assert.equal(await isTold(ending), false);
+});
+
 test('a start moved to within 30 minutes is reminded of, unless the meetup is hidden', async () => {
   const [moved, hidden] = [await roomOfThree(), await roomOfThree()];
   const startAt = new Date(server.clock.now() + 16 * MINUTE_MS).toISOString();

@@ -25,7 +25,8 @@ const isOffered = sql`${isOn} and not exists (select from blocks
 const trueWhile = (now) => ({
   participant_joined: isMember('event.actor_id'),
   participant_left: sql`not ${isMember('event.actor_id')}`,
-  participant_late: sql`${seatOf('event.actor_id', 'arrival')} = 'late'`,
+  participant_late: sql`${isOn} and meetups.end_at > ${now}
+    and ${seatOf('event.actor_id', 'arrival')} = 'late'`,
   join_requested: sql`${seatOf('event.actor_id', 'state')} <> 'left'`,
   request_approved: sql`${isOn} and ${isMember('event.user_id')}`,
   request_rejected: sql`not ${isInvolved}`,

@@ -8,6 +8,7 @@ const SHOWN_BY_ROOM = [
   'chat_message',
   'participant_joined',
   'participant_left',
+  'participant_late',
   'plan_changed',
   'meetup_cancelled',
 ];
