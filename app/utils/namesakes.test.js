@@ -12,10 +12,11 @@ test('names that look the same get a tag, and others are left alone', () => {
   );
 });
 
-test('everyone in a full meetup has a colour of their own', () => {
+test('everyone in a full meetup has a colour of their own, in whatever order', () => {
   const differ = fc.property(fc.uniqueArray(fc.uuid(), { maxLength: 10 }), (ids) => {
-    const tones = tellApart(ids.map((id) => ({ id, nickname: '수아' }))).map(({ tone }) => tone);
-    assert.equal(new Set(tones).size, ids.length);
+    const people = ids.map((id) => ({ id, nickname: '수아' }));
+    assert.equal(new Set(tellApart(people).map(({ tone }) => tone)).size, ids.length);
+    assert.deepEqual(tellApart([...people].reverse()).reverse(), tellApart(people));
   });
   fc.assert(differ, { seed: 1 });
 });

@@ -9,10 +9,8 @@ const toldApart = new WeakMap();
 export function personIn(people, id) {
   if (!id) return null;
   if (!toldApart.has(people)) {
-    const inOrder = Object.keys(people)
-      .sort()
-      .map((one) => people[one]);
-    toldApart.set(people, new Map(tellApart(inOrder).map((person) => [person.id, person])));
+    const distinct = tellApart(Object.values(people));
+    toldApart.set(people, new Map(distinct.map((person) => [person.id, person])));
   }
   return toldApart.get(people).get(id);
 }
