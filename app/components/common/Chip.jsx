@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touch,
     minWidth: sizes.touch,
+    maxWidth: '100%',
     paddingVertical: spacing.xs,
   },
   face: { pointerEvents: 'none' },

@@ -65,7 +65,7 @@ export function PhotoBubble({ message, mine, sender, onOpen, onMenu }) {
   );
 }
 
-/** Stands in for a message that is not shown. With an `action`, `{ label, onPress }`, it is a button. */
+/** Stands in for a message that is not shown. With an `action`, `{ label, onPress, color? }`, it is a button. */
 export function WithheldBubble({ icon, text, action }) {
   return (
     <Tappable
@@ -79,7 +79,7 @@ export function WithheldBubble({ icon, text, action }) {
           {text}
         </Text>
         {action && (
-          <Text variant="label" color="primary">
+          <Text variant="label" color={action.color ?? 'primary'}>
             {action.label}
           </Text>
         )}

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.card,
     borderRadius: radius.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.tintStrong,
   },
   done: { flex: 1, backgroundColor: colors.primary },
 });

@@ -48,7 +48,7 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
     if (message.takenBack) {
       // Taking back what was said must not put it beyond a report.
       const onPress = () => openReport({ targetType: 'message', targetId: message.id });
-      const action = mine ? undefined : { label: t('chat.report'), onPress };
+      const action = mine ? undefined : { label: t('chat.report'), color: 'muted', onPress };
       return <WithheldBubble icon="undo-variant" text={t('chat.takenBack')} action={action} />;
     }
     if (collapsed) {

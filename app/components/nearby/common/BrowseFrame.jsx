@@ -43,7 +43,7 @@ function NowhereToBrowse() {
   const navigation = useNavigation();
   if (useLocation((location) => location.locating)) return <LoadingState />;
   const verify = {
-    label: t('nearby.verify.title'),
+    label: t('meetup.remedies.VerifyNeighborhood'),
     onPress: () => navigation.navigate('VerifyNeighborhood'),
   };
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../stores/clock';
 import { useListedMeetups } from '../../../stores/meetups/meetupCopies';
 import { useAreaLists } from '../../../stores/nearby/areaLists';
@@ -8,6 +9,7 @@ import { dongName } from '../../../stores/nearby/nearbyLabels';
 import { meetupsElsewhere, neighborhoodsAround } from '../../../stores/nearby/waysOn';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useMe } from '../../../stores/session/session';
+import { spacing } from '../../../theme';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import NearbyAlertButton from '../../neighborhood/NearbyAlertButton';
@@ -28,7 +30,7 @@ export default function NoMeetups({ nearby }) {
   const nameOf = (neighborhood) => dongName(neighborhood, me.neighborhoods);
 
   const verify = {
-    label: t('nearby.verify.title'),
+    label: t('meetup.remedies.VerifyNeighborhood'),
     onPress: () => navigation.navigate('VerifyNeighborhood'),
   };
   const hint = canHost ? 'nearby.list.emptyHint' : 'nearby.list.verifyHint';
@@ -41,38 +43,46 @@ export default function NoMeetups({ nearby }) {
   return (
     <EmptyState
       icon="lightning-bolt"
+      style={styles.state}
       title={t('nearby.list.empty')}
-      message={t(wider ? 'nearby.list.widerHint' : hint)}
-      action={canHost ? create : verify}>
-      {around.map((neighborhood) => (
-        <NearbyAlertButton
-          key={neighborhood.code}
-          neighborhood={neighborhood}
-          name={nameOf(neighborhood)}
-          named={around.length > 1}
-          category={filters.category}
-        />
-      ))}
-      {wider && (
-        <Button
-          variant="text"
-          label={t('nearby.list.wider', { count: wider.count })}
-          onPress={() => setFilters(wider.filters)}
-        />
-      )}
-      {elsewhere
-        .filter((other) => !wider || other.filters === filters)
-        .map((other) => (
-          <Button
-            key={other.neighborhood.code}
-            variant="text"
-            label={t('nearby.list.elsewhere', {
-              count: other.count,
-              name: nameOf(other.neighborhood),
-            })}
-            onPress={() => show(other)}
+      message={t(wider ? 'nearby.list.widerHint' : hint)}>
+      <View style={styles.ways}>
+        <Button {...(canHost ? create : verify)} />
+        {around.map((neighborhood) => (
+          <NearbyAlertButton
+            key={neighborhood.code}
+            neighborhood={neighborhood}
+            name={nameOf(neighborhood)}
+            named={around.length > 1}
+            category={filters.category}
           />
         ))}
+        {wider && (
+          <Button
+            variant="text"
+            label={t('nearby.list.wider', { count: wider.count })}
+            onPress={() => setFilters(wider.filters)}
+          />
+        )}
+        {elsewhere
+          .filter((other) => !wider || other.filters === filters)
+          .map((other) => (
+            <Button
+              key={other.neighborhood.code}
+              variant="text"
+              label={t('nearby.list.elsewhere', {
+                count: other.count,
+                name: nameOf(other.neighborhood),
+              })}
+              onPress={() => show(other)}
+            />
+          ))}
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { paddingHorizontal: 0 },
+  ways: { gap: spacing.sm, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
+});
