@@ -49,7 +49,7 @@ export const updateMeetup = (work, meetup, columns) =>
     work,
     work.db
       .updateTable('meetups')
-      .set({ ...columns, version: sql`version + 1` })
+      .set({ ...columns, version: sql`version + 1`, changedAt: sql`clock_timestamp()` })
       .where('id', '=', meetup.id),
     meetup
   );

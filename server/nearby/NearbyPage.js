@@ -9,6 +9,7 @@ const OPENING = Buffer.from('{"items":[');
 export class NearbyPage {
   #plain;
   #gzipped;
+  #goodUntil;
 
   constructor(criteria, entries, next) {
     this.criteria = criteria;
@@ -26,6 +27,14 @@ export class NearbyPage {
 
   get gzipped() {
     return (this.#gzipped ??= gzipSync(this.plain, { level: constants.Z_BEST_SPEED }));
+  }
+
+  /** When the first of its meetups starts or ends, or its day does. */
+  get goodUntil() {
+    return (this.#goodUntil ??= Math.min(
+      this.criteria.dayEndsAt ?? Infinity,
+      ...this.entries.map(({ goodUntil }) => goodUntil)
+    ));
   }
 
   showsAnyOf(hostIds) {
@@ -61,7 +70,7 @@ export class NearbyPage {
       if (!belongs || held.position[0] !== entry.position[0]) return false;
       this.entries[index] = entry;
     }
-    this.#plain = this.#gzipped = undefined;
+    this.#plain = this.#gzipped = this.#goodUntil = undefined;
     return true;
   }
 }

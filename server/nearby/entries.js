@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { isLive } from '../../rules/meetupStatus.js';
-import { toMs } from '../../rules/time.js';
+import { MINUTE_MS, toMs } from '../../rules/time.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 const MAX_ENTRIES = 50_000;
@@ -19,8 +19,8 @@ export function createEntries(db) {
       hostId: item.hostId,
       version: item.version,
       position: [start, item.id],
-      // The one change of status that comes with no new version.
-      goodUntil: item.status === 'ongoing' ? Infinity : start,
+      // The changes of status that come with no new version.
+      goodUntil: item.status === 'ongoing' ? start + item.durationMin * MINUTE_MS : start,
       // With the comma that it needs in a list.
       json: Buffer.from(`,${JSON.stringify(item)}`),
     };

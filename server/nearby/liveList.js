@@ -25,9 +25,9 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
     const areas = new Set(
       venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code)
     );
+    pages.follow(item, areas);
     // Socket.IO reads an empty list of rooms as "everyone".
     if (areas.size === 0) return;
-    pages.follow(item, areas);
     realtime.io.local
       .to([...areas].map(areaRoom))
       .except(blockedEitherWayIds.map(userRoom))

@@ -25,6 +25,7 @@ export function toCriteria(dong, { category, when, cursor, limit }, now) {
     category,
     cursor,
     limit,
+    dayEndsAt: midnight,
     startsFrom: when === 'upcoming' ? midnight : earliestRunning(now),
     startsBefore: when === 'today' ? midnight : undefined,
   };

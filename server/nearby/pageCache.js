@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { PAGE_SIZE } from '../../rules/limits.js';
+import { watchForMissedChanges } from './missedChanges.js';
 import { NearbyPage } from './NearbyPage.js';
 import { readNearby, toCriteria } from './nearbyQuery.js';
 
-// Pages follow every change as it is announced. The lifetime covers what is never announced:
-// a meetup that starts or ends, and an announcement that died with its node.
-const LIFETIME_MS = 2000;
+// Pages follow every change as it is announced, and `missedChanges` covers the rest.
+const LIFETIME_MS = 20_000;
 const MAX_CACHED_MEETUPS = 100_000;
 
 /** Everyone in a dong gets the same page, unless it shows a host whom they must not see. */
@@ -17,6 +17,8 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
     perf: clock,
   });
 
+  const changes = watchForMissedChanges({ db, clock }, LIFETIME_MS, () => slots.clear());
+
   async function readPage(dong, query, hiddenHostIds) {
     const now = clock.now();
     const criteria = toCriteria(dong, query, now);
@@ -27,8 +29,9 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
   function sharedPage(dong, query) {
     const key = `${dong.code} ${query.category} ${query.when} ${query.cursor} ${query.limit}`;
     let slot = slots.get(key);
-    if (!slot) {
-      slot = { area: dong.code, loading: readPage(dong, query) };
+    // A new boundary edition has new dongs.
+    if (slot?.dong !== dong || slot.page?.goodUntil <= clock.now()) {
+      slot = { dong, loading: readPage(dong, query) };
       slots.set(key, slot, { size: Math.max(query.limit, PAGE_SIZE) });
       slot.loading.then(
         (page) => (slot.page = page),
@@ -40,18 +43,20 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
 
   return {
     async pageFor(viewer, dong, query) {
+      if (changes.isDue(clock.now())) await changes.check();
       const page = await sharedPage(dong, query);
       return page.showsAnyOf(viewer.blockedEitherWayIds)
         ? readPage(dong, query, viewer.blockedEitherWayIds)
         : page;
     },
 
-    /** A page that is still loading may have missed the change, so it is dropped. */
+    /** A page is dropped if it is still loading, or if the change was overtaken by a later one. */
     follow(item, areas) {
-      const entry = remember(item);
+      const entry = changes.heard(item.id, item.version) && remember(item);
+      const now = clock.now();
       const outdated = [];
-      slots.forEach(({ area, page }, key) => {
-        if (areas.has(area) && !page?.absorb(item, entry, clock.now())) outdated.push(key);
+      slots.forEach(({ dong, page }, key) => {
+        if (areas.has(dong.code) && !(entry && page?.absorb(item, entry, now))) outdated.push(key);
       });
       for (const key of outdated) slots.delete(key);
     },

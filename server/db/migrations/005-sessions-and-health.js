@@ -10,4 +10,9 @@ export default [
   `create index meetups_by_cell on meetups
     (cell_of(place_lat, place_lng), start_at, id) include (place_lat, place_lng, category, duration_min)
     where cancelled_at is null and hidden_at is null and cell_of(place_lat, place_lng) is not null`,
+
+  // When `version` last grew, by the database's clock.
+  `alter table meetups add column changed_at timestamptz`,
+  `alter table meetups alter column changed_at set default clock_timestamp()`,
+  `create index meetups_by_change on meetups (changed_at) where changed_at is not null`,
 ];
