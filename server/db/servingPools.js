@@ -12,6 +12,8 @@ const TIME_LIMITS = {
   // So that a node that is paused or cut off in mid-transaction gives up its locks.
   idle_in_transaction_session_timeout: 5000,
 };
+// A transaction hardly waits for a lock at first: `inTransaction` gives it a place in line instead.
+const BEGIN = 'begin; set local lock_timeout = 25';
 // A backend that is stopped enforces none of the above.
 const SILENCE_LIMIT_MS = 6000;
 
@@ -28,7 +30,8 @@ export function openServingPools(databaseUrl, log) {
   const plans = createKeptPlans();
 
   class Client extends pg.Client {
-    async query(text, values) {
+    async query(statement, values) {
+      const text = statement === 'begin' ? BEGIN : statement;
       const isInTransaction = this.getTransactionStatus() === 'T';
       // pg's own `query_timeout` would hand the stuck connection to the next caller.
       const hangUp = setTimeout(() => this.end(), SILENCE_LIMIT_MS);

@@ -8,8 +8,7 @@ import { isStalePlan } from './keptPlans.js';
 // Fewer than the pool has, so that reads always find a connection.
 const MAX_OPEN = 8;
 const MAX_RETRYING = 3;
-const FIRST_LOCK_WAIT_MS = 25;
-const LATER_LOCK_WAIT_MS = 100;
+const WAIT_LONGER = sql`set local lock_timeout = 100`;
 const PAUSE_MS = 25;
 
 const metHeldLock = (error) => error.code === '55P03';
@@ -43,12 +42,12 @@ export function createTransactionRunner(services) {
   const retrying = new Semaphore(MAX_RETRYING);
   const inLine = createLines();
 
-  async function attempt(callback, deadline, lockWaitMs) {
+  async function attempt(callback, deadline, isRetry) {
     const announcements = [];
     const result = await open.runExclusive(() => {
       if (performance.now() > deadline) throw serverBusy();
       return services.db.transaction().execute(async (db) => {
-        await sql`set local lock_timeout = ${sql.lit(lockWaitMs)}`.execute(db);
+        if (isRetry) await WAIT_LONGER.execute(db);
         return callback({
           ...services,
           db,
@@ -63,9 +62,8 @@ export function createTransactionRunner(services) {
 
   return async (callback) => {
     const deadline = performance.now() + PATIENCE_MS;
-    const retry = () =>
-      retrying.runExclusive(() => attempt(callback, deadline, LATER_LOCK_WAIT_MS));
-    let outcome = attempt(callback, deadline, FIRST_LOCK_WAIT_MS);
+    const retry = () => retrying.runExclusive(() => attempt(callback, deadline, true));
+    let outcome = attempt(callback, deadline, false);
     for (;;) {
       try {
         return await outcome;
