@@ -7,16 +7,20 @@ import { FORMAT_1, restoreDatabase, serveRestored } from './restore.js';
 
 const { tables, people, meetups, reports, signedOutToken } = FORMAT_1;
 
-/** The stored rows that no row of today's table holds whole, with the same values. */
+/**
+ * The stored rows that no row of today's table holds whole, with the same values. Only a room's
+ * sequence may have moved on, which is how a migration makes phones catch up.
+ */
 async function lostRows(db) {
   const lost = [];
   await sql`set time zone 'UTC'`.execute(db);
   for (const [name, stored] of Object.entries(tables)) {
     const { rows } = await sql`
       select old from jsonb_array_elements(${JSON.stringify(stored)}::text::jsonb) as old
-      where not exists (select from ${sql.table(name)} as today where to_jsonb(today) @> old)`.execute(
-      db
-    );
+      where not exists (
+        select from ${sql.table(name)} as entry, to_jsonb(entry) as today
+        where today @> (old - 'head_seq')
+          and coalesce(today -> 'head_seq' >= old -> 'head_seq', true))`.execute(db);
     lost.push(...rows.map(({ old }) => [name, old]));
   }
   return lost;

@@ -29,8 +29,7 @@ async function writeAndAnnounce(work, statement, before) {
     .executeTakeFirstOrThrow();
   const item = toMeetupItem(row, work.now);
   const formerVenue = before && venueOf(before);
-  // The field keeps its released name, since nodes of two versions run together in an upgrade.
-  const change = { item, formerVenue, estrangedIds: blockedEitherWayIds };
+  const change = { item, formerVenue, blockedEitherWayIds };
   work.afterCommit(() => work.bus.publish('meetup', change));
   announceTouched(work, { ...row, pendingIds }, row.version);
   // An account lists only the meetups that are neither cancelled nor hidden.

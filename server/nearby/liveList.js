@@ -20,7 +20,7 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
     ({ areas }, { socket }) => watchOnly(socket, areaRoom, areas)
   );
 
-  bus.subscribe('meetup', ({ item, formerVenue, estrangedIds: blockedEitherWayIds }) => {
+  bus.subscribe('meetup', ({ item, formerVenue, blockedEitherWayIds }) => {
     const venues = formerVenue ? [venueOf(item), formerVenue] : [venueOf(item)];
     const areas = new Set(
       venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code)
