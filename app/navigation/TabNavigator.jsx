@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CountBadge from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
+import { useUnreadTotal } from '../stores/chat/chat';
 import { useToastCoversHeader } from '../stores/toast';
 import { colors, sizes, spacing, typography } from '../theme';
-import { tabBadges, tabScreens } from './screens';
+import { tabScreens } from './screens';
 
 const Tab = createBottomTabNavigator();
 
@@ -18,14 +19,11 @@ const ICONS = {
   MyPage: { idle: 'account-outline', active: 'account' },
 };
 
-const useNoBadge = () => 0;
-
-function TabIcon({ tab, focused, color }) {
-  const useBadge = tabBadges[tab] ?? useNoBadge;
+function TabIcon({ tab, count, focused, color }) {
   return (
     <View>
       <Icon name={ICONS[tab][focused ? 'active' : 'idle']} size={28} color={color} />
-      <CountBadge count={useBadge()} style={styles.badge} />
+      <CountBadge aria-hidden count={count} style={styles.badge} />
     </View>
   );
 }
@@ -38,14 +36,20 @@ function lendHeaderToToasts() {
 export default function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const counts = { Chats: useUnreadTotal() };
   useFocusEffect(lendHeaderToToasts);
+
+  const titleOf = (tab) => t(`common.tabs.${tab}`);
+  const spokenOf = (tab) =>
+    counts[tab] ? `${titleOf(tab)}, ${t('chat.list.unread', { count: counts[tab] })}` : undefined;
 
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        title: t(`common.tabs.${route.name}`),
-        tabBarIcon: (icon) => <TabIcon tab={route.name} {...icon} />,
+        title: titleOf(route.name),
+        tabBarAccessibilityLabel: spokenOf(route.name),
+        tabBarIcon: (icon) => <TabIcon tab={route.name} count={counts[route.name]} {...icon} />,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.tabIdle,
         tabBarLabelPosition: 'below-icon',

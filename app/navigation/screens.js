@@ -1,5 +1,3 @@
-import { useUnreadTotal } from '../stores/chat/chat';
-
 // Each route names a function that gives its screen, so a screen's code runs when it first opens.
 
 export const tabScreens = {
@@ -8,9 +6,6 @@ export const tabScreens = {
   Chats: () => require('../components/chat/ChatsScreen').default,
   MyPage: () => require('../components/account/MyPageScreen').default,
 };
-
-/** Hooks that give the number on a tab's badge. */
-export const tabBadges = { Chats: useUnreadTotal };
 
 export const stackScreens = {
   VerifyNeighborhood: () => require('../components/neighborhood/VerifyNeighborhoodScreen').default,
