@@ -98,6 +98,25 @@ test('a changed plan and a cancellation outlast a message, and a restart', async
     .toEqual(['chat_message']);
 });
 
+test('of a plan that changed twice, no banner names what no longer holds', async ({
+  server,
+  openApp,
+}) => {
+  const { host, me, meetup } = await guestOf(server);
+  const edit = (changes) => host.patch(`/api/meetups/${meetup.id}`, changes);
+  await edit({ durationMin: 90 });
+  await edit({ durationMin: 120, placeName: '옆 가게', placeLat: 37.556 });
+  await edit({ durationMin: 180 });
+  const page = await openApp({ as: me });
+
+  await expect(banner(page, '→')).toHaveText(/한잔Place: 망원시장 입구 → 옆 가게\W*$/);
+  await button(page, 'Put this banner away').click();
+  await expect(banner(page, 'Duration: 2 h → 3 h')).toBeVisible();
+  await button(page, 'Put this banner away').click();
+  await expect(page.getByRole('tab', { name: 'Chats, 3 unread' })).toBeVisible();
+  await expect.poll(() => unseenBy(me)).toEqual([]);
+});
+
 test('an approval gives way to the lost seat, whose host can be reported', async ({
   server,
   openApp,

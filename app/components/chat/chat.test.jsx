@@ -220,7 +220,7 @@ describe('the chat list', () => {
 
     const change = { from: { placeName: '시장' }, to: { placeName: '공원' } };
     await happen(() => post({ kind: 'system', data: { event: 'plan_changed', ...change } }));
-    await screen.findByRole('button', { name: /1 unread, Plan changed, Place: 시장 → 공원/ });
+    await screen.findByRole('button', { name: /1 unread, Plan changed, Place → 공원/ });
     await happen(() => post({ text: '네' }));
     await screen.findByRole('button', { name: /Plan changed, 라떼: 네/ });
 

@@ -34,8 +34,16 @@ export const planChangeRows = (change, now) =>
     return { field, label, from, to };
   });
 
-/** "Time: Today, 7:00 PM → 7:15 PM · Place: …" */
+/** What the `later` changes have left of `change`, or null. A new name moves nobody. */
+export function leftOf(change, later) {
+  const isOvertaken = (key) =>
+    later.some((one) => key in one.to && !(key === 'placeName' && isRenaming(one)));
+  const to = Object.fromEntries(Object.entries(change.to).filter(([key]) => !isOvertaken(key)));
+  return PARTS.some(([, key]) => key in to) ? { ...change, to } : null;
+}
+
+/** "Time → 7:15 PM · Place → …". It omits the old values, or a cut line would show only those. */
 export const planChangeText = (change, now) =>
   planChangeRows(change, now)
-    .map((row) => word('row', row))
+    .map(({ label, to }) => `${label} → ${to}`)
     .join(' · ');

@@ -9,6 +9,7 @@ import { notificationTray } from '../../device/notificationTray';
 import { createPushService } from '../../device/PushService';
 import { serverNow } from '../clock';
 import { onSocketConnected } from '../live/connection';
+import { leftOf } from '../meetups/planChange';
 import { navigationRef, openRoute } from '../navigation';
 import { refresh } from '../queryClient';
 import { editMe, useSession } from '../session/session';
@@ -55,8 +56,22 @@ export function markRead(ids) {
 
 const settings = () => useSession.getState().me?.notificationSettings ?? {};
 
+/** A notification as it stands now. Nobody may be told a time or place that has changed again. */
+function standing(id) {
+  const { items } = useInbox.getState();
+  const index = items.findIndex((one) => one.id === id);
+  const found = items[index];
+  if (!found?.change) return found;
+  const later = items
+    .slice(0, index)
+    .filter((one) => one.meetupId === found.meetupId && one.change)
+    .map((one) => one.change);
+  const change = leftOf(found.change, later);
+  return change && { ...found, change };
+}
+
 function isNews(id) {
-  const current = useInbox.getState().items.find((one) => one.id === id);
+  const current = standing(id);
   return (
     Boolean(current) &&
     !isOnScreen(current) &&
@@ -105,8 +120,8 @@ export function startNotifications(accountId) {
     if (isUpdate(notification) && isInOpenRoom(notification)) return markRead([id]);
     while (isNews(id)) {
       if (isAppActive()) {
-        if (await banners.show(toNotice(notification, serverNow()), () => isNews(id))) return;
-      } else if (isTrayAllowed()) return showInTray(notification);
+        if (await banners.show(toNotice(standing(id), serverNow()), () => isNews(id))) return;
+      } else if (isTrayAllowed()) return showInTray(standing(id));
       else await untilBack();
     }
   }
