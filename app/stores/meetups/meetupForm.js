@@ -1,6 +1,7 @@
 import { venueOf } from '../../../rules/distance.js';
 import { conditionRefusal } from '../../../rules/joining.js';
 import { DRINKING_AGE } from '../../../rules/limits.js';
+import { endOf } from '../../../rules/meetupStatus.js';
 import { venueRefusal } from '../../../rules/neighborhood.js';
 import { changesIn, editRefusal, startRefusal, VENUE_FIELDS } from '../../../rules/planning.js';
 import { meetupEditSchema, newMeetupSchema } from '../../../rules/schemas/meetup.js';
@@ -48,11 +49,15 @@ export const valuesOfMeetup = (meetup) => ({
   note: meetup.note ?? '',
 });
 
-/** A past meetup's values, for hosting it again. A cancelled one may still be able to keep its time. */
+/**
+ * A past meetup's values, for hosting it again. A cancelled one keeps its time if it still can, and
+ * else starts soon, since its guests are on their way.
+ */
 export function valuesToRepeat(meetup, now) {
   const { note, ...values } = valuesOfMeetup(meetup);
   if (!startRefusal(meetup.startAt, now)) return values;
-  return { ...values, startAt: newMeetupValues(now).startAt };
+  const { halfHour, hour } = startPresets(now);
+  return { ...values, startAt: new Date(now < endOf(meetup) ? halfHour : hour).toISOString() };
 }
 
 /** Reads "25", full-width "２５" and "25세" alike. Blank is no limit; anything else is NaN. */
