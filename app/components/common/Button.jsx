@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, sizes, spacing, textGrowth } from '../../theme';
 import Icon from './Icon';
+import { useTextGrowth } from './Pinned';
 import { useGuardedPress } from './tapGuard';
 import Text from './Text';
 
@@ -31,6 +32,7 @@ export default function Button({
   ...button
 }) {
   const press = useGuardedPress(onPress, { meaning: `${label} ${loading}` });
+  const growth = useTextGrowth();
   const { ink, ground, edge } = VARIANTS[variant];
   const color = disabled ? colors.muted : ink;
   const look = {
@@ -56,7 +58,7 @@ export default function Button({
           color={color}
           align="center"
           selectable={false}
-          maxFontSizeMultiplier={textGrowth.full}
+          maxFontSizeMultiplier={small ? growth : textGrowth.full}
           style={styles.label}>
           {children}
         </Text>

@@ -24,7 +24,7 @@ export default function MainAction({ meetup, now }) {
 
   return (
     <>
-      <HostAgainButton meetup={meetup} />
+      <HostAgainButton small meetup={meetup} />
       <Button
         label={label}
         onPress={() => switchMeetupScreen(navigation, 'MeetupChat', meetup.id)}
