@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { openDownloadCache } from '../../caching/downloadCache';
+import { useChats } from '../../stores/chat/chat';
 import { refreshAreaLists, startLive } from '../../stores/live/live';
 import { startAreaLists } from '../../stores/nearby/areaLists';
 import { chooseScope, setFilters, startBrowsing, useBrowsing } from '../../stores/nearby/browsing';
@@ -75,6 +76,22 @@ describe('browsing', () => {
     const { currentRoute } = await open(NearbyScreen, [], {});
     press('Verify neighborhood');
     expect(currentRoute().name).toBe('VerifyNeighborhood');
+  });
+
+  test('an empty map offers Verify, and not Create, where the member cannot host', async () => {
+    const { currentRoute } = await open(NearbyMapScreen, [], {});
+    expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();
+    press('Verify neighborhood');
+    expect(currentRoute().name).toBe('VerifyNeighborhood');
+  });
+
+  test("the member's own meetup shows the list's place while its chat is behind", async () => {
+    await open(NearbyScreen, [meetup('a', { version: 2, placeName: '옆 가게' })]);
+    const chats = { a: { meetup: meetup('a', { version: 1 }) } };
+    await act(async () => useChats.setState({ chats }));
+    expect(screen.getByText('Open chat')).toBeOnTheScreen();
+    expect(screen.getByTestId('meetup-card')).toHaveTextContent(/옆 가게/);
+    await act(async () => useChats.setState({ chats: {} }));
   });
 
   test("the map opens on the dong's centre, and gathers pins that share a venue", async () => {

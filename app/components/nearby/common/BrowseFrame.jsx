@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { refreshAreaLists } from '../../../stores/live/live';
@@ -17,6 +16,7 @@ import Screen from '../../common/Screen';
 import DemoSpotButton from '../../neighborhood/DemoSpotButton';
 import FilterBar from './FilterBar';
 import OriginNotice from './OriginNotice';
+import { useWaysOn } from './useWaysOn';
 
 function Freshness({ loadedAt, error }) {
   const { t } = useTranslation();
@@ -38,21 +38,17 @@ function Freshness({ loadedAt, error }) {
   );
 }
 
-function NowhereToBrowse() {
+function NowhereToBrowse({ scope }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { action } = useWaysOn(scope);
   if (useLocation((location) => location.locating)) return <LoadingState />;
-  const verify = {
-    label: t('meetup.remedies.VerifyNeighborhood'),
-    onPress: () => navigation.navigate('VerifyNeighborhood'),
-  };
   return (
     <ScrollView contentContainerStyle={styles.grown}>
       <EmptyState
         icon="map-marker-radius-outline"
         title={t('nearby.list.nowhere')}
         message={t('nearby.list.nowhereHint')}
-        action={verify}>
+        action={action}>
         <DemoSpotButton />
       </EmptyState>
     </ScrollView>
@@ -66,7 +62,7 @@ export default function BrowseFrame({ nearby, children }) {
       <FilterBar scope={nearby.scope} filters={nearby.filters} />
       <Freshness loadedAt={nearby.loadedAt} error={nearby.error} />
       <OriginNotice scope={nearby.scope} style={styles.notice} />
-      {nearby.scope.areas.length > 0 ? children : <NowhereToBrowse />}
+      {nearby.scope.areas.length > 0 ? children : <NowhereToBrowse scope={nearby.scope} />}
     </Screen>
   );
 }

@@ -5,13 +5,13 @@ import { setFilters } from '../../../stores/nearby/browsing';
 import { shadows, spacing } from '../../../theme';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
-import { useCreateAction } from './CreateButton';
+import { useWaysOn } from './useWaysOn';
 
 /** Lies over the map's foot while its pins are not the whole answer, or there are none. */
 export default function MapStatus({ nearby }) {
   const { t } = useTranslation();
-  const create = useCreateAction();
   const { rows, scope, wider } = nearby;
+  const waysOn = useWaysOn(scope);
 
   const say = (text, action) => (
     <Notice
@@ -33,7 +33,7 @@ export default function MapStatus({ nearby }) {
     label: t('nearby.list.wider', { count: wider.count }),
     onPress: () => setFilters(wider.filters),
   };
-  return say(t('nearby.list.empty'), widen ?? create);
+  return say(t('nearby.list.empty'), widen ?? waysOn.action);
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../stores/clock';
@@ -6,34 +5,26 @@ import { useListedMeetups } from '../../../stores/meetups/meetupCopies';
 import { useAreaLists } from '../../../stores/nearby/areaLists';
 import { chooseScope, setFilters } from '../../../stores/nearby/browsing';
 import { dongName } from '../../../stores/nearby/nearbyLabels';
-import { meetupsElsewhere, neighborhoodsAround } from '../../../stores/nearby/waysOn';
+import { meetupsElsewhere } from '../../../stores/nearby/waysOn';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useMe } from '../../../stores/session/session';
 import { spacing } from '../../../theme';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import NearbyAlertButton from '../../neighborhood/NearbyAlertButton';
-import { useCreateAction } from './CreateButton';
+import { useWaysOn } from './useWaysOn';
 
 /** An empty Home, with every way on from it. */
 export default function NoMeetups({ nearby }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const create = useCreateAction();
   const me = useMe();
   const now = useNow();
   const viewer = { me, now, blockedIds: useBlockedIds() };
   const elsewhere = meetupsElsewhere(nearby, useListedMeetups(), useAreaLists(), viewer);
   const { scope, filters, wider } = nearby;
-  const around = neighborhoodsAround(scope, me.neighborhoods, now);
-  const canHost = around.length > 0;
+  const { around, action } = useWaysOn(scope);
   const nameOf = (neighborhood) => dongName(neighborhood, me.neighborhoods);
-
-  const verify = {
-    label: t('meetup.remedies.VerifyNeighborhood'),
-    onPress: () => navigation.navigate('VerifyNeighborhood'),
-  };
-  const hint = canHost ? 'nearby.list.emptyHint' : 'nearby.list.verifyHint';
+  const hint = around.length > 0 ? 'nearby.list.emptyHint' : 'nearby.list.verifyHint';
 
   function show(other) {
     chooseScope(other.neighborhood.code);
@@ -47,7 +38,7 @@ export default function NoMeetups({ nearby }) {
       title={t('nearby.list.empty')}
       message={t(wider ? 'nearby.list.widerHint' : hint)}>
       <View style={styles.ways}>
-        <Button {...(canHost ? create : verify)} />
+        <Button {...action} />
         {around.map((neighborhood) => (
           <NearbyAlertButton
             key={neighborhood.code}
