@@ -17,7 +17,7 @@ import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import MeetupPlaceholder from './common/MeetupPlaceholder';
 import RepeatNotice from './common/RepeatNotice';
-import FactsCard from './detail/FactsCard';
+import WhenAndWhereCard from './detail/WhenAndWhereCard';
 import Headline from './detail/Headline';
 import MainAction from './detail/MainAction';
 import MeetupMenu from './detail/MeetupMenu';
@@ -80,7 +80,7 @@ export default function MeetupDetailScreen({ route }) {
           <Notice icon="pin-outline" text={t('meetup.detail.note', { note: meetup.note })} />
         ) : null}
         {answersRequests && <RequestsLink meetup={meetup} />}
-        <FactsCard meetup={meetup} now={now} />
+        <WhenAndWhereCard meetup={meetup} now={now} />
         <PeopleCard meetup={meetup} now={now} />
         <OpenInAppButton meetupId={meetup.id} />
       </ScrollView>

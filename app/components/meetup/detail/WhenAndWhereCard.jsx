@@ -32,7 +32,7 @@ function VenueMap({ meetup: { id, placeLat: lat, placeLng: lng, ...meetup } }) {
 }
 
 /** When, who may come, and where. */
-export default function FactsCard({ meetup, now }) {
+export default function WhenAndWhereCard({ meetup, now }) {
   const { t } = useTranslation();
   const km = useDistanceKm(venueOf(meetup));
   const distance = km !== null && formatDistance(km);
