@@ -40,7 +40,10 @@ const readLiveParticipations = (db, userIds, now) =>
 
 function toMeetupIds(participations) {
   const meetupIdsIn = (...states) =>
-    participations.filter(({ state }) => states.includes(state)).map(({ meetupId }) => meetupId);
+    participations
+      .filter(({ state }) => states.includes(state))
+      .map(({ meetupId }) => meetupId)
+      .sort();
   return {
     activeMeetupIds: meetupIdsIn('joined'),
     pendingMeetupIds: meetupIdsIn('pending'),

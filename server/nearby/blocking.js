@@ -1,4 +1,5 @@
 import { blockedEitherWay } from '../blocks/eitherWay.js';
+import { announceTouched } from '../meetups/changes.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 /**
@@ -14,7 +15,6 @@ export async function announceListsOfPair(work, userId, otherId) {
     .where('userId', 'in', [userId, otherId])
     .whereRef('hostId', '=', 'userId')
     .where('endAt', '>', new Date(work.now))
-    .where('cancelledAt', 'is', null)
     .where('hiddenAt', 'is', null)
     .execute();
   for (const row of rows) {
@@ -22,5 +22,7 @@ export async function announceListsOfPair(work, userId, otherId) {
     const item = toMeetupItem(row, work.now);
     if (row.blockedEitherWayIds.includes(viewerId)) item.status = 'hidden';
     work.afterCommit(() => work.bus.publish('meetup for one', { item, viewerId }));
+    // For a detail that was opened from elsewhere than a list.
+    announceTouched(work, { id: row.id, memberIds: [] });
   }
 }

@@ -81,5 +81,5 @@ export const REFRESHES = {
   // The line may have been a cancellation's reason.
   'message:hidden': ({ kind }) => (kind === 'system' ? [INBOX] : []),
 
-  'user:changed': ({ userId }) => [['user', userId]],
+  'user:changed': ({ userId }) => [['user', userId], INBOX],
 };

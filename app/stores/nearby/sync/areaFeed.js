@@ -28,7 +28,7 @@ export const speaksFor = (list, meetup, start = toMs(meetup.startAt)) =>
  * Keeps one dong's list: from the cache at once, by pages the first time, and after that by
  * digests. What it asks follows from the dong alone, never from what the screen keeps of it.
  */
-export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
+export function createAreaFeed(code, { api, copies, cache, now, onChange, otherLists = () => [] }) {
   let list = NOTHING;
   let status = { loading: true, error: null };
   let wanted = MEETUPS_PER_LOAD;
@@ -58,7 +58,9 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange }) {
   const restored = cache.get(code).then((stored) => {
     if (stopped || !stored) return update();
     const { items, knownUntil, ...rest } = stored;
-    copies.restore(items);
+    // What another list covers is that list's to keep right, and this one may be dropped unchecked.
+    const others = otherLists();
+    copies.restore(items.filter((item) => !others.some((other) => speaksFor(other, item))));
     // A list that 0.1 stored has no `reach`, so it shows until its pages are loaded anew.
     needsPages = !rest.reach;
     // JSON writes Infinity as null.

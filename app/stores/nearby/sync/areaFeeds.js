@@ -42,7 +42,11 @@ export function createAreaFeeds({ lists, ...needs }) {
     }
     for (const code of codes.filter((one) => !feeds.has(one))) {
       const onChange = (list) => lists.setState({ [code]: list });
-      feeds.set(code, createAreaFeed(code, { ...needs, copies: { ...copies, mark }, onChange }));
+      const otherLists = () => Object.values(lists.getState());
+      feeds.set(
+        code,
+        createAreaFeed(code, { ...needs, copies: { ...copies, mark }, onChange, otherLists })
+      );
     }
   }
 

@@ -1,0 +1,3 @@
+export default [
+  `create index notifications_by_actor on notifications (actor_id) where actor_id is not null`,
+];
