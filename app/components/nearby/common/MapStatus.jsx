@@ -5,6 +5,7 @@ import { setFilters } from '../../../stores/nearby/browsing';
 import { shadows, spacing } from '../../../theme';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
+import Pinned from '../../common/Pinned';
 import { useWaysOn } from './useWaysOn';
 
 /** Lies over the map's foot while its pins are not the whole answer, or there are none. */
@@ -14,11 +15,13 @@ export default function MapStatus({ nearby }) {
   const waysOn = useWaysOn(scope);
 
   const say = (text, action) => (
-    <Notice
-      text={text}
-      right={action && <Button small variant="text" {...action} />}
-      style={styles.status}
-    />
+    <Pinned>
+      <Notice
+        text={text}
+        right={action && <Button small variant="text" {...action} />}
+        style={styles.status}
+      />
+    </Pinned>
   );
 
   if (nearby.loading) return say(t('common.loading'));
