@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
-import ReportSheet from '../components/safety/ReportSheet';
+import ReportSheet, { ReportGuard } from '../components/safety/ReportSheet';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
 import { navigationRef } from '../stores/navigation';
@@ -32,6 +32,13 @@ function prepareMeetupForm() {
   return () => clearTimeout(timer);
 }
 
+const withReportGuard = ({ children }) => (
+  <>
+    {children}
+    <ReportGuard />
+  </>
+);
+
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
   useEffect(() => prepareMeetupForm(), []);
@@ -40,6 +47,7 @@ function MemberNavigator({ accountId }) {
     <StackRoot
       ref={navigationRef}
       screens={memberScreens}
+      screenLayout={withReportGuard}
       linking={linking}
       onReady={verifyAfterSignUp}>
       <ReportSheet />

@@ -17,13 +17,13 @@ function Beneath({ children }) {
 }
 
 /** A headerless stack of `screens`, which maps a route's name to a function giving its component. */
-export default function StackRoot({ screens, children, ...container }) {
+export default function StackRoot({ screens, screenLayout, children, ...container }) {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={documentTitle} {...container}>
       {/* Inside the container, so that sheets and dialogs can navigate. */}
       <Portal.Host>
         <Beneath>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
             {Object.entries(screens).map(([name, getComponent]) => (
               <Stack.Screen key={name} name={name} getComponent={getComponent} />
             ))}

@@ -162,17 +162,17 @@ test('a message in the background, and a reminder, open the chat', async ({ serv
   await expectBannerToOpen(page, 'Time to get ready', chat);
 });
 
-test('a report being written waits under the screen that a banner opens', async ({
-  server,
-  openApp,
-}) => {
+test('a banner asks before it drops a report being written', async ({ server, openApp }) => {
   const { host, me, meetup } = await guestOf(server);
   const page = await openApp({ as: me, path: `/u/${host.id}` });
   await button(page, 'Report').click();
   await field(page, 'Note').fill('쓰는 중');
   await host.post(`/api/meetups/${meetup.id}/cancel`);
-  await expectBannerToOpen(page, 'was cancelled', detailPath(meetup));
+  await banner(page, 'was cancelled').click();
   await expect(field(page, 'Note')).toHaveValue('쓰는 중');
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(detailPath(meetup));
+  await expect(field(page, 'Note')).toHaveCount(0);
 });
 
 test('a kind that is turned off stays silent', async ({ server, openApp }) => {

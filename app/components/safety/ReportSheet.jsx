@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REPORT_REASONS, TEXT_LENGTH } from '../../../rules/limits.js';
 import { cleanText, textFault } from '../../../rules/text.js';
-import { useLeaveWarning } from '../../stores/leaveWarning';
-import { closeReport, useReportTarget, useSendReport } from '../../stores/safety/reports';
+import {
+  closeReport,
+  setReportUnsaved,
+  useReportTarget,
+  useSendReport,
+} from '../../stores/safety/reports';
 import { showToast } from '../../stores/toast';
 import { sizes } from '../../theme';
 import { errorText } from '../../utils/errors';
 import Button from '../common/Button';
-import { DiscardDialog } from '../common/DiscardGuard';
+import DiscardGuard, { DiscardDialog } from '../common/DiscardGuard';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -52,7 +56,7 @@ function ReportForm({ target, onClose }) {
   const noteFault = textFault(cleanText(note), TEXT_LENGTH.reportNote);
 
   const unsaved = Boolean(note.trim());
-  useLeaveWarning(unsaved);
+  useEffect(() => setReportUnsaved(unsaved), [unsaved]);
 
   const editWith = (set) => (value) => {
     set(value);
@@ -95,6 +99,12 @@ function ReportForm({ target, onClose }) {
       <DiscardDialog visible={leaving} onConfirm={onClose} onClose={() => setLeaving(false)} />
     </>
   );
+}
+
+/** In each screen, since only a screen can hold Back: asks before a half-typed report is left. */
+export function ReportGuard() {
+  const unsaved = useReportTarget((report) => report.unsaved);
+  return unsaved ? <DiscardGuard unsaved onDiscard={closeReport} /> : null;
 }
 
 /** Mounted once, over every screen. `openReport` shows it. */
