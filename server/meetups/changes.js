@@ -21,6 +21,17 @@ export function announceTouched(work, { id, memberIds, pendingIds = [] }, versio
   );
 }
 
+/** Those whose account lists the meetup: as joined, as requested, or as closed to them. */
+async function readListersOf(db, meetupId) {
+  const rows = await db
+    .selectFrom('participations')
+    .select('userId')
+    .where('meetupId', '=', meetupId)
+    .where('state', '<>', 'left')
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
+
 /** Every write to a listed field goes through here, so that lists and their caches follow. */
 async function writeAndAnnounce(work, statement, before) {
   const { blockedEitherWayIds, pendingIds, ...row } = await statement
@@ -35,7 +46,7 @@ async function writeAndAnnounce(work, statement, before) {
   // An account lists only the meetups that are neither cancelled nor hidden.
   if (before && ['cancelledAt', 'hiddenAt'].some((column) => !row[column] !== !before[column])) {
     const change = { changed: 'meetups', meetupId: row.id };
-    announceAccountChange(work, [...row.memberIds, ...pendingIds], change);
+    announceAccountChange(work, await readListersOf(work.db, row.id), change);
   }
   return toMeetup(row, work.now);
 }

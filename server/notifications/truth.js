@@ -23,9 +23,9 @@ const isOffered = sql`${isOn} and not exists (select from blocks
 
 /** What must hold for a kind not to mislead. */
 const trueWhile = (now) => ({
-  participant_joined: isMember('event.actor_id'),
+  participant_joined: sql`${isMember('event.user_id')} and ${isMember('event.actor_id')}`,
   participant_left: sql`not ${isMember('event.actor_id')}`,
-  participant_late: sql`${isOn} and meetups.end_at > ${now}
+  participant_late: sql`${isOn} and ${isMember('event.user_id')} and meetups.end_at > ${now}
     and ${seatOf('event.actor_id', 'arrival')} = 'late'`,
   join_requested: sql`${seatOf('event.actor_id', 'state')} <> 'left'`,
   request_approved: sql`${isOn} and ${isMember('event.user_id')}`,

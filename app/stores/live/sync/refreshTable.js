@@ -54,8 +54,10 @@ export const REFRESHES = {
 
   'meetup:touched'({ meetupId, version }, cache) {
     const me = cache.getQueryData(ME);
-    const isMember = me?.activeMeetupIds.includes(meetupId);
     const detail = detailOf(cache, meetupId);
+    // The account lists no meetup that is over, and with no detail the phone is not just watching.
+    const isMember =
+      me?.activeMeetupIds.includes(meetupId) || !detail || detail.viewer.state === 'joined';
     // A guest's own join comes as `account:changed` too. Fetching for both would be twice.
     const isOwnJoin =
       detail?.version === version &&
