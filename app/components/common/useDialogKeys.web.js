@@ -37,7 +37,11 @@ export function useDialogKeys(onClose) {
     document.addEventListener('keydown', handleKey, true);
     return () => {
       document.removeEventListener('keydown', handleKey, true);
-      if (document.activeElement === document.body) opener.focus({ preventScroll: true });
+      // The portal may not have taken the dialog out of the page yet.
+      const focused = document.activeElement;
+      if (focused === document.body || dialog.contains(focused)) {
+        opener.focus({ preventScroll: true });
+      }
     };
   }, [dialog]);
 
