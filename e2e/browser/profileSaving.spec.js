@@ -49,7 +49,9 @@ test('an edit sends only what was touched, and says what a failed save kept', as
   await page.getByRole('radio', { name: 'Female' }).click();
   await chooseTransparentPhoto(page);
   const json = { error: { code: 'server_error', message: 'Something went wrong.' } };
-  await page.route('**/api/me/photo', (route) => route.fulfill({ status: 500, json }));
+  await page.route('**/api/me/photo', (route) => route.fulfill({ status: 500, json }), {
+    times: 1,
+  });
   await button(page, 'Save').click();
 
   await expect(shown(page, 'Already saved: Nickname, Gender.')).toBeVisible();
