@@ -128,6 +128,22 @@ test('a second tap on any action acts on nothing', async ({ server, openApp }) =
     expect(await storedMeetups(server)).toHaveLength(4);
   });
 
+  await test.step('editing, and asking for alerts', async () => {
+    await twice(page, 'More', 'Edit');
+    await field(page, 'Title').fill(`${TITLE} 다시`);
+    await twice(page, 'Save');
+    await expect(shown(page, `${TITLE} 다시`)).toBeVisible();
+
+    const full = await second.host({ maxParticipants: 2 });
+    await first.join(full);
+    await page.goto(detailPath(full));
+    await twice(page, 'Tell me if a seat opens', 'Stop waiting for a seat');
+    await expect(button(page, 'Tell me if a seat opens')).toBeVisible();
+    await page.goto('/me/neighborhoods');
+    await twice(page, 'Tell me when one opens', 'Turn on', /^Alert on/, 'Turn off');
+    await expect(button(page, 'Tell me when one opens')).toBeVisible();
+  });
+
   await test.step('reporting, blocking and ruling', async () => {
     await page.goto(`/u/${second.id}`);
     await twice(page, 'Report');
@@ -140,5 +156,17 @@ test('a second tap on any action acts on nothing', async ({ server, openApp }) =
     await doubleTap(page.getByRole('radio', { name: 'Decided' }));
     await twice(page, 'Undo', 'Dismiss');
     await expect(page.getByRole('article')).toContainText(/undone by.*Dismissed(?!.*undone)/);
+  });
+
+  await test.step('the account', async () => {
+    await page.goto('/me');
+    await twice(page, 'Edit profile');
+    await field(page, 'Nickname').fill('새벽산책');
+    await twice(page, 'Save', 'Sign out other devices', 'Sign out', 'Delete account', 'Delete');
+    await expect(field(page, 'Phone number')).toBeVisible();
+
+    const other = await openApp({ as: third, path: '/me' });
+    await twice(other, 'Sign out', 'Sign out');
+    await expect(field(other, 'Phone number')).toBeVisible();
   });
 });
