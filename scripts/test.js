@@ -26,9 +26,12 @@ async function check(name, args, options) {
   say(`${code === 0 ? '✔' : '✖'} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
 }
 
-async function checkLintThenScreens() {
+async function checkLint() {
   await check('Prettier', tool('prettier/bin/prettier.cjs', '--check', '--cache', '.'));
   await check('ESLint', tool('eslint/bin/eslint.js', ...CACHE, 'node_modules/.cache/eslint/'));
+}
+
+async function checkScreens() {
   const jest = tool('jest/bin/jest.js', `--maxWorkers=${halfTheCores}`);
   await check('Screens, on the iOS and Android presets', jest, { cwd: APP });
 }
@@ -36,10 +39,12 @@ async function checkLintThenScreens() {
 async function checkRulesAndServer() {
   // Made once here, or the first test files would each make their own.
   await prepareDatabaseCopy();
-  await check('Rules, server and chat sync', await nodeTestArgs(NODE_TESTS, halfTheCores));
+  // Optimising PGlite's WebAssembly costs each short test file more than it gains.
+  const args = ['--liftoff-only', ...(await nodeTestArgs(NODE_TESTS, halfTheCores))];
+  await check('Rules, server and chat sync', args);
 }
 
 say('Running lint and tests…');
-await Promise.all([checkLintThenScreens(), checkRulesAndServer()]);
+await Promise.all([checkLint(), checkScreens(), checkRulesAndServer()]);
 say(failures.length > 0 ? `\nFailed: ${failures.join('; ')}` : '\nAll checks passed.');
 process.exit(failures.length > 0 ? 1 : 0);
