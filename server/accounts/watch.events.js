@@ -7,10 +7,7 @@ export default async function watchEvents(api) {
   api.services.realtime.on(
     'watch_user',
     { schema: z.object({ userId: id.nullable() }) },
-    ({ userId }, { socket, viewer }) => {
-      // A refusal would tell of the block.
-      const mayHear = userId && !viewer.blockedEitherWayIds.includes(userId);
-      watchOnly(socket, profileRoom, mayHear ? [userId] : []);
-    }
+    // A block changes nothing here: either side can still open the other's profile.
+    ({ userId }, { socket }) => watchOnly(socket, profileRoom, userId ? [userId] : [])
   );
 }
