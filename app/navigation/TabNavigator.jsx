@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +28,24 @@ function TabIcon({ tab, count, focused, color }) {
   );
 }
 
+/**
+ * The unread count is read here, below the navigator. Each draw of a navigator leaves React an
+ * update to make, and 50 in a row, as a burst of messages gives, count as an endless loop.
+ */
+function TabBar({ descriptors, ...bar }) {
+  const { t } = useTranslation();
+  const count = useUnreadTotal();
+  const { key } = bar.state.routes.find(({ name }) => name === 'Chats');
+  const chats = descriptors[key];
+  const spoken = `${chats.options.title}, ${t('chat.list.unread', { count })}`;
+  const options = {
+    ...chats.options,
+    tabBarAccessibilityLabel: count ? spoken : undefined,
+    tabBarIcon: (icon) => <TabIcon tab="Chats" count={count} {...icon} />,
+  };
+  return <BottomTabBar {...bar} descriptors={{ ...descriptors, [key]: { ...chats, options } }} />;
+}
+
 function lendHeaderToToasts() {
   useToastCoversHeader.setState(true);
   return () => useToastCoversHeader.setState(false);
@@ -36,20 +54,15 @@ function lendHeaderToToasts() {
 export default function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const counts = { Chats: useUnreadTotal() };
   useFocusEffect(lendHeaderToToasts);
-
-  const titleOf = (tab) => t(`common.tabs.${tab}`);
-  const spokenOf = (tab) =>
-    counts[tab] ? `${titleOf(tab)}, ${t('chat.list.unread', { count: counts[tab] })}` : undefined;
 
   return (
     <Tab.Navigator
+      tabBar={(bar) => <TabBar {...bar} />}
       screenOptions={({ route }) => ({
         headerShown: false,
-        title: titleOf(route.name),
-        tabBarAccessibilityLabel: spokenOf(route.name),
-        tabBarIcon: (icon) => <TabIcon tab={route.name} count={counts[route.name]} {...icon} />,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: (icon) => <TabIcon tab={route.name} {...icon} />,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.tabIdle,
         tabBarLabelPosition: 'below-icon',

@@ -163,3 +163,18 @@ test('a Hangul syllable in composition is sent whole and leaves nothing', async 
   await page.keyboard.press('Enter');
   await expect.poll(() => storedTexts(host, meetup)).toEqual(['안녕', '네', '위\n아래']);
 });
+
+test('a burst of messages breaks neither an open room nor Home', async ({ server, openApp }) => {
+  const { host, guest, meetup, path } = await seatTwo(server);
+  const third = await server.person();
+  await third.join(meetup);
+  const [room, home] = [await openApp({ as: guest, path }), await openApp({ as: third })];
+  const chatsTab = home.getByRole('tab', { name: /^Chats/ });
+  await say(host, meetup, '시작');
+  await expect(messageOf(room, '시작')).toBeVisible();
+  await expect(chatsTab).toContainText('1');
+
+  await say(host, meetup, ...Array.from({ length: 150 }, (_, index) => `말 ${index + 1}`));
+  await expect(messageOf(room, '말 150')).toBeVisible();
+  await expect(chatsTab).toHaveAccessibleName('Chats, 151 unread');
+});
