@@ -1,4 +1,5 @@
 // A program: `reencode.js FILE SIZE_AS_JSON` sends its parent `{ picture }` or `{ refusal }`.
+import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
 
 const MAX_PIXELS = 64 * 2 ** 20;
@@ -42,6 +43,8 @@ async function reencode(file, size) {
   return { picture: { jpeg: data, width: info.width, height: info.height } };
 }
 
+// Texts come first when the cores are busy.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 sharp.concurrency(1);
 const [file, size] = process.argv.slice(2);
