@@ -7,7 +7,8 @@ import { distanceFrom, isInBox } from './spot.js';
 
 export const MATCHES = 20;
 const LANDMARK_MATCHES = 4;
-const NEAREST_PLACES = 10_000;
+// A walk goes on to the next length only if, at the rate so far, that would fill a page.
+const WALKS = [2000, 10_000];
 
 const positionOf = ({ column, keys }) => sql`strpos(${sql.ref(column)}, ${keys})`;
 
@@ -33,10 +34,10 @@ const nearestWhere = (db, condition, origin, limit) =>
   );
 
 /** Walks outward and stops at a full page, which is quick for a common term. */
-const amongNearest = (terms, origin) => sql`
+const amongNearest = (terms, origin, count) => sql`
   select id from (
     select id, spelling, initials from places
-    order by ${distanceFrom(origin)} limit ${sql.lit(NEAREST_PLACES)}
+    order by ${distanceFrom(origin)} limit ${sql.lit(count)}
   ) as nearest
   where ${containsAll(terms)} limit ${sql.lit(MATCHES)}`;
 
@@ -44,8 +45,11 @@ const amongNearest = (terms, origin) => sql`
 const toLexeme = (prefix) => `'${prefix}'${[...prefix].length < FRAGMENT_LENGTH ? ':*' : ''}`;
 
 export async function namesHolding(db, terms, origin) {
-  const near = await placesWithIds(db, amongNearest(terms, origin));
-  if (near.length === MATCHES) return near;
+  for (const count of WALKS) {
+    const near = await placesWithIds(db, amongNearest(terms, origin, count));
+    if (near.length === MATCHES) return near;
+    if ((near.length / count) * WALKS.at(-1) < MATCHES) break;
+  }
   const query = terms.flatMap(({ prefixes }) => prefixes.map(toLexeme)).join(' & ');
   const isMatch = sql`fragments @@ ${query}::text::tsquery and ${containsAll(terms)}`;
   return nearestWhere(db, isMatch, origin, MATCHES);
