@@ -178,7 +178,7 @@ describe('the plan', () => {
   test('a proposal ends when the host declines it, or its author withdraws it', async () => {
     addRoom();
     propose({ startAt: inMs(DAY_MS) });
-    propose({ startAt: inMs(2 * HOUR_MS) }, 'me');
+    propose({ startAt: inMs(2 * DAY_MS) }, 'me');
     await openRoom();
     press('Decline');
     expect(await screen.findByText('Declined by the host')).toBeVisible();
