@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
 import { noteUse } from '../auth/dormancy.js';
 import { deleteAccount } from './deletion.js';
-import { meSchema, notificationSettingsSchema, readMe } from './me.js';
+import { createMeReader, meSchema, notificationSettingsSchema } from './me.js';
 import { editProfile, signUp } from './profile.js';
 import { personSchema, toPerson } from './publicProfile.js';
 import { findUser } from './users.js';
@@ -11,6 +11,7 @@ const response = { 200: meSchema };
 
 export default async function accountRoutes(api) {
   const { services } = api;
+  const readMe = createMeReader(services);
   const { inTransaction } = services;
 
   api.put(
@@ -26,7 +27,7 @@ export default async function accountRoutes(api) {
     async ({ viewer, claims, body }) => {
       if (viewer) await inTransaction((work) => editProfile(work, viewer.id, body));
       else await signUp(services, claims, body);
-      return readMe(services, claims.sub);
+      return readMe(claims.sub);
     }
   );
 
@@ -35,7 +36,7 @@ export default async function accountRoutes(api) {
     { schema: { summary: 'The signed-in user', response } },
     async ({ viewer }) => {
       await noteUse(services, viewer);
-      return readMe(services, viewer.id);
+      return readMe(viewer.id);
     }
   );
 
@@ -54,7 +55,7 @@ export default async function accountRoutes(api) {
     },
     async ({ viewer, body }) => {
       await inTransaction((work) => editProfile(work, viewer.id, body));
-      return readMe(services, viewer.id);
+      return readMe(viewer.id);
     }
   );
 

@@ -4,13 +4,14 @@ import { LANGUAGES, NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { id, latitude, longitude } from '../../rules/schemas/fields.js';
 import { requireAccess } from '../auth/access.js';
 import { isReviewer } from '../auth/reviewAccount.js';
+import { isAnyOf } from '../db/queryBuilder.js';
+import { groupedBy, readingTogether } from '../db/together.js';
 import { SPOTS } from '../demo/samplePlaces.js';
 import { timestamp } from '../http/schemas.js';
-import { readEligibility } from '../meetups/eligibility.js';
-import { readSanctions, sanctionSchema } from '../moderation/sanctions.js';
+import { readEligibilities } from '../meetups/eligibility.js';
+import { readSanctionsOfEach, sanctionSchema } from '../moderation/sanctions.js';
 import { neighborhoodSchema } from '../neighborhoods/shapes.js';
 import { personSchema, toPerson } from './publicProfile.js';
-import { findUser } from './users.js';
 
 const everySetting = (value) => Object.fromEntries(NOTIFICATION_SETTINGS.map((on) => [on, value]));
 
@@ -40,23 +41,40 @@ export const meSchema = personSchema.extend({
   createdAt: timestamp,
 });
 
-export async function readMe({ db, clock, settings }, userId) {
-  const now = clock.now();
-  const user = await findUser(db, userId);
-  requireAccess('member', user, now);
-  const [eligibility, sanctions, blocks] = await Promise.all([
-    readEligibility(db, user, now),
-    readSanctions(db, user, now),
-    db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId).execute(),
+async function readAccounts(db, ids, now) {
+  const [users, blocks] = await Promise.all([
+    db.selectFrom('users').selectAll().where(isAnyOf('id', ids)).execute(),
+    db.selectFrom('blocks').selectAll().where(isAnyOf('blockerId', ids)).execute(),
   ]);
-  return {
-    ...user,
-    ...toPerson(user),
-    ...eligibility,
-    blockedIds: blocks.map(({ blockedId }) => blockedId).sort(),
-    sanctions,
-    reviewSpots: isReviewer(settings, user.phone) ? SPOTS : undefined,
-    suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,
-    notificationSettings: { ...everySetting(true), ...user.notificationSettings },
+  // A deleted account may have lost its birth date.
+  const members = users.filter(({ status }) => status !== 'deleted');
+  const [eligibilities, sanctions] = await Promise.all([
+    readEligibilities(db, members, now),
+    readSanctionsOfEach(db, members, now),
+  ]);
+  const blocksOf = groupedBy(blocks, ({ blockerId }) => blockerId);
+  return ids.map((id) => {
+    const user = users.find((one) => one.id === id);
+    const at = members.indexOf(user);
+    return { user, eligibility: eligibilities[at], sanctions: sanctions[at], blocks: blocksOf(id) };
+  });
+}
+
+/** `readMe(userId)`. After a restart every phone asks at once, so they share the queries. */
+export function createMeReader({ db, clock, settings }) {
+  const readAccount = readingTogether((ids) => readAccounts(db, ids, clock.now()));
+  return async (userId) => {
+    const { user, eligibility, sanctions, blocks } = await readAccount(userId);
+    requireAccess('member', user, clock.now());
+    return {
+      ...user,
+      ...toPerson(user),
+      ...eligibility,
+      blockedIds: blocks.map(({ blockedId }) => blockedId).sort(),
+      sanctions,
+      reviewSpots: isReviewer(settings, user.phone) ? SPOTS : undefined,
+      suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,
+      notificationSettings: { ...everySetting(true), ...user.notificationSettings },
+    };
   };
 }

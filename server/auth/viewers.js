@@ -1,20 +1,12 @@
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { blockedEitherWay } from '../blocks/eitherWay.js';
+import { sharedQuery } from '../db/together.js';
 import { refuseAccess, requireAccess, requireUnexpired } from './access.js';
 
-/** Every request runs this, so it is compiled once. */
-function createViewerReader(db) {
-  const query = sql`
-    select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,
-      ${blockedEitherWay('users.id')} as blocked_either_way_ids
-    from users where id = any(${[]})`.compile(db);
-  return async (ids) => {
-    const { rows } = await db.executeQuery({ ...query, parameters: [ids] });
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    return ids.map((id) => byId.get(id));
-  };
-}
+const selectViewer = ({ id }) => sql`
+  select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,
+    notification_settings, ${blockedEitherWay('users.id')} as blocked_either_way_ids
+  from users where id = ${id}`;
 
 /** As `session_ended` in the database, which sends use. */
 const hasEnded = ({ endedSessions, keptSessions }, sid) =>
@@ -33,13 +25,10 @@ const findEndedSignUp = (db, { sub, sid }) =>
  * Calls that arrive together share one query; nothing is cached.
  */
 export function createAuthorizer({ db, clock, settings }) {
-  const viewers = new DataLoader(createViewerReader(db), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
+  const readViewer = sharedQuery(db, { id: 'uuid' }, selectViewer);
   return async (claims, level) => {
     requireUnexpired(claims, clock.now());
-    const viewer = await viewers.load(claims.sub);
+    const [viewer] = await readViewer({ id: claims.sub });
     const ended = viewer ? hasEnded(viewer, claims.sid) : await findEndedSignUp(db, claims);
     if (ended || (claims.review && !settings.reviewCode)) throw refuseAccess('signed_out');
     requireAccess(level, viewer, clock.now());

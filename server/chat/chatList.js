@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import {
   CHATS_PER_PAGE,
   MAX_LISTED_PROPOSALS,
@@ -8,6 +8,7 @@ import {
 } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
 import { toPerson } from '../accounts/publicProfile.js';
+import { sharedQuery } from '../db/together.js';
 import { toPage } from '../http/paging.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 import { serverBusy } from '../runtime/busy.js';
@@ -19,6 +20,14 @@ const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, plac
 // A seat in an open room is at most this old, unless the start was put off. The phone then misses
 // the room in its check, and fetches it.
 const OPEN_SEAT_AGE_MS = 2 * START_LEAD_MS.max + CHAT_OPEN_AFTER_END_MS;
+
+const CHECK_VALUES = {
+  reader: 'uuid',
+  sid: 'text',
+  openIfEndedAfter: 'timestamptz',
+  seatedAfter: 'timestamptz',
+  roomCount: 'integer',
+};
 
 const MEETUP_FIELDS = Object.keys(chatSchema.shape.meetup.shape);
 
@@ -86,6 +95,13 @@ export function createChatList({ db, clock, functions, authorize }) {
     return rows[0].result;
   }
 
+  const checkRooms = sharedQuery(
+    db,
+    CHECK_VALUES,
+    (values) =>
+      sql`select ${sql.raw(functions.check_rooms)}(${sql.join(Object.values(values))}) as marks`
+  );
+
   const select = (userId, { meetupId = null, current, cursor, limit }) =>
     call(
       'read_chats',
@@ -119,8 +135,13 @@ export function createChatList({ db, clock, functions, authorize }) {
     /** Every phone asks this every few seconds, so the same statement checks the account. */
     async check(claims, { current, pages }) {
       const limit = pages * CHATS_PER_PAGE;
-      const scope = [openIfEndedAfter(current), current ? ago(OPEN_SEAT_AGE_MS) : new Date(0)];
-      const found = await call('check_rooms', claims.sub, claims.sid, ...scope, limit + 1);
+      const [{ marks: found }] = await checkRooms({
+        reader: claims.sub,
+        sid: claims.sid,
+        openIfEndedAfter: openIfEndedAfter(current),
+        seatedAfter: current ? ago(OPEN_SEAT_AGE_MS) : new Date(0),
+        roomCount: limit + 1,
+      });
       if (!found) {
         await authorize(claims, 'member');
         throw serverBusy();

@@ -2,6 +2,7 @@ import { ageOn } from '../../rules/age.js';
 import { BARRED_STATES } from '../../rules/participation.js';
 import { standingOf } from '../../rules/standing.js';
 import { isAnyOf } from '../db/queryBuilder.js';
+import { groupedBy } from '../db/together.js';
 
 const selectNeighborhoods = (db, userIds) =>
   db
@@ -18,14 +19,7 @@ export const ageAndGender = ({ birthDate, gender }, now) => ({
   gender,
 });
 
-function byUser(rows) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row.userId)) groups.set(row.userId, []);
-    groups.get(row.userId).push(row);
-  }
-  return (userId) => groups.get(userId) ?? [];
-}
+const byUser = (rows) => groupedBy(rows, ({ userId }) => userId);
 
 const readLiveParticipations = (db, userIds, now) =>
   db

@@ -6,7 +6,7 @@ import { lockTarget, reportsOfSameThing } from '../reports/sameThing.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 import { actionsOpenOn, findCase, readActions } from './cases.js';
 import { applyRecord } from './effects.js';
-import { isSamePerson, lockPhoneHash } from './sanctions.js';
+import { isAccountOf, lockPhoneHash } from './sanctions.js';
 
 const refuseRuling = defineRefusals({
   not_found: [404, 'There is no such report.'],
@@ -21,7 +21,11 @@ const refuseRuling = defineRefusals({
 async function lockAccountsOf(db, { subjectId, targetId }) {
   const subject = await findUser(db, subjectId);
   if (subject.phoneHash) await lockPhoneHash(db, subject.phoneHash);
-  const accounts = await db.selectFrom('users').select('id').where(isSamePerson(subject)).execute();
+  const accounts = await db
+    .selectFrom('users')
+    .select('id')
+    .where(isAccountOf([subject]))
+    .execute();
   const accountIds = accounts.map(({ id }) => id);
   const meetup = await findMeetup(db, targetId);
   const users = await lockRows(db, 'users', [...accountIds, ...(meetup?.memberIds ?? [])]);

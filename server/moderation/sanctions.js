@@ -4,6 +4,8 @@ import { REPORT_REASONS } from '../../rules/limits.js';
 import { SANCTION_TYPES } from '../../rules/moderation.js';
 import { id } from '../../rules/schemas/fields.js';
 import { DAY_MS } from '../../rules/time.js';
+import { isAnyOf } from '../db/queryBuilder.js';
+import { groupedBy } from '../db/together.js';
 import { timestamp } from '../http/schemas.js';
 
 const WARNING_SHOWN_MS = 30 * DAY_MS;
@@ -21,9 +23,18 @@ export const sanctionSchema = z.object({
 export const lockPhoneHash = (db, phoneHash) =>
   sql`select pg_advisory_xact_lock(hashtextextended(${phoneHash}, 0))`.execute(db);
 
-/** Picks every account that the person's number has had, deleted ones included. */
-export const isSamePerson = (user) => (eb) =>
-  user.phoneHash ? eb('users.phoneHash', '=', user.phoneHash) : eb('users.id', '=', user.id);
+/** Picks every account that these people's numbers have had, deleted ones included. */
+export const isAccountOf = (people) => (eb) =>
+  eb.or([
+    isAnyOf(
+      'users.phoneHash',
+      people.map(({ phoneHash }) => phoneHash)
+    )(eb),
+    isAnyOf(
+      'users.id',
+      people.map(({ id }) => id)
+    )(eb),
+  ]);
 
 /** Picks the rows of `moderationActions` that keep someone out at `now`. */
 export const isInForce = (now) => (eb) =>
@@ -32,14 +43,15 @@ export const isInForce = (now) => (eb) =>
     eb.or([eb('type', '=', 'ban'), eb('until', '>', new Date(now))]),
   ]);
 
-/** The sanctions in force and recent warnings, newest first. */
-export const readSanctions = (db, user, now) =>
-  db
+/** For each of `people`, the sanctions in force and recent warnings, newest first. */
+export async function readSanctionsOfEach(db, people, now) {
+  const rows = await db
     .selectFrom('moderationActions as action')
     .innerJoin('users', 'users.id', 'action.userId')
     .innerJoin('reports', 'reports.id', 'action.reportId')
     .select(['action.id', 'type', 'reason', 'until', 'action.createdAt'])
-    .where(isSamePerson(user))
+    .select(['action.userId', 'phoneHash'])
+    .where(isAccountOf(people))
     .where((eb) =>
       eb.or([
         isInForce(now)(eb),
@@ -52,10 +64,13 @@ export const readSanctions = (db, user, now) =>
     )
     .orderBy('action.createdAt', 'desc')
     .execute();
+  const sanctionsOf = groupedBy(rows, ({ phoneHash, userId }) => phoneHash ?? userId);
+  return people.map(({ phoneHash, id }) => sanctionsOf(phoneHash ?? id));
+}
 
 /** The `status` and `suspendedUntil` that follow from a person's sanctions. */
 export async function sanctionedStanding(db, user, now) {
-  const sanctions = await readSanctions(db, user, now);
+  const [sanctions] = await readSanctionsOfEach(db, [user], now);
   if (sanctions.some(({ type }) => type === 'ban')) {
     return { status: 'banned', suspendedUntil: null };
   }

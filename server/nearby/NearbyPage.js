@@ -1,9 +1,8 @@
 import { constants, gzipSync } from 'node:zlib';
 import { sortsAfter } from '../../rules/listDigest.js';
 import { toCursor } from '../http/paging.js';
+import { jsonWithList } from './jsonWithList.js';
 import { meetsCriteria } from './nearbyQuery.js';
-
-const OPENING = Buffer.from('{"items":[');
 
 /** One page of a nearby list, ready to send. */
 export class NearbyPage {
@@ -18,11 +17,11 @@ export class NearbyPage {
   }
 
   get plain() {
-    return (this.#plain ??= Buffer.concat([
-      OPENING,
-      ...this.entries.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
-      Buffer.from(`],"next":${JSON.stringify(this.next)}}`),
-    ]));
+    return (this.#plain ??= jsonWithList(
+      JSON.stringify({ next: this.next }),
+      'items',
+      this.entries.map(({ json }) => json)
+    ));
   }
 
   get gzipped() {

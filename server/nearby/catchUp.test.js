@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { centerOf } from '../../rules/distance.js';
-import { bucketOf, digestOf } from '../../rules/listDigest.js';
+import { bucketOf, DIGEST_BUCKETS, digestOf, listingOf } from '../../rules/listDigest.js';
 import { toMs } from '../../rules/time.js';
 import { sampleDongs } from '../testing/sampleDongs.js';
 import { MANGWON } from '../testing/people.js';
@@ -26,7 +26,7 @@ after(() => server.close());
 async function hold(area, limit) {
   const { items } = await viewer.get(`/api/meetups?area=${area}&limit=${limit}`);
   const last = [toMs(items.at(-1).startAt), items.at(-1).id];
-  return { items, asked: { area, last, digest: digestOf(items) } };
+  return { items, asked: { area, last, digest: digestOf(items.map(listingOf)) } };
 }
 const compare = async (...areas) => (await viewer.post('/api/catch-up', { areas })).areas;
 const isSame = ({ buckets, items, reload }) => !reload && buckets.length + items.length === 0;
@@ -39,21 +39,24 @@ test('lists that are right get nothing, however they end and whoever asks at onc
   assert.ok(answers.flat().every(isSame));
 });
 
-test('a change, even one that nothing announced, costs its bucket alone', async () => {
+test('a change, even one that nothing announced, costs its meetup, and a loss its bucket', async () => {
   const { items, asked } = await hold(MANGWON.code, 500);
-  const [edited, cancelled] = items;
+  const ofBucket = (bucket) => items.filter(({ id }) => bucketOf(id) === bucket);
+  const crowded = [...Array(DIGEST_BUCKETS).keys()].filter((one) => ofBucket(one).length > 2);
+  const [[edited], [cancelled, ...beside], twins, [unseen]] = crowded.map(ofBucket);
   const change = ({ id }, columns) =>
     server.db.updateTable('meetups').set(columns).where('id', '=', id).execute();
-  await change(edited, { title: '조용히 바뀐 제목', version: 2 });
+  const edit = { title: '조용히 바뀐 제목', version: 4 };
+  await Promise.all([edited, twins[0], twins[1]].map((item) => change(item, edit)));
   await change(cancelled, { cancelledAt: new Date() });
 
-  const [answer] = await compare(asked);
-  const buckets = new Set([edited, cancelled].map(({ id }) => bucketOf(id)));
-  assert.deepEqual(new Set(answer.buckets), buckets);
-  const expected = [{ ...edited, title: '조용히 바뀐 제목', version: 2 }, ...items.slice(2)];
+  const digest = digestOf(items.filter((item) => item !== unseen).map(listingOf));
+  const [answer] = await compare({ ...asked, digest });
+  assert.deepEqual(answer.buckets, crowded.slice(1, 3));
+  const changed = [edited, twins[0], twins[1]].map((item) => ({ ...item, ...edit }));
   assert.deepEqual(
     new Set(answer.items),
-    new Set(expected.filter(({ id }) => buckets.has(bucketOf(id))))
+    new Set([...changed, ...twins.slice(2), ...beside, unseen])
   );
 });
 

@@ -2,14 +2,16 @@ import { constants, gzipSync } from 'node:zlib';
 import * as z from 'zod';
 import { DIGEST_BUCKETS } from '../../rules/listDigest.js';
 import { dongCode, id } from '../../rules/schemas/fields.js';
-import { meSchema, readMe } from '../accounts/me.js';
+import { createMeReader, meSchema } from '../accounts/me.js';
+import { readingTogether } from '../db/together.js';
 import { configSchema, readConfig } from '../http/config.js';
 import { meetupItemSchema } from '../meetups/shapes.js';
 import { createComparer } from './comparing.js';
+import { jsonWithList } from './jsonWithList.js';
 import { MAX_WATCHED_AREAS } from './liveList.js';
 import { reachSchema } from './nearbyQuery.js';
 
-const GZIP_FROM_CHARS = 4000;
+const GZIP_FROM_BYTES = 4000;
 
 const accountSchema = z.object({ config: configSchema, me: meSchema });
 
@@ -25,8 +27,10 @@ const heldListSchema = z.object({
 const differenceSchema = z.object({
   reach: reachSchema.nullable(),
   reload: z.boolean().describe('Too much differs, or the dong is unknown: load its pages anew'),
-  buckets: z.array(z.int()).describe('Those that differ'),
-  items: z.array(meetupItemSchema).describe('All that belongs in those buckets'),
+  buckets: z.array(z.int()).describe('Those to replace'),
+  items: z
+    .array(meetupItemSchema)
+    .describe('All that belongs in those buckets, and single changes in others'),
 });
 
 const schema = {
@@ -35,15 +39,20 @@ const schema = {
   response: { 200: accountSchema.extend({ areas: z.array(differenceSchema) }) },
 };
 
-// Entries are JSON already, each with a comma before it.
-function differenceJson({ entries, ...rest }) {
-  const items = Buffer.concat(entries.map(({ json }) => json)).subarray(1);
-  return `${JSON.stringify(rest).slice(0, -1)},"items":[${items}]}`;
-}
+const differenceJson = ({ entries, ...rest }) =>
+  jsonWithList(
+    JSON.stringify(rest),
+    'items',
+    entries.map(({ json }) => json)
+  );
 
 /** One request in place of many, because after a restart every phone sends it at once. */
 export function addCatchUpRoute(api, entriesFor) {
   const { services } = api;
+  const readMe = createMeReader(services);
+  const readSharedConfig = readingTogether(async (ids) =>
+    Array(ids.length).fill(await readConfig(services))
+  );
   const compare = createComparer(services, entriesFor);
   const spend = services.defineLimit('catch-up', { count: 120, perSeconds: 60 });
 
@@ -59,13 +68,13 @@ export function addCatchUpRoute(api, entriesFor) {
     const [areas, [config, me]] = await Promise.all([
       Promise.all(body.areas.map((held) => differenceOf(viewer, held))),
       // Or no more phones could share a read of the lists than may run at once.
-      Promise.all([readConfig(services), readMe(services, viewer.id)]).finally(request.endTurn),
+      Promise.all([readSharedConfig(viewer.id), readMe(viewer.id)]).finally(request.endTurn),
     ]);
     const account = reply.serializeInput({ config, me }, accountSchema);
-    const json = `${account.slice(0, -1)},"areas":[${areas.map(differenceJson)}]}`;
+    const json = jsonWithList(account, 'areas', areas.map(differenceJson));
 
     reply.type('application/json; charset=utf-8');
-    if (json.length < GZIP_FROM_CHARS || !headers['accept-encoding']?.includes('gzip')) return json;
+    if (json.length < GZIP_FROM_BYTES || !headers['accept-encoding']?.includes('gzip')) return json;
     reply.header('content-encoding', 'gzip');
     return gzipSync(json, { level: constants.Z_BEST_SPEED });
   });

@@ -21,8 +21,7 @@ export function createEntries(db) {
       position: [start, item.id],
       // The changes of status that come with no new version.
       goodUntil: item.status === 'ongoing' ? start + item.durationMin * MINUTE_MS : start,
-      // With the comma that it needs in a list.
-      json: Buffer.from(`,${JSON.stringify(item)}`),
+      json: Buffer.from(JSON.stringify(item)),
     };
     entries.set(item.id, entry);
     return entry;

@@ -1,81 +1,79 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { boxContains } from '../../rules/distance.js';
-import { boxOfTile, tileOf, tilesOfBox } from '../../rules/tiles.js';
-import { earliestRunning, liveWithin } from './nearbyQuery.js';
+import { isInRange, listingOf } from '../../rules/listDigest.js';
+import { cellsOf, earliestRunning, liveInCell } from './nearbyQuery.js';
 
 // After a read, the next waits this many times as long, so that a crowd shares it.
 const REST_FACTOR = 3;
 const LONGEST_REST_MS = 500;
 
-const combine = (lower, upper) => (a, b) => ({
-  minLat: lower(a.minLat, b.minLat),
-  minLng: lower(a.minLng, b.minLng),
-  maxLat: upper(a.maxLat, b.maxLat),
-  maxLng: upper(a.maxLng, b.maxLng),
+const union = (a, b) => ({
+  minLat: Math.min(a.minLat, b.minLat),
+  minLng: Math.min(a.minLng, b.minLng),
+  maxLat: Math.max(a.maxLat, b.maxLat),
+  maxLng: Math.max(a.maxLng, b.maxLng),
 });
-const union = combine(Math.min, Math.max);
-const overlap = combine(Math.max, Math.min);
 
-/** By tile: the part of it that any of `wishes` needs, and the latest start. */
-function needsByTile(wishes) {
-  const needs = new Map();
-  for (const { box, until } of wishes) {
-    for (const tile of tilesOfBox(box)) {
-      const part = overlap(box, boxOfTile(tile));
-      const need = needs.get(tile) ?? { box: part, until };
-      needs.set(tile, { box: union(need.box, part), until: Math.max(need.until, until) });
+/** By cell, the latest start that any of `ranges` needs of it. */
+function latestStarts(ranges) {
+  const latest = new Map();
+  for (const { reach, last } of ranges) {
+    for (const cell of cellsOf(reach)) {
+      latest.set(cell, Math.max(latest.get(cell) ?? -Infinity, last?.[0] ?? Infinity));
     }
   }
-  return needs;
+  return latest;
 }
 
-// One JSON value: for thousands of rows that takes a fraction of the time that rows would.
-async function readTile(db, tile, { box, until }, now) {
-  const columns = sql`id, version, host_id, start_at, place_lat, place_lng`;
-  const inTime = sql`and start_at between ${new Date(earliestRunning(now))}
-    and ${until < Infinity ? new Date(until) : 'infinity'}`;
+const toListings = ({ ids, versions, hostIds, starts, lats, lngs }) =>
+  (ids ?? []).map((id, at) => {
+    const [version, hostId] = [versions[at], hostIds[at]];
+    const meetup = { id, version, startAt: starts[at], placeLat: lats[at], placeLng: lngs[at] };
+    // Not a spread, which would give each a shape of its own and make every comparison 20× slower.
+    return Object.assign(listingOf(meetup), { version, hostId });
+  });
+
+// A JSON array for each column: for thousands of meetups that takes a fraction of the time of rows.
+async function readCells(db, ranges, now) {
+  const latest = latestStarts(ranges);
+  const box = ranges.map(({ reach }) => reach).reduce(union);
   const { rows } = await sql`
-    select json_agg(json_build_array(id, version, host_id,
-      (extract(epoch from start_at) * 1000)::float8, place_lat, place_lng))::text as found
-    from ${liveWithin(box, now, columns, inTime)}`.execute(db);
-  return JSON.parse(rows[0].found ?? '[]')
-    .map(([id, version, hostId, start, lat, lng]) => ({ id, version, hostId, start, lat, lng }))
-    .filter((row) => tileOf(row) === tile);
+    select cell, found.*
+    from unnest(${[...latest.keys()]}::integer[], ${[...latest.values()]}::float8[])
+      as wanted (cell, until_ms), lateral (
+      select json_agg(id) as ids, json_agg(version) as versions, json_agg(host_id) as "hostIds",
+        json_agg(round(date_part('epoch', start_at) * 1000)::bigint) as starts,
+        json_agg(place_lat) as lats, json_agg(place_lng) as lngs
+      from ${liveInCell(box, now)}
+        and start_at between ${new Date(earliestRunning(now))} and to_timestamp((until_ms + 1) / 1000)
+    ) as found`.execute(db.withoutPlugins());
+  return new Map(rows.map((row) => [row.cell, toListings(row)]));
 }
 
 /**
- * `readListings(box, until)` resolves to a function that gives `{ id, version, hostId, start }` of each live meetup in the box
- * that starts no later than `until`. Every answer comes from a read that began after the question,
- * so nothing is cached or can be stale; questions that wait together share one read a tile.
+ * `readListings({ reach, last })` resolves to a function that gives the listing, with `version` and
+ * `hostId`, of each live meetup in that range. Every answer comes from a read that began after the
+ * question, so nothing is cached or can be stale; questions that wait together share one read.
  */
 export function createListings({ db, clock }) {
   let rested = Promise.resolve();
 
-  async function readTiles(wishes) {
-    const tiles = new Map();
-    for (const [tile, need] of needsByTile(wishes)) {
-      tiles.set(tile, await readTile(db, tile, need, clock.now()));
-    }
-    return wishes.map(() => tiles);
-  }
-
   const reads = new DataLoader(
-    (wishes) => {
+    async (ranges) => {
       const startedAt = performance.now();
-      const reading = readTiles(wishes);
+      const reading = readCells(db, ranges, clock.now());
       const rest = () =>
         sleep(Math.min((performance.now() - startedAt) * REST_FACTOR, LONGEST_REST_MS));
       rested = reading.then(rest, rest);
-      return reading;
+      return Array(ranges.length).fill(await reading);
     },
     { cache: false, batchScheduleFn: (read) => rested.then(() => setImmediate(read)) }
   );
 
-  return async (box, until) => {
-    const tiles = await reads.load({ box, until });
-    const isWanted = (row) => row.start <= until && boxContains(box, row);
-    return () => [].concat(...tilesOfBox(box).map((tile) => tiles.get(tile).filter(isWanted)));
+  return async (range) => {
+    const cells = await reads.load(range);
+    const inCell = (cell) => cells.get(cell).filter((listing) => isInRange(range, listing));
+    return () => [].concat(...cellsOf(range.reach).map(inCell));
   };
 }

@@ -32,7 +32,7 @@ export function toCriteria(dong, { category, when, cursor, limit }, now) {
 }
 
 /** The cells that a box touches, as `cell_of` in the database numbers them. */
-function cellsOf({ minLat, minLng, maxLat, maxLng }) {
+export function cellsOf({ minLat, minLng, maxLat, maxLng }) {
   const indexOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
   const cells = [];
   for (let row = indexOf(minLat); row <= indexOf(maxLat); row++) {
@@ -43,18 +43,12 @@ function cellsOf({ minLat, minLng, maxLat, maxLng }) {
   return cells;
 }
 
-/**
- * SQL for a table `live` with `columns` of the live meetups in `box`. Each cell is read by itself,
- * in order of start, so meetups elsewhere cost nothing. `rest` goes on from its `where`.
- */
-export const liveWithin = (box, now, columns, rest) => sql`
-  (select found.* from unnest(${cellsOf(box)}::integer[]) as cell, lateral (
-    select ${columns} from meetups
-    where cell_of(place_lat, place_lng) = cell and cancelled_at is null and hidden_at is null
-      and start_at + duration_min * interval '1 minute' > ${new Date(now).toISOString()}
-      and place_lat between ${box.minLat} and ${box.maxLat}
-      and place_lng between ${box.minLng} and ${box.maxLng} ${rest}
-    offset 0) as found) as live`;
+/** SQL for the live meetups in `box` and in the outer query's `cell`, so that others cost nothing. */
+export const liveInCell = (box, now) => sql`meetups
+  where cell_of(place_lat, place_lng) = cell and cancelled_at is null and hidden_at is null
+    and start_at + duration_min * interval '1 minute' > ${new Date(now).toISOString()}
+    and place_lat between ${box.minLat} and ${box.maxLat}
+    and place_lng between ${box.minLng} and ${box.maxLng}`;
 
 /** Which meetups a page holds, as `{ rows, next }`. */
 export async function readNearby(db, criteria, now, hiddenHostIds = []) {
@@ -75,7 +69,8 @@ export async function readNearby(db, criteria, now, hiddenHostIds = []) {
   const { rows } = await sql`
     select json_agg(json_build_array(id, (select version from meetups where id = page.id),
       (extract(epoch from start_at) * 1000)::float8) order by start_at, id)::text as found
-    from (select * from ${liveWithin(box, now, sql`id, start_at`, inEachCell)}
+    from (select found.* from unnest(${cellsOf(box)}::integer[]) as cell,
+        lateral (select id, start_at from ${liveInCell(box, now)} ${inEachCell}) as found
       order by start_at, id limit ${limit + 1}) as page`.execute(db);
   const found = JSON.parse(rows[0].found ?? '[]').map(([id, version, start]) => ({
     id,

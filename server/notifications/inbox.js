@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { wantsNotification } from '../../rules/notifications.js';
 import { DAY_MS } from '../../rules/time.js';
-import { findUser } from '../accounts/users.js';
 import { isSeated } from '../chat/membership.js';
+import { sharedQuery } from '../db/together.js';
 import { toPage } from '../http/paging.js';
 import { toNotification } from './shapes.js';
 import { selectTrueNotifications } from './truth.js';
@@ -30,36 +30,55 @@ const unreadRooms = (userId, since) => sql`
   where user_id = ${userId} and ${isSeated} and not muted
     and head_seq > read_seq and end_at > ${since}`;
 
-async function readAgenda(db, userId, now) {
-  const { rows } = await sql`
-    select meetup_id, title as meetup_title, start_at,
-      (select count(*)::integer from participations as request
-        where request.meetup_id = meetups.id and state = 'pending' and host_id = ${userId})
-        as waiting_count
-    from participations join meetups on meetups.id = meetup_id
-    where user_id = ${userId} and ${isSeated}
-      and start_at > ${now} and cancelled_at is null and hidden_at is null
-    order by start_at, meetup_id`.execute(db);
-  return rows;
+const AGENDA_VALUES = { userId: 'uuid', now: 'timestamptz' };
+
+const selectAgenda = ({ userId, now }) => sql`
+  select meetup_id, title as meetup_title, start_at,
+    (select count(*)::integer from participations as request
+      where request.meetup_id = meetups.id and state = 'pending' and host_id = ${userId})
+      as waiting_count
+  from participations join meetups on meetups.id = meetup_id
+  where user_id = ${userId} and ${isSeated}
+    and start_at > ${now} and cancelled_at is null and hidden_at is null
+  order by start_at, meetup_id`;
+
+const PAGE_VALUES = {
+  ...AGENDA_VALUES,
+  since: 'timestamptz',
+  wantsChat: 'boolean',
+  unseenOnly: 'boolean',
+  beforeTime: 'timestamptz',
+  beforeId: 'uuid',
+};
+
+function selectPage({ userId, now, since, wantsChat, unseenOnly, beforeTime, beforeId }) {
+  const events = sql`(${storedEvents(userId)} union all ${unreadRooms(userId, since)} and ${wantsChat})`;
+  return sql`
+    select * from (${selectTrueNotifications(events, now)}) as event
+    where not (${unseenOnly} and (seen or settled))
+      and (${beforeId} is null or (created_at, id) < (${beforeTime}, ${beforeId}))
+    order by created_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
 }
 
-/** Newest first. */
-export async function listNotifications({ db, clock }, userId, { cursor, unseen }) {
-  const now = new Date(clock.now());
-  const since = new Date(now - NOTIFICATION_LIFETIME_MS);
-  const { notificationSettings } = await findUser(db, userId);
-  const sources = [storedEvents(userId)];
-  if (wantsNotification(notificationSettings, 'chat_message')) {
-    sources.push(unreadRooms(userId, since));
-  }
-  const found = await sql`
-    select * from (
-      ${selectTrueNotifications(sql`(${sql.join(sources, sql` union all `)})`, now)}) as event
-    where ${unseen ? sql`not (seen or settled)` : sql`true`}
-    ${cursor ? sql`and (event.created_at, event.id) < (${new Date(cursor[0])}, ${cursor[1]})` : sql``}
-    order by event.created_at desc, event.id desc limit ${PAGE_SIZE + 1}`.execute(db);
-  const { rows, next } = toPage(found.rows, PAGE_SIZE, (row) => [row.createdAt, row.id]);
-  return { items: rows.map(toNotification), next, agenda: await readAgenda(db, userId, now) };
+/** `listNotifications({ id, notificationSettings }, { cursor, unseen })`, newest first. */
+export function createInboxReader({ db, clock }) {
+  const readPage = sharedQuery(db, PAGE_VALUES, selectPage);
+  const readAgenda = sharedQuery(db, AGENDA_VALUES, selectAgenda);
+  return async (user, { cursor, unseen = false }) => {
+    const now = new Date(clock.now());
+    const values = {
+      userId: user.id,
+      now,
+      since: new Date(now - NOTIFICATION_LIFETIME_MS),
+      wantsChat: wantsNotification(user.notificationSettings, 'chat_message'),
+      unseenOnly: unseen,
+      beforeTime: cursor && new Date(cursor[0]),
+      beforeId: cursor?.[1],
+    };
+    const [found, agenda] = await Promise.all([readPage(values), readAgenda(values)]);
+    const { rows, next } = toPage(found, PAGE_SIZE, (row) => [row.createdAt, row.id]);
+    return { items: rows.map(toNotification), next, agenda };
+  };
 }
 
 /** A chat message's id also covers the earlier messages of its room. */

@@ -4,13 +4,14 @@ import { lockOwnAccount } from '../accounts/users.js';
 import { cursorOf, cursorTime } from '../http/paging.js';
 import { done, listOf } from '../http/schemas.js';
 import { forgetDevices, registerDevice } from './devices.js';
-import { listNotifications, markSeen } from './inbox.js';
+import { createInboxReader, markSeen } from './inbox.js';
 import { agendaSchema, notificationSchema } from './shapes.js';
 
 const deviceToken = z.string().regex(/^[!-~]{1,1024}$/);
 
 export default async function notificationRoutes(api) {
   const { services } = api;
+  const listNotifications = createInboxReader(services);
 
   api.get(
     '/api/notifications',
@@ -24,7 +25,7 @@ export default async function notificationRoutes(api) {
         response: { 200: listOf(notificationSchema).extend({ agenda: agendaSchema }) },
       },
     },
-    ({ viewer, query }) => listNotifications(services, viewer.id, query)
+    ({ viewer, query }) => listNotifications(viewer, query)
   );
 
   /** Declares a route that does `change(work, userId, input)` with the caller's row locked. */

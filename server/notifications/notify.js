@@ -28,7 +28,7 @@ export async function notifyEach(work, recipients, { kind, actorId = null, data 
       where status in ('active', 'suspended')
         and notification_settings ->> ${SETTING_OF_KIND[kind]}::text is distinct from 'false'
       returning *)
-    ${selectTrueNotifications(sql`stored`, work.now)}`.execute(work.db);
+    ${selectTrueNotifications(sql`stored`, new Date(work.now))}`.execute(work.db);
   if (URGENT_KINDS.includes(kind)) await queueTexts(work, rows);
   work.afterCommit(() => {
     for (const row of rows) work.realtime.emitTo([row.userId], 'notification', toNotification(row));

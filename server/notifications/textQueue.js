@@ -61,7 +61,7 @@ async function readUnseen(db, ids, now) {
   const unseen = sql`(select * from notifications where id = any(${ids}) and not seen)`;
   const { rows } = await sql`
     select one.id, one.kind, one.data, told.settled is false as is_news
-    from ${unseen} as one left join (${selectTrueNotifications(unseen, now)}) as told using (id)
+    from ${unseen} as one left join (${selectTrueNotifications(unseen, new Date(now))}) as told using (id)
     order by one.created_at`.execute(db);
   return rows;
 }

@@ -60,12 +60,12 @@ function byKind(conditions) {
   return sql`case event.kind ${sql.join(cases, sql` `)} else true end`;
 }
 
-/** Those of `events` that are still true, with their words. It ends in a `where` clause. */
+/** Those of `events` that are still true at `now` (a Date, or SQL), with their words. It ends in a `where` clause. */
 export const selectTrueNotifications = (events, now) => sql`
   select event.*, meetups.host_id,
     coalesce((event.data #>> '{lastTimes,startAt}')::timestamptz, meetups.start_at) as start_at,
     coalesce(case when meetups.hidden_at is null then meetups.title end, '') as meetup_title,
-    not ${byKind(newsWhile(new Date(now)))} as settled,
+    not ${byKind(newsWhile(now))} as settled,
     (select json_build_object('id', id, 'nickname', nickname, 'photoId', photo_id,
         'mannerScore', manner_score, 'status', status, 'isSample', is_sample)
       from users where id = event.actor_id) as actor,
@@ -75,5 +75,5 @@ export const selectTrueNotifications = (events, now) => sql`
         and not ${readerBlocks('sender_id')}) as line_text
   from ${events} as event left join meetups on meetups.id = event.meetup_id
   where (meetups.hidden_at is null or event.kind = any(${SHOWN_WHILE_HIDDEN}))
-    and ${byKind(trueWhile(new Date(now)))}
+    and ${byKind(trueWhile(now))}
     and not ${readerBlocks('event.actor_id')}`;

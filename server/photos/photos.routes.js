@@ -1,4 +1,4 @@
-import { meSchema, readMe } from '../accounts/me.js';
+import { createMeReader, meSchema } from '../accounts/me.js';
 import { lockOwnAccount } from '../accounts/users.js';
 import { idParams } from '../http/schemas.js';
 import { readPhoto, setPhoto } from './photos.js';
@@ -11,6 +11,7 @@ const PORTRAIT = squareOf(512);
 
 export default async function photoRoutes(api) {
   const { services } = api;
+  const readMe = createMeReader(services);
   const spendUpload = services.defineLimit('photo', UPLOADS_PER_USER);
 
   acceptUploads(api);
@@ -20,7 +21,7 @@ export default async function photoRoutes(api) {
       await lockOwnAccount(work, userId);
       await setPhoto(work, userId, jpeg);
     });
-    return readMe(services, userId);
+    return readMe(userId);
   }
 
   api.put(

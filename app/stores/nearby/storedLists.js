@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { meetupCopies } from '../meetups/meetupCopies';
 import { useSession } from '../session/session';
 import { openListCache, useAreaLists } from './areaLists';
-import { speaksFor } from './sync/areaFeed.js';
+import { outsideOf } from './sync/areaFeed.js';
 
 const NONE = [];
 
@@ -11,7 +11,7 @@ async function restoreStoredLists(accountId) {
   const fresher = Object.values(useAreaLists.getState());
   for (const { items, ...list } of stored.sort((a, b) => b.loadedAt - a.loadedAt)) {
     // What a fresher list covers and lacks has been cancelled or moved since.
-    meetupCopies.restore(items.filter((item) => !fresher.some((one) => speaksFor(one, item))));
+    meetupCopies.restore(outsideOf(fresher, items));
     fresher.push({ ...list, knownUntil: list.knownUntil ?? Infinity });
   }
   return stored.map(({ reach, loadedAt }) => ({ reach, loadedAt }));

@@ -64,7 +64,6 @@ export function createLiveData(needs) {
           if (feed.isFollowed) feed.wasRightAt(heardAt);
           feed.isFollowed = false;
         }
-        feeds.saveSoon();
         catchUp.awaitSocket();
       },
       'meetup:changed'(event) {

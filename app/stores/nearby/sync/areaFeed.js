@@ -1,6 +1,6 @@
-import { boxContains, venueOf } from '../../../../rules/distance.js';
-import { bucketOf, digestOf, sortsAfter } from '../../../../rules/listDigest.js';
+import { digestOf, isInRange, listingOf } from '../../../../rules/listDigest.js';
 import { toMs } from '../../../../rules/time.js';
+import { listedRecords } from '../../meetups/sync/meetupCopies.js';
 
 export const MEETUPS_PER_LOAD = 1000;
 // Meetups end, so a list that stopped early is topped up once it is this far short.
@@ -15,14 +15,13 @@ const NOTHING = { reach: null, knownUntil: -Infinity, last: null, next: null, lo
 
 const placeOf = (meetup) => [toMs(meetup.startAt), meetup.id];
 
-const isWithin = ({ reach, last }, meetup, start) =>
-  Boolean(reach) &&
-  boxContains(reach, venueOf(meetup)) &&
-  (!last || start < last[0] || !sortsAfter([start, meetup.id], last));
+/** Whether `list` vouches for a meetup's being listed or not. */
+const speaksFor = (list, listing) =>
+  list.knownUntil > -Infinity && Boolean(list.reach) && isInRange(list, listing);
 
-/** Whether `list` vouches for this meetup's being listed or not. */
-export const speaksFor = (list, meetup, start = toMs(meetup.startAt)) =>
-  list.knownUntil > -Infinity && isWithin(list, meetup, start);
+/** Those of `items` that none of `lists` vouches for. */
+export const outsideOf = (lists, items) =>
+  items.filter((item) => !lists.some((list) => speaksFor(list, listingOf(item))));
 
 /**
  * Keeps one dong's list: from the cache at once, by pages the first time, and after that by
@@ -35,32 +34,41 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
   let filling = null;
   let needsPages = true;
   let stopped = false;
+  let sifted = null;
+  let saved = null;
 
   function update(changes, statusChanges) {
-    list = { ...list, ...changes };
+    if (changes) list = { ...list, ...changes };
     status = { ...status, ...statusChanges };
     if (!stopped) onChange({ ...list, ...status });
   }
 
-  const held = () => {
-    const at = now();
-    return copies.listed(
-      ({ meetup, start, end }) =>
-        end > at && meetup.status !== 'cancelled' && speaksFor(list, meetup, start)
-    );
-  };
+  /** The records that the list holds. Sifting them out of all is kept until it could differ. */
+  function held() {
+    const [{ records }, at] = [copies.store.getState(), now()];
+    const { reach, last } = list;
+    const isSame = sifted?.records === records && sifted.reach === reach && sifted.last === last;
+    if (!isSame || at >= sifted.firstEnd || at < sifted.at) {
+      const isHeld = (record) => record.end > at && !record.isCancelled && speaksFor(list, record);
+      const found = listedRecords(records, isHeld);
+      const firstEnd = found.reduce((first, { end }) => Math.min(first, end), Infinity);
+      sifted = { records, reach, last, at, firstEnd, found };
+    }
+    return sifted.found;
+  }
 
   function save() {
     if (stopped || !list.reach || list.loadedAt === null) return;
-    cache.set(code, { ...list, items: held().sort((a, b) => (a.id < b.id ? -1 : 1)) });
+    if (saved?.list === list && saved.found === held()) return;
+    saved = { list, found: held() };
+    cache.set(code, { ...list, items: saved.found.map(({ meetup }) => meetup) });
   }
 
   const restored = cache.get(code).then((stored) => {
     if (stopped || !stored) return update();
     const { items, knownUntil, ...rest } = stored;
     // What another list covers is that list's to keep right, and this one may be dropped unchecked.
-    const others = otherLists();
-    copies.restore(items.filter((item) => !others.some((other) => speaksFor(other, item))));
+    copies.restore(outsideOf(otherLists(), items));
     // A list that 0.1 stored has no `reach`, so it shows until its pages are loaded anew.
     needsPages = !rest.reach;
     // JSON writes Infinity as null.
@@ -79,21 +87,21 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
       next,
       knownUntil: next === null ? Infinity : (last?.[0] ?? -Infinity),
     };
-    const covers = (...record) => speaksFor(to, ...record) && !speaksFor(from, ...record);
+    const covers = (record) => speaksFor(to, record) && !speaksFor(from, record);
     if (!stopped) copies.settle({ items, covers, askedAt });
     return { to, count: items.length };
   }
 
   async function readPages() {
     let [from, total] = needsPages ? [NOTHING, 0] : [list, held().length];
-    update({}, { loading: true, error: null });
+    update(null, { loading: true, error: null });
     do {
       const { to, count } = await readPage(from);
       [from, total] = [to, total + count];
       update({ ...to, ...(needsPages && { loadedAt: now() }) });
       needsPages = false;
     } while (!stopped && from.next !== null && total < wanted);
-    update({}, { loading: false });
+    update(null, { loading: false });
     save();
   }
 
@@ -101,7 +109,7 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
     await restored;
     if (!needsPages && (list.next === null || held().length > wanted - TOP_UP_AT)) return;
     await readPages().catch((error) => {
-      update({}, { loading: false, error });
+      update(null, { loading: false, error });
       throw error;
     });
   }
@@ -136,14 +144,13 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
       if (reload) return;
       const differing = new Set(buckets);
       const range = { reach, last: asked.last };
-      const covers = (meetup, start) =>
-        isWithin(range, meetup, start) && differing.has(bucketOf(meetup.id));
-      if (differing.size > 0) copies.settle({ items, covers, askedAt, isExact: true });
+      const covers = (record) => differing.has(record.bucket) && isInRange(range, record);
+      if (buckets.length + items.length > 0)
+        copies.settle({ items, covers, askedAt, isExact: true });
       update({ reach, loadedAt: now() }, { error: null });
-      save();
     },
 
-    fail: (error) => update({}, { error }),
+    fail: (error) => update(null, { error }),
 
     /** Notes that live changes kept the list right until `instant`. */
     wasRightAt(instant) {

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
-import { bucketOf, digestOf } from '../../../../rules/listDigest.js';
+import { differenceOf, listingOf } from '../../../../rules/listDigest.js';
 import { memoryStorage } from '../../../testing/memoryStorage.js';
 import { createMeetupCopies } from '../../meetups/sync/meetupCopies.js';
 import { createAreaFeed, MEETUPS_PER_LOAD } from './areaFeed.js';
@@ -50,11 +50,9 @@ function harness(table, { pageSize = 2, cache = memoryStorage() } = {}) {
     await feed.idle();
     const [askedAt, asked] = [copies.mark(), feed.digest()];
     if (!asked) return;
-    const all = listed(table.values());
-    const buckets = digestOf(all).flatMap((sum, index) =>
-      sum === asked.digest[index] ? [] : index
-    );
-    const items = all.filter(({ id }) => buckets.includes(bucketOf(id)));
+    const listings = listed(table.values()).map((item) => ({ ...item, ...listingOf(item) }));
+    const { buckets, wanted } = differenceOf(listings, asked.digest);
+    const items = wanted.map(({ id }) => table.get(id));
     feed.compared(asked, await later({ reach, buckets, items, reload: false }), askedAt);
   }
 

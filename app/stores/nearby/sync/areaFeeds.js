@@ -41,7 +41,10 @@ export function createAreaFeeds({ lists, ...needs }) {
       lists.setState(({ [feed.code]: dropped, ...others }) => others, true);
     }
     for (const code of codes.filter((one) => !feeds.has(one))) {
-      const onChange = (list) => lists.setState({ [code]: list });
+      const onChange = (list) => {
+        lists.setState({ [code]: list });
+        saving.ask();
+      };
       const otherLists = () => Object.values(lists.getState());
       feeds.set(
         code,
@@ -54,7 +57,6 @@ export function createAreaFeeds({ lists, ...needs }) {
     all,
     follow,
     mark,
-    saveSoon: saving.ask,
     hear(event) {
       heard.push(event);
       drawing.ask();
