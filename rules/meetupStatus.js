@@ -16,6 +16,12 @@ export function statusOf(meetup, now) {
   return meetup.participantCount >= meetup.maxParticipants ? 'full' : 'open';
 }
 
+/** When the clock alone ends a copy's `status`, with no new version. */
+export function statusHoldsUntil(meetup) {
+  if (meetup.status === 'ongoing') return endOf(meetup);
+  return ['open', 'full'].includes(meetup.status) ? toMs(meetup.startAt) : Infinity;
+}
+
 export const isUpcoming = (meetup, now) => ['open', 'full'].includes(statusOf(meetup, now));
 
 /** A live meetup is listed, and counts toward its members' limit. */

@@ -48,8 +48,10 @@ export default async function chatRoutes(api) {
       response: { 200: listOf(chatSchema) },
     },
     // Checking 20 rooms against the schema would take longer than reading them. A test does it.
-    serializerCompiler: () => (reply) => Buffer.from(JSON.stringify(reply)),
-    handler: ({ viewer, query }) => chats.list(viewer.id, query),
+    async handler({ viewer, query }, reply) {
+      const json = await chats.list(viewer.id, query);
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   });
 
   api.get('/api/chats/:id', {

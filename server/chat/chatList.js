@@ -4,18 +4,15 @@ import {
   MAX_LISTED_PROPOSALS,
   MAX_UNREAD_COUNT,
   NEWS_EVENTS,
-  proposalStateOf,
 } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
-import { toPerson } from '../accounts/publicProfile.js';
 import { sharedQuery } from '../db/together.js';
+import { jsonWithList } from '../http/jsonWithList.js';
 import { toPage } from '../http/paging.js';
-import { toMeetupItem } from '../meetups/shapes.js';
 import { serverBusy } from '../runtime/busy.js';
+import { toChat } from './chatRows.js';
 import { refuseChat } from './refusals.js';
-import { chatSchema, jsonToMessage } from './shapes.js';
-
-const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, placeLng: 0, note: '' };
+import { createSentChats } from './sentChats.js';
 
 // A seat in an open room is at most this old, unless the start was put off. The phone then misses
 // the room in its check, and fetches it.
@@ -29,52 +26,6 @@ const CHECK_VALUES = {
   roomCount: 'integer',
 };
 
-const MEETUP_FIELDS = Object.keys(chatSchema.shape.meetup.shape);
-
-function toRoomMeetup(row, now) {
-  const meetup = {};
-  for (const field of MEETUP_FIELDS) meetup[field] = row[field];
-  const { status, participantCount } = toMeetupItem(row, now);
-  const startAt = new Date(row.startAt).toISOString();
-  return Object.assign(meetup, { status, participantCount, startAt }, row.hiddenAt && WITHHELD);
-}
-
-/** `seats` are the tuples of `room_people.sql`. */
-function toPeople({ seats, memberIds }) {
-  const people = {};
-  const members = [];
-  for (const [id, nickname, photoId, mannerScore, status, isSample, ...seat] of seats) {
-    people[id] = toPerson({ id, nickname, photoId, mannerScore, status, isSample });
-    const [joinedSeq, readSeq, arrival] = seat;
-    if (memberIds.includes(id))
-      members[memberIds.indexOf(id)] = { id, joinedSeq, readSeq, arrival };
-  }
-  return { people, members };
-}
-
-/** Exactly what `chatSchema` sends, so that it can go out as it is. */
-function toChat(row, now) {
-  const meetup = toRoomMeetup(row, now);
-  const { members, people } = toPeople(row);
-  return {
-    meetupId: row.id,
-    meetup,
-    members,
-    people,
-    proposals: (row.proposals ?? [])
-      .map(jsonToMessage)
-      .filter((proposal) => proposalStateOf(proposal, meetup, now) === 'open'),
-    lastMessage: row.lastMessage && jsonToMessage(row.lastMessage),
-    unreadCount: row.unreadCount,
-    headSeq: row.headSeq,
-    joinedSeq: row.joinedSeq,
-    readSeq: row.readSeq,
-    muted: row.muted,
-    liveUntil: new Date(row.liveUntil).toISOString(),
-    stamp: row.stamp,
-  };
-}
-
 const toMarks = ([meetupId, headSeq, readSeq, readTotal, stamp]) => ({
   meetupId,
   headSeq,
@@ -86,6 +37,7 @@ const toMarks = ([meetupId, headSeq, readSeq, readTotal, stamp]) => ({
 /** A member's chats, by the functions in `db/functions/`. */
 export function createChatList({ db, clock, functions, authorize }) {
   const plainDb = db.withoutPlugins();
+  const readEntries = createSentChats(clock);
   const ago = (ms) => new Date(clock.now() - ms);
   const openIfEndedAfter = (current) => (current ? ago(CHAT_OPEN_AFTER_END_MS) : null);
 
@@ -102,7 +54,7 @@ export function createChatList({ db, clock, functions, authorize }) {
       sql`select ${sql.raw(functions.check_rooms)}(${sql.join(Object.values(values))}) as marks`
   );
 
-  const select = (userId, { meetupId = null, current, cursor, limit }) =>
+  const select = (userId, { meetupId = null, current, cursor, limit, heldMarks = [] }) =>
     call(
       'read_chats',
       userId,
@@ -110,6 +62,7 @@ export function createChatList({ db, clock, functions, authorize }) {
       openIfEndedAfter(current),
       ...(cursor ? [new Date(cursor[0]), cursor[1]] : [null, null]),
       limit,
+      heldMarks,
       NEWS_EVENTS,
       MAX_LISTED_PROPOSALS,
       MAX_UNREAD_COUNT
@@ -122,14 +75,17 @@ export function createChatList({ db, clock, functions, authorize }) {
       return toChat(row, clock.now());
     },
 
+    /** Resolves to the reply's bytes. */
     async list(userId, query) {
-      const found = await select(userId, { ...query, limit: CHATS_PER_PAGE + 1 });
-      const { rows, next } = toPage(found, CHATS_PER_PAGE, (row) => [
-        new Date(row.liveUntil),
-        row.id,
-      ]);
-      const now = clock.now();
-      return { items: rows.map((row) => toChat(row, now)), next };
+      const found = await readEntries(userId, (heldMarks) =>
+        select(userId, { ...query, limit: CHATS_PER_PAGE + 1, heldMarks })
+      );
+      const { rows, next } = toPage(found, CHATS_PER_PAGE, ({ position }) => position);
+      return jsonWithList(
+        JSON.stringify({ next }),
+        'items',
+        rows.map(({ json }) => json)
+      );
     },
 
     /** Every phone asks this every few seconds, so the same statement checks the account. */
@@ -139,7 +95,7 @@ export function createChatList({ db, clock, functions, authorize }) {
         reader: claims.sub,
         sid: claims.sid,
         openIfEndedAfter: openIfEndedAfter(current),
-        seatedAfter: current ? ago(OPEN_SEAT_AGE_MS) : new Date(0),
+        seatedAfter: current ? ago(OPEN_SEAT_AGE_MS) : null,
         roomCount: limit + 1,
       });
       if (!found) {

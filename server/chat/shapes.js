@@ -31,33 +31,48 @@ export const messageSchema = z.object({
   sentAt: instant,
 });
 
-const FIELDS = Object.keys(messageSchema.shape);
-const CONTENT_FIELDS = ['text', 'data', 'replyToId', 'reactions'];
-
 /** The only way out for a stored message. A withheld one keeps its content for moderators, not for this. */
 export function toMessage(row) {
-  const message = {};
-  for (const field of FIELDS) message[field] = row[field] ?? BLANK_MESSAGE[field];
-  message.hidden ||= Boolean(row.hiddenWithMeetup);
-  message.takenBack = Boolean(row.takenBackAt);
-  message.sentAt = new Date(row.sentAt).toISOString();
-  if (isWithheld(message)) {
-    for (const field of CONTENT_FIELDS) message[field] = BLANK_MESSAGE[field];
-  }
-  return message;
+  const hidden = Boolean(row.hidden || row.hiddenWithMeetup);
+  const takenBack = Boolean(row.takenBackAt);
+  const content = isWithheld({ hidden, takenBack }) ? BLANK_MESSAGE : row;
+  return {
+    id: row.id,
+    meetupId: row.meetupId,
+    seq: row.seq,
+    changeSeq: row.changeSeq,
+    kind: row.kind ?? BLANK_MESSAGE.kind,
+    senderId: row.senderId ?? null,
+    clientId: row.clientId ?? null,
+    text: content.text,
+    data: content.data ?? null,
+    replyToId: content.replyToId ?? null,
+    reactions: content.reactions ?? BLANK_MESSAGE.reactions,
+    hidden,
+    takenBack,
+    sentAt: new Date(row.sentAt).toISOString(),
+  };
 }
-
-const COLUMNS = [...FIELDS, 'hiddenWithMeetup', 'takenBackAt'].map((field) => [
-  field,
-  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
-]);
 
 /** `toMessage` for a row that came inside JSON, whose keys are still the columns' names. */
-export function jsonToMessage(json) {
-  const row = {};
-  for (const [field, column] of COLUMNS) row[field] = json[column];
-  return toMessage(row);
-}
+export const jsonToMessage = (json) =>
+  toMessage({
+    id: json.id,
+    meetupId: json.meetup_id,
+    seq: json.seq,
+    changeSeq: json.change_seq,
+    kind: json.kind,
+    senderId: json.sender_id,
+    clientId: json.client_id,
+    text: json.text,
+    data: json.data,
+    replyToId: json.reply_to_id,
+    reactions: json.reactions,
+    hidden: json.hidden,
+    hiddenWithMeetup: json.hidden_with_meetup,
+    takenBackAt: json.taken_back_at,
+    sentAt: json.sent_at,
+  });
 
 export const chatSchema = z.object({
   meetupId: id,

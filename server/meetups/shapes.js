@@ -55,12 +55,14 @@ const STORED_ITEM_FIELDS = Object.keys(meetupItemSchema.shape).filter(
   (field) => !['participantCount', 'status'].includes(field)
 );
 
+export const statusOfRow = (row, now) =>
+  (row.hiddenAt && 'hidden') || (row.cancelledAt && 'cancelled') || statusOf(row, now);
+
 export function toMeetupItem(row, now) {
   const item = {};
   for (const field of STORED_ITEM_FIELDS) item[field] = row[field];
   item.participantCount = row.memberIds.length;
-  item.status = (row.hiddenAt && 'hidden') || (row.cancelledAt && 'cancelled');
-  item.status = statusOf(item, now);
+  item.status = statusOfRow({ ...item, hiddenAt: row.hiddenAt, cancelledAt: row.cancelledAt }, now);
   return item;
 }
 

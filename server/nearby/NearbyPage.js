@@ -1,7 +1,7 @@
 import { constants, gzipSync } from 'node:zlib';
 import { sortsAfter } from '../../rules/listDigest.js';
 import { toCursor } from '../http/paging.js';
-import { jsonWithList } from './jsonWithList.js';
+import { jsonWithList } from '../http/jsonWithList.js';
 import { meetsCriteria } from './nearbyQuery.js';
 
 /** One page of a nearby list, ready to send. */

@@ -7,7 +7,7 @@ import { readingTogether } from '../db/together.js';
 import { configSchema, readConfig } from '../http/config.js';
 import { meetupItemSchema } from '../meetups/shapes.js';
 import { createComparer } from './comparing.js';
-import { jsonWithList } from './jsonWithList.js';
+import { jsonWithList } from '../http/jsonWithList.js';
 import { MAX_WATCHED_AREAS } from './liveList.js';
 import { reachSchema } from './nearbyQuery.js';
 

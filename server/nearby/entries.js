@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { isLive } from '../../rules/meetupStatus.js';
-import { MINUTE_MS, toMs } from '../../rules/time.js';
+import { isLive, statusHoldsUntil } from '../../rules/meetupStatus.js';
+import { toMs } from '../../rules/time.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 const MAX_ENTRIES = 50_000;
@@ -13,14 +13,12 @@ export function createEntries(db) {
   const entries = new LRUCache({ max: MAX_ENTRIES });
 
   function remember(item) {
-    const start = toMs(item.startAt);
     const entry = {
       id: item.id,
       hostId: item.hostId,
       version: item.version,
-      position: [start, item.id],
-      // The changes of status that come with no new version.
-      goodUntil: item.status === 'ongoing' ? start + item.durationMin * MINUTE_MS : start,
+      position: [toMs(item.startAt), item.id],
+      goodUntil: statusHoldsUntil(item),
       json: Buffer.from(JSON.stringify(item)),
     };
     entries.set(item.id, entry);

@@ -1,0 +1,104 @@
+import { proposalStateOf } from '../../rules/chat.js';
+import { toPerson } from '../accounts/publicProfile.js';
+import { statusOfRow } from '../meetups/shapes.js';
+import { jsonToMessage } from './shapes.js';
+
+// `read_chats.sql` answers in tuples, which are half the work to write and to parse.
+
+const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, placeLng: 0, note: '' };
+
+function toRoomMeetup(id, plan, now) {
+  const [
+    hostId,
+    title,
+    category,
+    version,
+    start,
+    durationMin,
+    placeName,
+    placeAddress,
+    placeLat,
+    placeLng,
+    participantCount,
+    maxParticipants,
+    note,
+    noteMessageId,
+    cancelledAt,
+    hiddenAt,
+  ] = plan;
+  const startAt = new Date(start);
+  const status = statusOfRow(
+    { startAt, durationMin, participantCount, maxParticipants, cancelledAt, hiddenAt },
+    now
+  );
+  const meetup = {
+    id,
+    hostId,
+    title,
+    category,
+    status,
+    startAt: startAt.toISOString(),
+    durationMin,
+    placeName,
+    placeAddress,
+    placeLat,
+    placeLng,
+    participantCount,
+    maxParticipants,
+    note,
+    noteMessageId,
+    version,
+  };
+  return hiddenAt ? { ...meetup, ...WITHHELD } : meetup;
+}
+
+// PostgreSQL names a row's fields f1, f2 and so on.
+function toPeople(seats) {
+  const people = Object.create(null);
+  const members = [];
+  for (const seat of seats) {
+    const { f1: id, f2: nickname, f3: photoId, f4: mannerScore, f5: status, f6: isSample } = seat;
+    const { f7: position, f8: joinedSeq, f9: readSeq, f10: arrival } = seat;
+    people[id] = toPerson({ id, nickname, photoId, mannerScore, status, isSample });
+    if (position) members[position - 1] = { id, joinedSeq, readSeq, arrival };
+  }
+  return { people, members };
+}
+
+/** Exactly what `chatSchema` sends, so that it can go out as it is. */
+export function toChat(row, now) {
+  const [
+    ,
+    meetupId,
+    liveUntil,
+    plan,
+    seats,
+    headSeq,
+    joinedSeq,
+    readSeq,
+    muted,
+    stamp,
+    lastMessage,
+    proposals,
+    unreadCount,
+  ] = row;
+  const meetup = toRoomMeetup(meetupId, plan, now);
+  const { members, people } = toPeople(seats);
+  return {
+    meetupId,
+    meetup,
+    members,
+    people,
+    proposals: (proposals ?? [])
+      .map(jsonToMessage)
+      .filter((proposal) => proposalStateOf(proposal, meetup, now) === 'open'),
+    lastMessage: lastMessage && jsonToMessage(lastMessage),
+    unreadCount,
+    headSeq,
+    joinedSeq,
+    readSeq,
+    muted,
+    liveUntil: new Date(liveUntil).toISOString(),
+    stamp,
+  };
+}
