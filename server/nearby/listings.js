@@ -1,12 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { isInRange, listingOf } from '../../rules/listDigest.js';
+import { inRounds } from '../runtime/rounds.js';
 import { cellsOf, earliestRunning, liveInCell } from './nearbyQuery.js';
-
-// After a read, the next waits this many times as long, so that a crowd shares it.
-const REST_FACTOR = 3;
-const LONGEST_REST_MS = 500;
 
 const union = (a, b) => ({
   minLat: Math.min(a.minLat, b.minLat),
@@ -57,22 +52,9 @@ async function readCells(db, ranges, now) {
  * question, so nothing is cached or can be stale; questions that wait together share one read.
  */
 export function createListings({ db, clock }) {
-  let rested = Promise.resolve();
-
-  const reads = new DataLoader(
-    async (ranges) => {
-      const startedAt = performance.now();
-      const reading = readCells(db, ranges, clock.now());
-      const rest = () =>
-        sleep(Math.min((performance.now() - startedAt) * REST_FACTOR, LONGEST_REST_MS));
-      rested = reading.then(rest, rest);
-      return Array(ranges.length).fill(await reading);
-    },
-    { cache: false, batchScheduleFn: (read) => rested.then(() => setImmediate(read)) }
-  );
-
+  const read = inRounds((ranges) => readCells(db, ranges, clock.now()));
   return async (range) => {
-    const cells = await reads.load(range);
+    const cells = await read(range);
     const inCell = (cell) => cells.get(cell).filter((listing) => isInRange(range, listing));
     return () => [].concat(...cellsOf(range.reach).map(inCell));
   };

@@ -3,6 +3,7 @@ import { venueOf } from '../../rules/distance.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { userRoom } from '../realtime/realtime.js';
 import { watchOnly } from '../realtime/watchOnly.js';
+import { inRounds } from '../runtime/rounds.js';
 
 // The current dong, two verified ones, and one to spare while switching.
 export const MAX_WATCHED_AREAS = 4;
@@ -12,8 +13,40 @@ const areaRoom = (code) => `area:${code}`;
 const eventOf = (item) =>
   item.status === 'hidden' ? { id: item.id, version: item.version, status: 'hidden' } : item;
 
+function emitToWatchers({ io }, { item, areas, blockedEitherWayIds }) {
+  io.local
+    .to([...areas].map(areaRoom))
+    .except(blockedEitherWayIds.map(userRoom))
+    .emit('meetup:changed', eventOf(item));
+}
+
+function emitToOne({ io }, { item, areas, viewerId }) {
+  const { adapter, sockets } = io.sockets;
+  for (const socketId of adapter.rooms.get(userRoom(viewerId)) ?? []) {
+    const socket = sockets.get(socketId);
+    if ([...areas].some((code) => socket.rooms.has(areaRoom(code)))) {
+      socket.emit('meetup:changed', eventOf(item));
+    }
+  }
+}
+
 /** Brings each change of a meetup to this node's cached pages, then to its watching phones. */
-export function keepListsLive({ atlas, bus, realtime }, pages) {
+export function keepListsLive({ atlas, bus, realtime, log }, pages) {
+  const areasReaching = (...venues) =>
+    new Set(venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code));
+
+  // Most of the cost is one write to each socket, in the next tick. A round's changes share it.
+  const emitInRound = inRounds(async (changes) => {
+    for (const change of changes) (change.viewerId ? emitToOne : emitToWatchers)(realtime, change);
+    await new Promise(process.nextTick);
+  });
+
+  function announce(change) {
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (change.areas.size === 0) return;
+    emitInRound(change).catch((err) => log.error({ err }, 'could not announce a change'));
+  }
+
   realtime.on(
     'watch_areas',
     { schema: z.object({ areas: z.array(dongCode).max(MAX_WATCHED_AREAS) }) },
@@ -21,28 +54,14 @@ export function keepListsLive({ atlas, bus, realtime }, pages) {
   );
 
   bus.subscribe('meetup', ({ item, formerVenue, blockedEitherWayIds }) => {
-    const venues = formerVenue ? [venueOf(item), formerVenue] : [venueOf(item)];
-    const areas = new Set(
-      venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code)
-    );
+    const areas = areasReaching(venueOf(item), ...(formerVenue ? [formerVenue] : []));
     pages.follow(item, areas);
-    // Socket.IO reads an empty list of rooms as "everyone".
-    if (areas.size === 0) return;
-    realtime.io.local
-      .to([...areas].map(areaRoom))
-      .except(blockedEitherWayIds.map(userRoom))
-      .emit('meetup:changed', eventOf(item));
+    announce({ item, areas, blockedEitherWayIds });
   });
 
-  bus.subscribe('meetup for one', ({ item, viewerId }) => {
-    const rooms = atlas.dongsReaching(venueOf(item)).map(({ code }) => areaRoom(code));
-    const { adapter, sockets } = realtime.io.sockets;
-    for (const socketId of adapter.rooms.get(userRoom(viewerId)) ?? []) {
-      const socket = sockets.get(socketId);
-      if (rooms.some((room) => socket.rooms.has(room)))
-        socket.emit('meetup:changed', eventOf(item));
-    }
-  });
+  bus.subscribe('meetup for one', ({ item, viewerId }) =>
+    announce({ item, areas: areasReaching(venueOf(item)), viewerId })
+  );
 
   bus.subscribe('resync', pages.clear);
 }
