@@ -22,18 +22,23 @@ export async function setNearbyAlert(work, userId, code, categories) {
   announceAccountChange(work, [userId], { changed: 'neighborhoods' });
 }
 
-/** Creating only queues the meetup, so it takes no longer among thousands of alerts. */
-export const queueAnnouncement = ({ db }, { id }) =>
-  db.insertInto('unannouncedMeetups').values({ meetupId: id }).execute();
-
-async function readSubscribers({ db, now }, meetup) {
+/** SQL for the neighborhoods around `meetup` that have an alert. */
+function alertsAround(meetup) {
   const { lat, lng } = venueOf(meetup);
   const box = reachOf({ minLat: lat, maxLat: lat, minLng: lng, maxLng: lng });
+  return sql`neighborhoods where alert_categories is not null
+    and center_lat between ${box.minLat} and ${box.maxLat}
+    and center_lng between ${box.minLng} and ${box.maxLng}`;
+}
+
+/** Creating only queues the meetup, so it takes no longer among thousands of alerts. */
+export const queueAnnouncement = ({ db }, meetup) =>
+  sql`insert into unannounced_meetups
+    select ${meetup.id} where exists (select from ${alertsAround(meetup)})`.execute(db);
+
+async function readSubscribers({ db, now }, meetup) {
   const { rows } = await sql`
-    select user_id, center_lat, center_lng from neighborhoods
-    where alert_categories is not null
-      and center_lat between ${box.minLat} and ${box.maxLat}
-      and center_lng between ${box.minLng} and ${box.maxLng}
+    select user_id, center_lat, center_lng from ${alertsAround(meetup)}
       and (alert_categories = '{}' or ${meetup.category} = any(alert_categories))
       and alert_since <= ${meetup.createdAt} and expires_at > ${new Date(now)}
       and ${isUnderDailyLimit('neighborhoods.user_id', sql`kind = 'meetup_nearby'`, now)}
@@ -41,7 +46,7 @@ async function readSubscribers({ db, now }, meetup) {
         select from notifications
         where user_id = neighborhoods.user_id and meetup_id = ${meetup.id} and kind = 'invited')
     `.execute(db);
-  return rows.filter((row) => isNearby(centerOf(row), { lat, lng }));
+  return rows.filter((row) => isNearby(centerOf(row), venueOf(meetup)));
 }
 
 /** Announces the oldest meetup in the queue, and returns whether there was one. */

@@ -11,7 +11,8 @@ function indexDongs(edition, rows) {
   const byTile = new Map();
   const outlines = new Map();
   for (const { bounds, tiles, geometry, importNumber, ...properties } of rows) {
-    const dong = { ...properties, reach: reachOf(bounds), retired: geometry === null };
+    // With the spread first, each would get a shape of its own, and be slow to read.
+    const dong = { reach: reachOf(bounds), retired: geometry === null, ...properties };
     byCode.set(dong.code, dong);
     if (dong.retired) continue;
     const outline = { dong, properties, bounds, geometry };

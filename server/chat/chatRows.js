@@ -1,6 +1,6 @@
 import { proposalStateOf } from '../../rules/chat.js';
 import { toPerson } from '../accounts/publicProfile.js';
-import { statusOfRow } from '../meetups/shapes.js';
+import { statusOfStored } from '../meetups/shapes.js';
 import { jsonToMessage } from './shapes.js';
 
 // `read_chats.sql` answers in tuples, which are half the work to write and to parse.
@@ -27,8 +27,9 @@ function toRoomMeetup(id, plan, now) {
     hiddenAt,
   ] = plan;
   const startAt = new Date(start);
-  const status = statusOfRow(
-    { startAt, durationMin, participantCount, maxParticipants, cancelledAt, hiddenAt },
+  const status = statusOfStored(
+    { hiddenAt, cancelledAt },
+    { startAt, durationMin, participantCount, maxParticipants },
     now
   );
   const meetup = {

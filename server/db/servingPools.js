@@ -30,20 +30,28 @@ export function openServingPools(databaseUrl, log) {
   const plans = createKeptPlans();
 
   class Client extends pg.Client {
+    // Given the name in an object of options, pg would copy that in a way that takes 20 µs.
+    #run(text, values, name) {
+      return new Promise((resolve, reject) => {
+        const settle = (error, result) => (error ? reject(error) : resolve(result));
+        super.query(Object.assign(new pg.Query(text, values, settle), { name }));
+      });
+    }
+
     async query(statement, values) {
       const text = statement === 'begin' ? BEGIN : statement;
       const isInTransaction = this.getTransactionStatus() === 'T';
       // pg's own `query_timeout` would hand the stuck connection to the next caller.
       const hangUp = setTimeout(() => this.end(), SILENCE_LIMIT_MS);
       try {
-        return await super.query({ name: plans.nameOf(text, values), text, values });
+        return await this.#run(text, values, plans.nameOf(text, values));
       } catch (error) {
         if (CANNOT_WRITE.includes(error.code)) writeFaultAt = performance.now();
         if (!isStalePlan(error)) throw error;
         plans.forgetAll();
         // A transaction has failed as a whole, and `inTransaction` runs it again.
         if (isInTransaction) throw error;
-        return await super.query(text, values);
+        return await this.#run(text, values);
       } finally {
         clearTimeout(hangUp);
       }

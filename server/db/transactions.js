@@ -48,12 +48,8 @@ export function createTransactionRunner(services) {
       if (performance.now() > deadline) throw serverBusy();
       return services.db.transaction().execute(async (db) => {
         if (isRetry) await WAIT_LONGER.execute(db);
-        return callback({
-          ...services,
-          db,
-          now: services.clock.now(),
-          afterCommit: (announce) => announcements.push(announce),
-        });
+        const afterCommit = (announce) => announcements.push(announce);
+        return callback({ afterCommit, ...services, db, now: services.clock.now() });
       });
     });
     for (const announce of announcements) announce();

@@ -55,16 +55,17 @@ const STORED_ITEM_FIELDS = Object.keys(meetupItemSchema.shape).filter(
   (field) => !['participantCount', 'status'].includes(field)
 );
 
-export const statusOfRow = (row, now) =>
-  (row.hiddenAt && 'hidden') || (row.cancelledAt && 'cancelled') || statusOf(row, now);
+/** `stored` has the two columns that someone sets, and `meetup` the fields that the rest follows from. */
+export const statusOfStored = ({ hiddenAt, cancelledAt }, meetup, now) =>
+  (hiddenAt && 'hidden') || (cancelledAt && 'cancelled') || statusOf(meetup, now);
 
 export function toMeetupItem(row, now) {
   const item = {};
   for (const field of STORED_ITEM_FIELDS) item[field] = row[field];
   item.participantCount = row.memberIds.length;
-  item.status = statusOfRow({ ...item, hiddenAt: row.hiddenAt, cancelledAt: row.cancelledAt }, now);
+  item.status = statusOfStored(row, item, now);
   return item;
 }
 
 /** A whole row, with the derived fields that `rules/` reads. */
-export const toMeetup = (row, now) => ({ ...row, ...toMeetupItem(row, now) });
+export const toMeetup = (row, now) => Object.assign({}, row, toMeetupItem(row, now));

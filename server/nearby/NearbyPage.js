@@ -14,6 +14,7 @@ export class NearbyPage {
     this.criteria = criteria;
     this.entries = entries;
     this.next = next;
+    this.reachJson = JSON.stringify(criteria.box);
   }
 
   get plain() {

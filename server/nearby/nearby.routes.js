@@ -36,7 +36,7 @@ export default async function nearbyRoutes(api) {
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
     const dong = requireDong(atlas, query.area);
     const page = await pages.pageFor(viewer, dong, query);
-    reply.type('application/json; charset=utf-8').header('list-reach', JSON.stringify(dong.reach));
+    reply.type('application/json; charset=utf-8').header('list-reach', page.reachJson);
     if (!headers['accept-encoding']?.includes('gzip')) return page.plain;
     reply.header('content-encoding', 'gzip');
     return page.gzipped;

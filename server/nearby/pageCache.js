@@ -10,11 +10,14 @@ const MAX_CACHED_MEETUPS = 100_000;
 
 /** Everyone in a dong gets the same page, unless it shows a host whom they must not see. */
 export function createPageCache({ db, clock }, { remember, entriesFor }) {
+  // By dong code, so that a change need not look at every page.
+  const keysByArea = new Map();
   const slots = new LRUCache({
     maxSize: MAX_CACHED_MEETUPS,
     ttl: LIFETIME_MS,
     ttlResolution: 0,
     perf: clock,
+    dispose: ({ dong }, key) => keysByArea.get(dong.code).delete(key),
   });
 
   const changes = watchForMissedChanges({ db, clock }, LIFETIME_MS, () => slots.clear());
@@ -33,6 +36,7 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
     if (slot?.dong !== dong || slot.page?.goodUntil <= clock.now()) {
       slot = { dong, loading: readPage(dong, query) };
       slots.set(key, slot, { size: Math.max(query.limit, PAGE_SIZE) });
+      keysByArea.set(dong.code, (keysByArea.get(dong.code) ?? new Set()).add(key));
       slot.loading.then(
         (page) => (slot.page = page),
         () => slots.delete(key)
@@ -54,11 +58,11 @@ export function createPageCache({ db, clock }, { remember, entriesFor }) {
     follow(item, areas) {
       const entry = changes.heard(item.id, item.version) && remember(item);
       const now = clock.now();
-      const outdated = [];
-      slots.forEach(({ dong, page }, key) => {
-        if (areas.has(dong.code) && !(entry && page?.absorb(item, entry, now))) outdated.push(key);
-      });
-      for (const key of outdated) slots.delete(key);
+      for (const area of areas) {
+        for (const key of keysByArea.get(area) ?? []) {
+          if (!(entry && slots.peek(key)?.page?.absorb(item, entry, now))) slots.delete(key);
+        }
+      }
     },
 
     clear: () => slots.clear(),

@@ -4,6 +4,7 @@ import { asRefusal } from '../runtime/Refusal.js';
 import { shareThroughRedis } from './acrossNodes.js';
 import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
+import { createUserEmitter } from './toUsers.js';
 
 // Several devices that each reconnect every few seconds stay under it.
 const CONNECTIONS_PER_USER = { count: 120, perSeconds: 60 };
@@ -18,6 +19,7 @@ export function createRealtime(services, subscriber) {
   const { settings, tokens, authorize, admit, defineLimit, redis, log } = services;
   const io = new Server({ serveClient: false, cors: settings.demo ? { origin: true } : undefined });
   const bus = createBus(io, Boolean(redis));
+  const emitTo = createUserEmitter(io, bus);
   const router = createEventRouter(services);
   const spendConnection = defineLimit('connection', CONNECTIONS_PER_USER);
   if (redis) shareThroughRedis(io, bus, redis, subscriber);
@@ -38,11 +40,6 @@ export function createRealtime(services, subscriber) {
     socket.join(userRoom(socket.data.claims.sub));
     socket.onAny((event, ...args) => router.dispatch(socket, event, args));
   });
-
-  function emitTo(userIds, event, payload) {
-    // Socket.IO reads an empty list of rooms as "everyone".
-    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
-  }
 
   const realtime = {
     io,
