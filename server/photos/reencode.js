@@ -1,10 +1,13 @@
-// A program: `reencode.js FILE SIZE_AS_JSON` sends its parent `{ picture }` or `{ refusal }`.
+// The program that decoder.js runs. It answers each `{ file, size }` with a `picture` or a `refusal`.
 import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
 
 const MAX_PIXELS = 64 * 2 ** 20;
 const MAX_SIDE_PX = 16_384;
 const MAX_DECODER_BYTES = 100 * 2 ** 20;
+
+// What it may keep between pictures. Node and sharp alone take about 70 MB.
+const MAX_KEPT_BYTES = 110 * 2 ** 20;
 
 const bytesPerPixel = ({ channels, depth }) => channels * (depth === 'uchar' ? 1 : 2);
 // Resizing keeps about this many rows of its input, in several copies.
@@ -47,5 +50,8 @@ async function reencode(file, size) {
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 sharp.concurrency(1);
-const [file, size] = process.argv.slice(2);
-process.send(await reencode(file, JSON.parse(size)).catch(() => ({ refusal: 'not_an_image' })));
+process.on('message', async ({ file, size }) => {
+  const outcome = await reencode(file, size).catch(() => ({ refusal: 'not_an_image' }));
+  // It fails only if the parent has gone.
+  process.send({ ...outcome, isBloated: process.memoryUsage.rss() > MAX_KEPT_BYTES }, () => {});
+});
