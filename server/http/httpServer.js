@@ -9,6 +9,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { readDocuments } from '../pages/documents.js';
 import { webPages } from '../pages/webPages.js';
 import { serveMetrics } from '../runtime/metrics.js';
 import { parseBodies } from './bodies.js';
@@ -50,6 +51,7 @@ export async function createHttpServer(services) {
   });
   const routes = [];
   http.decorate('services', services);
+  http.decorate('documents', await readDocuments(settings));
   http.decorate('apiRoutes', routes);
   http.addHook('onRoute', ({ method, url }) => {
     if (url.startsWith('/api/') && method !== 'HEAD') routes.push(`${method} ${url}`);

@@ -3,7 +3,6 @@ import { CATEGORIES } from '../../rules/limits.js';
 import { LANGUAGES } from '../../rules/notifications.js';
 import { idParams, timestamp } from '../http/schemas.js';
 import { refuse } from '../meetups/refusals.js';
-import { readDocuments } from './documents.js';
 import { readInvitation } from './invitation.js';
 
 const config = { access: 'public' };
@@ -20,8 +19,7 @@ const invitationSchema = z.object({
 
 /** What the public pages say, for the app to show too. */
 export default async function pageRoutes(api) {
-  const { services } = api;
-  const documents = await readDocuments(services.settings);
+  const { services, documents } = api;
 
   api.get(
     '/api/policy',

@@ -6,7 +6,6 @@ import { Refusal } from '../runtime/Refusal.js';
 import { appLinkFiles } from './appLinks.js';
 import { appPage, invitationTags, WEB_BUILD } from './appPage.js';
 import { documentPage } from './documentPage.js';
-import { readDocuments } from './documents.js';
 import { readInvitation } from './invitation.js';
 
 const HASHED_NAME = /[0-9a-f]{32}/;
@@ -33,7 +32,7 @@ export async function webPages(pages) {
       ),
   });
 
-  const { ko, en } = await readDocuments(settings);
+  const { ko, en } = pages.documents;
   for (const [name, path] of Object.entries(DOCUMENT_PATHS)) {
     const html = documentPage({ ko: ko[name], en: en[name] });
     pages.get(path, unlisted, (request, reply) => sendPage(reply, html));
