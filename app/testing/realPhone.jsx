@@ -21,6 +21,16 @@ function forgetModules(url) {
   jest.doMock('../api/serverUrl', () => ({ serverUrl: url }));
   jest.doMock('../assets/useAppFonts', () => ({ useAppFonts: () => true }));
   jest.doMock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+  jest.doMock('expo-linking', () => ({
+    createURL: () => 'beongae://',
+    getLinkingURL: () => null,
+    useLinkingURL: () => null,
+    clearInitialURL() {},
+  }));
+  jest.doMock('expo-location', () => ({
+    Accuracy: {},
+    hasServicesEnabledAsync: async () => false,
+  }));
 }
 
 /**

@@ -4,25 +4,13 @@ import sharp from 'sharp';
 import { HOUR_MS } from '../../rules/time.js';
 import { reportOn, ruleOn } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
+import { canvas, portraitsOn } from '../testing/portraits.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
-const canvas = (width, height, background) =>
-  sharp({ create: { width, height, channels: 3, background } });
-
-async function upload({ token }, body, type = 'image/jpeg') {
-  const { payload } = await server.http.inject({
-    method: 'PUT',
-    url: '/api/me/photo',
-    headers: { authorization: `Bearer ${token}`, ...(type && { 'content-type': type }) },
-    payload: body,
-  });
-  return JSON.parse(payload);
-}
-
-const download = (photoUrl) => server.http.inject(photoUrl);
+const { upload, download } = portraitsOn(server);
 
 describe('profiles', () => {
   test('an edit changes only what it names, and lengths are as people count', async () => {

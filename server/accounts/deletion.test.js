@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import sharp from 'sharp';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { hashPhone } from '../auth/phoneSecrets.js';
 import {
@@ -13,26 +12,14 @@ import {
   tablesHolding,
 } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
+import { canvas, portraitsOn } from '../testing/portraits.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { PURGE_DELAY_MS } from './purge.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
-const canvas = (width, height, background) =>
-  sharp({ create: { width, height, channels: 3, background } });
-
-async function upload({ token }, body, type = 'image/jpeg') {
-  const { payload } = await server.http.inject({
-    method: 'PUT',
-    url: '/api/me/photo',
-    headers: { authorization: `Bearer ${token}`, ...(type && { 'content-type': type }) },
-    payload: body,
-  });
-  return JSON.parse(payload);
-}
-
-const download = (photoUrl) => server.http.inject(photoUrl);
+const { upload, download } = portraitsOn(server);
 
 async function signUp(phone) {
   const person = await signInByCode(server, phone);

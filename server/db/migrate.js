@@ -18,10 +18,12 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(loadMigration)));
 }
 
+export const migratorOf = (db) =>
+  new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
+
 /** Runs in one transaction under an advisory lock, so nodes may start together. */
 export async function migrate(db) {
-  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   const [, unknown] = error?.message.match(/executed migration (\S+) is missing/) ?? [];
   if (unknown) {
     throw new OperatorError(

@@ -6,13 +6,6 @@ import { startRealServer } from '../../testing/realServer';
 jest.mock('expo-device', () => ({
   osName: require('react-native').Platform.select({ ios: 'iPadOS', android: 'POCO/vayu:11' }),
 }));
-jest.mock('expo-linking', () => ({
-  createURL: () => 'beongae://',
-  getLinkingURL: () => null,
-  useLinkingURL: () => null,
-  clearInitialURL() {},
-}));
-jest.mock('expo-location', () => ({ Accuracy: {}, hasServicesEnabledAsync: async () => false }));
 jest.setTimeout(180_000);
 
 const platform = Platform.OS;

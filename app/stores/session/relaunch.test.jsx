@@ -1,13 +1,6 @@
 import { createPhone } from '../../testing/realPhone';
 import { startRealServer } from '../../testing/realServer';
 
-jest.mock('expo-linking', () => ({
-  createURL: () => 'beongae://',
-  getLinkingURL: () => null,
-  useLinkingURL: () => null,
-  clearInitialURL() {},
-}));
-jest.mock('expo-location', () => ({ Accuracy: {}, hasServicesEnabledAsync: async () => false }));
 jest.setTimeout(180_000);
 
 let server, phone;
@@ -34,6 +27,8 @@ test('a sign-up that was killed before its answer goes on to verification, once'
     const profile = { nickname: '하늘', birthDate: '1995-03-02', adultConfirmed: true };
     require('./signUp').completeProfile(profile, { base64: '' });
   });
+  // Jest can take longer to compile that screen than a toast stays.
+  require('../../navigation/screens').stackScreens.VerifyNeighborhood();
   await phone.kill();
 
   await phone.launch();
