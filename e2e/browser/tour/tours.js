@@ -45,6 +45,9 @@ export const TOURS = {
   async browsing(open, { guest, full }) {
     const { page, tap, check, peek } = await open({ as: guest, fix: HOME });
     await check('home', LONGEST.title);
+    await tap('news.title');
+    await check('updates-seen', 'news.title');
+    await tap('common.back');
     await peek('home-scope', 'nearby.scope.switch', 'nearby.scope.manage');
     await tap('nearby.filters.upcoming', 'radio');
     await check('home-upcoming', LONGEST.title);
@@ -94,7 +97,8 @@ export const TOURS = {
   },
 
   async chatting(open, { host, guest, meetup, cancelled }) {
-    const { page, tap, text, check, peek } = await open({ as: guest, path: '/chats' });
+    const { page, tap, text, check, peek } = await open({ as: guest });
+    await tap('common.tabs.Chats', 'tab');
     await check('chats', 'chat.list.past');
     await tap(meetup.title);
     await check('chat', 'chat.blocked');
@@ -134,7 +138,8 @@ export const TOURS = {
   },
 
   async 'my page'(open, { guest, host }) {
-    const { page, tap, check, peek } = await open({ as: guest, path: '/me' });
+    const { page, tap, check, peek } = await open({ as: guest });
+    await tap('common.tabs.MyPage', 'tab');
     await check('my-page', 'account.delete.action');
     await peek('delete', 'account.delete.action', 'account.delete.title');
     const screens = {
@@ -183,6 +188,7 @@ export const TOURS = {
     await peek('alert', 'nearby.alert.ask', 'nearby.alert.hint');
     await page.goto(`/m/${cancelled.id}`);
     await tap('meetup.hostAgain');
+    await check('form-again', 'meetup.form.category');
     await type('meetup.form.title', LONGEST.title);
     page.once('dialog', (dialog) => dialog.accept());
     await page.reload();
@@ -202,7 +208,8 @@ export const TOURS = {
 
   async moderating(open, { moderator, guest, applicant }) {
     await ruleOn(moderator, await reportOn(guest, 'user', applicant), 'suspend');
-    const { tap, check } = await open({ as: moderator, path: '/moderation' });
+    const { tap, check } = await open({ as: moderator, path: '/me' });
+    await tap('account.screens.Moderation');
     await check('moderation', 'account.moderation.actions.ban');
     await tap('account.moderation.decided.tab', 'radio');
     await check('moderation-decided', 'account.moderation.actions.undo');
