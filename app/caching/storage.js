@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openPhotoFiles } from '../device/photoFiles';
+import { forgetShownPictures } from '../device/shownPictures';
 
 const prefixOf = (owner) => `beongae:${owner}:`;
 
@@ -53,6 +54,7 @@ export async function eraseAccountStorage(accountId) {
   const keys = await storageOf(accountId).keys();
   await AsyncStorage.multiRemove(keys.map((key) => prefixOf(accountId) + key));
   await openPhotoFiles(accountId).removeAll();
+  await forgetShownPictures();
 }
 
 export const reopenAccountStorage = (accountId) => erasedAccounts.delete(accountId);

@@ -41,6 +41,8 @@ export const tokenStore = {
   readNow,
   /** The system can start the app on a locked phone, so a failed read waits for its user. */
   read: () => readNow().catch(() => untilInFront().then(readNow)),
+  // Only a browser's tabs share a token.
+  otherThan: () => null,
   write,
   erase,
 };

@@ -13,6 +13,8 @@ export const tokenStore = {
     if (tabToken) storage().setItem(KEY, tabToken);
     return storage().getItem(KEY);
   },
+  /** The stored token if it is no longer `token`: another tab has signed in, or renewed it. */
+  otherThan: (token) => [storage().getItem(KEY)].find((stored) => stored !== token),
   write: async (token) => storage().setItem(KEY, token),
   erase: async () => storage().removeItem(KEY),
 };

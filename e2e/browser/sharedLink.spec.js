@@ -77,4 +77,22 @@ test.describe('on a real server', () => {
     await expect(field(secondTab, 'Phone number')).toBeVisible();
     await expect(button(secondTab, 'Open in the app')).toBeVisible();
   });
+
+  test('a tab whose session ends leaves a later sign-in alone', async ({ server, openApp }) => {
+    const person = await server.person();
+    const page = await openApp({ as: person, path: '/me' });
+    await expect(button(page, 'Sign out')).toBeVisible();
+    // What another tab stores when it signs in and types, while this one sleeps.
+    const later = {
+      'beongae.token': server.services.tokens.sign({ sub: person.id, role: person.role }),
+      [`beongae:${person.id}:meetupDraft:new`]: '{}',
+    };
+    await page.evaluate((rows) => Object.assign(localStorage, rows), later);
+
+    await person.delete('/api/auth/session');
+    await expect(field(page, 'Phone number')).toBeVisible();
+    await page.goto('/me');
+    await expect(button(page, 'Sign out')).toBeVisible();
+    expect(await page.evaluate(() => ({ ...localStorage }))).toMatchObject(later);
+  });
 });

@@ -153,21 +153,30 @@ export async function signIn(phone, code, answer) {
   if (getState().accountId && !getState().me) setState({ phase: 'starting' });
 }
 
+/** The claims of a token that another tab has stored, and that outlives this tab's own. */
+function laterSignIn({ hasExpired }) {
+  const other = tokenStore.otherThan(getToken());
+  const claims = other && jwtDecode(other);
+  return claims && (hasExpired || claims.sid !== jwtDecode(getToken()).sid) ? claims : null;
+}
+
 async function closeSession({ keepData }) {
   const { accountId } = getState();
   if (!accountId) return;
+  const later = laterSignIn({ hasExpired: keepData });
   stopFollowingMe?.();
   setToken(null);
   setState({ ...nobody, phase: 'signedOut' });
   queryClient.clear();
   if (!keepData) forgetOpenedLink();
+  if (later?.sub === accountId) return;
   try {
     await (keepData
       ? publicStorage.set(EXPIRED_ACCOUNT, accountId)
       : eraseAccountStorage(accountId));
   } finally {
     // Last: after a kill, the token that is left leads the next launch to the data that is left.
-    await tokenStore.erase();
+    if (!later) await tokenStore.erase();
   }
 }
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import Toast from 'react-native-toast-message';
 import { HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { setToken } from '../../api/client';
@@ -82,6 +83,17 @@ describe('signing out', () => {
     await pass(0);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(routesOf(requests)).toEqual(['DELETE /auth/session']);
+  });
+
+  test('empties the cache of profile photos, which mere expiry keeps', async () => {
+    const clearing = jest.spyOn(Image, 'clearDiskCache');
+    fakeApi();
+    beSignedIn('fifth');
+    await endSession('session_expired');
+    expect(clearing).not.toHaveBeenCalled();
+    beSignedIn('fifth');
+    await signOut();
+    expect(clearing).toHaveBeenCalledTimes(1);
   });
 
   test('erases the token last, so a kill leaves no data without an owner', async () => {

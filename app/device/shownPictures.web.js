@@ -1,0 +1,2 @@
+// A page cannot reach the browser's cache.
+export async function forgetShownPictures() {}
