@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import whichPolygon from 'which-polygon';
 import { createClient } from '../../app/api/createClient.js';
 import { createLiveApi } from '../../app/api/live.js';
-import { createMeetupCopies } from '../../app/stores/meetups/sync/meetupCopies.js';
+import { createMeetupCopies, listedIn } from '../../app/stores/meetups/sync/meetupCopies.js';
 import { createAreaFeed } from '../../app/stores/nearby/sync/areaFeed.js';
 import {
   defaultFilters,
@@ -77,7 +77,11 @@ async function homeAt(fix) {
     await feed.fill();
   } while (list.next);
 
-  const rows = nearbyRows(copies.listed(), [list], scopeOf(null, { fix, dong }, []).origins);
+  const rows = nearbyRows(
+    listedIn(copies.store.getState().records),
+    [list],
+    scopeOf(null, { fix, dong }, []).origins
+  );
   const context = { blockedIds: new Set(), now: server.clock.now() };
   return ['today', 'upcoming']
     .flatMap((day) => filterRows(rows, { ...defaultFilters, day }, context))

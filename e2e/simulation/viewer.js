@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios, { AxiosError } from 'axios';
-import { withNewer } from '../../app/stores/meetups/sync/meetupCopies.js';
+import { listedIn, withNewer } from '../../app/stores/meetups/sync/meetupCopies.js';
 import { createInboxOverlay } from '../../app/stores/notifications/sync/inboxOverlay.js';
 import { memoryStorage } from '../../app/testing/memoryStorage.js';
 import { boxContains, venueOf } from '../../rules/distance.js';
@@ -103,7 +103,7 @@ export function startViewer(server, person, { areas, weather }) {
     const { reach, knownUntil } = phone.lists.getState()[area] ?? {};
     if (knownUntil !== Infinity) return 'loading';
     const isShown = (one) => boxContains(reach, venueOf(one)) && isLive(one, server.clock.now());
-    return byId(phone.copies.listed().filter(isShown));
+    return byId(listedIn(phone.copies.store.getState().records).filter(isShown));
   }
 
   return {

@@ -50,8 +50,9 @@ export function createChatList({ db, clock, functions, authorize }) {
   const checkRooms = sharedQuery(
     db,
     CHECK_VALUES,
-    (values) =>
-      sql`select ${sql.raw(functions.check_rooms)}(${sql.join(Object.values(values))}) as marks`
+    ({ reader, sid, openIfEndedAfter, seatedAfter, roomCount }) => sql`
+      select ${sql.raw(functions.check_rooms)}(
+        ${reader}, ${sid}, ${openIfEndedAfter}, ${seatedAfter}, ${roomCount}) as marks`
   );
 
   const select = (userId, { meetupId = null, current, cursor, limit, heldMarks = [] }) =>
@@ -77,7 +78,7 @@ export function createChatList({ db, clock, functions, authorize }) {
 
     /** Resolves to the reply's bytes. */
     async list(userId, query) {
-      const found = await readEntries(userId, (heldMarks) =>
+      const found = await readEntries(`${userId} ${query.current} ${query.cursor}`, (heldMarks) =>
         select(userId, { ...query, limit: CHATS_PER_PAGE + 1, heldMarks })
       );
       const { rows, next } = toPage(found, CHATS_PER_PAGE, ({ position }) => position);

@@ -58,7 +58,10 @@ export function openServingPools(databaseUrl, log) {
     }
   }
 
-  const open = (max) => openPostgresPool(databaseUrl, log, { Client, max, ...TIME_LIMITS });
+  // Compiling a plan takes longer than any of these statements runs.
+  const onConnect = (client) => client.query('set jit = off', []);
+  const open = (max) =>
+    openPostgresPool(databaseUrl, log, { Client, max, onConnect, ...TIME_LIMITS });
   const general = open(GENERAL_CONNECTIONS);
   const [db, urgentDb] = [general, open(URGENT_CONNECTIONS)].map(queryBuilderOn);
   return {

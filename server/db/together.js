@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { groupedBy } from './groupedBy.js';
 
 // Callers gather while a read is under way, but do not wait out one that is stuck.
 const LONGEST_WAIT_MS = 20;
@@ -34,9 +35,10 @@ export function sharedQuery(db, types, build) {
   const names = Object.keys(types);
   const columns = names.map((_, at) => sql.raw(`value_${at}`));
   const values = Object.fromEntries(names.map((name, at) => [name, sql`asked.${columns[at]}`]));
+  // Each array is in a subquery: a planner that saw its length would plan anew for every call.
   const query = sql`
     select asked.caller::integer, found.*
-    from unnest(${sql.join(names.map((name) => sql`${[]}::${sql.raw(types[name])}[]`))})
+    from unnest(${sql.join(names.map((name) => sql`(select ${[]}::${sql.raw(types[name])}[])`))})
       with ordinality as asked (${sql.join(columns)}, caller),
       lateral (${build(values)} offset 0) as found`.compile(db);
   return readingTogether(async (calls) => {
@@ -48,15 +50,4 @@ export function sharedQuery(db, types, build) {
     const rowsOf = groupedBy(rows, ({ caller }) => caller);
     return calls.map((_, at) => rowsOf(at + 1));
   });
-}
-
-/** A function from a key to those of `rows` whose `keyOf` gives it. */
-export function groupedBy(rows, keyOf) {
-  const groups = new Map();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(row);
-  }
-  return (key) => groups.get(key) ?? [];
 }

@@ -1,6 +1,11 @@
 const COMMA = Buffer.from(',');
 const CLOSING = Buffer.from(']}');
 
+const encoder = new TextEncoder();
+
+/** JSON bytes to keep. A small Buffer would keep the 8 KB pool that it was cut from too. */
+export const toJsonBytes = (value) => encoder.encode(JSON.stringify(value));
+
 /** The bytes of the JSON object `text` with one more field, a list of `items` that are JSON already. */
 export function jsonWithList(text, field, items) {
   const parts = [Buffer.from(`${text.slice(0, -1)},"${field}":[`)];

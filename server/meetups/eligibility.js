@@ -1,8 +1,8 @@
 import { ageOn } from '../../rules/age.js';
 import { BARRED_STATES } from '../../rules/participation.js';
 import { standingOf } from '../../rules/standing.js';
+import { groupedBy } from '../db/groupedBy.js';
 import { isAnyOf } from '../db/queryBuilder.js';
-import { groupedBy } from '../db/together.js';
 
 const selectNeighborhoods = (db, userIds) =>
   db

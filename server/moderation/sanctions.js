@@ -4,8 +4,8 @@ import { REPORT_REASONS } from '../../rules/limits.js';
 import { SANCTION_TYPES } from '../../rules/moderation.js';
 import { id } from '../../rules/schemas/fields.js';
 import { DAY_MS } from '../../rules/time.js';
+import { groupedBy } from '../db/groupedBy.js';
 import { isAnyOf } from '../db/queryBuilder.js';
-import { groupedBy } from '../db/together.js';
 import { timestamp } from '../http/schemas.js';
 
 const WARNING_SHOWN_MS = 30 * DAY_MS;

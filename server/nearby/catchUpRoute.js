@@ -56,7 +56,7 @@ export function addCatchUpRoute(api, entriesFor) {
   const compare = createComparer(services, entriesFor);
   const spend = services.defineLimit('catch-up', { count: 120, perSeconds: 60 });
 
-  async function differenceOf(viewer, held) {
+  async function compareArea(viewer, held) {
     const dong = services.atlas.dongByCode(held.area);
     if (!dong) return { reach: null, reload: true, buckets: [], entries: [] };
     return { reach: dong.reach, ...(await compare(viewer, dong, held)) };
@@ -66,7 +66,7 @@ export function addCatchUpRoute(api, entriesFor) {
     const { viewer, body, headers } = request;
     await spend(viewer.id);
     const [areas, [config, me]] = await Promise.all([
-      Promise.all(body.areas.map((held) => differenceOf(viewer, held))),
+      Promise.all(body.areas.map((held) => compareArea(viewer, held))),
       // Or no more phones could share a read of the lists than may run at once.
       Promise.all([readSharedConfig(viewer.id), readMe(viewer.id)]).finally(request.endTurn),
     ]);

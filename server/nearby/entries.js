@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { isLive, statusHoldsUntil } from '../../rules/meetupStatus.js';
 import { toMs } from '../../rules/time.js';
+import { toJsonBytes } from '../http/jsonWithList.js';
 import { toMeetupItem } from '../meetups/shapes.js';
 
 const MAX_ENTRIES = 50_000;
@@ -19,7 +20,7 @@ export function createEntries(db) {
       version: item.version,
       position: [toMs(item.startAt), item.id],
       goodUntil: statusHoldsUntil(item),
-      json: Buffer.from(JSON.stringify(item)),
+      json: toJsonBytes(item),
     };
     entries.set(item.id, entry);
     return entry;

@@ -55,7 +55,7 @@ function selectPage({ userId, now, since, wantsChat, unseenOnly, beforeTime, bef
   const events = sql`(${storedEvents(userId)} union all ${unreadRooms(userId, since)} and ${wantsChat})`;
   return sql`
     select * from (${selectTrueNotifications(events, now)}) as event
-    where not (${unseenOnly} and (seen or settled))
+    where not (${unseenOnly} and seen) and not (${unseenOnly} and settled)
       and (${beforeId} is null or (created_at, id) < (${beforeTime}, ${beforeId}))
     order by created_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
 }

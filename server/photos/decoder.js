@@ -16,7 +16,7 @@ function start() {
     .catch((error) => [error.code])
     .then(([exitCode, signal]) => {
       if (running === decoder) running = null;
-      decoder.onOutcome(signal ? { refusal: 'not_an_image' } : { exitCode });
+      decoder.onOutcome(signal ? { refusal: 'not_an_image', hasDied: true } : { exitCode });
     });
   child.on('message', (outcome) => decoder.onOutcome(outcome));
   // It ends with its channel, so with this process.
@@ -33,9 +33,13 @@ function retire(decoder) {
 
 /** Resolves to `{ picture }` or `{ refusal }`. Call it for one picture at a time. */
 export async function decode(file, size) {
+  const isReused = running !== null;
   const decoder = (running ??= start());
   clearTimeout(decoder.idleTimer);
-  const deadline = setTimeout(() => decoder.child.kill('SIGKILL'), MAX_DECODE_MS);
+  const deadline = setTimeout(() => {
+    retire(decoder);
+    decoder.child.kill('SIGKILL');
+  }, MAX_DECODE_MS);
   const outcome = await new Promise((resolve) => {
     decoder.onOutcome = resolve;
     // A send fails only if the process has gone, which is an outcome too.
@@ -44,6 +48,8 @@ export async function decode(file, size) {
   if (outcome.isBloated) await retire(decoder);
   else decoder.idleTimer = setTimeout(() => retire(decoder), MAX_IDLE_MS).unref();
   clearTimeout(deadline);
+  // It may have died before this picture came.
+  if (outcome.hasDied && isReused && !decoder.child.killed) return decode(file, size);
   if ('exitCode' in outcome) throw new Error(`The picture decoder ended with ${outcome.exitCode}.`);
   return outcome;
 }

@@ -24,7 +24,7 @@ export function createUserEmitter(io, bus) {
   });
 
   bus.subscribe('to users', ({ userIds, packet }) => {
-    for (const userId of userIds) {
+    for (const userId of new Set(userIds)) {
       for (const connection of connectionsOf(userId)) connection.write(packet);
     }
   });

@@ -3,7 +3,8 @@
 --
 -- `seats` are the people whom the chat names: members, those who left since the reader came, and
 -- authors of proposals. `stamp` changes with everything in the chat that takes no sequence number,
--- read marks aside. chat/chatRows.js reads `plan` and `seats`, which become JSON only if they are sent.
+-- read marks aside: phones, and chat/sentChats.js, never read a chat again for what it leaves out.
+-- chat/chatRows.js reads `plan` and `seats`, which become JSON only if they are sent.
 create or replace function seated_rooms(
   reader uuid, room_id uuid, open_if_ended_after timestamptz, seated_after timestamptz,
   before_time timestamptz, before_id uuid, page_size integer, blocked uuid[])

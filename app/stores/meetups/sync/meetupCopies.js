@@ -62,7 +62,6 @@ export function createMeetupCopies() {
   return {
     store,
     mark: () => ++clock,
-    listed: () => listedIn(store.getState().records),
 
     /** Takes copies that say nothing of the lists: a detail, a chat's, a row of My meetups. */
     keep: (meetups) =>

@@ -21,7 +21,10 @@ const speaksFor = (list, listing) =>
 
 /** Those of `items` that none of `lists` vouches for. */
 export const outsideOf = (lists, items) =>
-  items.filter((item) => !lists.some((list) => speaksFor(list, listingOf(item))));
+  items.filter((item) => {
+    const listing = listingOf(item);
+    return !lists.some((list) => speaksFor(list, listing));
+  });
 
 /**
  * Keeps one dong's list: from the cache at once, by pages the first time, and after that by

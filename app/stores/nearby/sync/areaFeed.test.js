@@ -5,7 +5,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
 import { differenceOf, listingOf } from '../../../../rules/listDigest.js';
 import { memoryStorage } from '../../../testing/memoryStorage.js';
-import { createMeetupCopies } from '../../meetups/sync/meetupCopies.js';
+import { createMeetupCopies, listedIn } from '../../meetups/sync/meetupCopies.js';
 import { createAreaFeed, MEETUPS_PER_LOAD } from './areaFeed.js';
 
 const reach = { minLat: 0, minLng: 0, maxLat: 2, maxLng: 2 };
@@ -71,7 +71,7 @@ function harness(table, { pageSize = 2, cache = memoryStorage() } = {}) {
     compare,
     answer,
     finish,
-    shown: () => listed(copies.listed()),
+    shown: () => listed(listedIn(copies.store.getState().records)),
   });
 }
 
