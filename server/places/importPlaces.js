@@ -11,25 +11,38 @@ async function importFile(db, source, onBytes) {
   const { file } = source;
   const report = { file, added: 0, known: 0, unsuitable: 0, skipped: 0, firstSkips: [] };
   let batch = [];
+  let storing;
   let projectedLine;
 
+  /** Waits only for the batch before, so the next is read while the database stores this one. */
   async function storeBatch() {
-    const added = await storePlaces(db, batch);
-    report.added += added;
-    report.known += batch.length - added;
+    const [earlier, { length }] = [storing, batch];
+    storing = storePlaces(db, batch).then((added) => {
+      report.added += added;
+      report.known += length - added;
+    });
+    // Its failure is thrown where it is waited for.
+    storing.catch(() => {});
     batch = [];
+    await earlier;
   }
 
-  for await (const { line, place, fault, found } of readPlaceFile(source, onBytes)) {
-    if (place) batch.push(place);
-    else if (!fault) report.unsuitable++;
-    else if (++report.skipped <= MAX_LISTED_SKIPS) {
-      report.firstSkips.push({ line, reason: found ? `${fault}: ${found}` : fault });
+  try {
+    for await (const { line, place, fault, found } of readPlaceFile(source, onBytes)) {
+      if (place) batch.push(place);
+      else if (!fault) report.unsuitable++;
+      else if (++report.skipped <= MAX_LISTED_SKIPS) {
+        report.firstSkips.push({ line, reason: found ? `${fault}: ${found}` : fault });
+      }
+      if (fault === PROJECTED) projectedLine ??= line;
+      if (batch.length === BATCH_SIZE) await storeBatch();
     }
-    if (fault === PROJECTED) projectedLine ??= line;
-    if (batch.length === BATCH_SIZE) await storeBatch();
+    await storeBatch();
+  } finally {
+    // Also after a failure, or that batch could be stored behind the rollback.
+    await Promise.allSettled([storing]);
   }
-  await storeBatch();
+  await storing;
 
   if (projectedLine && report.added + report.known === 0) {
     throw new OperatorError(

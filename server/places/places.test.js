@@ -5,6 +5,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
+import { sql } from 'kysely';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { importPlaces } from './importPlaces.js';
@@ -236,4 +237,14 @@ test('any part of a name matches it, and the index lets that match through', () 
     }),
     { seed: 1, numRuns: 500 }
   );
+});
+
+test('an import that the database refuses midway adds nothing, not even its later batches', async () => {
+  const rows = Array.from({ length: 3500 }, (_, at) => `거절${at},,음식,카페,길,126.9,37.55`);
+  await sql`alter table places add constraint refused check (name <> '거절1500')`.execute(
+    server.db
+  );
+  await assert.rejects(importText([SHOP_HEADER, ...rows].join('\n')), { code: '23514' });
+  await sql`alter table places drop constraint refused`.execute(server.db);
+  assert.deepEqual(await search('거절'), []);
 });
