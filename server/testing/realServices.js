@@ -55,12 +55,12 @@ export async function startPostgres(parameters = {}) {
   return {
     programs,
     restart: server.restart,
-    /** Makes an empty database, and returns its URL. */
-    async createDatabase() {
+    /** Makes a database, empty or a copy of the idle one at `originalUrl`, and returns its URL. */
+    async createDatabase(originalUrl = urlOf('template1')) {
       const name = `beongae_${++databaseCount}`;
       const admin = new pg.Client(urlOf('postgres'));
       await admin.connect();
-      await admin.query(`create database ${name}`);
+      await admin.query(`create database ${name} template ${path.basename(originalUrl)}`);
       await admin.end();
       return urlOf(name);
     },
