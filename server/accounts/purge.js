@@ -31,11 +31,9 @@ async function unlinkMessages(work, ids) {
     .where('blockedId', 'in', ids)
     .returningAll()
     .execute();
-  announceAccountChange(
-    work,
-    blocks.map(({ blockerId }) => blockerId),
-    { changed: 'blocks' }
-  );
+  announceAccountChange(work, [...new Set(blocks.map(({ blockerId }) => blockerId))], {
+    changed: 'blocks',
+  });
   const stillNamed = await db
     .selectFrom('messages')
     .select('senderId')

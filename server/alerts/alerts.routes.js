@@ -3,11 +3,12 @@ import { CATEGORIES } from '../../rules/limits.js';
 import { seatAlertRefusal } from '../../rules/participation.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { done, idParams } from '../http/schemas.js';
-import { readMeetupDetail, readVisibleMeetup } from '../meetups/detail.js';
+import { createDetailReader } from '../meetups/detail.js';
 import { readEligibility } from '../meetups/eligibility.js';
 import { lockActiveUser, lockMeetup } from '../meetups/locks.js';
 import { enforce } from '../meetups/refusals.js';
 import { meetupDetailSchema } from '../meetups/shapes.js';
+import { findMeetup, requireVisible } from '../meetups/visibility.js';
 import { setNearbyAlert } from './nearbyAlerts.js';
 import { addSeatAlert, dropSeatAlert } from './seatAlerts.js';
 
@@ -21,7 +22,7 @@ const nearbyAlertSchema = z.object({
 
 /** Under the meetup's lock, so that a seat cannot open between the check and the alert. */
 async function askForSeat(work, meetupId, viewer) {
-  await readVisibleMeetup(work.db, meetupId, viewer);
+  await requireVisible(work.db, await findMeetup(work.db, meetupId), viewer.id);
   const user = await lockActiveUser(work, viewer.id);
   const meetup = await lockMeetup(work, meetupId);
   enforce(seatAlertRefusal(meetup, await readEligibility(work.db, user, work.now), work.now));
@@ -29,7 +30,8 @@ async function askForSeat(work, meetupId, viewer) {
 }
 
 export default async function alertRoutes(api) {
-  const { db, clock, inTransaction, realtime } = api.services;
+  const { db, inTransaction, realtime } = api.services;
+  const readDetail = createDetailReader(api.services);
 
   async function setAlert({ viewer, params }, categories) {
     await inTransaction((work) => setNearbyAlert(work, viewer.id, params.code, categories));
@@ -38,7 +40,7 @@ export default async function alertRoutes(api) {
 
   function showOnEveryDevice({ viewer, params }) {
     realtime.emitTo([viewer.id], 'meetup:touched', { meetupId: params.id });
-    return readMeetupDetail(db, params.id, viewer, clock.now());
+    return readDetail(params.id, viewer);
   }
 
   api.put(

@@ -1,4 +1,5 @@
 import { couldTakeFreedSeat } from '../../rules/participation.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { notifyThoseWho } from './audience.js';
 
 export const addSeatAlert = (db, meetupId, userId) =>
@@ -8,12 +9,9 @@ export const addSeatAlert = (db, meetupId, userId) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const dropSeatAlert = (db, meetupId, userId) =>
-  db
-    .deleteFrom('seatAlerts')
-    .where('meetupId', '=', meetupId)
-    .where('userId', '=', userId)
-    .execute();
+export const dropSeatAlert = compiledOnce((db, meetupId, userId) =>
+  db.deleteFrom('seatAlerts').where('meetupId', '=', meetupId).where('userId', '=', userId)
+);
 
 /** Everyone who asked hears at once. Their alerts stay, since only one of them gets the seat. */
 export async function tellOfFreedSeat(work, before, after) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isOpenProposal } from '../../rules/chat.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { requireSeat } from './membership.js';
 import { refuseChat } from './refusals.js';
 import { toMessage } from './shapes.js';
@@ -70,17 +71,17 @@ async function audienceOf(db, message) {
   return rows.map(({ userId }) => userId);
 }
 
-const takeSeq = (db, meetupId) =>
+const takeSeq = compiledOnce((db, meetupId) =>
   db
     .updateTable('meetups')
     .set({ headSeq: sql`head_seq + 1` })
     .where('id', '=', meetupId)
     .returning(['headSeq', 'memberIds'])
-    .executeTakeFirstOrThrow();
+);
 
 /** Stores a message, and announces it as `event`. Texts come by `textBatches` instead. */
 export async function appendMessage(work, event, values) {
-  const { headSeq, memberIds } = await takeSeq(work.db, values.meetupId);
+  const [{ headSeq, memberIds }] = await takeSeq(work.db, values.meetupId);
   const row = await work.db
     .insertInto('messages')
     .values({
@@ -99,7 +100,7 @@ export async function appendMessage(work, event, values) {
 
 /** Changes a stored message under a new number, so that catching up finds it again. */
 export async function changeMessage(work, before, values) {
-  const { headSeq } = await takeSeq(work.db, before.meetupId);
+  const [{ headSeq }] = await takeSeq(work.db, before.meetupId);
   const after = await work.db
     .updateTable('messages')
     .set({ ...values, changeSeq: headSeq })

@@ -1,16 +1,20 @@
 import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { appendMessage } from './messages.js';
 import { updateSeat } from './membership.js';
 import { closeProposalsAbout, closeProposalsOf } from './proposalEndings.js';
 
-/** A line stores only an id, so members get the newcomer's name just before it. */
-async function introduce(work, meetupId, userId) {
-  const { memberIds, ...user } = await work.db
+const selectNewcomer = compiledOnce((db, meetupId, userId) =>
+  db
     .selectFrom(['users', 'meetups'])
     .select([...PERSON_COLUMNS, 'memberIds'])
     .where('users.id', '=', userId)
     .where('meetups.id', '=', meetupId)
-    .executeTakeFirstOrThrow();
+);
+
+/** A line stores only an id, so members get the newcomer's name just before it. */
+async function introduce(work, meetupId, userId) {
+  const [{ memberIds, ...user }] = await selectNewcomer(work.db, meetupId, userId);
   const person = toPerson(user);
   work.afterCommit(() => work.realtime.emitTo(memberIds, 'room:person', { meetupId, person }));
 }

@@ -4,6 +4,8 @@ const MAX_BATCH = 200;
 const MAX_WAITING = 10_000;
 // A batch that takes this long no longer keeps the next one waiting, unless several are stuck.
 const SLOW_BATCH_MS = 250;
+// Nor does any, once this many rooms are waiting.
+const WORTH_A_SECOND_BATCH = 12;
 const MAX_RUNNING = 4;
 const MAX_LOCKED_PAUSE_MS = 100;
 
@@ -26,8 +28,10 @@ export function createTextBatches(storeTexts) {
   let current = null;
   let isScheduled = false;
 
+  const mustWait = () => current && (runningCount > 1 || readyRooms.size < WORTH_A_SECOND_BATCH);
+
   function schedule() {
-    if (isScheduled || current) return;
+    if (isScheduled || mustWait()) return;
     isScheduled = true;
     setImmediate(() => {
       isScheduled = false;
@@ -91,7 +95,7 @@ export function createTextBatches(storeTexts) {
   }
 
   async function startBatch() {
-    if (current || runningCount === MAX_RUNNING || readyRooms.size === 0) return;
+    if (mustWait() || runningCount === MAX_RUNNING || readyRooms.size === 0) return;
     const batch = (current = takeBatch());
     function letNextStart() {
       if (current === batch) current = null;

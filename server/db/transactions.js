@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex, Semaphore } from 'async-mutex';
 import { sql } from 'kysely';
 import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
+import { compiledOnce } from './compiledOnce.js';
 import { isAnyOf } from './queryBuilder.js';
 import { isStalePlan } from './keptPlans.js';
 
@@ -72,15 +73,14 @@ export function createTransactionRunner(services) {
   };
 }
 
+const lockIn = (table) =>
+  compiledOnce((db, ids) =>
+    db.selectFrom(table).selectAll().where(isAnyOf('id', ids)).orderBy('id').forNoKeyUpdate()
+  );
+const LOCKS = { users: lockIn('users'), meetups: lockIn('meetups') };
+
 /** Locks rows against other writers, but not against the foreign keys that point at them. */
 export const lockRows = (db, table, ids) =>
-  db
-    .selectFrom(table)
-    .selectAll()
-    .where(isAnyOf('id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
-    .catch((error) => {
-      throw Object.assign(error, { wantedRows: `${table} ${ids}` });
-    });
+  LOCKS[table](db, ids).catch((error) => {
+    throw Object.assign(error, { wantedRows: `${table} ${ids}` });
+  });

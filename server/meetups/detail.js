@@ -3,43 +3,49 @@ import { venueOf } from '../../rules/distance.js';
 import { joinRefusal } from '../../rules/joining.js';
 import { isLive, isUpcoming } from '../../rules/meetupStatus.js';
 import { isExpired, neighborhoodCovering } from '../../rules/neighborhood.js';
+import { toMs } from '../../rules/time.js';
 import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
-import { readEligibility, readNeighborhoods } from './eligibility.js';
+import { sharedQuery } from '../db/together.js';
+import { readEligibility } from './eligibility.js';
 import { refuse } from './refusals.js';
 import { toMeetup } from './shapes.js';
 import { isVisible } from './visibility.js';
 
-export async function readVisibleMeetup(db, meetupId, viewer) {
-  const row = await db
-    .selectFrom('meetups')
-    .selectAll()
-    .select([
-      sql`(select state from participations
-           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('viewerState'),
-      sql`(select request_note from participations
-           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('requestNote'),
-      sql`exists(select from seat_alerts
-           where meetup_id = meetups.id and user_id = ${viewer.id})`.as('seatAlert'),
-      sql`(select count(*) from participations
-           where meetup_id = meetups.id and state = 'pending')`.as('pendingCount'),
-      sql`array(select blocked_id from blocks
-           where blocker_id = ${viewer.id} and blocked_id = any(member_ids))`.as(
-        'blockedMemberIds'
-      ),
-    ])
-    .where('id', '=', meetupId)
-    .executeTakeFirst();
-  const isBlocked = (hostId) => viewer.blockedEitherWayIds.includes(hostId);
-  if (!(await isVisible(row, viewer.id, isBlocked))) throw refuse('meetup_unavailable');
-  return row;
-}
+// Keys inside JSON are not renamed on the way, so each column is given its name in code.
+const inJson = (column) => sql`${sql.ref(column)} as ${sql.raw(`"${column.split('.').at(-1)}"`)}`;
+const USER_COLUMNS = [...PERSON_COLUMNS, 'birthDate', 'gender', 'suspendedUntil'].map(inJson);
+const NEIGHBORHOOD_COLUMNS = [
+  'code',
+  'name',
+  'centerLat',
+  'centerLng',
+  'verifiedAt',
+  'expiresAt',
+].map(inJson);
+
+const selectDetail = ({ meetupId, viewerId }) => sql`
+  select meetups.*, own.state as viewer_state, own.request_note,
+    exists(select from seat_alerts where meetup_id = meetups.id and user_id = ${viewerId}) as seat_alert,
+    (select count(*) from participations where meetup_id = meetups.id and state = 'pending')
+      as pending_count,
+    array(select blocked_id from blocks where blocker_id = ${viewerId} and blocked_id = any(member_ids))
+      as blocked_member_ids,
+    (select json_agg(person) from (
+      select ${sql.join(USER_COLUMNS)} from users
+      where id = any(member_ids || array[host_id, ${viewerId}])) person) as users,
+    (select coalesce(json_agg(held order by code), '[]') from (
+      select ${sql.join(NEIGHBORHOOD_COLUMNS)} from neighborhoods where user_id = host_id) held)
+      as host_neighborhoods
+  from meetups
+  left join participations as own on own.meetup_id = meetups.id and own.user_id = ${viewerId}
+  where meetups.id = ${meetupId}`;
 
 /** The one that the meetup is in, or else the one on the host's profile. Never an expired one. */
 const neighborhoodToName = (neighborhoods, meetup, now) =>
   neighborhoodCovering(neighborhoods, venueOf(meetup), now) ??
   neighborhoods
     .filter((one) => !isExpired(one, now))
-    .sort((a, b) => b.verifiedAt - a.verifiedAt)[0];
+    .sort((a, b) => toMs(b.verifiedAt) - toMs(a.verifiedAt))[0];
 
 /** The next meetup that hosts `past` again, so that its members do not each start their own. */
 async function readRepeat(db, past, viewer, now) {
@@ -55,16 +61,8 @@ async function readRepeat(db, past, viewer, now) {
   return repeats.find(({ hostId }) => !viewer.blockedEitherWayIds.includes(hostId)) ?? null;
 }
 
-export async function readMeetupDetail(db, meetupId, viewer, now) {
-  const meetup = toMeetup(await readVisibleMeetup(db, meetupId, viewer), now);
-  const [users, hostNeighborhoods] = await Promise.all([
-    db
-      .selectFrom('users')
-      .select([...PERSON_COLUMNS, 'birthDate', 'gender', 'suspendedUntil'])
-      .where('id', 'in', [meetup.hostId, viewer.id, ...meetup.memberIds])
-      .execute(),
-    readNeighborhoods(db, meetup.hostId),
-  ]);
+async function toDetail(db, { users, hostNeighborhoods, ...row }, viewer, now) {
+  const meetup = toMeetup(row, now);
   const userById = (id) => users.find((user) => user.id === id);
   const host = toPerson(userById(meetup.hostId));
   const hostNeighborhood = neighborhoodToName(hostNeighborhoods, meetup, now);
@@ -86,5 +84,16 @@ export async function readMeetupDetail(db, meetupId, viewer, now) {
       requestNote: meetup.requestNote ?? '',
       repeat: isMember && !isLive(meetup, now) ? await readRepeat(db, meetup, viewer, now) : null,
     },
+  };
+}
+
+/** `readDetail(meetupId, viewer)`, which refuses a meetup that the viewer may not see. */
+export function createDetailReader({ db, clock }) {
+  const select = sharedQuery(db, { meetupId: 'uuid', viewerId: 'uuid' }, selectDetail);
+  return async (meetupId, viewer) => {
+    const [row] = await select({ meetupId, viewerId: viewer.id });
+    const isBlocked = (hostId) => viewer.blockedEitherWayIds.includes(hostId);
+    if (!(await isVisible(row, viewer.id, isBlocked))) throw refuse('meetup_unavailable');
+    return toDetail(db, row, viewer, clock.now());
   };
 }

@@ -7,7 +7,7 @@ import {
 import { done, idParams } from '../http/schemas.js';
 import { cancelMeetup } from './closing.js';
 import { createOrCatchUp } from './create.js';
-import { readMeetupDetail } from './detail.js';
+import { createDetailReader } from './detail.js';
 import { editMeetup } from './edit.js';
 import { joinMeetup, leaveMeetup } from './join.js';
 import { meetupDetailSchema } from './shapes.js';
@@ -24,10 +24,10 @@ const ACTIONS = [
 ];
 
 export default async function meetupRoutes(api) {
-  const { db, clock, inTransaction, defineLimit } = api.services;
+  const { inTransaction, defineLimit } = api.services;
   const spendCreate = defineLimit('meetup-create', { count: 30, perSeconds: 3600 });
   const spendAction = defineLimit('meetup-action', { count: 100, perSeconds: 600 });
-  const detailFor = (viewer, meetupId) => readMeetupDetail(db, meetupId, viewer, clock.now());
+  const readDetail = createDetailReader(api.services);
 
   api.post(
     '/api/meetups',
@@ -38,14 +38,14 @@ export default async function meetupRoutes(api) {
     async ({ viewer, body }) => {
       await spendCreate(viewer.id);
       const { id } = await createOrCatchUp(api.services, viewer.id, body);
-      return detailFor(viewer, id);
+      return readDetail(id, viewer);
     }
   );
 
   api.get(
     '/api/meetups/:id',
     { schema: { summary: 'A meetup, and what the caller can do', params: idParams, response } },
-    ({ viewer, params }) => detailFor(viewer, params.id)
+    ({ viewer, params }) => readDetail(params.id, viewer)
   );
 
   // Returns no meetup: after leaving a hidden or blocked one, there is none to show.
@@ -73,7 +73,7 @@ export default async function meetupRoutes(api) {
       async handler({ viewer, params, body }) {
         await spendAction(viewer.id);
         await inTransaction((work) => act(work, params.id, viewer.id, body));
-        return detailFor(viewer, params.id);
+        return readDetail(params.id, viewer);
       },
     });
   }

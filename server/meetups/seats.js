@@ -1,19 +1,21 @@
 import { announceAccountChange } from '../accounts/users.js';
 import { dropSeatAlert, tellOfFreedSeat } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../chat/systemLines.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { announceTouched, updateMeetup } from './changes.js';
 
 // These keep `participations` and `meetups.member_ids` in step. The meetup is locked.
 
-export async function readState(db, meetupId, userId) {
-  const participation = await db
+const selectState = compiledOnce((db, meetupId, userId) =>
+  db
     .selectFrom('participations')
     .select('state')
     .where('meetupId', '=', meetupId)
     .where('userId', '=', userId)
-    .executeTakeFirst();
-  return participation?.state ?? null;
-}
+);
+
+export const readState = async (db, meetupId, userId) =>
+  (await selectState(db, meetupId, userId))[0]?.state ?? null;
 
 async function writeParticipation(work, meetupId, userId, columns) {
   const values = { requestNote: '', ...columns, updatedAt: new Date(work.now) };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { watchOnly } from '../realtime/watchOnly.js';
 import { meetupRoom } from './changes.js';
-import { readVisibleMeetup } from './detail.js';
+import { findMeetup, requireVisible } from './visibility.js';
 
 export default async function watchEvents(api) {
   const { db, realtime } = api.services;
@@ -11,7 +11,7 @@ export default async function watchEvents(api) {
     'watch_meetup',
     { schema: z.object({ meetupId: id.nullable() }) },
     async ({ meetupId }, { socket, viewer }) => {
-      if (meetupId) await readVisibleMeetup(db, meetupId, viewer);
+      if (meetupId) await requireVisible(db, await findMeetup(db, meetupId), viewer.id);
       watchOnly(socket, meetupRoom, meetupId ? [meetupId] : []);
     }
   );

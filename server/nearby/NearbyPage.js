@@ -8,13 +8,19 @@ import { meetsCriteria } from './nearbyQuery.js';
 export class NearbyPage {
   #plain;
   #gzipped;
-  #goodUntil;
+  #entryById;
 
   constructor(criteria, entries, next) {
     this.criteria = criteria;
     this.entries = entries;
     this.next = next;
     this.reachJson = JSON.stringify(criteria.box);
+    // No later than when the first of its meetups starts or ends, or its day does.
+    this.goodUntil = Math.min(
+      criteria.dayEndsAt ?? Infinity,
+      ...entries.map((one) => one.goodUntil)
+    );
+    this.#entryById = new Map(entries.map((entry) => [entry.id, entry]));
   }
 
   get plain() {
@@ -27,14 +33,6 @@ export class NearbyPage {
 
   get gzipped() {
     return (this.#gzipped ??= gzipSync(this.plain, { level: constants.Z_BEST_SPEED }));
-  }
-
-  /** When the first of its meetups starts or ends, or its day does. */
-  get goodUntil() {
-    return (this.#goodUntil ??= Math.min(
-      this.criteria.dayEndsAt ?? Infinity,
-      ...this.entries.map(({ goodUntil }) => goodUntil)
-    ));
   }
 
   showsAnyOf(hostIds) {
@@ -53,24 +51,21 @@ export class NearbyPage {
     );
     this.entries.splice(successor === -1 ? this.entries.length : successor, 0, entry);
     if (this.entries.length <= this.criteria.limit) return;
-    this.entries.pop();
+    this.#entryById.delete(this.entries.pop().id);
     this.next = toCursor(...this.entries.at(-1).position);
   }
 
   /** Takes in a changed meetup. False when it leaves or moves: then the page must be read again. */
   absorb(item, entry, now) {
-    const index = this.entries.findIndex(({ id }) => id === item.id);
+    const held = this.#entryById.get(item.id);
     const belongs = this.#spans(entry.position) && meetsCriteria(item, this.criteria, now);
-    if (index === -1) {
-      if (!belongs) return true;
-      this.#insert(entry);
-    } else {
-      const held = this.entries[index];
-      if (held.version >= entry.version) return true;
-      if (!belongs || held.position[0] !== entry.position[0]) return false;
-      this.entries[index] = entry;
-    }
-    this.#plain = this.#gzipped = this.#goodUntil = undefined;
+    if (held ? held.version >= entry.version : !belongs) return true;
+    if (held && (!belongs || held.position[0] !== entry.position[0])) return false;
+    this.#entryById.set(entry.id, entry);
+    if (held) this.entries[this.entries.indexOf(held)] = entry;
+    else this.#insert(entry);
+    this.goodUntil = Math.min(this.goodUntil, entry.goodUntil);
+    this.#plain = this.#gzipped = undefined;
     return true;
   }
 }

@@ -1,17 +1,14 @@
 import { sql } from 'kysely';
 import { kindsReplacedBy, SETTING_OF_KIND, URGENT_KINDS } from '../../rules/notifications.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { toNotification } from './shapes.js';
 import { queueTexts } from './textQueue.js';
 import { selectTrueNotifications } from './truth.js';
 
-/** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
-export async function notifyEach(work, recipients, { kind, actorId = null, data = null }) {
-  if (recipients.length === 0) return;
-  const userIds = recipients.map(({ userId }) => userId);
-  const meetupIds = recipients.map(({ meetupId }) => meetupId);
-  // A row that is being marked seen is left in place: waiting for it could deadlock.
-  // As a plain join, statistics from before a burst would have every row meet every recipient.
-  const { rows } = await sql`
+// A row that is being marked seen is left in place: waiting for it could deadlock.
+// As a plain join, statistics from before a burst would have every row meet every recipient.
+const store = compiledOnce(
+  (db, userIds, meetupIds, kind, replacedKinds, setting, actorId, data, now) => sql`
     with recipient as (
       select distinct * from unnest(${userIds}::uuid[], ${meetupIds}::uuid[]) as one(user_id, meetup_id)
     ), replaced as (
@@ -19,16 +16,25 @@ export async function notifyEach(work, recipients, { kind, actorId = null, data 
         select earlier.id from recipient cross join lateral (
           select id from notifications
           where user_id = recipient.user_id and meetup_id = recipient.meetup_id
-            and kind = any(${kindsReplacedBy(kind)}) and actor_id is not distinct from ${actorId}
+            and kind = any(${replacedKinds}) and actor_id is not distinct from ${actorId}
           for update skip locked) earlier))
     ), stored as (
       insert into notifications (user_id, kind, meetup_id, actor_id, data, created_at)
-      select user_id, ${kind}, meetup_id, ${actorId}, ${data}::jsonb, ${new Date(work.now)}
+      select user_id, ${kind}, meetup_id, ${actorId}, ${data}::jsonb, ${now}
       from recipient join users on users.id = user_id
       where status in ('active', 'suspended')
-        and notification_settings ->> ${SETTING_OF_KIND[kind]}::text is distinct from 'false'
+        and notification_settings ->> ${setting}::text is distinct from 'false'
       returning *)
-    ${selectTrueNotifications(sql`stored`, new Date(work.now))}`.execute(work.db);
+    ${selectTrueNotifications(sql`stored`, now)}`
+);
+
+/** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
+export async function notifyEach(work, recipients, { kind, actorId = null, data = null }) {
+  if (recipients.length === 0) return;
+  const userIds = recipients.map(({ userId }) => userId);
+  const meetupIds = recipients.map(({ meetupId }) => meetupId);
+  const values = [kind, kindsReplacedBy(kind), SETTING_OF_KIND[kind], actorId, data];
+  const rows = await store(work.db, userIds, meetupIds, ...values, new Date(work.now));
   if (URGENT_KINDS.includes(kind)) await queueTexts(work, rows);
   work.afterCommit(() => {
     for (const row of rows) work.realtime.emitTo([row.userId], 'notification', toNotification(row));

@@ -2,7 +2,8 @@
 const EVENT_PACKET = '2';
 
 /**
- * Returns `emitTo(userIds, event, payload)`, which reaches their sockets on every node. Every chat
+ * Returns `emitTo(userIds, event, payload)`, which reaches their sockets on every node, once
+ * for each time that a user is named. Every chat
  * message goes this way, and Socket.IO's rooms would add a tenth to its cost.
  */
 export function createUserEmitter(io, bus) {
@@ -24,7 +25,7 @@ export function createUserEmitter(io, bus) {
   });
 
   bus.subscribe('to users', ({ userIds, packet }) => {
-    for (const userId of new Set(userIds)) {
+    for (const userId of userIds) {
       for (const connection of connectionsOf(userId)) connection.write(packet);
     }
   });
