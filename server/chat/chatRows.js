@@ -3,7 +3,7 @@ import { toPerson } from '../accounts/publicProfile.js';
 import { statusOfStored } from '../meetups/shapes.js';
 import { jsonToMessage } from './shapes.js';
 
-// `read_chats.sql` answers in tuples, which are half the work to write and to parse.
+// `read_chats.sql` answers in tuples, which are less work to write and to parse.
 
 const WITHHELD = { title: '', placeName: '', placeAddress: '', placeLat: 0, placeLng: 0, note: '' };
 

@@ -22,8 +22,8 @@ function toEntry(row, now) {
 
 /**
  * Most of a member's list is past rooms, which seldom change. So a node keeps the chats that it last
- * sent for each `key`, a member's page, and `select(heldMarks)` reads only those whose marks differ. The database names every
- * room anew each time, so none is sent to someone who has lost it, or as it no longer is.
+ * sent for each `key`, a member's page, and `select(heldMarks)` reads only those whose marks differ.
+ * The database names every room anew each time, so none is sent stale, or to someone who has lost it.
  */
 export function createSentChats(clock) {
   const pages = new LRUCache({

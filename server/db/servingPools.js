@@ -30,7 +30,7 @@ export function openServingPools(databaseUrl, log) {
   const plans = createKeptPlans();
 
   class Client extends pg.Client {
-    // Given the name in an object of options, pg would copy that in a way that takes 20 µs.
+    // Given the name in an object of options, pg would copy that object, descriptor by descriptor.
     #run(text, values, name) {
       return new Promise((resolve, reject) => {
         const settle = (error, result) => (error ? reject(error) : resolve(result));

@@ -5,9 +5,9 @@ import { dongCode, id } from '../../rules/schemas/fields.js';
 import { createMeReader, meSchema } from '../accounts/me.js';
 import { readingTogether } from '../db/together.js';
 import { configSchema, readConfig } from '../http/config.js';
+import { jsonWithList } from '../http/jsonWithList.js';
 import { meetupItemSchema } from '../meetups/shapes.js';
 import { createComparer } from './comparing.js';
-import { jsonWithList } from '../http/jsonWithList.js';
 import { MAX_WATCHED_AREAS } from './liveList.js';
 import { reachSchema } from './nearbyQuery.js';
 

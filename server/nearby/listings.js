@@ -25,7 +25,7 @@ const toListings = ({ ids, versions, hostIds, starts, lats, lngs }) =>
   (ids ?? []).map((id, at) => {
     const [version, hostId] = [versions[at], hostIds[at]];
     const meetup = { id, version, startAt: starts[at], placeLat: lats[at], placeLng: lngs[at] };
-    // Not a spread, which would give each a shape of its own and make every comparison 20× slower.
+    // Not a spread, which would give each a shape of its own and make every comparison slow.
     return Object.assign(listingOf(meetup), { version, hostId });
   });
 
