@@ -148,9 +148,11 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
       const differing = new Set(buckets);
       const range = { reach, last: asked.last };
       const covers = (record) => differing.has(record.bucket) && isInRange(range, record);
-      if (buckets.length + items.length > 0)
-        copies.settle({ items, covers, askedAt, isExact: true });
+      const isMended = buckets.length + items.length > 0;
+      if (isMended) copies.settle({ items, covers, askedAt, isExact: true });
       update({ reach, loadedAt: now() }, { error: null });
+      // At once, or a kill would leave a cancelled meetup to show offline.
+      if (isMended) save();
     },
 
     fail: (error) => update(null, { error }),
