@@ -16,6 +16,18 @@ function frameOf(text) {
   return lastFrame;
 }
 
+// Likewise, the watchers of an area all wait for the same frames.
+let lastFrames = [];
+let lastJoined;
+
+function joined(frames) {
+  if (frames.length === 1) return frames[0];
+  if (frames.length !== lastFrames.length || frames.some((one, at) => one !== lastFrames[at])) {
+    [lastFrames, lastJoined] = [frames, Buffer.concat(frames)];
+  }
+  return lastJoined;
+}
+
 function flush() {
   const connections = unflushed;
   unflushed = [];
@@ -23,7 +35,7 @@ function flush() {
     const { frames, request, transport } = connection;
     connection.frames = null;
     if (transport.socket.readyState !== transport.socket.OPEN) continue;
-    request.socket.write(frames.length === 1 ? frames[0] : Buffer.concat(frames));
+    request.socket.write(joined(frames));
     if (request.socket.writableLength > MAX_BACKLOG) connection.close(true);
   }
 }
