@@ -1,4 +1,4 @@
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import {
   CHATS_PER_PAGE,
   MAX_LISTED_PROPOSALS,
@@ -6,6 +6,7 @@ import {
   NEWS_EVENTS,
 } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { sharedQuery } from '../db/together.js';
 import { jsonWithList } from '../http/jsonWithList.js';
 import { toPage } from '../http/paging.js';
@@ -41,11 +42,9 @@ export function createChatList({ db, clock, functions, authorize }) {
   const ago = (ms) => new Date(clock.now() - ms);
   const openIfEndedAfter = (current) => (current ? ago(CHAT_OPEN_AFTER_END_MS) : null);
 
-  async function call(name, ...values) {
-    const statement = `select ${functions[name]}(${values.map((_, at) => `$${at + 1}`)}) as result`;
-    const { rows } = await plainDb.executeQuery(CompiledQuery.raw(statement, values));
-    return rows[0].result;
-  }
+  const readChats = compiledOnce(
+    (_, ...values) => sql`select ${sql.raw(functions.read_chats)}(${sql.join(values)}) as chats`
+  );
 
   const checkRooms = sharedQuery(
     db,
@@ -55,9 +54,9 @@ export function createChatList({ db, clock, functions, authorize }) {
         ${reader}, ${sid}, ${openIfEndedAfter}, ${seatedAfter}, ${roomCount}) as marks`
   );
 
-  const select = (userId, { meetupId = null, current, cursor, limit, heldMarks = [] }) =>
-    call(
-      'read_chats',
+  async function select(userId, { meetupId = null, current, cursor, limit, heldMarks = [] }) {
+    const [{ chats }] = await readChats(
+      plainDb,
       userId,
       meetupId,
       openIfEndedAfter(current),
@@ -68,6 +67,8 @@ export function createChatList({ db, clock, functions, authorize }) {
       MAX_LISTED_PROPOSALS,
       MAX_UNREAD_COUNT
     );
+    return chats;
+  }
 
   return {
     async read(meetupId, userId) {

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { compiledOnce } from './compiledOnce.js';
 import { groupedBy } from './groupedBy.js';
 
 // Callers gather while a read is under way, but do not wait out one that is stuck.
@@ -36,17 +37,16 @@ export function sharedQuery(db, types, build) {
   const columns = names.map((_, at) => sql.raw(`value_${at}`));
   const values = Object.fromEntries(names.map((name, at) => [name, sql`asked.${columns[at]}`]));
   // Each array is in a subquery: a planner that saw its length would plan anew for every call.
-  const query = sql`
-    select asked.caller::integer, found.*
-    from unnest(${sql.join(names.map((name) => sql`(select ${[]}::${sql.raw(types[name])}[])`))})
-      with ordinality as asked (${sql.join(columns)}, caller),
-      lateral (${build(values)} offset 0) as found`.compile(db);
+  const typed = (array, at) => sql`(select ${array}::${sql.raw(types[names[at]])}[])`;
+  const select = compiledOnce(
+    (_, ...arrays) => sql`
+      select asked.caller::integer, found.*
+      from unnest(${sql.join(arrays.map(typed))})
+        with ordinality as asked (${sql.join(columns)}, caller),
+        lateral (${build(values)} offset 0) as found`
+  );
   return readingTogether(async (calls) => {
-    const parameters = [
-      ...names.map((name) => calls.map((call) => call[name] ?? null)),
-      ...query.parameters.slice(names.length),
-    ];
-    const { rows } = await db.executeQuery({ ...query, parameters });
+    const rows = await select(db, ...names.map((name) => calls.map((call) => call[name] ?? null)));
     const rowsOf = groupedBy(rows, ({ caller }) => caller);
     return calls.map((_, at) => rowsOf(at + 1));
   });
