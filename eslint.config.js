@@ -24,6 +24,27 @@ const awayFromSocket = readdirSync(new URL('app/stores', import.meta.url))
   .filter((name) => name !== 'live' && name !== 'chat')
   .map((name) => `./app/stores/${name}`);
 
+// Bottom first. A server folder imports only those before it, so no two import each other.
+const SERVER_LAYERS = {
+  platform: ['runtime', 'db', 'importing', 'http', 'realtime', 'sms'],
+  stores: ['boundaries', 'users', 'meetupStore', 'messageStore', 'photos'],
+  news: ['notifications', 'alerts'],
+  features: [
+    ...['neighborhoods', 'places', 'meetups', 'reports', 'chat', 'attendance', 'moderation'],
+    ...['deletion', 'auth', 'accounts', 'service', 'nearby', 'blocks', 'pages'],
+  ],
+  wiring: ['demo', 'wiring', 'cli', 'testing'],
+};
+const serverFolders = Object.values(SERVER_LAYERS).flat();
+const serverDirections = readdirSync(new URL('server', import.meta.url))
+  .filter((name) => !name.includes('.') && name !== 'testing')
+  .map((folder) => ({
+    target: `./server/${folder}/**/!(*.test).js`,
+    from: './server',
+    except: serverFolders.slice(0, serverFolders.indexOf(folder) + 1),
+    message: 'A folder imports only those before it in SERVER_LAYERS.',
+  }));
+
 const importDirections = [
   { target: './rules', from: ['./app', './server'] },
   { target: './server', from: './app' },
@@ -33,6 +54,7 @@ const importDirections = [
   { target: [...services, './app/utils'], from: [...screens, './app/stores'] },
   { target: awayFromSocket, from: './app/api/socket.js', message: 'Go through stores/live.' },
   ...privateParts,
+  ...serverDirections,
 ];
 
 const HERMES_LACKS_IT = "The phones' engine, Hermes, lacks it.";

@@ -62,8 +62,10 @@ test('two fixes in one part see its landmarks by the same requests, whatever the
   server,
   openApp,
 }) => {
-  const { atlas } = server.services;
-  const part = centerOf(atlas.partsOf(code).find((one) => distanceKm(centerOf(one), CORNER) < 2));
+  const { boundaryIndex } = server.services;
+  const part = centerOf(
+    boundaryIndex.partsOf(code).find((one) => distanceKm(centerOf(one), CORNER) < 2)
+  );
   const place = (name, kind, km, bearing) => ({
     name,
     kind,

@@ -147,7 +147,7 @@ test('open screens follow a profile, and a meetup that I asked to join', async (
   await host.patch(`/api/meetups/${meetup.id}`, { title: '바뀐 모임' });
   await expectCards(page, '바뀐 모임');
   const hide = (hidden) =>
-    server.services.inTransaction((work) => setMeetupHidden(work, meetup.id, hidden));
+    server.services.inTransaction((tx) => setMeetupHidden(tx, meetup.id, hidden));
   await hide(true);
   await expectCards(page);
   await hide(false);

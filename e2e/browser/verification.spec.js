@@ -62,7 +62,7 @@ test('the demo can be verified from outside Korea', async ({ server, openApp }) 
   await tap(page, spot.name);
   await tap(page, 'Verify');
   await expect(page.getByText(`Within 3 km of ${spot.name} (demo)`)).toBeVisible();
-  expect(await namesHeldBy(me)).toEqual([server.services.atlas.dongAt(spot).name]);
+  expect(await namesHeldBy(me)).toEqual([server.services.boundaryIndex.dongAt(spot).name]);
 
   await page.reload();
   await expect(page.getByText(`Within 3 km of ${spot.name} (demo)`)).toBeVisible();

@@ -31,9 +31,9 @@ test('every scene of the demo is staged on a real map', async () => {
 });
 
 test('2025 over 2021: no meetup or neighborhood stops working', async () => {
-  const { atlas } = server.services;
+  const { boundaryIndex } = server.services;
   const stories = [];
-  for (const dong of RETIRED_BY_2025.map(atlas.dongByCode)) {
+  for (const dong of RETIRED_BY_2025.map(boundaryIndex.dongByCode)) {
     const host = await server.person({ neighborhoods: [dong] });
     const guest = await server.person({ neighborhoods: [dong] });
     const venue = { placeLat: dong.centerLat, placeLng: dong.centerLng };
@@ -45,7 +45,7 @@ test('2025 over 2021: no meetup or neighborhood stops working', async () => {
   await server.runJobs();
 
   for (const { dong, guest, venue, meetup } of stories) {
-    const successor = atlas.dongAt(centerOf(dong));
+    const successor = boundaryIndex.dongAt(centerOf(dong));
     assert.notEqual(successor.code, dong.code);
     await guest.join(meetup);
     const later = await guest.host(venue);
@@ -140,7 +140,7 @@ test('search holds the match that brute force finds nearest', async () => {
   const places = await server.db.selectFrom('places').select(['name', 'lat', 'lng']).execute();
   const words = ['스타벅스', '어린이', '곱창', '해운대', '요가'];
   for (const area of [MANGWON.code, ...RETIRED_BY_2025, '2611051000']) {
-    const center = centerOf(server.services.atlas.dongByCode(area));
+    const center = centerOf(server.services.boundaryIndex.dongByCode(area));
     for (const word of words) {
       const matching = (some) => some.filter(({ name }) => name.replaceAll(' ', '').includes(word));
       const distances = (some) => matching(some).map((place) => distanceKm(center, place));

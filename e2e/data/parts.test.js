@@ -79,7 +79,7 @@ test("a dong's landmarks name every park and station that brute force finds in i
   const places = await server.db.selectFrom('places').select(['name', 'lat', 'lng']).execute();
   const person = await server.person();
   for (const { dong } of parks.filter((_, index) => index % 200 === 0)) {
-    const { reach } = server.services.atlas.dongByCode(dong.code);
+    const { reach } = server.services.boundaryIndex.dongByCode(dong.code);
     const { items } = await person.get(`/api/landmarks?area=${dong.code}`);
     const isDrawn = (place) =>
       items.some((one) => place.name.startsWith(one.name) && distanceKm(one, place) < 1);

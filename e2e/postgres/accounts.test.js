@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { MINUTE_MS } from '../../rules/time.js';
-import { PURGE_DELAY_MS } from '../../server/accounts/purge.js';
+import { PURGE_DELAY_MS } from '../../server/deletion/purge.js';
 import { TRIES_PER_CODE } from '../../server/auth/codes.js';
 import {
   ADULT,

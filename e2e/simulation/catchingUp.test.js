@@ -76,6 +76,6 @@ test("the periodic check alone finds a new seat, a new name, and a hidden meetup
     .execute();
   await eventually(() => holds('새이름'), 'the new name');
 
-  await server.services.inTransaction((work) => setMeetupHidden(work, meetup.id, true));
+  await server.services.inTransaction((tx) => setMeetupHidden(tx, meetup.id, true));
   await eventually(() => !holds('red cap'), 'the note to go');
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { canReact, canTakeBack, REACTIONS } from '../../rules/chat.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { setMessageHidden } from '../../server/chat/withholding.js';
+import { setMessageHidden } from '../../server/messageStore/withholding.js';
 import { samplePicture } from '../../server/testing/chatRoom.js';
 import { auditPhones } from './audit.js';
 import { startPhone } from './phone.js';
@@ -40,8 +40,7 @@ function mishaps(server, random, meetups) {
 
   async function hideOrRestore(phone, meetupId) {
     const { id, senderId, hidden } = anyMessage(phone, meetupId) ?? {};
-    if (senderId)
-      await server.services.inTransaction((work) => setMessageHidden(work, id, !hidden));
+    if (senderId) await server.services.inTransaction((tx) => setMessageHidden(tx, id, !hidden));
   }
 
   async function leaveOrReturn({ person }, meetupId) {

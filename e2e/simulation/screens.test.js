@@ -55,7 +55,7 @@ function actionsOf({ pick, chance, below }, people, meetups) {
     edit(() => ({ startAt: later() })),
     edit(venue),
     edit(() => ({ title: `바뀐 제목 ${below(100)}`, approvalRequired: chance(0.5) })),
-    on(({ id }) => server.services.inTransaction((work) => setMeetupHidden(work, id, chance(0.5)))),
+    on(({ id }) => server.services.inTransaction((tx) => setMeetupHidden(tx, id, chance(0.5)))),
     () => pick(people).request('PUT', `/api/blocks/${pick(people).id}`),
     ...Array(2).fill(() => pick(people).request('DELETE', `/api/blocks/${pick(people).id}`)),
     () => pick(people).request('PATCH', '/api/me', { nickname: `이름${below(100_000)}` }),

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { profileEditSchema, profileSchema } from '../../rules/schemas/profile.js';
 import { noteUse } from '../auth/dormancy.js';
-import { deleteAccount } from './deletion.js';
+import { deleteAccount } from '../deletion/deletion.js';
 import { createMeReader, meSchema, notificationSettingsSchema } from './me.js';
 import { editProfile, signUp } from './profile.js';
-import { personSchema, toPerson } from './publicProfile.js';
-import { findUser } from './users.js';
+import { personSchema, toPerson } from '../users/publicProfile.js';
+import { findUser } from '../users/users.js';
 
 const response = { 200: meSchema };
 
@@ -25,7 +25,7 @@ export default async function accountRoutes(api) {
       },
     },
     async ({ viewer, claims, body }) => {
-      if (viewer) await inTransaction((work) => editProfile(work, viewer.id, body));
+      if (viewer) await inTransaction((tx) => editProfile(tx, viewer.id, body));
       else await signUp(services, claims, body);
       return readMe(claims.sub);
     }
@@ -54,7 +54,7 @@ export default async function accountRoutes(api) {
       },
     },
     async ({ viewer, body }) => {
-      await inTransaction((work) => editProfile(work, viewer.id, body));
+      await inTransaction((tx) => editProfile(tx, viewer.id, body));
       return readMe(viewer.id);
     }
   );
@@ -68,7 +68,7 @@ export default async function accountRoutes(api) {
       },
     },
     async ({ viewer }) => {
-      await inTransaction((work) => deleteAccount(work, viewer.id));
+      await inTransaction((tx) => deleteAccount(tx, viewer.id));
       return { ...toPerson(await findUser(services.db, viewer.id)), status: 'deleted' };
     }
   );

@@ -2,17 +2,17 @@ import * as z from 'zod';
 import { GENDERS } from '../../rules/limits.js';
 import { LANGUAGES, NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { id, latitude, longitude } from '../../rules/schemas/fields.js';
-import { requireAccess } from '../auth/access.js';
-import { isReviewer } from '../auth/reviewAccount.js';
+import { requireAccess } from '../runtime/access.js';
+import { isReviewer } from '../users/reviewAccount.js';
 import { groupedBy } from '../db/groupedBy.js';
 import { isAnyOf } from '../db/queryBuilder.js';
-import { readingTogether } from '../db/together.js';
-import { SPOTS } from '../demo/samplePlaces.js';
+import { batchLoader } from '../db/batchLoader.js';
+import { SEOUL_SPOTS } from '../neighborhoods/seoulSpots.js';
 import { timestamp } from '../http/schemas.js';
-import { readEligibilities } from '../meetups/eligibility.js';
-import { readSanctionsOfEach, sanctionSchema } from '../moderation/sanctions.js';
+import { readEligibilities } from '../meetupStore/eligibility.js';
+import { readSanctionsOfEach, sanctionSchema } from '../users/sanctions.js';
 import { neighborhoodSchema } from '../neighborhoods/shapes.js';
-import { personSchema, toPerson } from './publicProfile.js';
+import { personSchema, toPerson } from '../users/publicProfile.js';
 
 const everySetting = (value) => Object.fromEntries(NOTIFICATION_SETTINGS.map((on) => [on, value]));
 
@@ -63,7 +63,7 @@ async function readAccounts(db, ids, now) {
 
 /** `readMe(userId)`. After a restart every phone asks at once, so they share the queries. */
 export function createMeReader({ db, clock, settings }) {
-  const readAccount = readingTogether((ids) => readAccounts(db, ids, clock.now()));
+  const readAccount = batchLoader((ids) => readAccounts(db, ids, clock.now()));
   return async (userId) => {
     const { user, eligibility, sanctions, blocks } = await readAccount(userId);
     requireAccess('member', user, clock.now());
@@ -73,7 +73,7 @@ export function createMeReader({ db, clock, settings }) {
       ...eligibility,
       blockedIds: blocks.map(({ blockedId }) => blockedId).sort(),
       sanctions,
-      reviewSpots: isReviewer(settings, user.phone) ? SPOTS : undefined,
+      reviewSpots: isReviewer(settings, user.phone) ? SEOUL_SPOTS : undefined,
       suspendedUntil: eligibility.status === 'suspended' ? user.suspendedUntil : null,
       notificationSettings: { ...everySetting(true), ...user.notificationSettings },
     };

@@ -1,24 +1,24 @@
 import { isAdult } from '../../rules/age.js';
-import { refuseAccess, requireAccess } from '../auth/access.js';
+import { refuseAccess, requireAccess } from '../runtime/access.js';
 import { forgetCodes, retireSignUpId } from '../auth/codes.js';
-import { hashPhone, unsealPhone } from '../auth/phoneSecrets.js';
+import { hashPhone, unsealPhone } from '../users/phoneSecrets.js';
 import { takeEndedSignUps } from '../auth/sessions.js';
-import { lockPhoneHash, sanctionedStanding } from '../moderation/sanctions.js';
+import { lockPhoneHash, sanctionedStanding } from '../users/sanctions.js';
 import { inheritBars } from './inheritance.js';
-import { announceProfileChange } from './announcements.js';
-import { refuseAccount } from './refusals.js';
-import { announceAccountChange, findUser, lockOwnAccount, updateUser } from './users.js';
+import { announceProfileChange } from '../meetupStore/profileChanges.js';
+import { refuseAccount } from '../users/refusals.js';
+import { announceAccountChange, findUser, lockOwnAccount, updateUser } from '../users/users.js';
 
-export async function editProfile(work, userId, edit) {
-  const user = await lockOwnAccount(work, userId);
+export async function editProfile(tx, userId, edit) {
+  const user = await lockOwnAccount(tx, userId);
   const { nickname, bio, birthDate, gender, language } = { ...user, ...edit };
-  if (nickname !== user.nickname || bio !== user.bio) requireAccess('active', user, work.now);
+  if (nickname !== user.nickname || bio !== user.bio) requireAccess('active', user, tx.now);
   // Meetups admit people by age and gender, so neither can be changed to get in.
   if (birthDate !== user.birthDate) throw refuseAccount('birth_date_fixed');
   if (gender !== user.gender && user.gender !== 'none') throw refuseAccount('gender_fixed');
   const notificationSettings = { ...user.notificationSettings, ...edit.notificationSettings };
   const hiddenBio = bio === user.bio ? user.hiddenBio : null;
-  await updateUser(work.db, userId, {
+  await updateUser(tx.db, userId, {
     nickname,
     bio,
     hiddenBio,
@@ -27,21 +27,21 @@ export async function editProfile(work, userId, edit) {
     notificationSettings,
   });
   if (nickname !== user.nickname || bio !== user.bio || gender !== user.gender) {
-    await announceProfileChange(work, userId);
+    await announceProfileChange(tx, userId);
   }
   const values = { notificationSettings: edit.notificationSettings, language: edit.language };
   if (values.notificationSettings || values.language) {
-    announceAccountChange(work, [userId], { changed: 'settings', values });
+    announceAccountChange(tx, [userId], { changed: 'settings', values });
   }
 }
 
-async function insertAccount(work, userId, phone, { nickname, birthDate, gender, bio }) {
-  const phoneHash = hashPhone(work.secret, phone);
-  await lockPhoneHash(work.db, phoneHash);
-  const standing = await sanctionedStanding(work.db, { phoneHash }, work.now);
+async function insertAccount(tx, userId, phone, { nickname, birthDate, gender, bio }) {
+  const phoneHash = hashPhone(tx.secret, phone);
+  await lockPhoneHash(tx.db, phoneHash);
+  const standing = await sanctionedStanding(tx.db, { phoneHash }, tx.now);
   if (standing.status === 'banned') throw refuseAccess('banned');
-  const createdAt = new Date(work.now);
-  const created = await work.db
+  const createdAt = new Date(tx.now);
+  const created = await tx.db
     .insertInto('users')
     .values({
       id: userId,
@@ -52,7 +52,7 @@ async function insertAccount(work, userId, phone, { nickname, birthDate, gender,
       gender,
       bio,
       ...standing,
-      endedSessions: await takeEndedSignUps(work.db, userId),
+      endedSessions: await takeEndedSignUps(tx.db, userId),
       createdAt,
       policyAcceptedAt: createdAt,
     })
@@ -60,9 +60,9 @@ async function insertAccount(work, userId, phone, { nickname, birthDate, gender,
     .returning('id')
     .executeTakeFirst();
   if (created) {
-    await retireSignUpId(work, phone);
-    await inheritBars(work, userId, phoneHash);
-  } else if (!(await findUser(work.db, userId))) {
+    await retireSignUpId(tx, phone);
+    await inheritBars(tx, userId, phoneHash);
+  } else if (!(await findUser(tx.db, userId))) {
     // The number has an account under another id, which a new sign-in leads to.
     throw refuseAccess('signed_out');
   }
@@ -76,5 +76,5 @@ export async function signUp(services, { sub, sealedPhone }, profile) {
     await forgetCodes(services, phone);
     throw refuseAccount('underage');
   }
-  await services.inTransaction((work) => insertAccount(work, sub, phone, profile));
+  await services.inTransaction((tx) => insertAccount(tx, sub, phone, profile));
 }

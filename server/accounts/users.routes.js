@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idParams } from '../http/schemas.js';
-import { personSchema, toPerson } from './publicProfile.js';
-import { refuseAccount } from './refusals.js';
+import { personSchema, toPerson } from '../users/publicProfile.js';
+import { refuseAccount } from '../users/refusals.js';
 
 const profileSchema = personSchema.extend({
   bio: z.string(),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { watchOnly } from '../realtime/watchOnly.js';
-import { profileRoom } from './announcements.js';
+import { profileRoom } from '../meetupStore/profileChanges.js';
 
 export default async function watchEvents(api) {
   api.services.realtime.on(

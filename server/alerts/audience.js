@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
 import { ALERTS_PER_DAY } from '../../rules/limits.js';
 import { DAY_MS } from '../../rules/time.js';
-import { readEligibilities } from '../meetups/eligibility.js';
+import { readEligibilities } from '../meetupStore/eligibility.js';
 import { notify } from '../notifications/notify.js';
 
 // Judging a crowd in steps lets other requests in between.
 const PEOPLE_PER_STEP = 1000;
 
 /** Tells those of `rows` (each with a `userId`) who can see the meetup and pass a rule's `test`. */
-export async function notifyThoseWho(work, meetup, rows, test, event) {
-  const { db, now } = work;
+export async function notifyThoseWho(tx, meetup, rows, test, event) {
+  const { db, now } = tx;
   const { id: meetupId, hostId } = meetup;
   const userIds = [...new Set(rows.map(({ userId }) => userId))];
   for (let from = 0; from < userIds.length; from += PEOPLE_PER_STEP) {
@@ -22,7 +22,7 @@ export async function notifyThoseWho(work, meetup, rows, test, event) {
       `.execute(db);
     const people = await readEligibilities(db, users.rows, now);
     const audience = people.filter((person) => test(meetup, person, now)).map(({ id }) => id);
-    await notify(work, audience, { ...event, meetupId });
+    await notify(tx, audience, { ...event, meetupId });
   }
 }
 

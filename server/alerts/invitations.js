@@ -1,21 +1,21 @@
 import { sql } from 'kysely';
 import { canJoin, repeatRefusal } from '../../rules/participation.js';
-import { announceTouched } from '../meetups/changes.js';
-import { enforce, refuse } from '../meetups/refusals.js';
-import { toMeetup } from '../meetups/shapes.js';
-import { findMeetup } from '../meetups/visibility.js';
+import { announceTouched } from '../meetupStore/changes.js';
+import { enforce, refuse } from '../meetupStore/refusals.js';
+import { toMeetup } from '../meetupStore/shapes.js';
+import { findMeetup } from '../meetupStore/visibility.js';
 import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
 
 /** Invites to `meetup` those who were with its host in the past meetup `repeatOf`. */
-export async function inviteFormerMembers(work, meetup, repeatOf) {
-  const { db, now } = work;
+export async function inviteFormerMembers(tx, meetup, repeatOf) {
+  const { db, now } = tx;
   const { hostId } = meetup;
   const past = await findMeetup(db, repeatOf);
   // One answer for every outsider, so that it tells nothing of a block or a hidden meetup.
   if (!past?.memberIds.includes(hostId)) throw refuse('meetup_unavailable');
   enforce(repeatRefusal(toMeetup(past, now), now));
   await db.updateTable('meetups').set({ repeatOf }).where('id', '=', meetup.id).execute();
-  announceTouched(work, past);
+  announceTouched(tx, past);
 
   const fromThisHost = sql`kind = 'invited' and actor_id = ${hostId}`;
   const members = await db
@@ -24,5 +24,5 @@ export async function inviteFormerMembers(work, meetup, repeatOf) {
     .where('id', 'in', past.memberIds)
     .where(isUnderDailyLimit('users.id', fromThisHost, now))
     .execute();
-  await notifyThoseWho(work, meetup, members, canJoin, { kind: 'invited', actorId: hostId });
+  await notifyThoseWho(tx, meetup, members, canJoin, { kind: 'invited', actorId: hostId });
 }

@@ -1,25 +1,25 @@
 import { sql } from 'kysely';
 import { centerOf, isNearby, reachOf, venueOf } from '../../rules/distance.js';
 import { canJoin } from '../../rules/participation.js';
-import { announceAccountChange } from '../accounts/users.js';
-import { refuse } from '../meetups/refusals.js';
-import { toMeetup } from '../meetups/shapes.js';
+import { announceAccountChange } from '../users/users.js';
+import { refuse } from '../meetupStore/refusals.js';
+import { toMeetup } from '../meetupStore/shapes.js';
 import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
 
 /** `categories` is null to turn the alert off, and empty for all of them. */
-export async function setNearbyAlert(work, userId, code, categories) {
-  const held = await work.db
+export async function setNearbyAlert(tx, userId, code, categories) {
+  const held = await tx.db
     .updateTable('neighborhoods')
     .set({
       alertCategories: categories && [...new Set(categories)],
-      alertSince: categories && new Date(work.now),
+      alertSince: categories && new Date(tx.now),
     })
     .where('userId', '=', userId)
     .where('code', '=', code)
     .returning('id')
     .executeTakeFirst();
   if (categories && !held) throw refuse('neighborhood_not_held');
-  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
+  announceAccountChange(tx, [userId], { changed: 'neighborhoods' });
 }
 
 /** SQL for the neighborhoods around `meetup` that have an alert. */
@@ -50,8 +50,8 @@ async function readSubscribers({ db, now }, meetup) {
 }
 
 /** Announces the oldest meetup in the queue, and returns whether there was one. */
-export async function announceNextMeetup(work) {
-  const { db, now } = work;
+export async function announceNextMeetup(tx) {
+  const { db, now } = tx;
   // One node at a time, or two meetups could each be someone's fifth of the day.
   const { rows } = await sql`
     select pg_try_advisory_xact_lock(hashtext('announce meetups')) as my_turn`.execute(db);
@@ -67,7 +67,7 @@ export async function announceNextMeetup(work) {
 
   const meetup = toMeetup(row, now);
   await db.deleteFrom('unannouncedMeetups').where('meetupId', '=', meetup.id).execute();
-  const subscribers = await readSubscribers(work, meetup);
-  await notifyThoseWho(work, meetup, subscribers, canJoin, { kind: 'meetup_nearby' });
+  const subscribers = await readSubscribers(tx, meetup);
+  await notifyThoseWho(tx, meetup, subscribers, canJoin, { kind: 'meetup_nearby' });
   return true;
 }

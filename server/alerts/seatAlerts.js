@@ -14,14 +14,14 @@ export const dropSeatAlert = compiledOnce((db, meetupId, userId) =>
 );
 
 /** Everyone who asked hears at once. Their alerts stay, since only one of them gets the seat. */
-export async function tellOfFreedSeat(work, before, after) {
+export async function tellOfFreedSeat(tx, before, after) {
   if (before.status === 'open' || after.status !== 'open') return;
-  const alerts = await work.db
+  const alerts = await tx.db
     .selectFrom('seatAlerts')
     .select('userId')
     .where('meetupId', '=', after.id)
     .execute();
-  await notifyThoseWho(work, after, alerts, couldTakeFreedSeat, { kind: 'seat_opened' });
+  await notifyThoseWho(tx, after, alerts, couldTakeFreedSeat, { kind: 'seat_opened' });
 }
 
 export const dropLapsedSeatAlerts = (db, now) =>

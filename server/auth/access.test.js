@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { updateUser } from '../accounts/users.js';
+import { updateUser } from '../users/users.js';
 import { insertPhoto } from '../photos/photos.js';
 import { accessTable, CALLERS } from '../testing/accessTable.js';
 import { ADULT, newPhone, reportOn, signInByCode } from '../testing/accounts.js';

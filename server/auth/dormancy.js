@@ -1,10 +1,10 @@
 import { BIRTH_DATE_TRIES, DORMANT_AFTER_MS } from '../../rules/signIn.js';
 import { HOUR_MS } from '../../rules/time.js';
-import { deleteAccount } from '../accounts/deletion.js';
-import { updateUser } from '../accounts/users.js';
+import { deleteAccount } from '../deletion/deletion.js';
+import { updateUser } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
 import { refuseSignIn } from './refusals.js';
-import { isReviewer } from './reviewAccount.js';
+import { isReviewer } from '../users/reviewAccount.js';
 
 // Carriers give unused numbers to new people. So for an account that nobody has used for a while,
 // the code alone proves too little.
@@ -24,11 +24,11 @@ export async function noteUse({ db, clock }, { id, lastUsedAt }) {
 }
 
 /** Returns a refusal instead of throwing it, so that the miss is committed. */
-async function weighAnswer(work, userId, { birthDate, startAfresh }) {
-  const { db, now } = work;
+async function weighAnswer(tx, userId, { birthDate, startAfresh }) {
+  const { db, now } = tx;
   const [user] = await lockRows(db, 'users', [userId]);
-  if (!isDormant(work.settings, user, now)) return null;
-  if (startAfresh) return deleteAccount(work, userId);
+  if (!isDormant(tx.settings, user, now)) return null;
+  if (startAfresh) return deleteAccount(tx, userId);
 
   const missesLapseInMs = Number(user.birthDateMissedAt) + DORMANT_AFTER_MS - now;
   const misses = missesLapseInMs > 0 ? user.birthDateMisses : 0;
@@ -42,6 +42,6 @@ async function weighAnswer(work, userId, { birthDate, startAfresh }) {
 
 /** Passes for the right birth date, or once "This is not me" has deleted the account. */
 export async function settleDormantAccount({ inTransaction }, userId, answer) {
-  const refusal = await inTransaction((work) => weighAnswer(work, userId, answer));
+  const refusal = await inTransaction((tx) => weighAnswer(tx, userId, answer));
   if (refusal) throw refusal;
 }

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { DORMANT_AFTER_MS } from '../../rules/signIn.js';
-import { updateUser } from '../accounts/users.js';
+import { updateUser } from '../users/users.js';
 import { readSettings } from '../runtime/settings.js';
 import { ADULT } from '../testing/accounts.js';
 import { runBeongae } from '../testing/processes.js';
 import { startSmsGateway } from '../testing/smsGateway.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { TRIES_PER_CODE } from './codes.js';
-import { REVIEW_PHONE as phone } from './reviewAccount.js';
+import { REVIEW_PHONE as phone } from '../users/reviewAccount.js';
 
 const REVIEW_CODE = '482913';
 const gateway = await startSmsGateway();
@@ -31,7 +31,7 @@ describe("a store's review account", () => {
   test('needs no text, has spots, is no moderator, and ends with its setting', async (t) => {
     const me = await (await signIn()).put('/api/me/profile', ADULT);
     assert.deepEqual(gateway.texts, []);
-    assert.ok(me.reviewSpots.some((spot) => server.services.atlas.dongAt(spot)));
+    assert.ok(me.reviewSpots.some((spot) => server.services.boundaryIndex.dongAt(spot)));
     assert.equal((await (await server.person()).get('/api/me')).reviewSpots, undefined);
     await assert.rejects(updateUser(server.db, me.id, { role: 'moderator' }), /no_moderator/);
 

@@ -1,4 +1,4 @@
-import { hashPhone } from './phoneSecrets.js';
+import { hashPhone } from '../users/phoneSecrets.js';
 
 // Also the budget for guessing: 5 tries a code make 100 guesses a day at one number.
 const CODES_PER_PHONE_HOURLY = { count: 5, perSeconds: 3600 };

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { lockOwnAccount, findUser, updateUser } from '../accounts/users.js';
-import { lockPhoneHash } from '../moderation/sanctions.js';
+import { lockOwnAccount, findUser, updateUser } from '../users/users.js';
+import { lockPhoneHash } from '../users/sanctions.js';
 import { forgetDevices } from '../notifications/devices.js';
-import { hashPhone, unsealPhone } from './phoneSecrets.js';
+import { hashPhone, unsealPhone } from '../users/phoneSecrets.js';
 import { TOKEN_LIFETIME_MS } from './tokens.js';
 
 // A session is one sign-in with all its renewals. Sessions are not listed until they end, and an
@@ -17,8 +17,8 @@ export const admitSession = (db, userId, sid) =>
     .where('keptSessions', 'is not', null)
     .execute();
 
-export async function endSession(work, { sub: userId, sid, sealedPhone }) {
-  const { db, now, secret } = work;
+export async function endSession(tx, { sub: userId, sid, sealedPhone }) {
+  const { db, now, secret } = tx;
   const until = now + TOKEN_LIFETIME_MS;
   // Another device may be making this very account.
   if (sealedPhone) await lockPhoneHash(db, hashPhone(secret, unsealPhone(secret, sealedPhone)));
@@ -30,21 +30,21 @@ export async function endSession(work, { sub: userId, sid, sealedPhone }) {
       .execute();
     return;
   }
-  const user = await lockOwnAccount(work, userId);
+  const user = await lockOwnAccount(tx, userId);
   const remembered = Object.entries(user.endedSessions).filter(([, expiry]) => expiry > now);
   await updateUser(db, userId, {
     endedSessions: { ...Object.fromEntries(remembered), [sid]: until },
     keptSessions: sql`array_remove(kept_sessions, ${sid}::text)`,
   });
-  work.afterCommit(() => work.bus.publish('signed out', { userId, sid }));
+  tx.afterCommit(() => tx.bus.publish('signed out', { userId, sid }));
 }
 
 /** Device tokens do not say which session they are from, so all go, and the app registers anew. */
-export async function endOtherSessions(work, { sub: userId, sid }) {
-  await lockOwnAccount(work, userId);
-  await updateUser(work.db, userId, { keptSessions: [sid] });
-  await forgetDevices(work.db, userId);
-  work.afterCommit(() => work.bus.publish('signed out', { userId, keptSid: sid }));
+export async function endOtherSessions(tx, { sub: userId, sid }) {
+  await lockOwnAccount(tx, userId);
+  await updateUser(tx.db, userId, { keptSessions: [sid] });
+  await forgetDevices(tx.db, userId);
+  tx.afterCommit(() => tx.bus.publish('signed out', { userId, keptSid: sid }));
 }
 
 /** The `endedSessions` of a new account: those that were signed out of its sign-up. */

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { BIRTH_DATE_TRIES, DORMANT_AFTER_MS } from '../../rules/signIn.js';
 import { DAY_MS } from '../../rules/time.js';
-import { updateUser } from '../accounts/users.js';
+import { updateUser } from '../users/users.js';
 import { ADULT, newPhone, signInByCode } from '../testing/accounts.js';
 import { inChat } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { DEMO_CODE } from './codes.js';
-import { hashPhone } from './phoneSecrets.js';
+import { hashPhone } from '../users/phoneSecrets.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { profileSchema } from '../../rules/schemas/profile.js';
 import { codeRequestSchema, sessionRequestSchema } from '../../rules/schemas/signIn.js';
-import { findByPhone } from '../accounts/users.js';
-import { sanctionedStanding } from '../moderation/sanctions.js';
-import { refuseAccess } from './access.js';
+import { findByPhone } from '../users/users.js';
+import { sanctionedStanding } from '../users/sanctions.js';
+import { refuseAccess } from '../runtime/access.js';
 import { checkCode, hasGoodCode, issueCode, redeemCode } from './codes.js';
 import { isDormant, noteUse, settleDormantAccount } from './dormancy.js';
-import { hashPhone, sealPhone } from './phoneSecrets.js';
-import { isReviewer } from './reviewAccount.js';
+import { hashPhone, sealPhone } from '../users/phoneSecrets.js';
+import { isReviewer } from '../users/reviewAccount.js';
 import { createSendingLimits } from './sendingLimits.js';
 import { admitSession } from './sessions.js';
-import { textCode } from './sms.js';
+import { sendCodeSms } from './codeSms.js';
 
 // Wide and soon over, because a carrier puts thousands of phones behind one address.
 const REQUESTS_PER_ADDRESS = { count: 100, perSeconds: 600 };
@@ -32,7 +32,10 @@ export default async function signInRoutes(api) {
 
   async function deliver(phone, code) {
     if (settings.demo) return;
-    await withinLimits(phone, () => isReviewer(settings, phone) || textCode(services, phone, code));
+    await withinLimits(
+      phone,
+      () => isReviewer(settings, phone) || sendCodeSms(services, phone, code)
+    );
   }
 
   api.post(

@@ -8,7 +8,7 @@ import { ADULT, newPhone, tablesHolding } from '../testing/accounts.js';
 import { startSmsGateway } from '../testing/smsGateway.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { CODE_LIFETIME_MS, TRIES_PER_CODE } from './codes.js';
-import { hashPhone } from './phoneSecrets.js';
+import { hashPhone } from '../users/phoneSecrets.js';
 
 const gateway = await startSmsGateway();
 const server = await startTestServer({

@@ -25,7 +25,7 @@ export default async function signOutRoutes(api) {
       },
     },
     async ({ claims }) => {
-      await inTransaction((work) => endSession(work, claims));
+      await inTransaction((tx) => endSession(tx, claims));
       return {};
     }
   );
@@ -34,7 +34,7 @@ export default async function signOutRoutes(api) {
     '/api/auth/other-sessions',
     { schema: { summary: 'Sign out every other device', response: { 200: done } } },
     async ({ claims }) => {
-      await inTransaction((work) => endOtherSessions(work, claims));
+      await inTransaction((tx) => endOtherSessions(tx, claims));
       return {};
     }
   );

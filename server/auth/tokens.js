@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../rules/time.js';
-import { refuseAccess } from './access.js';
+import { refuseAccess } from '../runtime/access.js';
 
 export const TOKEN_LIFETIME_MS = 30 * DAY_MS;
 

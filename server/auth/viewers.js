@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { blockedEitherWay } from '../blocks/eitherWay.js';
-import { sharedQuery } from '../db/together.js';
-import { refuseAccess, requireAccess, requireUnexpired } from './access.js';
+import { blockedEitherWay } from '../users/blockedEitherWay.js';
+import { sharedQuery } from '../db/batchLoader.js';
+import { refuseAccess, requireAccess, requireUnexpired } from '../runtime/access.js';
 
 const selectViewer = ({ id }) => sql`
   select id, role, status, suspended_until, ended_sessions, kept_sessions, last_used_at,

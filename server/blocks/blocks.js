@@ -1,6 +1,6 @@
-import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
-import { refuseAccount } from '../accounts/refusals.js';
-import { announceAccountChange } from '../accounts/users.js';
+import { PERSON_COLUMNS, toPerson } from '../users/publicProfile.js';
+import { refuseAccount } from '../users/refusals.js';
+import { announceAccountChange } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
 import { separate } from '../meetups/departures.js';
 import { announceListsOfPair } from '../nearby/blocking.js';
@@ -14,41 +14,41 @@ const refuseBlock = defineRefusals({
   too_many_blocks: [409, `At most ${MAX_BLOCKS} people can be blocked.`],
 });
 
-async function announceBlocks(work, blockerId, blockedId) {
-  announceAccountChange(work, [blockerId], { changed: 'blocks' });
-  await announceListsOfPair(work, blockerId, blockedId);
+async function announceBlocks(tx, blockerId, blockedId) {
+  announceAccountChange(tx, [blockerId], { changed: 'blocks' });
+  await announceListsOfPair(tx, blockerId, blockedId);
 }
 
 /** Only the blocker's own devices hear of it. */
-export async function block(work, blockerId, blockedId) {
+export async function block(tx, blockerId, blockedId) {
   if (blockerId === blockedId) throw refuseBlock('cannot_block_self');
-  const users = await lockRows(work.db, 'users', [blockerId, blockedId]);
+  const users = await lockRows(tx.db, 'users', [blockerId, blockedId]);
   if (users.length < 2 || users.some(({ status }) => status === 'deleted')) {
     throw refuseAccount('user_unavailable');
   }
-  const { numInsertedOrUpdatedRows } = await work.db
+  const { numInsertedOrUpdatedRows } = await tx.db
     .insertInto('blocks')
-    .values({ blockerId, blockedId, createdAt: new Date(work.now) })
+    .values({ blockerId, blockedId, createdAt: new Date(tx.now) })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   if (!numInsertedOrUpdatedRows) return;
-  const { count } = await work.db
+  const { count } = await tx.db
     .selectFrom('blocks')
     .select(({ fn }) => fn.countAll().as('count'))
     .where('blockerId', '=', blockerId)
     .executeTakeFirstOrThrow();
   if (count > MAX_BLOCKS) throw refuseBlock('too_many_blocks');
-  await separate(work, blockerId, blockedId);
-  await announceBlocks(work, blockerId, blockedId);
+  await separate(tx, blockerId, blockedId);
+  await announceBlocks(tx, blockerId, blockedId);
 }
 
-export async function unblock(work, blockerId, blockedId) {
-  const { numDeletedRows } = await work.db
+export async function unblock(tx, blockerId, blockedId) {
+  const { numDeletedRows } = await tx.db
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
     .executeTakeFirst();
-  if (numDeletedRows) await announceBlocks(work, blockerId, blockedId);
+  if (numDeletedRows) await announceBlocks(tx, blockerId, blockedId);
 }
 
 export async function listBlocked(db, blockerId) {

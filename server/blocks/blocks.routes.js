@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
-import { personSchema } from '../accounts/publicProfile.js';
+import { personSchema } from '../users/publicProfile.js';
 import { done, listOf, timestamp } from '../http/schemas.js';
 import { block, listBlocked, unblock } from './blocks.js';
 
@@ -27,7 +27,7 @@ export default async function blockRoutes(api) {
       url: '/api/blocks/:userId',
       schema: { summary, params: z.object({ userId: id }), response: { 200: done } },
       async handler({ viewer, params }) {
-        await inTransaction((work) => change(work, viewer.id, params.userId));
+        await inTransaction((tx) => change(tx, viewer.id, params.userId));
         return {};
       },
     });

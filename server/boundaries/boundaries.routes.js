@@ -28,7 +28,7 @@ const tileSchema = z.object({
 });
 
 export default async function boundaryRoutes(api) {
-  const { atlas } = api.services;
+  const { boundaryIndex } = api.services;
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   api.get(
@@ -54,15 +54,17 @@ export default async function boundaryRoutes(api) {
     },
     async ({ params, query, headers }, reply) => {
       // The phone may have heard of an import before this node has.
-      if (query.edition && query.edition !== atlas.edition()) await atlas.refresh();
-      const isCurrent = query.edition && query.edition === atlas.edition();
-      const etag = `W/"${atlas.edition()}"`;
+      if (query.edition && query.edition !== boundaryIndex.edition()) await boundaryIndex.refresh();
+      const isCurrent = query.edition && query.edition === boundaryIndex.edition();
+      const etag = `W/"${boundaryIndex.edition()}"`;
       reply.headers({
         etag,
         'cache-control': isCurrent ? 'public, max-age=31536000, immutable' : 'no-cache',
       });
       if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-      return reply.type('application/json; charset=utf-8').send(atlas.tileJson(params.tile));
+      return reply
+        .type('application/json; charset=utf-8')
+        .send(boundaryIndex.tileJson(params.tile));
     }
   );
 }

@@ -30,15 +30,15 @@ const heldBy = async (person) =>
 
 test("a point's tile holds the dong that the server finds there", async () => {
   const degrees = (from) => fc.integer({ min: 0, max: 1200 }).map((step) => from + step / 1e4);
-  const { atlas } = server.services;
+  const { boundaryIndex } = server.services;
   fc.assert(
     fc.property(fc.record({ lat: degrees(37.49), lng: degrees(126.85) }), (point) => {
-      const tile = JSON.parse(atlas.tileJson(tileOf(point)));
-      assert.equal(findDong(tile, point)?.properties.code, atlas.dongAt(point)?.code);
+      const tile = JSON.parse(boundaryIndex.tileJson(tileOf(point)));
+      assert.equal(findDong(tile, point)?.properties.code, boundaryIndex.dongAt(point)?.code);
     }),
     { seed: 1, numRuns: 300 }
   );
-  assert.equal(atlas.dongAt(centerOf(MANGWON)).code, MANGWON.code);
+  assert.equal(boundaryIndex.dongAt(centerOf(MANGWON)).code, MANGWON.code);
 });
 
 test('a tile is compressed, cached for its edition only, and never logged', async () => {

@@ -24,13 +24,13 @@ const store = (features, options) =>
 
 /** The last digit of the dong at each corner, as the server and a phone find it. */
 async function dongsAt(corners) {
-  const { atlas } = server.services;
-  await atlas.refresh();
+  const { boundaryIndex } = server.services;
+  await boundaryIndex.refresh();
   const tile = await server.caller().get('/api/boundaries/375_1269');
   return ring(corners).map(([lng, lat]) => {
     const point = { lat: lat + 0.005, lng: lng + 0.005 };
-    assert.equal(findDong(tile, point)?.properties.code, atlas.dongAt(point)?.code);
-    return atlas.dongAt(point)?.code.at(-1);
+    assert.equal(findDong(tile, point)?.properties.code, boundaryIndex.dongAt(point)?.code);
+    return boundaryIndex.dongAt(point)?.code.at(-1);
   });
 }
 

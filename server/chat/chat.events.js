@@ -4,8 +4,8 @@ import { MAX_CHECKED_PAGES } from '../../rules/chat.js';
 import { sendSchema } from '../../rules/schemas/chat.js';
 import { id } from '../../rules/schemas/fields.js';
 import { createChatList } from './chatList.js';
-import { refuseChat } from './refusals.js';
-import { isSeated, requireSeat, requireWritable } from './membership.js';
+import { refuseChat } from '../messageStore/refusals.js';
+import { isSeated, requireSeat, requireWritable } from '../messageStore/membership.js';
 import { createTextSender } from './sending.js';
 
 // Room for a whole outbox at once after a tunnel, and far above anyone's typing.

@@ -4,13 +4,13 @@ import { PAGE_SIZE } from '../../rules/limits.js';
 import { id } from '../../rules/schemas/fields.js';
 import { cursorOf, cursorTime, digits } from '../http/paging.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { toMeetupItem } from '../meetups/shapes.js';
+import { toMeetupItem } from '../meetupStore/shapes.js';
 import { notify } from '../notifications/notify.js';
 import { createChatList } from './chatList.js';
 import { readHistory } from './history.js';
-import { refuseChat } from './refusals.js';
-import { lockSeat, requireSeat, updateSeat } from './membership.js';
-import { chatSchema, messageSchema } from './shapes.js';
+import { refuseChat } from '../messageStore/refusals.js';
+import { lockSeat, requireSeat, updateSeat } from '../messageStore/membership.js';
+import { chatSchema, messageSchema } from '../messageStore/shapes.js';
 
 const ARRIVAL_LIMIT = { count: 30, perSeconds: 60 };
 
@@ -82,15 +82,15 @@ export default async function chatRoutes(api) {
     },
     async handler({ viewer, params, body }) {
       await spendArrival(viewer.id);
-      const memberIds = await inTransaction(async (work) => {
-        const seat = await lockSeat(work, params.id, viewer.id);
-        if (!isArrivalOpen(toMeetupItem(seat, work.now), work.now)) {
+      const memberIds = await inTransaction(async (tx) => {
+        const seat = await lockSeat(tx, params.id, viewer.id);
+        if (!isArrivalOpen(toMeetupItem(seat, tx.now), tx.now)) {
           throw refuseChat('arrival_not_open');
         }
-        await updateSeat(work.db, params.id, viewer.id, body);
+        await updateSeat(tx.db, params.id, viewer.id, body);
         if (body.arrival === 'late' && seat.arrival !== 'late') {
           const others = seat.memberIds.filter((memberId) => memberId !== viewer.id);
-          await notify(work, others, {
+          await notify(tx, others, {
             kind: 'participant_late',
             meetupId: seat.id,
             actorId: viewer.id,

@@ -7,12 +7,12 @@ import {
 } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
 import { compiledOnce } from '../db/compiledOnce.js';
-import { sharedQuery } from '../db/together.js';
+import { sharedQuery } from '../db/batchLoader.js';
 import { jsonWithList } from '../http/jsonWithList.js';
 import { toPage } from '../http/paging.js';
 import { serverBusy } from '../runtime/busy.js';
 import { toChat } from './chatRows.js';
-import { refuseChat } from './refusals.js';
+import { refuseChat } from '../messageStore/refusals.js';
 import { createSentChats } from './sentChats.js';
 
 // A seat in an open room is at most this old, unless the start was put off. The phone then misses

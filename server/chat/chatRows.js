@@ -1,7 +1,7 @@
 import { proposalStateOf } from '../../rules/chat.js';
-import { toPerson } from '../accounts/publicProfile.js';
-import { statusOfStored } from '../meetups/shapes.js';
-import { jsonToMessage } from './shapes.js';
+import { toPerson } from '../users/publicProfile.js';
+import { statusOfStored } from '../meetupStore/shapes.js';
+import { jsonToMessage } from '../messageStore/shapes.js';
 
 // `read_chats.sql` answers in tuples, which are less work to write and to parse.
 

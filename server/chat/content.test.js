@@ -8,7 +8,7 @@ import { setMeetupHidden } from '../meetups/hiding.js';
 import { reportOn } from '../testing/accounts.js';
 import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { setMessageHidden } from './withholding.js';
+import { setMessageHidden } from '../messageStore/withholding.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -41,7 +41,7 @@ describe('replies', () => {
       await host.say('taken secret'),
       await host.say('plain'),
     ];
-    await inTransaction((work) => setMessageHidden(work, hidden.id, true));
+    await inTransaction((tx) => setMessageHidden(tx, hidden.id, true));
     await host.delete(pathOf(taken));
     const originals = [early, hidden, taken, plain];
     for (const { id } of originals) {
@@ -85,7 +85,7 @@ describe('reactions', () => {
 
     assert.equal((await react(guest, '💩')).body.error.code, 'invalid_input');
     assert.equal((await react(await admit(), '👍')).body.error.code, 'message_not_found');
-    await inTransaction((work) => setMessageHidden(work, message.id, true));
+    await inTransaction((tx) => setMessageHidden(tx, message.id, true));
     assert.equal((await react(guest, '👍')).body.error.code, 'message_not_found');
   });
 });
@@ -105,7 +105,7 @@ describe('taking back', () => {
     assert.deepEqual(await guest.socket.hears('message:changed'), taken);
     assert.deepEqual(await host.delete(pathOf(message)), taken);
     for (const hidden of [true, false]) {
-      await inTransaction((work) => setMessageHidden(work, note.id, hidden));
+      await inTransaction((tx) => setMessageHidden(tx, note.id, hidden));
     }
     const views = await Promise.all([
       ...['/api/chats', '/api/notifications', path].map((one) => guest.get(one)),
@@ -192,9 +192,9 @@ describe('photos', () => {
     );
 
     await reportOn(guest, 'message', message);
-    await inTransaction((work) => setMessageHidden(work, message.id, true));
+    await inTransaction((tx) => setMessageHidden(tx, message.id, true));
     assert.deepEqual(await statusesOf(people, message), [404, 404, 403, 200]);
-    await inTransaction((work) => setMessageHidden(work, message.id, false));
+    await inTransaction((tx) => setMessageHidden(tx, message.id, false));
     assert.deepEqual(await statusesOf([guest], message), [200]);
     await host.delete(pathOf(message));
     assert.deepEqual(await statusesOf([host, guest, moderator], message), [404, 404, 200]);
@@ -257,7 +257,7 @@ test("a hidden meetup's notes and places show nowhere, also to a phone that had 
   await host.patch(path, { note: 'secret old note' });
   await host.patch(path, { note: 'secret note' });
   const [history, chat] = [await guest.history(), await guest.chat()];
-  const setHidden = (hidden) => inTransaction((work) => setMeetupHidden(work, meetup.id, hidden));
+  const setHidden = (hidden) => inTransaction((tx) => setMeetupHidden(tx, meetup.id, hidden));
 
   await setHidden(true);
   const paths = ['/api/chats', '/api/notifications', `${path}/quotes?ids=${chat.lastMessage.id}`];

@@ -3,7 +3,7 @@ import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { lockRows } from '../db/transactions.js';
 import { reportsRestingOn } from '../reports/restingOn.js';
-import { changeMessages } from './messages.js';
+import { changeMessages } from '../messageStore/messages.js';
 
 const ERASURE_BATCH = 200;
 
@@ -11,16 +11,16 @@ const hasNoOpenReport = (messageId, authorId) => sql`not exists (
   select from ${reportsRestingOn(messageId, authorId)} where resting.status = 'open')`;
 
 /** The messages stay, and say that their photo is gone. */
-async function erasePhotos(work, photos) {
+async function erasePhotos(tx, photos) {
   if (photos.length === 0) return;
   const ids = photos.map(({ messageId }) => messageId);
   const meetupIds = [...new Set(photos.map(({ meetupId }) => meetupId))];
-  await lockRows(work.db, 'meetups', meetupIds);
-  await work.db
+  await lockRows(tx.db, 'meetups', meetupIds);
+  await tx.db
     .deleteFrom('messagePhotos')
     .where(sql`message_id = any(${ids})`)
     .execute();
-  await changeMessages(work, meetupIds, sql`id = any(${ids})`, {
+  await changeMessages(tx, meetupIds, sql`id = any(${ids})`, {
     data: sql`data || '{"erased": true}'`,
   });
 }
@@ -28,13 +28,13 @@ async function erasePhotos(work, photos) {
 const photosIn = (db) => db.selectFrom('messagePhotos').select(['messageId', 'meetupId']);
 
 /** For the purge of deleted accounts, which waits for no report. */
-export const erasePhotosOf = async (work, authorIds) =>
-  erasePhotos(work, await photosIn(work.db).where('authorId', 'in', authorIds).execute());
+export const erasePhotosOf = async (tx, authorIds) =>
+  erasePhotos(tx, await photosIn(tx.db).where('authorId', 'in', authorIds).execute());
 
 /** Erases some of the photos of chats that closed long enough ago, and returns how many. */
-export async function erasePhotosOfClosedChats(work) {
-  const closedBy = work.now - REPORTABLE_FOR_MS;
-  const due = await photosIn(work.db)
+export async function erasePhotosOfClosedChats(tx) {
+  const closedBy = tx.now - REPORTABLE_FOR_MS;
+  const due = await photosIn(tx.db)
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .where(
       sql`(end_at <= ${new Date(closedBy - CHAT_OPEN_AFTER_END_MS)}
@@ -43,7 +43,7 @@ export async function erasePhotosOfClosedChats(work) {
     .where(hasNoOpenReport(sql`message_id`, sql`author_id`))
     .limit(ERASURE_BATCH)
     .execute();
-  await erasePhotos(work, due);
+  await erasePhotos(tx, due);
   return due.length;
 }
 

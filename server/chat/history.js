@@ -1,8 +1,8 @@
 import { toPage } from '../http/paging.js';
-import { findMessage } from './messages.js';
-import { refuseChat } from './refusals.js';
-import { requireSeat } from './membership.js';
-import { toMessage } from './shapes.js';
+import { findMessage } from '../messageStore/messages.js';
+import { refuseChat } from '../messageStore/refusals.js';
+import { requireSeat } from '../messageStore/membership.js';
+import { toMessage } from '../messageStore/shapes.js';
 
 async function seqOf(db, seat, messageId) {
   const row = await findMessage(db, messageId);

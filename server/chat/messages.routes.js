@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { MAX_QUOTES_AT_ONCE, REACTIONS } from '../../rules/chat.js';
 import { id } from '../../rules/schemas/fields.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { readQuoted } from './messages.js';
+import { readQuoted } from '../messageStore/messages.js';
 import { react } from './reactions.js';
-import { messageParams, messageSchema } from './shapes.js';
-import { takeBack } from './withholding.js';
+import { messageParams, messageSchema } from '../messageStore/shapes.js';
+import { takeBack } from '../messageStore/withholding.js';
 
 const CHANGE_LIMIT = { count: 120, perSeconds: 60 };
 
@@ -43,7 +43,7 @@ export default async function messageRoutes(api) {
     },
     async handler({ viewer, params, body }) {
       await spendChange(viewer.id);
-      return inTransaction((work) => react(work, params, viewer.id, body.emoji));
+      return inTransaction((tx) => react(tx, params, viewer.id, body.emoji));
     },
   });
 
@@ -52,7 +52,7 @@ export default async function messageRoutes(api) {
     schema: { summary: 'Take back my message, while the room is open', ...oneMessage },
     async handler({ viewer, params }) {
       await spendChange(viewer.id);
-      return inTransaction((work) => takeBack(work, params, viewer.id));
+      return inTransaction((tx) => takeBack(tx, params, viewer.id));
     },
   });
 }

@@ -7,8 +7,8 @@ import { withdrawEverywhere } from '../meetups/departures.js';
 import { reportOn } from '../testing/accounts.js';
 import { inChat, openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { anonymiseMessages } from './anonymising.js';
-import { setMessageHidden } from './withholding.js';
+import { anonymiseMessages } from '../messageStore/anonymising.js';
+import { setMessageHidden } from '../messageStore/withholding.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -19,7 +19,7 @@ const textsOf = ({ items }) => items.filter(({ kind }) => kind === 'text').map((
 const setUser = ({ id }, values) =>
   server.db.updateTable('users').set(values).where('id', '=', id).execute();
 const setHidden = ({ id }, hidden) =>
-  server.services.inTransaction((work) => setMessageHidden(work, id, hidden));
+  server.services.inTransaction((tx) => setMessageHidden(tx, id, hidden));
 /** All that a socket has heard, once whatever was sent to it earlier has arrived. */
 async function heardBy({ socket }) {
   await socket.timeout(5000).emitWithAck('no_such_event');
@@ -129,7 +129,7 @@ describe('who may read', () => {
     await leaver.post(`${path}/leave`);
     await host.delete(`${path}/participants/${removed.id}`);
     await setUser(banned, { status: 'banned' });
-    await server.services.inTransaction((work) => withdrawEverywhere(work, banned.id));
+    await server.services.inTransaction((tx) => withdrawEverywhere(tx, banned.id));
 
     const secret = await host.say('secret');
     await host.patch(path, { note: 'secret note' });
@@ -252,7 +252,7 @@ describe('the chat list', () => {
     const { host, guests } = await openChatRoom(server, 1);
     const sent = await guests[0].say('goodbye');
     await setUser(guests[0], { status: 'deleted' });
-    await server.services.inTransaction((work) => anonymiseMessages(work, [guests[0].id]));
+    await server.services.inTransaction((tx) => anonymiseMessages(tx, [guests[0].id]));
     const [repaired] = (await host.history(`since=${sent.seq}`)).items;
     assert.deepEqual(repaired, {
       ...sent,

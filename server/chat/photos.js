@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { PHOTO_LIMITS } from '../../rules/chat.js';
-import { lockActiveUser } from '../meetups/locks.js';
+import { lockActiveUser } from '../meetupStore/locks.js';
 import { reportsRestingOn } from '../reports/restingOn.js';
-import { findSeat, lockSeat, requireWritable } from './membership.js';
+import { findSeat, lockSeat, requireWritable } from '../messageStore/membership.js';
 import {
   appendMessage,
   authorOf,
@@ -10,9 +10,9 @@ import {
   findMessage,
   mayRead,
   requireQuotable,
-} from './messages.js';
-import { refuseChat } from './refusals.js';
-import { toMessage } from './shapes.js';
+} from '../messageStore/messages.js';
+import { refuseChat } from '../messageStore/refusals.js';
+import { toMessage } from '../messageStore/shapes.js';
 
 /** Resolves to the message of an earlier try, or to nothing if this one may be stored. */
 export async function checkPhoto({ db, now }, seat, send) {
@@ -31,17 +31,17 @@ export async function checkPhoto({ db, now }, seat, send) {
 }
 
 /** `send` is `{ meetupId, senderId, clientId, replyToId? }`. */
-export async function storePhoto(work, send, { jpeg, width, height }) {
+export async function storePhoto(tx, send, { jpeg, width, height }) {
   const { meetupId, senderId } = send;
-  await lockActiveUser(work, senderId);
-  const earlier = await checkPhoto(work, await lockSeat(work, meetupId, senderId), send);
+  await lockActiveUser(tx, senderId);
+  const earlier = await checkPhoto(tx, await lockSeat(tx, meetupId, senderId), send);
   if (earlier) return earlier;
-  const message = await appendMessage(work, 'message:new', {
+  const message = await appendMessage(tx, 'message:new', {
     ...send,
     kind: 'photo',
     data: { width, height },
   });
-  await work.db
+  await tx.db
     .insertInto('messagePhotos')
     .values({ messageId: message.id, meetupId, authorId: senderId, jpeg })
     .execute();

@@ -4,9 +4,9 @@ import { standingOf } from '../../rules/standing.js';
 import { idParams } from '../http/schemas.js';
 import { readPicture, within } from '../photos/pictures.js';
 import { acceptUploads } from '../photos/uploads.js';
-import { requireSeat } from './membership.js';
+import { requireSeat } from '../messageStore/membership.js';
 import { checkPhoto, readMessagePhoto, requirePhotoAccess, storePhoto } from './photos.js';
-import { messageParams, messageSchema } from './shapes.js';
+import { messageParams, messageSchema } from '../messageStore/shapes.js';
 
 const UPLOAD_LIMIT = { count: 30, perSeconds: 60 };
 
@@ -33,7 +33,7 @@ export default async function chatPhotoRoutes(api) {
       const earlier = await checkPhoto({ db, now: clock.now() }, seat, send);
       if (earlier) return earlier;
       const picture = await readPicture(request, within(PHOTO_LIMITS.sidePx));
-      return inTransaction((work) => storePhoto(work, send, picture));
+      return inTransaction((tx) => storePhoto(tx, send, picture));
     },
   });
 

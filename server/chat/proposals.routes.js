@@ -3,7 +3,7 @@ import { VOTES } from '../../rules/chat.js';
 import { proposalSchema } from '../../rules/schemas/chat.js';
 import { idParams } from '../http/schemas.js';
 import { confirm, decline, propose, vote, withdraw } from './proposals.js';
-import { messageParams, messageSchema } from './shapes.js';
+import { messageParams, messageSchema } from '../messageStore/shapes.js';
 
 const PROPOSAL_LIMIT = { count: 10, perSeconds: 60 };
 const VOTE_LIMIT = { count: 60, perSeconds: 60 };
@@ -32,7 +32,7 @@ export default async function proposalRoutes(api) {
     },
     async handler({ viewer, params, body }) {
       await spendProposal(viewer.id);
-      return inTransaction((work) => propose(work, params.id, viewer.id, body));
+      return inTransaction((tx) => propose(tx, params.id, viewer.id, body));
     },
   });
 
@@ -46,7 +46,7 @@ export default async function proposalRoutes(api) {
     },
     async handler({ viewer, params, body }) {
       await spendVote(viewer.id);
-      return inTransaction((work) => vote(work, params, viewer.id, body.vote));
+      return inTransaction((tx) => vote(tx, params, viewer.id, body.vote));
     },
   });
 
@@ -54,7 +54,7 @@ export default async function proposalRoutes(api) {
     api.post(`/api/meetups/:id/proposals/:messageId/${action}`, {
       config,
       schema: { summary, params: messageParams, response },
-      handler: ({ viewer, params }) => inTransaction((work) => end(work, params, viewer.id)),
+      handler: ({ viewer, params }) => inTransaction((tx) => end(tx, params, viewer.id)),
     });
   }
 }

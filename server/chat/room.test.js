@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { setMessageHidden } from './withholding.js';
+import { setMessageHidden } from '../messageStore/withholding.js';
 
 let server;
 // Real limits, which these tests stay under except where they say so.
@@ -69,10 +69,10 @@ test('a plan that the host could not confirm is refused, now or once time has pa
 test('a hidden proposal or meetup shows nothing of what was typed', async () => {
   const { host, meetup, path } = await openChatRoom(server, 0);
   const { id } = await host.post(...proposing(path, NEXT_DOOR));
-  await server.services.inTransaction((work) => setMessageHidden(work, id, true));
+  await server.services.inTransaction((tx) => setMessageHidden(tx, id, true));
   assert.doesNotMatch(JSON.stringify([await host.history(), await host.chat()]), /옆 가게/);
   assert.equal(await host.refusalOf('POST', `${path}/proposals/${id}/confirm`), 'proposal_closed');
-  await server.services.inTransaction((work) => setMeetupHidden(work, meetup.id, true));
+  await server.services.inTransaction((tx) => setMeetupHidden(tx, meetup.id, true));
   assert.doesNotMatch(JSON.stringify(await host.chat()), /커피|망원시장/);
   assert.equal((await host.say('hi')).error.reason, 'hidden');
 });

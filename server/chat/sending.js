@@ -1,7 +1,7 @@
-import { requireAccess } from '../auth/access.js';
-import { findEarlierTry, requireQuotable } from './messages.js';
-import { requireSeat, requireWritable } from './membership.js';
-import { toMessage } from './shapes.js';
+import { requireAccess } from '../runtime/access.js';
+import { findEarlierTry, requireQuotable } from '../messageStore/messages.js';
+import { requireSeat, requireWritable } from '../messageStore/membership.js';
+import { toMessage } from '../messageStore/shapes.js';
 import { createTextStore } from './storeTexts.js';
 import { createTextBatches } from './textBatches.js';
 

@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { setMessageHidden } from './withholding.js';
+import { setMessageHidden } from '../messageStore/withholding.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -29,7 +29,7 @@ const CHANGES = {
     room.other.request('DELETE', `${room.path}/messages/${(await latest(room)).id}`),
   async 'hide a message'(room) {
     const { id, hidden } = await latest(room);
-    await inTransaction((work) => setMessageHidden(work, id, !hidden));
+    await inTransaction((tx) => setMessageHidden(tx, id, !hidden));
   },
   propose: ({ guest, path }) =>
     guest.request('POST', `${path}/proposals`, {
@@ -46,7 +46,7 @@ const CHANGES = {
   'come back': ({ other, path }) => other.request('POST', `${path}/join`),
   'delete an account': ({ guest }) => guest.request('DELETE', '/api/me'),
   cancel: ({ host, path }) => host.request('POST', `${path}/cancel`),
-  hide: ({ meetup }) => inTransaction((work) => setMeetupHidden(work, meetup.id, true)),
+  hide: ({ meetup }) => inTransaction((tx) => setMeetupHidden(tx, meetup.id, true)),
   'wait a while': () => server.clock.advance(25 * MINUTE_MS),
   'wait long': () => server.clock.advance(HOUR_MS),
 };

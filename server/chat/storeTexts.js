@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
-import { newMessageId } from './messages.js';
-import { toMessage } from './shapes.js';
+import { newMessageId } from '../messageStore/messages.js';
+import { toMessage } from '../messageStore/shapes.js';
 
 /**
  * `storeTexts(sends)` is one call of `db/functions/store_texts.sql`, and one commit. It resolves to

@@ -1,8 +1,8 @@
-import { deleteAccount } from '../accounts/deletion.js';
-import { findByPhone, updateUser } from '../accounts/users.js';
-import { REVIEW_PHONE } from '../auth/reviewAccount.js';
+import { deleteAccount } from '../deletion/deletion.js';
+import { findByPhone, updateUser } from '../users/users.js';
+import { REVIEW_PHONE } from '../users/reviewAccount.js';
 import { OperatorError } from '../runtime/OperatorError.js';
-import { createServices } from '../runtime/services.js';
+import { createServices } from '../wiring/services.js';
 import { readPhone, withEnvironment } from './environment.js';
 
 async function withAccount(typedPhone, task) {
@@ -32,6 +32,6 @@ export const erase = (phone) =>
     }
     const alone = { ...settings, redisUrl: undefined };
     const { services } = await createServices({ settings: alone, db, log, clock: Date });
-    await services.inTransaction((work) => deleteAccount(work, user.id));
+    await services.inTransaction((tx) => deleteAccount(tx, user.id));
     console.log('The account is deleted, and will be purged. The ban still holds.');
   });

@@ -2,7 +2,7 @@ import { hasRealBoundaries } from '../boundaries/editions.js';
 import { readInstallationValue, writeInstallationValue } from '../db/installationValues.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { readSettings } from '../runtime/settings.js';
-import { startServer } from '../startServer.js';
+import { startServer } from '../wiring/startServer.js';
 import { closeOnSignal, openEnvironment } from './environment.js';
 import { applyBoundariesSetting } from './importBoundaries.js';
 

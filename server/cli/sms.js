@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { randomCode } from '../auth/codes.js';
-import { codeMessage, GATEWAY_TIMEOUT_MS, sendText } from '../auth/sms.js';
+import { codeMessage } from '../auth/codeSms.js';
+import { GATEWAY_TIMEOUT_MS, sendSms } from '../sms/gateway.js';
 import { OperatorError } from '../runtime/OperatorError.js';
 import { readSettings } from '../runtime/settings.js';
 import { readPhone } from './environment.js';
@@ -26,7 +27,7 @@ export async function testSms(typedPhone) {
     [`the sign-in text, with the code ${code}`, codeMessage(to, code)],
     ['the long news text, which has no code', { to, text: NEWS }, randomUUID()],
   ]) {
-    const failure = await sendText(settings, message, key);
+    const failure = await sendSms(settings, message, key);
     if (failure) throw new OperatorError(`The gateway did not take ${name}: ${explain(failure)}.`);
     console.log(`The gateway took ${name}.`);
   }

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { createKeptPlans, isStalePlan } from './keptPlans.js';
+import { createPreparedStatements, isStalePlan } from './preparedStatements.js';
 import { openPostgresPool } from './postgresPool.js';
 import { queryBuilderOn } from './queryBuilder.js';
 
@@ -27,7 +27,7 @@ const CANNOT_WRITE = ['53100', '58030', '25006'];
  */
 export function openServingPools(databaseUrl, log) {
   let writeFaultAt = -Infinity;
-  const plans = createKeptPlans();
+  const plans = createPreparedStatements();
 
   class Client extends pg.Client {
     // Given the name in an object of options, pg would copy that object, descriptor by descriptor.

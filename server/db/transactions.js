@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { PATIENCE_MS, serverBusy } from '../runtime/busy.js';
 import { compiledOnce } from './compiledOnce.js';
 import { isAnyOf } from './queryBuilder.js';
-import { isStalePlan } from './keptPlans.js';
+import { isStalePlan } from './preparedStatements.js';
 
 // Fewer than the pool has, so that reads always find a connection.
 const MAX_OPEN = 8;
@@ -29,9 +29,9 @@ function createLines() {
 }
 
 /**
- * `inTransaction(async (work) => …)` commits what the callback does through `work.db`, then runs
- * what it handed to `work.afterCommit`, so nobody hears of a change that was rolled back.
- * `work` also carries the services, and `now`.
+ * `inTransaction(async (tx) => …)` commits what the callback does through `tx.db`, then runs
+ * what it handed to `tx.afterCommit`, so nobody hears of a change that was rolled back.
+ * `tx` also carries the services, and `now`.
  *
  * A transaction that meets a held lock is rolled back, and waits without a connection, in line with
  * the others that want those rows. So the callback may run again, and does only database work.

@@ -4,14 +4,14 @@ import { venueRefusal } from '../../rules/neighborhood.js';
 import { changesIn, startRefusal } from '../../rules/planning.js';
 import { inviteFormerMembers } from '../alerts/invitations.js';
 import { queueAnnouncement } from '../alerts/nearbyAlerts.js';
-import { insertMeetup } from './changes.js';
+import { insertMeetup } from '../meetupStore/changes.js';
 import { firstReminderColumns, neighborhoodColumns, timeColumns } from './derivedColumns.js';
 import { editMeetup } from './edit.js';
-import { readEligibility } from './eligibility.js';
-import { lockActiveUser } from './locks.js';
-import { enforce, refuse } from './refusals.js';
+import { readEligibility } from '../meetupStore/eligibility.js';
+import { lockActiveUser } from '../meetupStore/locks.js';
+import { enforce, refuse } from '../meetupStore/refusals.js';
 import { admitToChat } from './seats.js';
-import { toMeetup } from './shapes.js';
+import { toMeetup } from '../meetupStore/shapes.js';
 
 const DEFAULTS = {
   description: '',
@@ -34,10 +34,10 @@ async function findEarlierTry(db, host, input, clientId) {
 }
 
 /** `fields` have passed `newMeetupSchema`. */
-export async function createMeetup(work, hostId, { clientId, repeatOf, ...fields }) {
+export async function createMeetup(tx, hostId, { clientId, repeatOf, ...fields }) {
   const input = { ...DEFAULTS, ...fields };
-  const { db, now } = work;
-  const host = await readEligibility(db, await lockActiveUser(work, hostId), now);
+  const { db, now } = tx;
+  const host = await readEligibility(db, await lockActiveUser(tx, hostId), now);
   const earlier = await findEarlierTry(db, host, input, clientId);
   if (earlier) return toMeetup(earlier, now);
 
@@ -48,27 +48,27 @@ export async function createMeetup(work, hostId, { clientId, repeatOf, ...fields
   );
   if (conditionRefusal(input, host)) throw refuse('conditions_exclude_host');
 
-  const meetup = await insertMeetup(work, {
+  const meetup = await insertMeetup(tx, {
     ...input,
     ...timeColumns(input),
     ...firstReminderColumns(input, now),
-    ...neighborhoodColumns(work, input, host.neighborhoods),
+    ...neighborhoodColumns(tx, input, host.neighborhoods),
     hostId,
     clientId,
     memberIds: [hostId],
     createdAt: new Date(now),
   });
-  await admitToChat(work, meetup.id, hostId, 'created');
-  if (repeatOf) await inviteFormerMembers(work, meetup, repeatOf);
-  await queueAnnouncement(work, meetup);
+  await admitToChat(tx, meetup.id, hostId, 'created');
+  if (repeatOf) await inviteFormerMembers(tx, meetup, repeatOf);
+  await queueAnnouncement(tx, meetup);
   return meetup;
 }
 
 /** A host who never got the answer may have typed more before saving again. */
 export async function createOrCatchUp({ inTransaction }, hostId, body) {
-  const meetup = await inTransaction((work) => createMeetup(work, hostId, body));
+  const meetup = await inTransaction((tx) => createMeetup(tx, hostId, body));
   const { clientId, repeatOf, ...input } = { ...DEFAULTS, ...body };
   if (!differs(input, meetup)) return meetup;
   // Apart, since an edit may lock other users, and so must not start with the host's lock.
-  return inTransaction((work) => editMeetup(work, meetup.id, hostId, input));
+  return inTransaction((tx) => editMeetup(tx, meetup.id, hostId, input));
 }

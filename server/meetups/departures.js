@@ -1,7 +1,7 @@
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { notify } from '../notifications/notify.js';
 import { cancelLockedMeetup } from './closing.js';
-import { lockMeetups } from './locks.js';
+import { lockMeetups } from '../meetupStore/locks.js';
 import { tellOfLeaving, tellOfLostSeat } from './news.js';
 import { endParticipation } from './seats.js';
 
@@ -12,10 +12,10 @@ const participationsInForce = (db) =>
     .select('meetupId')
     .where('state', 'in', ['joined', 'pending']);
 
-async function lockMeetupsOf(work, participations) {
+async function lockMeetupsOf(tx, participations) {
   const rows = await participations.execute();
   return lockMeetups(
-    work,
+    tx,
     rows.map(({ meetupId }) => meetupId)
   );
 }
@@ -24,20 +24,20 @@ async function lockMeetupsOf(work, participations) {
  * For a ban or a deletion: leaves every chat that is still open, and cancels each hosted meetup
  * whose `cancelUntil` (`startAt` or `endAt`) is still ahead. The caller locked the user.
  */
-export async function withdrawEverywhere(work, userId, { cancelUntil = 'endAt' } = {}) {
+export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } = {}) {
   const meetups = await lockMeetupsOf(
-    work,
-    participationsInForce(work.db)
+    tx,
+    participationsInForce(tx.db)
       .where('userId', '=', userId)
-      .where('endAt', '>', new Date(work.now - CHAT_OPEN_AFTER_END_MS))
+      .where('endAt', '>', new Date(tx.now - CHAT_OPEN_AFTER_END_MS))
   );
   for (const meetup of meetups) {
     // Hidden ones too, or undoing the hide would bring back a meetup with no host.
     const mustCancel =
-      meetup.hostId === userId && !meetup.cancelledAt && meetup[cancelUntil] > work.now;
-    const current = mustCancel ? await cancelLockedMeetup(work, meetup) : meetup;
-    await endParticipation(work, current, userId, 'left');
-    await tellOfLeaving(work, current, userId);
+      meetup.hostId === userId && !meetup.cancelledAt && meetup[cancelUntil] > tx.now;
+    const current = mustCancel ? await cancelLockedMeetup(tx, meetup) : meetup;
+    await endParticipation(tx, current, userId, 'left');
+    await tellOfLeaving(tx, current, userId);
   }
 }
 
@@ -45,24 +45,24 @@ export async function withdrawEverywhere(work, userId, { cancelUntil = 'endAt' }
  * For a block by `userId`: neither stays the other's guest before the start. The other hears what
  * they would of a removal, a rejection or a leaving. The caller locked both.
  */
-export async function separate(work, userId, otherId) {
+export async function separate(tx, userId, otherId) {
   const meetups = await lockMeetupsOf(
-    work,
-    participationsInForce(work.db)
+    tx,
+    participationsInForce(tx.db)
       .where((eb) =>
         eb.or([eb.and({ userId, hostId: otherId }), eb.and({ userId: otherId, hostId: userId })])
       )
-      .where('startAt', '>', new Date(work.now))
+      .where('startAt', '>', new Date(tx.now))
       // As with a removal, a cancelled meetup stays in its guest's history.
       .where('cancelledAt', 'is', null)
   );
   for (const meetup of meetups) {
     const guestId = meetup.hostId === userId ? otherId : userId;
-    await endParticipation(work, meetup, guestId, 'left');
-    await tellOfLostSeat(work, meetup, guestId);
-    if (guestId === userId) await tellOfLeaving(work, meetup, guestId);
+    await endParticipation(tx, meetup, guestId, 'left');
+    await tellOfLostSeat(tx, meetup, guestId);
+    if (guestId === userId) await tellOfLeaving(tx, meetup, guestId);
     else if (!meetup.memberIds.includes(guestId)) {
-      await notify(work, [guestId], { kind: 'request_rejected', meetupId: meetup.id });
+      await notify(tx, [guestId], { kind: 'request_rejected', meetupId: meetup.id });
     }
   }
 }

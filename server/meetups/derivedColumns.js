@@ -15,8 +15,9 @@ export const firstReminderColumns = ({ startAt }, now) => ({
 });
 
 /** A venue in no dong, on a pier say, is named after the host's neighborhood. */
-export function neighborhoodColumns({ atlas, now }, meetup, hostNeighborhoods) {
+export function neighborhoodColumns({ boundaryIndex, now }, meetup, hostNeighborhoods) {
   const venue = venueOf(meetup);
-  const { code, name } = atlas.dongAt(venue) ?? neighborhoodCovering(hostNeighborhoods, venue, now);
+  const { code, name } =
+    boundaryIndex.dongAt(venue) ?? neighborhoodCovering(hostNeighborhoods, venue, now);
   return { neighborhoodCode: code, neighborhoodName: name };
 }

@@ -4,12 +4,12 @@ import { joinRefusal } from '../../rules/joining.js';
 import { isLive, isUpcoming } from '../../rules/meetupStatus.js';
 import { isExpired, neighborhoodCovering } from '../../rules/neighborhood.js';
 import { toMs } from '../../rules/time.js';
-import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
-import { sharedQuery } from '../db/together.js';
-import { readEligibility } from './eligibility.js';
-import { refuse } from './refusals.js';
-import { toMeetup } from './shapes.js';
-import { isVisible } from './visibility.js';
+import { PERSON_COLUMNS, toPerson } from '../users/publicProfile.js';
+import { sharedQuery } from '../db/batchLoader.js';
+import { readEligibility } from '../meetupStore/eligibility.js';
+import { refuse } from '../meetupStore/refusals.js';
+import { toMeetup } from '../meetupStore/shapes.js';
+import { isVisible } from '../meetupStore/visibility.js';
 
 // Keys inside JSON are not renamed on the way, so each column is given its name in code.
 const inJson = (column) => sql`${sql.ref(column)} as ${sql.raw(`"${column.split('.').at(-1)}"`)}`;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
-import { personSchema } from '../accounts/publicProfile.js';
+import { personSchema } from '../users/publicProfile.js';
 import { done, idParams, listOf, timestamp } from '../http/schemas.js';
 import { approveRequest, listRequests, rejectRequest, removeParticipant } from './guests.js';
 
@@ -42,7 +42,7 @@ export default async function guestRoutes(api) {
       config: { access },
       schema: { summary, params: guestParams, response: { 200: done } },
       async handler({ viewer, params }) {
-        await inTransaction((work) => act(work, params.id, viewer.id, params.userId));
+        await inTransaction((tx) => act(tx, params.id, viewer.id, params.userId));
         return {};
       },
     });

@@ -1,11 +1,11 @@
 import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
 import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
-import { setPlanWordsHidden } from '../chat/withholding.js';
-import { updateMeetup } from './changes.js';
+import { setPlanWordsHidden } from '../messageStore/withholding.js';
+import { updateMeetup } from '../meetupStore/changes.js';
 import { cancelLockedMeetup } from './closing.js';
-import { readMeetupIds } from './eligibility.js';
-import { lockMeetup } from './locks.js';
+import { readMeetupIds } from '../meetupStore/eligibility.js';
+import { lockMeetup } from '../meetupStore/locks.js';
 import { tellOfHiding, tellOfLeaving, tellOfLostSeat, tellOfRestoring } from './news.js';
 import { endParticipation } from './seats.js';
 
@@ -18,33 +18,33 @@ async function membersAtLimit({ db, now }, { memberIds }) {
 }
 
 /** A hidden meetup does not count toward the limit, so its members may have found three others. */
-async function showAgain(work, hidden) {
-  const overbooked = await membersAtLimit(work, hidden);
-  let meetup = await updateMeetup(work, hidden, { hiddenAt: null });
-  if (!isLive(meetup, work.now)) return;
+async function showAgain(tx, hidden) {
+  const overbooked = await membersAtLimit(tx, hidden);
+  let meetup = await updateMeetup(tx, hidden, { hiddenAt: null });
+  if (!isLive(meetup, tx.now)) return;
   if (overbooked.includes(meetup.hostId)) {
-    await cancelLockedMeetup(work, meetup);
+    await cancelLockedMeetup(tx, meetup);
     return;
   }
   for (const id of overbooked) {
-    await endParticipation(work, meetup, id, 'left');
-    await tellOfLostSeat(work, meetup, id);
-    await tellOfLeaving(work, meetup, id);
-    meetup = await lockMeetup(work, meetup.id);
+    await endParticipation(tx, meetup, id, 'left');
+    await tellOfLostSeat(tx, meetup, id);
+    await tellOfLeaving(tx, meetup, id);
+    meetup = await lockMeetup(tx, meetup.id);
   }
-  await tellOfRestoring(work, meetup);
-  await tellOfFreedSeat(work, hidden, meetup);
+  await tellOfRestoring(tx, meetup);
+  await tellOfFreedSeat(tx, hidden, meetup);
 }
 
 /** A moderator's action, and its undoing. The caller locked the meetup's members. */
-export async function setMeetupHidden(work, meetupId, hidden, reason) {
-  const meetup = await lockMeetup(work, meetupId);
+export async function setMeetupHidden(tx, meetupId, hidden, reason) {
+  const meetup = await lockMeetup(tx, meetupId);
   if (hidden === Boolean(meetup.hiddenAt)) return;
-  await setPlanWordsHidden(work, meetupId, hidden);
+  await setPlanWordsHidden(tx, meetupId, hidden);
   if (hidden) {
-    await updateMeetup(work, meetup, { hiddenAt: new Date(work.now) });
-    await tellOfHiding(work, meetup, reason);
+    await updateMeetup(tx, meetup, { hiddenAt: new Date(tx.now) });
+    await tellOfHiding(tx, meetup, reason);
   } else {
-    await showAgain(work, meetup);
+    await showAgain(tx, meetup);
   }
 }

@@ -1,47 +1,47 @@
 import { participationIn } from '../../rules/participation.js';
 import { dropSeatAlert } from '../alerts/seatAlerts.js';
 import { notify } from '../notifications/notify.js';
-import { readEligibility } from './eligibility.js';
-import { lockActiveUser, lockMeetup } from './locks.js';
+import { readEligibility } from '../meetupStore/eligibility.js';
+import { lockActiveUser, lockMeetup } from '../meetupStore/locks.js';
 import { tellOfLeaving } from './news.js';
-import { enforce, refuse } from './refusals.js';
+import { enforce, refuse } from '../meetupStore/refusals.js';
 import { endParticipation, readState, setRequestNote, setRequestState, takeSeat } from './seats.js';
-import { requireVisible } from './visibility.js';
+import { requireVisible } from '../meetupStore/visibility.js';
 
 /** Takes a seat, or asks the host for one. Doing it twice changes only the request's `note`. */
-export async function joinMeetup(work, meetupId, userId, request) {
+export async function joinMeetup(tx, meetupId, userId, request) {
   const note = request?.note;
-  const user = await lockActiveUser(work, userId);
-  const meetup = await lockMeetup(work, meetupId);
+  const user = await lockActiveUser(tx, userId);
+  const meetup = await lockMeetup(tx, meetupId);
   if (meetup.memberIds.includes(userId)) return;
   // Asked after the lock on the user, which a block takes too, so that none slips in between.
-  await requireVisible(work.db, meetup, userId);
-  const person = await readEligibility(work.db, user, work.now);
+  await requireVisible(tx.db, meetup, userId);
+  const person = await readEligibility(tx.db, user, tx.now);
   // By the stored state, since a host whose ban was undone has no seat in their own meetup.
-  const viewer = { state: await readState(work.db, meetupId, userId) };
-  const { role, refusal } = participationIn({ ...meetup, viewer }, person, work.now);
+  const viewer = { state: await readState(tx.db, meetupId, userId) };
+  const { role, refusal } = participationIn({ ...meetup, viewer }, person, tx.now);
   enforce(refusal);
 
   if (role === 'waiting') {
-    if (note !== undefined) await setRequestNote(work, meetup, userId, note);
+    if (note !== undefined) await setRequestNote(tx, meetup, userId, note);
   } else if (meetup.approvalRequired) {
-    await setRequestState(work, meetup, userId, 'pending', note);
-    await dropSeatAlert(work.db, meetupId, userId);
-    await notify(work, [meetup.hostId], { kind: 'join_requested', meetupId, actorId: userId });
+    await setRequestState(tx, meetup, userId, 'pending', note);
+    await dropSeatAlert(tx.db, meetupId, userId);
+    await notify(tx, [meetup.hostId], { kind: 'join_requested', meetupId, actorId: userId });
   } else {
-    await takeSeat(work, meetup, userId);
-    await notify(work, meetup.memberIds, { kind: 'participant_joined', meetupId, actorId: userId });
+    await takeSeat(tx, meetup, userId);
+    await notify(tx, meetup.memberIds, { kind: 'participant_joined', meetupId, actorId: userId });
   }
 }
 
 /** Gives up a seat, or withdraws a request. */
-export async function leaveMeetup(work, meetupId, userId) {
-  const meetup = await lockMeetup(work, meetupId);
+export async function leaveMeetup(tx, meetupId, userId) {
+  const meetup = await lockMeetup(tx, meetupId);
   if (meetup.hostId === userId) throw refuse('host_cannot_leave');
-  if ((await readState(work.db, meetupId, userId)) === null) {
-    await requireVisible(work.db, meetup, userId);
+  if ((await readState(tx.db, meetupId, userId)) === null) {
+    await requireVisible(tx.db, meetup, userId);
     throw refuse('not_participant');
   }
-  await endParticipation(work, meetup, userId, 'left');
-  await tellOfLeaving(work, meetup, userId);
+  await endParticipation(tx, meetup, userId, 'left');
+  await tellOfLeaving(tx, meetup, userId);
 }

@@ -10,7 +10,7 @@ import { createOrCatchUp } from './create.js';
 import { createDetailReader } from './detail.js';
 import { editMeetup } from './edit.js';
 import { joinMeetup, leaveMeetup } from './join.js';
-import { meetupDetailSchema } from './shapes.js';
+import { meetupDetailSchema } from '../meetupStore/shapes.js';
 
 const response = { 200: meetupDetailSchema };
 
@@ -59,7 +59,7 @@ export default async function meetupRoutes(api) {
       },
     },
     async ({ viewer, params }) => {
-      await inTransaction((work) => leaveMeetup(work, params.id, viewer.id));
+      await inTransaction((tx) => leaveMeetup(tx, params.id, viewer.id));
       return {};
     }
   );
@@ -72,7 +72,7 @@ export default async function meetupRoutes(api) {
       schema: { summary, params: idParams, ...(bodySchema && { body: bodySchema }), response },
       async handler({ viewer, params, body }) {
         await spendAction(viewer.id);
-        await inTransaction((work) => act(work, params.id, viewer.id, body));
+        await inTransaction((tx) => act(tx, params.id, viewer.id, body));
         return readDetail(params.id, viewer);
       },
     });

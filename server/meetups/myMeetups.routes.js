@@ -4,8 +4,8 @@ import { PAGE_SIZE } from '../../rules/limits.js';
 import { clientId } from '../../rules/schemas/fields.js';
 import { toPage } from '../http/paging.js';
 import { listOf } from '../http/schemas.js';
-import { meetupCursor } from './paging.js';
-import { meetupItemSchema, toMeetupItem } from './shapes.js';
+import { meetupCursor } from '../meetupStore/paging.js';
+import { meetupItemSchema, toMeetupItem } from '../meetupStore/shapes.js';
 
 // One number to sort and page by. Counting the past down from far ahead puts it last, latest first.
 const rankAt = (now) => sql`floor(1000 * case

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { planChangeOf } from '../../rules/planChange.js';
-import { postSystemLine } from '../chat/systemLines.js';
+import { postSystemLine } from '../messageStore/systemLines.js';
 import { notify } from '../notifications/notify.js';
 
 // Who is told of a change to a meetup. The meetup is locked, and the change is already written.
@@ -15,25 +15,25 @@ async function readAudience(db, { id, hostId }, alsoToldOf = null) {
 }
 
 /** One line and one notification for an edit, and neither if when and where stay the same. */
-export async function tellOfPlanChange(work, before, after) {
+export async function tellOfPlanChange(tx, before, after) {
   const change = planChangeOf(before, after);
   if (!change) return;
   // The typed part is the text too, which is what a report keeps.
   const written = { senderId: after.hostId, text: change.to.placeName ?? '' };
-  const line = await postSystemLine(work, after.id, { event: 'plan_changed', ...change }, written);
+  const line = await postSystemLine(tx, after.id, { event: 'plan_changed', ...change }, written);
   const event = { kind: 'plan_changed', meetupId: after.id, data: { change, lineId: line.id } };
-  await notify(work, await readAudience(work.db, after), event);
+  await notify(tx, await readAudience(tx.db, after), event);
 }
 
 /**
  * Call it while the requests are still pending. `reason` is a string when the host cancels. It is
  * kept only in the chat's line, where it can be reported and hidden.
  */
-export async function tellOfCancellation(work, meetup, reason) {
+export async function tellOfCancellation(tx, meetup, reason) {
   const written = reason === undefined ? {} : { senderId: meetup.hostId, text: reason };
-  const line = await postSystemLine(work, meetup.id, { event: 'cancelled' }, written);
-  const audience = await readAudience(work.db, meetup);
-  await notify(work, reason === undefined ? [meetup.hostId, ...audience] : audience, {
+  const line = await postSystemLine(tx, meetup.id, { event: 'cancelled' }, written);
+  const audience = await readAudience(tx.db, meetup);
+  await notify(tx, reason === undefined ? [meetup.hostId, ...audience] : audience, {
     kind: 'meetup_cancelled',
     meetupId: meetup.id,
     data: { lineId: line.id },
@@ -41,15 +41,15 @@ export async function tellOfCancellation(work, meetup, reason) {
 }
 
 /** Hiding withholds the news of an earlier cancellation, so whoever had that gets this. */
-export async function tellOfHiding(work, meetup, reason) {
+export async function tellOfHiding(tx, meetup, reason) {
   const event = { kind: 'meetup_hidden', meetupId: meetup.id };
-  await notify(work, await readAudience(work.db, meetup, 'meetup_cancelled'), event);
-  await notify(work, [meetup.hostId], { ...event, data: { reason } });
+  await notify(tx, await readAudience(tx.db, meetup, 'meetup_cancelled'), event);
+  await notify(tx, [meetup.hostId], { ...event, data: { reason } });
 }
 
-export async function tellOfRestoring(work, meetup) {
-  const audience = [meetup.hostId, ...(await readAudience(work.db, meetup))];
-  await notify(work, audience, { kind: 'meetup_restored', meetupId: meetup.id });
+export async function tellOfRestoring(tx, meetup) {
+  const audience = [meetup.hostId, ...(await readAudience(tx.db, meetup))];
+  await notify(tx, audience, { kind: 'meetup_restored', meetupId: meetup.id });
 }
 
 // In the two below, `meetup` is as it was while the guest still had the seat. A hidden one counts,
@@ -57,18 +57,18 @@ export async function tellOfRestoring(work, meetup) {
 const heldSeatThatMatters = ({ now }, { hostId, memberIds, cancelledAt, endAt }, guestId) =>
   guestId !== hostId && memberIds.includes(guestId) && !cancelledAt && endAt > now;
 
-export async function tellOfLeaving(work, meetup, guestId) {
-  if (!heldSeatThatMatters(work, meetup, guestId)) return;
+export async function tellOfLeaving(tx, meetup, guestId) {
+  if (!heldSeatThatMatters(tx, meetup, guestId)) return;
   const event = { kind: 'participant_left', meetupId: meetup.id, actorId: guestId };
-  await notify(work, [meetup.hostId], event);
+  await notify(tx, [meetup.hostId], event);
 }
 
 /**
  * It names no actor and no cause, so a block reads as a removal does. The guest hears of no later
  * change, so it keeps the times that they knew.
  */
-export async function tellOfLostSeat(work, meetup, guestId) {
-  if (!heldSeatThatMatters(work, meetup, guestId)) return;
+export async function tellOfLostSeat(tx, meetup, guestId) {
+  if (!heldSeatThatMatters(tx, meetup, guestId)) return;
   const data = { lastTimes: { startAt: meetup.startAt, endAt: meetup.endAt } };
-  await notify(work, [guestId], { kind: 'seat_lost', meetupId: meetup.id, data });
+  await notify(tx, [guestId], { kind: 'seat_lost', meetupId: meetup.id, data });
 }

@@ -1,8 +1,8 @@
 import { canJoin } from '../../rules/participation.js';
-import { PERSON_COLUMNS, toPerson } from '../accounts/publicProfile.js';
+import { PERSON_COLUMNS, toPerson } from '../users/publicProfile.js';
 import { lockRows } from '../db/transactions.js';
 import { notify } from '../notifications/notify.js';
-import { readEligibilities } from './eligibility.js';
+import { readEligibilities } from '../meetupStore/eligibility.js';
 import { endPendingRequests, takeSeat } from './seats.js';
 
 const MAX_REQUESTS_LISTED = 200;
@@ -29,12 +29,12 @@ export async function readRequests(db, meetupId) {
 }
 
 /** Seats someone who asked, tells them and the other guests, and returns the meetup. */
-export async function grantRequest(work, meetup, guestId) {
-  const seated = await takeSeat(work, meetup, guestId);
+export async function grantRequest(tx, meetup, guestId) {
+  const seated = await takeSeat(tx, meetup, guestId);
   const otherGuests = meetup.memberIds.filter((id) => id !== meetup.hostId);
   const meetupId = meetup.id;
-  await notify(work, [guestId], { kind: 'request_approved', meetupId });
-  await notify(work, otherGuests, { kind: 'participant_joined', meetupId, actorId: guestId });
+  await notify(tx, [guestId], { kind: 'request_approved', meetupId });
+  await notify(tx, otherGuests, { kind: 'participant_joined', meetupId, actorId: guestId });
   return seated;
 }
 
@@ -56,18 +56,18 @@ export async function lockRequesters({ db }, meetupId, hostId) {
  * Once approval is off, nobody answers requests: they are granted in order while seats last. The
  * rest end without a bar, so those people can still take a seat that opens.
  */
-export async function settleRequests(work, meetup) {
+export async function settleRequests(tx, meetup) {
   // Someone who asked since `lockRequesters` is locked too, but never waited for.
-  const waiting = await waitingFor(work.db, meetup.id)
+  const waiting = await waitingFor(tx.db, meetup.id)
     .selectAll('users')
     .forNoKeyUpdate('users')
     .skipLocked()
     .execute();
   let current = meetup;
-  for (const person of await readEligibilities(work.db, waiting, work.now)) {
-    if (canJoin(current, person, work.now)) current = await grantRequest(work, current, person.id);
+  for (const person of await readEligibilities(tx.db, waiting, tx.now)) {
+    if (canJoin(current, person, tx.now)) current = await grantRequest(tx, current, person.id);
   }
-  const unseated = await endPendingRequests(work, current, 'left');
-  await notify(work, unseated, { kind: 'request_rejected', meetupId: meetup.id });
+  const unseated = await endPendingRequests(tx, current, 'left');
+  await notify(tx, unseated, { kind: 'request_rejected', meetupId: meetup.id });
   return current;
 }

@@ -1,5 +1,5 @@
 import { notify } from '../notifications/notify.js';
-import { announceTouched } from './changes.js';
+import { announceTouched } from '../meetupStore/changes.js';
 import { endPendingRequests } from './seats.js';
 
 const EVERY_MS = 5000;
@@ -9,19 +9,19 @@ const BATCH = 50;
 const claimMeetups = (db) =>
   db.selectFrom('meetups').select(['id', 'memberIds']).limit(BATCH).forNoKeyUpdate().skipLocked();
 
-async function rejectUnansweredRequests(work) {
-  const withRequests = work.db
+async function rejectUnansweredRequests(tx) {
+  const withRequests = tx.db
     .selectFrom('participations')
     .select('meetupId')
     .where('state', '=', 'pending');
-  const meetups = await claimMeetups(work.db)
+  const meetups = await claimMeetups(tx.db)
     .where('id', 'in', withRequests)
-    .where('startAt', '<=', new Date(work.now))
+    .where('startAt', '<=', new Date(tx.now))
     .execute();
   for (const meetup of meetups) {
-    const requesters = await endPendingRequests(work, meetup, 'rejected');
-    await notify(work, requesters, { kind: 'request_rejected', meetupId: meetup.id });
-    announceTouched(work, meetup);
+    const requesters = await endPendingRequests(tx, meetup, 'rejected');
+    await notify(tx, requesters, { kind: 'request_rejected', meetupId: meetup.id });
+    announceTouched(tx, meetup);
   }
   return meetups.length;
 }

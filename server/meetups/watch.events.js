@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { watchOnly } from '../realtime/watchOnly.js';
-import { meetupRoom } from './changes.js';
-import { findMeetup, requireVisible } from './visibility.js';
+import { meetupRoom } from '../meetupStore/changes.js';
+import { findMeetup, requireVisible } from '../meetupStore/visibility.js';
 
 export default async function watchEvents(api) {
   const { db, realtime } = api.services;

@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { REPORT_REASONS } from '../../rules/limits.js';
 import { MODERATION_ACTIONS } from '../../rules/moderation.js';
 import { id } from '../../rules/schemas/fields.js';
-import { personSchema } from '../accounts/publicProfile.js';
+import { personSchema } from '../users/publicProfile.js';
 import { timestamp } from '../http/schemas.js';
 import { filedReportSchema } from '../reports/shapes.js';
-import { sanctionSchema } from './sanctions.js';
+import { sanctionSchema } from '../users/sanctions.js';
 
 const actionType = z.enum(MODERATION_ACTIONS);
 const words = z.string().optional();

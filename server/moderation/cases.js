@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { availableActions, SANCTION_TYPES } from '../../rules/moderation.js';
-import { photoUrlOf, readPeople } from '../accounts/publicProfile.js';
-import { authorOf } from '../chat/messages.js';
+import { photoUrlOf, readPeople } from '../users/publicProfile.js';
+import { authorOf } from '../messageStore/messages.js';
 import { isAnyOf } from '../db/queryBuilder.js';
 
 // A case is stored as its first report. A page of them takes the same few queries as one.

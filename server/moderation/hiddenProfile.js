@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { updateUser } from '../accounts/users.js';
+import { updateUser } from '../users/users.js';
 
 // A hide sets aside the bio and photo that are on show. Each stays aside until every hide since
 // then is undone, and is dropped when its owner replaces it. The account is locked.

@@ -17,7 +17,7 @@ async function owner() {
   const write = {
     bio: (bio) => person.patch('/api/me', { bio }),
     photo: (bytes) =>
-      server.services.inTransaction((work) => setPhoto(work, person.id, Buffer.from(bytes))),
+      server.services.inTransaction((tx) => setPhoto(tx, person.id, Buffer.from(bytes))),
   };
   async function shown() {
     const { bio, photoUrl } = await reporter.get(`/api/users/${person.id}`);

@@ -36,7 +36,7 @@ export default async function moderationRoutes(api) {
       },
     },
     async ({ viewer, params, body }) => {
-      await inTransaction((work) => takeAction(work, viewer.id, params.id, body.type));
+      await inTransaction((tx) => takeAction(tx, viewer.id, params.id, body.type));
       return readCase(db, params.id);
     }
   );
@@ -52,7 +52,7 @@ export default async function moderationRoutes(api) {
       },
     },
     async ({ viewer, params }) => {
-      await inTransaction((work) => undoActions(work, viewer.id, params.id));
+      await inTransaction((tx) => undoActions(tx, viewer.id, params.id));
       return readCase(db, params.id);
     }
   );

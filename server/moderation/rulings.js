@@ -1,12 +1,12 @@
 import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.js';
-import { findUser, updateUser } from '../accounts/users.js';
+import { findUser, updateUser } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
-import { findMeetup } from '../meetups/visibility.js';
+import { findMeetup } from '../meetupStore/visibility.js';
 import { lockTarget, reportsOfSameThing } from '../reports/sameThing.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 import { actionsOpenOn, findCase, readActions } from './cases.js';
 import { applyRecord } from './effects.js';
-import { isAccountOf, lockPhoneHash } from './sanctions.js';
+import { isAccountOf, lockPhoneHash } from '../users/sanctions.js';
 
 const refuseRuling = defineRefusals({
   not_found: [404, 'There is no such report.'],
@@ -80,36 +80,36 @@ async function setStatus({ db, now }, { report, subject }, status) {
 }
 
 /** Repeating an action that stands changes nothing. */
-export async function takeAction(work, moderatorId, reportId, type) {
-  const locked = await lockCase(work, moderatorId, reportId);
+export async function takeAction(tx, moderatorId, reportId, type) {
+  const locked = await lockCase(tx, moderatorId, reportId);
   const { report, actions, account } = locked;
   if (actions.some((action) => action.type === type)) return;
   if (!actionsOpenOn(report, actions).includes(type)) throw refuseRuling('action_unavailable');
-  await work.db
+  await tx.db
     .insertInto('moderationActions')
     .values({
       reportId: report.id,
       userId: report.subjectId,
       moderatorId,
       type,
-      until: type === 'suspend' ? new Date(work.now + SUSPENSION_MS) : null,
-      createdAt: new Date(work.now),
+      until: type === 'suspend' ? new Date(tx.now + SUSPENSION_MS) : null,
+      createdAt: new Date(tx.now),
     })
     .execute();
-  await setStatus(work, locked, type === 'dismiss' ? 'dismissed' : 'actioned');
-  await applyRecord(work, report, account, { types: [type], undone: false });
+  await setStatus(tx, locked, type === 'dismiss' ? 'dismissed' : 'actioned');
+  await applyRecord(tx, report, account, { types: [type], undone: false });
 }
 
 /** Reopens the case. Its actions stay on record, and meetups that a ban cancelled stay so. */
-export async function undoActions(work, moderatorId, reportId) {
-  const locked = await lockCase(work, moderatorId, reportId);
-  await work.db
+export async function undoActions(tx, moderatorId, reportId) {
+  const locked = await lockCase(tx, moderatorId, reportId);
+  await tx.db
     .updateTable('moderationActions')
-    .set({ undoneAt: new Date(work.now), undoneBy: moderatorId })
+    .set({ undoneAt: new Date(tx.now), undoneBy: moderatorId })
     .where('reportId', '=', locked.report.id)
     .where('undoneAt', 'is', null)
     .execute();
-  await setStatus(work, locked, 'open');
+  await setStatus(tx, locked, 'open');
   const types = locked.actions.map(({ type }) => type);
-  await applyRecord(work, locked.report, locked.account, { types, undone: true });
+  await applyRecord(tx, locked.report, locked.account, { types, undone: true });
 }

@@ -3,10 +3,10 @@ import * as z from 'zod';
 import { DIGEST_BUCKETS } from '../../rules/listDigest.js';
 import { dongCode, id } from '../../rules/schemas/fields.js';
 import { createMeReader, meSchema } from '../accounts/me.js';
-import { readingTogether } from '../db/together.js';
-import { configSchema, readConfig } from '../http/config.js';
+import { batchLoader } from '../db/batchLoader.js';
+import { configSchema, readConfig } from '../service/config.js';
 import { jsonWithList } from '../http/jsonWithList.js';
-import { meetupItemSchema } from '../meetups/shapes.js';
+import { meetupItemSchema } from '../meetupStore/shapes.js';
 import { createComparer } from './comparing.js';
 import { MAX_WATCHED_AREAS } from './liveList.js';
 import { reachSchema } from './nearbyQuery.js';
@@ -50,14 +50,14 @@ const differenceJson = ({ entries, ...rest }) =>
 export function addCatchUpRoute(api, entriesFor) {
   const { services } = api;
   const readMe = createMeReader(services);
-  const readSharedConfig = readingTogether(async (ids) =>
+  const readSharedConfig = batchLoader(async (ids) =>
     Array(ids.length).fill(await readConfig(services))
   );
   const compare = createComparer(services, entriesFor);
   const spend = services.defineLimit('catch-up', { count: 120, perSeconds: 60 });
 
   async function compareArea(viewer, held) {
-    const dong = services.atlas.dongByCode(held.area);
+    const dong = services.boundaryIndex.dongByCode(held.area);
     if (!dong) return { reach: null, reload: true, buckets: [], entries: [] };
     return { reach: dong.reach, ...(await compare(viewer, dong, held)) };
   }

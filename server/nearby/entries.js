@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { isLive, statusHoldsUntil } from '../../rules/meetupStatus.js';
 import { toMs } from '../../rules/time.js';
 import { toJsonBytes } from '../http/jsonWithList.js';
-import { toMeetupItem } from '../meetups/shapes.js';
+import { toMeetupItem } from '../meetupStore/shapes.js';
 
 const MAX_ENTRIES = 50_000;
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isInRange, listingOf } from '../../rules/listDigest.js';
-import { inRounds } from '../runtime/rounds.js';
+import { throttledBatch } from '../runtime/throttledBatch.js';
 import { cellsOf, earliestRunning, liveInCell } from './nearbyQuery.js';
 
 const union = (a, b) => ({
@@ -52,7 +52,7 @@ async function readCells(db, ranges, now) {
  * question, so nothing is cached or can be stale; questions that wait together share one read.
  */
 export function createListings({ db, clock }) {
-  const read = inRounds((ranges) => readCells(db, ranges, clock.now()));
+  const read = throttledBatch((ranges) => readCells(db, ranges, clock.now()));
   return async (range) => {
     const cells = await read(range);
     const inCell = (cell) => cells.get(cell).filter((listing) => isInRange(range, listing));

@@ -3,7 +3,7 @@ import { venueOf } from '../../rules/distance.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { userRoom } from '../realtime/realtime.js';
 import { watchOnly } from '../realtime/watchOnly.js';
-import { inRounds } from '../runtime/rounds.js';
+import { throttledBatch } from '../runtime/throttledBatch.js';
 
 // The current dong, two verified ones, and one to spare while switching.
 export const MAX_WATCHED_AREAS = 4;
@@ -31,12 +31,12 @@ function emitToOne({ io }, { item, areas, viewerId }) {
 }
 
 /** Brings each change of a meetup to this node's cached pages, then to its watching phones. */
-export function keepListsLive({ atlas, bus, realtime, log }, pages) {
+export function keepListsLive({ boundaryIndex, bus, realtime, log }, pages) {
   const areasReaching = (...venues) =>
-    new Set(venues.flatMap((venue) => atlas.dongsReaching(venue)).map(({ code }) => code));
+    new Set(venues.flatMap((venue) => boundaryIndex.dongsReaching(venue)).map(({ code }) => code));
 
   // Most of the cost is one write to each socket, in the next tick. A round's changes share it.
-  const emitInRound = inRounds(async (changes) => {
+  const emitInRound = throttledBatch(async (changes) => {
     for (const change of changes) (change.viewerId ? emitToOne : emitToWatchers)(realtime, change);
     await new Promise(process.nextTick);
   });

@@ -4,8 +4,8 @@ import { dongCode } from '../../rules/schemas/fields.js';
 import { requireDong } from '../boundaries/requireDong.js';
 import { digits } from '../http/paging.js';
 import { listOf } from '../http/schemas.js';
-import { meetupCursor } from '../meetups/paging.js';
-import { meetupItemSchema } from '../meetups/shapes.js';
+import { meetupCursor } from '../meetupStore/paging.js';
+import { meetupItemSchema } from '../meetupStore/shapes.js';
 import { addCatchUpRoute } from './catchUpRoute.js';
 import { createEntries } from './entries.js';
 import { keepListsLive } from './liveList.js';
@@ -27,14 +27,14 @@ const schema = {
 };
 
 export default async function nearbyRoutes(api) {
-  const { atlas, db } = api.services;
+  const { boundaryIndex, db } = api.services;
   const entries = createEntries(db);
   const pages = createPageCache(api.services, entries);
   addCatchUpRoute(api, entries.entriesFor);
   keepListsLive(api.services, pages);
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
-    const dong = requireDong(atlas, query.area);
+    const dong = requireDong(boundaryIndex, query.area);
     const page = await pages.pageFor(viewer, dong, query);
     reply.type('application/json; charset=utf-8').header('list-reach', page.reachJson);
     if (!headers['accept-encoding']?.includes('gzip')) return page.plain;

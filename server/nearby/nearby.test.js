@@ -76,7 +76,7 @@ test('a block hides meetups both ways, in the list and live, and from nobody els
   await host.host({ title: '보이지 않을 모임' });
   const visible = await bystander.host();
   assert.equal((await socket.hears('meetup:changed')).id, visible.id);
-  await server.services.inTransaction((work) => setMeetupHidden(work, visible.id, true));
+  await server.services.inTransaction((tx) => setMeetupHidden(tx, visible.id, true));
   assert.deepEqual(await socket.hears('meetup:changed', ({ status }) => status === 'hidden'), {
     id: visible.id,
     version: 2,

@@ -25,7 +25,7 @@ export default async function neighborhoodRoutes(api) {
         response: { 200: neighborhoodSchema },
       },
     },
-    ({ viewer, body }) => inTransaction((work) => verifyNeighborhood(work, viewer.id, body))
+    ({ viewer, body }) => inTransaction((tx) => verifyNeighborhood(tx, viewer.id, body))
   );
 
   api.delete(
@@ -38,7 +38,7 @@ export default async function neighborhoodRoutes(api) {
       },
     },
     async ({ viewer, params }) => {
-      await inTransaction((work) => removeNeighborhood(work, viewer.id, params.code));
+      await inTransaction((tx) => removeNeighborhood(tx, viewer.id, params.code));
       return {};
     }
   );

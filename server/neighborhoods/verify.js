@@ -6,7 +6,7 @@ import {
 } from '../../rules/limits.js';
 import { isSamePart } from '../../rules/neighborhood.js';
 import { DAY_MS } from '../../rules/time.js';
-import { announceAccountChange, lockOwnAccount, updateUser } from '../accounts/users.js';
+import { announceAccountChange, lockOwnAccount, updateUser } from '../users/users.js';
 import { requireDong, requirePart } from '../boundaries/requireDong.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 
@@ -30,13 +30,13 @@ async function countNewDong({ db, now, settings }, user) {
 }
 
 /** Adds a dong to the user's neighborhoods, in place of `replace` if given, or renews or moves it. */
-export async function verifyNeighborhood(work, userId, { code, part, accuracyM, replace }) {
-  const { db, now, atlas } = work;
+export async function verifyNeighborhood(tx, userId, { code, part, accuracyM, replace }) {
+  const { db, now, boundaryIndex } = tx;
   if (accuracyM > MAX_ACCURACY_M) throw refuse('accuracy_too_low');
-  const dong = requireDong(atlas, code, { allowRetired: false });
-  const center = part ? requirePart(atlas, code, part) : dong;
+  const dong = requireDong(boundaryIndex, code, { allowRetired: false });
+  const center = part ? requirePart(boundaryIndex, code, part) : dong;
 
-  const user = await lockOwnAccount(work, userId);
+  const user = await lockOwnAccount(tx, userId);
   const held = await db
     .selectFrom('neighborhoods')
     .selectAll()
@@ -46,10 +46,10 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
   if (!renewed) {
     const kept = held.filter((one) => one.code !== replace);
     if (kept.length >= MAX_NEIGHBORHOODS) throw refuse('neighborhood_limit');
-    await countNewDong(work, user);
+    await countNewDong(tx, user);
     if (replace) await dropNeighborhood(db, userId, replace);
   } else if (!isSamePart(renewed, center)) {
-    await countNewDong(work, user);
+    await countNewDong(tx, user);
   }
 
   const verified = {
@@ -60,7 +60,7 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
     verifiedAt: new Date(now),
     expiresAt: new Date(now + NEIGHBORHOOD_LIFETIME_MS),
   };
-  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
+  announceAccountChange(tx, [userId], { changed: 'neighborhoods' });
   return db
     .insertInto('neighborhoods')
     .values({ userId, code, ...verified })
@@ -69,7 +69,7 @@ export async function verifyNeighborhood(work, userId, { code, part, accuracyM, 
     .executeTakeFirstOrThrow();
 }
 
-export async function removeNeighborhood(work, userId, code) {
-  await dropNeighborhood(work.db, userId, code);
-  announceAccountChange(work, [userId], { changed: 'neighborhoods' });
+export async function removeNeighborhood(tx, userId, code) {
+  await dropNeighborhood(tx.db, userId, code);
+  announceAccountChange(tx, [userId], { changed: 'neighborhoods' });
 }

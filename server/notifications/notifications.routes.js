@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
-import { lockOwnAccount } from '../accounts/users.js';
+import { lockOwnAccount } from '../users/users.js';
 import { cursorOf, cursorTime } from '../http/paging.js';
 import { done, listOf } from '../http/schemas.js';
 import { forgetDevices, registerDevice } from './devices.js';
@@ -35,9 +35,9 @@ export default async function notificationRoutes(api) {
       url,
       schema: { ...schema, response: { 200: done } },
       async handler({ viewer, body, query }) {
-        await services.inTransaction(async (work) => {
-          await lockOwnAccount(work, viewer.id);
-          await change(work, viewer.id, schema.body ? body : query);
+        await services.inTransaction(async (tx) => {
+          await lockOwnAccount(tx, viewer.id);
+          await change(tx, viewer.id, schema.body ? body : query);
         });
         return {};
       },

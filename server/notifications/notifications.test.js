@@ -236,8 +236,8 @@ test('a request counts as waiting until it is answered, and its approval goes wi
 test('pages break inside a tie, and a week later nothing is kept', async () => {
   const person = await server.person();
   const event = { kind: 'content_hidden' };
-  await server.services.inTransaction(async (work) => {
-    for (let count = 0; count < 60; count++) await notify(work, [person.id], event);
+  await server.services.inTransaction(async (tx) => {
+    for (let count = 0; count < 60; count++) await notify(tx, [person.id], event);
   });
   const first = await person.get('/api/notifications');
   const second = await person.get(`/api/notifications?cursor=${first.next}`);

@@ -29,15 +29,15 @@ const store = compiledOnce(
 );
 
 /** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
-export async function notifyEach(work, recipients, { kind, actorId = null, data = null }) {
+export async function notifyEach(tx, recipients, { kind, actorId = null, data = null }) {
   if (recipients.length === 0) return;
   const userIds = recipients.map(({ userId }) => userId);
   const meetupIds = recipients.map(({ meetupId }) => meetupId);
   const values = [kind, kindsReplacedBy(kind), SETTING_OF_KIND[kind], actorId, data];
-  const rows = await store(work.db, userIds, meetupIds, ...values, new Date(work.now));
-  if (URGENT_KINDS.includes(kind)) await queueTexts(work, rows);
-  work.afterCommit(() => {
-    for (const row of rows) work.realtime.emitTo([row.userId], 'notification', toNotification(row));
+  const rows = await store(tx.db, userIds, meetupIds, ...values, new Date(tx.now));
+  if (URGENT_KINDS.includes(kind)) await queueTexts(tx, rows);
+  tx.afterCommit(() => {
+    for (const row of rows) tx.realtime.emitTo([row.userId], 'notification', toNotification(row));
   });
 }
 
@@ -45,9 +45,9 @@ export async function notifyEach(work, recipients, { kind, actorId = null, data 
  * Stores a notification for each user who wants its kind, in place of their earlier one on that
  * topic, and tells their open apps on commit. Call it after the change that it tells of.
  */
-export const notify = (work, userIds, { meetupId = null, ...event }) =>
+export const notify = (tx, userIds, { meetupId = null, ...event }) =>
   notifyEach(
-    work,
+    tx,
     userIds.map((userId) => ({ userId, meetupId })),
     event
   );

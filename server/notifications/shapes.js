@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { REPORT_REASONS } from '../../rules/limits.js';
 import { SETTING_OF_KIND } from '../../rules/notifications.js';
 import { id, instant } from '../../rules/schemas/fields.js';
-import { personSchema, toPerson } from '../accounts/publicProfile.js';
+import { personSchema, toPerson } from '../users/publicProfile.js';
 import { timestamp } from '../http/schemas.js';
 
 const planSchema = z

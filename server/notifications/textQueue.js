@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toMs } from '../../rules/time.js';
-import { GATEWAY_TIMEOUT_MS } from '../auth/sms.js';
+import { GATEWAY_TIMEOUT_MS } from '../sms/gateway.js';
 import { textFor } from './textWording.js';
 import { selectTrueNotifications } from './truth.js';
 

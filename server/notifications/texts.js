@@ -1,11 +1,11 @@
-import { sendText } from '../auth/sms.js';
+import { sendSms } from '../sms/gateway.js';
 import { claimTexts, finishText, postponeText } from './textQueue.js';
 
 async function send({ db, clock, settings, log }, claimed) {
   const { id, to, text } = claimed;
   if (settings.demo)
     log.warn({ text }, 'the demo sends no texts; the real service would send this');
-  const failure = settings.demo ? null : await sendText(settings, { to, text }, id);
+  const failure = settings.demo ? null : await sendSms(settings, { to, text }, id);
   if (!failure) return finishText(db, claimed);
   log.warn(failure, 'the SMS gateway did not take an urgent text');
   return postponeText(db, claimed, clock.now());

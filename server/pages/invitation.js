@@ -1,5 +1,5 @@
-import { toMeetup } from '../meetups/shapes.js';
-import { findMeetup } from '../meetups/visibility.js';
+import { toMeetup } from '../meetupStore/shapes.js';
+import { findMeetup } from '../meetupStore/visibility.js';
 
 /** All that a meetup's link tells someone who is not signed in. Nothing, once it is hidden. */
 export async function readInvitation({ db, clock }, meetupId) {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CATEGORIES } from '../../rules/limits.js';
 import { LANGUAGES } from '../../rules/notifications.js';
 import { idParams, timestamp } from '../http/schemas.js';
-import { refuse } from '../meetups/refusals.js';
+import { refuse } from '../meetupStore/refusals.js';
 import { readInvitation } from './invitation.js';
 
 const config = { access: 'public' };

@@ -1,5 +1,5 @@
-import { announceProfileChange } from '../accounts/announcements.js';
-import { updateUser } from '../accounts/users.js';
+import { announceProfileChange } from '../meetupStore/profileChanges.js';
+import { updateUser } from '../users/users.js';
 
 export async function readPhoto(db, photoId) {
   const photo = await db
@@ -14,8 +14,8 @@ export const insertPhoto = (db, photo) =>
   db.insertInto('photos').values(photo).returning('id').executeTakeFirstOrThrow();
 
 /** Replaces a locked user's photo, or with no `jpeg` removes it. The old address stops working. */
-export async function setPhoto(work, userId, jpeg) {
-  const { db } = work;
+export async function setPhoto(tx, userId, jpeg) {
+  const { db } = tx;
   await db
     .deleteFrom('photos')
     .where('userId', '=', userId)
@@ -23,5 +23,5 @@ export async function setPhoto(work, userId, jpeg) {
     .execute();
   const photo = jpeg && (await insertPhoto(db, { userId, jpeg }));
   await updateUser(db, userId, { photoId: photo?.id ?? null });
-  await announceProfileChange(work, userId);
+  await announceProfileChange(tx, userId);
 }

@@ -13,7 +13,7 @@ const LIMIT = { count: 60, perSeconds: 60 };
 const CACHE = { ttl: 10 * MINUTE_MS, maxSize: 10e6, sizeCalculation: ({ length }) => length };
 
 export default async function landmarkRoutes(api) {
-  const { db, atlas, defineLimit } = api.services;
+  const { db, boundaryIndex, defineLimit } = api.services;
   const spend = defineLimit('landmarks', LIMIT);
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
@@ -43,7 +43,7 @@ export default async function landmarkRoutes(api) {
     },
     async ({ query: { area, layer }, viewer }, reply) => {
       await spend(viewer.id);
-      const context = { dong: requireDong(atlas, area), layer };
+      const context = { dong: requireDong(boundaryIndex, area), layer };
       const json = await replies.fetch(`${area} ${layer}`, { context });
       return reply.type('application/json; charset=utf-8').send(json);
     }

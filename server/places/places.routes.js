@@ -4,16 +4,16 @@ import { neighborhoodCovering } from '../../rules/neighborhood.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { placeQuery as q } from '../../rules/schemas/place.js';
 import { requireDong } from '../boundaries/requireDong.js';
-import { requireSeat } from '../chat/membership.js';
+import { requireSeat } from '../messageStore/membership.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { readNeighborhoods } from '../meetups/eligibility.js';
+import { readNeighborhoods } from '../meetupStore/eligibility.js';
 import { readHostRange } from '../neighborhoods/hostRange.js';
 import { recentVenues } from './recentVenues.js';
 import { searchPlaces } from './search.js';
 import { placeSchema } from './shapes.js';
 
 export default async function placeRoutes(api) {
-  const { db, atlas, clock } = api.services;
+  const { db, boundaryIndex, clock } = api.services;
 
   api.get(
     '/api/places',
@@ -28,7 +28,7 @@ export default async function placeRoutes(api) {
       },
     },
     async ({ query, viewer }) => {
-      const dong = requireDong(atlas, query.area);
+      const dong = requireDong(boundaryIndex, query.area);
       const held = (await readNeighborhoods(db, viewer.id)).find(({ code }) => code === dong.code);
       return { items: await searchPlaces(db, query.q, centerOf(held ?? dong)), next: null };
     }

@@ -1,4 +1,4 @@
-import { requireUnexpired } from '../auth/access.js';
+import { requireUnexpired } from '../runtime/access.js';
 import { whenAdmitted } from '../runtime/admission.js';
 import { asRefusal, invalidInput, Refusal } from '../runtime/Refusal.js';
 

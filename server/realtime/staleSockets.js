@@ -1,4 +1,4 @@
-import { hasExpired } from '../auth/access.js';
+import { hasExpired } from '../runtime/access.js';
 import { Refusal } from '../runtime/Refusal.js';
 
 const SWEEP_EVERY_MS = 1000;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
-import { findUser } from '../accounts/users.js';
-import { authorOf, findMessage } from '../chat/messages.js';
-import { findMeetup, isVisibleTo } from '../meetups/visibility.js';
+import { findUser } from '../users/users.js';
+import { authorOf, findMessage } from '../messageStore/messages.js';
+import { findMeetup, isVisibleTo } from '../meetupStore/visibility.js';
 import { lineIdsAround, lineIdsAroundLastOf, readStays, stayShowing } from './readable.js';
 
 // For each type of target: who answers for it, and what a moderator needs to see of it. Each
@@ -49,43 +49,43 @@ const findRequestNote = (db, { reporterId, targetId }) =>
     .executeTakeFirst();
 
 /** Whoever lost a seat has no chat left to pick a message from, so the report brings the lines. */
-async function user(work, report) {
-  const subject = await findUser(work.db, report.targetId);
+async function user(tx, report) {
+  const subject = await findUser(tx.db, report.targetId);
   if (!subject || subject.purgedAt) return undefined;
   const { id, nickname, bio, photoId } = subject;
-  const meetup = await findSharedMeetup(work, report);
-  const stay = meetup && (await readStays(work, meetup, report.reporterId)).at(-1);
+  const meetup = await findSharedMeetup(tx, report);
+  const stay = meetup && (await readStays(tx, meetup, report.reporterId)).at(-1);
   return {
     subjectId: id,
-    snapshot: { nickname, bio, photoId, ...(await findRequestNote(work.db, report)) },
+    snapshot: { nickname, bio, photoId, ...(await findRequestNote(tx.db, report)) },
     meetupId: meetup?.id ?? null,
-    lineIds: stay ? await lineIdsAroundLastOf(work.db, meetup.id, stay, id) : [],
+    lineIds: stay ? await lineIdsAroundLastOf(tx.db, meetup.id, stay, id) : [],
   };
 }
 
 /** A recent member can report it even when it is hidden, or a refusal would give a block away. */
-async function meetup(work, { targetId, reporterId }) {
-  const row = await findMeetup(work.db, targetId);
+async function meetup(tx, { targetId, reporterId }) {
+  const row = await findMeetup(tx.db, targetId);
   if (!row) return undefined;
-  const isVisible = await isVisibleTo(work.db, row, reporterId);
-  if (!isVisible && (await readStays(work, row, reporterId)).length === 0) return undefined;
+  const isVisible = await isVisibleTo(tx.db, row, reporterId);
+  if (!isVisible && (await readStays(tx, row, reporterId)).length === 0) return undefined;
   const { hostId, title, description, placeName, placeAddress } = row;
   return { subjectId: hostId, snapshot: { title, description, placeName, placeAddress } };
 }
 
 /** A message is never edited, so its own row is the snapshot. After the purge it has no subject. */
-async function message(work, { targetId, reporterId }) {
-  const row = await findMessage(work.db, targetId);
+async function message(tx, { targetId, reporterId }) {
+  const row = await findMessage(tx.db, targetId);
   const isErased = row && !row.text && (!row.data || row.data.erased);
   if (!row || row.hidden || isErased) return undefined;
   const subjectId = authorOf(row);
   if (row.kind === 'system' && !subjectId && !row.text) return undefined;
-  const room = await findMeetup(work.db, row.meetupId);
-  const stay = stayShowing(await readStays(work, room, reporterId), room, row);
+  const room = await findMeetup(tx.db, row.meetupId);
+  const stay = stayShowing(await readStays(tx, room, reporterId), room, row);
   if (!stay) return undefined;
-  const lineIds = await lineIdsAround(work.db, room.id, stay, row);
+  const lineIds = await lineIdsAround(tx.db, room.id, stay, row);
   return { subjectId, snapshot: {}, meetupId: room.id, lineIds };
 }
 
-export const gatherEvidence = (work, report) =>
-  ({ user, meetup, message })[report.targetType](work, report);
+export const gatherEvidence = (tx, report) =>
+  ({ user, meetup, message })[report.targetType](tx, report);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { lockOwnAccount } from '../accounts/users.js';
+import { lockOwnAccount } from '../users/users.js';
 import { insertPhoto, readPhoto } from '../photos/photos.js';
 import { defineRefusals } from '../runtime/Refusal.js';
 import { gatherEvidence } from './evidence.js';
@@ -31,13 +31,13 @@ async function addToCase(db, values) {
 }
 
 /** A repeat of a report that is still open returns that report. */
-export async function fileReport(work, reporterId, input) {
-  const { db } = work;
+export async function fileReport(tx, reporterId, input) {
+  const { db } = tx;
   const { targetType, targetId, reason, note = '' } = input;
-  await lockOwnAccount(work, reporterId);
+  await lockOwnAccount(tx, reporterId);
   await lockTarget(db, targetId);
   const filed = { reporterId, targetType, targetId, reason, note, status: 'open' };
-  const evidence = await gatherEvidence(work, { ...input, reporterId });
+  const evidence = await gatherEvidence(tx, { ...input, reporterId });
   const candidates = evidence
     ? reportsOfSameThing(db, { ...filed, ...evidence })
     : db.selectFrom('reports');
@@ -49,7 +49,7 @@ export async function fileReport(work, reporterId, input) {
   if (!evidence) throw refuseReport('report_target_unavailable');
   if (evidence.subjectId === reporterId) throw refuseReport('cannot_report_self');
 
-  const report = await addToCase(db, { ...filed, ...evidence, createdAt: new Date(work.now) });
+  const report = await addToCase(db, { ...filed, ...evidence, createdAt: new Date(tx.now) });
   const { photoId } = evidence.snapshot;
   const jpeg = photoId && (await readPhoto(db, photoId));
   if (jpeg) await insertPhoto(db, { userId: report.subjectId, reportId: report.id, jpeg });

@@ -19,7 +19,7 @@ export default async function reportRoutes(api) {
     },
     async ({ viewer, body }) => {
       await spendReport(viewer.id);
-      return inTransaction((work) => fileReport(work, viewer.id, body));
+      return inTransaction((tx) => fileReport(tx, viewer.id, body));
     }
   );
 }

@@ -4,7 +4,7 @@ import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
 import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
 import { HOUR_MS } from '../../rules/time.js';
-import { PURGE_DELAY_MS } from '../accounts/purge.js';
+import { PURGE_DELAY_MS } from '../deletion/purge.js';
 import { reportOn, ruleOn, tablesHolding } from '../testing/accounts.js';
 import { openChatRoom, samplePicture } from '../testing/chatRoom.js';
 import { addModerator } from '../testing/moderation.js';

@@ -3,7 +3,7 @@ import { storeSampleMap } from '../boundaries/sampleMap.js';
 import { openDatabase } from '../db/database.js';
 import { createLog } from '../runtime/log.js';
 import { readSettings } from '../runtime/settings.js';
-import { startServer } from '../startServer.js';
+import { startServer } from '../wiring/startServer.js';
 import { createCaller } from './caller.js';
 import { addPerson } from './people.js';
 import { openTestDatabase } from './testDatabase.js';

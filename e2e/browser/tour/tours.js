@@ -65,7 +65,7 @@ export const TOURS = {
     await tap(full.title);
     await check('detail-full', 'errors.meetup_full');
     await tap('common.more');
-    await peek('report', 'meetup.detail.report', 'account.report.send');
+    await peek('report', 'meetup.detail.report', 'safety.report.send');
   },
 
   async hosting(open, { host, meetup }) {
@@ -146,8 +146,8 @@ export const TOURS = {
       ProfileForm: 'auth.profile.nickname',
       Neighborhoods: 'nearby.neighborhoods.intro',
       MyMeetups: LONGEST.title,
-      NotificationSettings: 'account.settings.reminders.title',
-      BlockedUsers: 'account.block.unblock',
+      NotificationSettings: 'news.settings.reminders.title',
+      BlockedUsers: 'safety.block.unblock',
       Policy: 'vuski/admdongkor',
     };
     for (const [screen, shows] of Object.entries(screens)) {
@@ -156,8 +156,8 @@ export const TOURS = {
       await tap('common.back');
     }
     await page.goto(`/u/${host.id}`);
-    await check('profile', 'account.block.action');
-    await peek('profile-block', 'account.block.action', 'account.block.title');
+    await check('profile', 'safety.block.action');
+    await peek('profile-block', 'safety.block.action', 'safety.block.title');
   },
 
   async 'dead ends'(open, { applicant, guest, meetup }) {
@@ -210,11 +210,11 @@ export const TOURS = {
     await ruleOn(moderator, await reportOn(guest, 'user', applicant), 'suspend');
     const { tap, check } = await open({ as: moderator, path: '/me' });
     await tap('account.screens.Moderation');
-    await check('moderation', 'account.moderation.actions.ban');
-    await tap('account.moderation.decided.tab', 'radio');
-    await check('moderation-decided', 'account.moderation.actions.undo');
+    await check('moderation', 'safety.moderation.actions.ban');
+    await tap('safety.moderation.decided.tab', 'radio');
+    await check('moderation-decided', 'safety.moderation.actions.undo');
 
     const suspended = await open({ as: applicant });
-    await suspended.check('suspended', 'account.sanctions.suspend.title');
+    await suspended.check('suspended', 'safety.sanctions.suspend.title');
   },
 };

@@ -1,0 +1,49 @@
+import { meetupInput } from '../people.js';
+import { accounts, active, seated } from './outcomes.js';
+
+export default function rows({ now, meetupId, proposalId, photoMessageId, text, picture }) {
+  const room = { meetupId };
+  const proposal = { params: { messageId: proposalId } };
+  const photo = { params: { messageId: photoMessageId } };
+  const startAt = meetupInput(now).startAt;
+  return {
+    'socket join_room': [seated, { body: room }],
+    'socket message:send': [active(seated), { body: { ...room, text: text, clientId: 'a' } }],
+    'socket room:read': [seated, { body: { ...room, seq: 1 } }],
+    'socket rooms:check': [accounts, { body: {} }],
+    'socket typing': [active(seated), { body: room }],
+    'GET /api/chats': [accounts],
+    'GET /api/chats/:id': [seated],
+    'PATCH /api/chats/:id': [seated, { body: { muted: true } }],
+    'PUT /api/chats/:id/arrival': [active(seated), { body: { arrival: null } }],
+    'GET /api/meetups/:id/messages': [seated],
+    'GET /api/meetups/:id/quotes': [seated, { query: `ids=${proposalId}` }],
+    'POST /api/meetups/:id/photos': [active(seated), { query: 'clientId=c', body: picture }],
+    'GET /api/meetups/:id/messages/:messageId/photo': [seated, photo],
+    'PUT /api/meetups/:id/messages/:messageId/reaction': [
+      active(seated),
+      { ...photo, body: { emoji: '👍' } },
+    ],
+    'DELETE /api/meetups/:id/messages/:messageId': [
+      active({ ...seated, host: 'not_own_message' }),
+      photo,
+    ],
+    'POST /api/meetups/:id/proposals/:messageId/decline': [
+      active({ ...seated, member: 'host_only' }),
+      proposal,
+    ],
+    'POST /api/meetups/:id/proposals/:messageId/withdraw': [
+      active({ ...seated, host: 'not_own_message' }),
+      proposal,
+    ],
+    'POST /api/meetups/:id/proposals': [active(seated), { body: { startAt, clientId: 'b' } }],
+    'PUT /api/meetups/:id/proposals/:messageId/vote': [
+      active(seated),
+      { ...proposal, body: { vote: 'yes' } },
+    ],
+    'POST /api/meetups/:id/proposals/:messageId/confirm': [
+      active({ ...seated, member: 'host_only' }),
+      proposal,
+    ],
+  };
+}

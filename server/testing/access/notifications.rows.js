@@ -1,0 +1,13 @@
+import { MANGWON } from '../people.js';
+import { accounts } from './outcomes.js';
+
+export default function rows({ proposalId }) {
+  return {
+    'PUT /api/me/devices': [accounts, { body: { token: 'device', platform: 'ios' } }],
+    'DELETE /api/me/devices': [accounts, { query: 'token=device' }],
+    'PUT /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
+    'DELETE /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
+    'GET /api/notifications': [accounts],
+    'POST /api/notifications/seen': [accounts, { body: { ids: [proposalId] } }],
+  };
+}

@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+import { createTokens } from '../auth/tokens.js';
+import { createAuthorizer } from '../auth/viewers.js';
+import { createBoundaryIndex } from '../boundaries/boundaryIndex.js';
+import { keepFirstInstallationValue } from '../db/installationValues.js';
+import { installFunctions } from '../db/functions.js';
+import { sharing } from '../db/servingPools.js';
+import { createTransactionRunner } from '../db/transactions.js';
+import { createRealtime } from '../realtime/realtime.js';
+import { createAdmission } from '../runtime/admission.js';
+import { createJobs } from '../runtime/jobs.js';
+import { createLimitDefiner } from '../runtime/rateLimits.js';
+import { connectRedis } from '../runtime/redis.js';
+
+/**
+ * What features depend on. They find it as `api.services`, and in a transaction as `tx`.
+ * `pools` are those of `openServingPools`; without them, everything shares `db`.
+ */
+export async function createServices({ settings, db, pools = sharing(db), clock, log }) {
+  const secret =
+    settings.secret ??
+    (await keepFirstInstallationValue(db, 'secret', randomBytes(32).toString('hex')));
+  const functions = await installFunctions(db);
+  const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
+
+  const services = { settings, ...pools, clock, log, secret, functions, redis };
+  Object.assign(services, createAdmission(pools));
+  services.jobs = createJobs(services);
+  services.tokens = createTokens(services);
+  services.authorize = createAuthorizer(services);
+  services.defineLimit = createLimitDefiner(settings, redis);
+  services.boundaryIndex = await createBoundaryIndex(services);
+  services.inTransaction = createTransactionRunner(services);
+  Object.assign(services, createRealtime(services, subscriber));
+
+  function disconnect() {
+    redis?.disconnect();
+    subscriber?.disconnect();
+  }
+  return { services, disconnect };
+}
