@@ -1,11 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { globSync } from 'tinyglobby';
 
-const folderOf = (language) => new URL(`../locales/${language}/`, import.meta.url);
+const folderOf = (language) => path.join(import.meta.dirname, '../locales', language);
 
-/** The files that the app loads. system.json is read by the phone's own dialogs instead. */
-export const NAMESPACES = readdirSync(folderOf('en'))
-  .filter((file) => file.endsWith('.json') && file !== 'system.json')
-  .map((file) => file.replace('.json', ''));
+// The files that the app loads. system.json is read by the phone's own dialogs instead.
+const FILES = globSync('**/*.json', { cwd: folderOf('en'), ignore: 'system.json' });
+const namespaceOf = (file) => file.split(/[./]/)[0];
+
+export const NAMESPACES = [...new Set(FILES.map(namespaceOf))];
 
 const flatten = (value, key) =>
   typeof value === 'string'
@@ -15,7 +18,7 @@ const flatten = (value, key) =>
 /** Every string of a language by its whole key, for tests that run in Node. */
 export const stringsOf = (language) =>
   Object.fromEntries(
-    NAMESPACES.flatMap((name) =>
-      flatten(JSON.parse(readFileSync(new URL(`${name}.json`, folderOf(language)))), name)
+    FILES.flatMap((file) =>
+      flatten(JSON.parse(readFileSync(path.join(folderOf(language), file))), namespaceOf(file))
     )
   );

@@ -36,8 +36,8 @@ export default function BlockedUsersScreen() {
         )}
         empty={{
           icon: 'account-cancel-outline',
-          title: t('account.block.empty'),
-          message: t('account.block.emptyHint'),
+          title: t('safety.block.empty'),
+          message: t('safety.block.emptyHint'),
         }}
       />
     </Screen>

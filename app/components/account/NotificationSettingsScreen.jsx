@@ -28,8 +28,8 @@ function SettingRow({ setting }) {
     <ListRow
       role="switch"
       aria-checked={on}
-      title={t(`account.settings.${setting}.title`)}
-      subtitle={t(`account.settings.${setting}.hint`)}
+      title={t(`news.settings.${setting}.title`)}
+      subtitle={t(`news.settings.${setting}.hint`)}
       right={
         <Icon
           name={on ? 'toggle-switch' : 'toggle-switch-off'}
@@ -54,12 +54,12 @@ export default function NotificationSettingsScreen() {
           <Notice
             tone="warning"
             icon="bell-off-outline"
-            text={t('account.settings.systemOff')}
+            text={t('news.settings.systemOff')}
             right={
               <Button
                 small
                 variant="text"
-                label={t(`account.settings.allow.${permission}`)}
+                label={t(`news.settings.allow.${permission}`)}
                 onPress={allowNotifications}
               />
             }
@@ -81,7 +81,7 @@ export default function NotificationSettingsScreen() {
           ))}
         </RowGroup>
         <Text variant="caption" color="muted">
-          {t(`account.settings.${permission === 'unavailable' ? 'reachOnWeb' : 'reach'}`)}
+          {t(`news.settings.${permission === 'unavailable' ? 'reachOnWeb' : 'reach'}`)}
         </Text>
       </ScrollPage>
     </Screen>

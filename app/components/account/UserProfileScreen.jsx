@@ -30,7 +30,7 @@ function Profile({ userId }) {
   return (
     <ScrollPage>
       {blocked && (
-        <Notice tone="neutral" icon="account-cancel-outline" text={t('account.block.done')} />
+        <Notice tone="neutral" icon="account-cancel-outline" text={t('safety.block.done')} />
       )}
       <ProfileSummary user={user} />
       <RowGroup>

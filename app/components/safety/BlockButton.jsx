@@ -17,7 +17,7 @@ export default function BlockButton({ user, ...button }) {
     <>
       <Button
         variant={blocked ? 'secondary' : 'outline'}
-        label={t(blocked ? 'account.block.unblock' : 'account.block.action')}
+        label={t(blocked ? 'safety.block.unblock' : 'safety.block.action')}
         loading={blocked && change.isPending}
         onPress={blocked ? toggle : () => setAsking(true)}
         {...button}
@@ -25,9 +25,9 @@ export default function BlockButton({ user, ...button }) {
       <ConfirmDialog
         danger
         visible={asking}
-        title={t('account.block.title', { name: user.nickname })}
-        message={t('account.block.message')}
-        confirmLabel={t('account.block.action')}
+        title={t('safety.block.title', { name: user.nickname })}
+        message={t('safety.block.message')}
+        confirmLabel={t('safety.block.action')}
         loading={change.isPending}
         onConfirm={toggle}
         onClose={close}

@@ -30,7 +30,7 @@ function Queues() {
         key={status}
         query={reports}
         renderItem={(report) => <ReportCard report={report} />}
-        empty={{ icon: 'shield-check-outline', title: t(`account.moderation.${status}.empty`) }}
+        empty={{ icon: 'shield-check-outline', title: t(`safety.moderation.${status}.empty`) }}
       />
     </>
   );

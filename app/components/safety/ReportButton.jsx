@@ -8,7 +8,7 @@ export default function ReportButton({ user, ...button }) {
   return (
     <Button
       variant="outline"
-      label={t('account.report.action')}
+      label={t('safety.report.action')}
       onPress={() => openReport({ targetType: 'user', targetId: user.id })}
       {...button}
     />

@@ -23,7 +23,7 @@ import TextField from '../common/TextField';
 function Reasons({ value, onChange }) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('account.report.reason')}>
+    <View role="radiogroup" aria-label={t('safety.report.reason')}>
       {REPORT_REASONS.map((reason) => {
         const chosen = reason === value;
         return (
@@ -31,7 +31,7 @@ function Reasons({ value, onChange }) {
             key={reason}
             role="radio"
             aria-checked={chosen}
-            title={t(`account.reasons.${reason}`)}
+            title={t(`safety.reasons.${reason}`)}
             right={
               <Icon
                 name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
@@ -63,14 +63,14 @@ function ReportForm({ target, onClose }) {
     if (report.isError) report.reset();
   };
   const onSuccess = () => {
-    showToast(t('account.report.sent'));
+    showToast(t('safety.report.sent'));
     onClose();
   };
   const footer = (
     <>
       {report.error && <Notice role="alert" tone="danger" text={errorText(report.error)} />}
       <Button
-        label={t('account.report.send')}
+        label={t('safety.report.send')}
         disabled={!reason || Boolean(noteFault)}
         loading={report.isPending}
         onPress={() => report.mutate({ ...target, reason, note }, { onSuccess })}
@@ -82,14 +82,14 @@ function ReportForm({ target, onClose }) {
     <>
       <Sheet
         visible
-        title={t(`account.report.title.${target.targetType}`)}
+        title={t(`safety.report.title.${target.targetType}`)}
         footer={footer}
         onClose={unsaved ? () => setLeaving(true) : onClose}>
         <Reasons value={reason} onChange={editWith(setReason)} />
         <TextField
           multiline
-          label={t('common.optional', { label: t('account.report.note') })}
-          hint={t('account.report.private')}
+          label={t('common.optional', { label: t('safety.report.note') })}
+          hint={t('safety.report.private')}
           maxLength={TEXT_LENGTH.reportNote.max}
           value={note}
           onChangeText={editWith(setNote)}

@@ -14,10 +14,10 @@ export default function SanctionDialog() {
   return (
     <ConfirmDialog
       visible
-      title={t(`account.sanctions.${sanction.type}.title`)}
+      title={t(`safety.sanctions.${sanction.type}.title`)}
       message={sanctionText(sanction)}
       cancelLabel={t('common.close')}
-      confirmLabel={t('account.sanctions.readPolicy')}
+      confirmLabel={t('safety.sanctions.readPolicy')}
       onClose={markRead}
       onConfirm={() => {
         markRead();

@@ -55,7 +55,7 @@ function linesOf({ kind, meetupId, startAt, actor, text, change, reason, preview
   }
   const subject = kind === 'content_hidden' && !meetupId ? 'profile_hidden' : kind;
   const times = startAt && { time: formatTime(startAt), when: formatDayAndTime(startAt, now) };
-  const why = reason ? i18next.t(`account.reasons.${reason}`) : text;
+  const why = reason ? i18next.t(`safety.reasons.${reason}`) : text;
   return [word(`kinds.${subject}`, { name, ...times }), why && word('why', { why })].filter(
     Boolean
   );

@@ -17,13 +17,13 @@ export default function ProfileSummary({ user, children }) {
         <View style={styles.names}>
           <Text variant="title">{user.nickname}</Text>
           <View style={styles.badges}>
-            <Badge tone="primary" label={t('account.manner', { score: user.mannerScore })} />
+            <Badge tone="primary" label={t('safety.manner', { score: user.mannerScore })} />
             {user.isSample ? <Badge label={t('account.sample')} /> : null}
           </View>
         </View>
       </View>
       <Text variant="caption" color="muted">
-        {t('account.mannerMeaning')}
+        {t('safety.mannerMeaning')}
       </Text>
       {user.bio ? <UserText color="textSoft" foldAfter={5} text={user.bio} /> : null}
       {children}

@@ -14,7 +14,7 @@ import {
   valuesOfMeetup,
   valuesToRepeat,
 } from '../../../stores/meetups/meetupForm';
-import { trackTyping } from '../../../stores/meetups/typing';
+import { trackDirtyFields } from '../../../stores/meetups/dirtyFields';
 import { useMe } from '../../../stores/session/session';
 import { showToast } from '../../../stores/toast';
 import { applyFieldErrors } from '../../../utils/errors';
@@ -44,7 +44,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   const me = useMe();
   const save = useSaveMeetup(meetup?.id);
   const [base] = useState(() => baseValues({ meetup, past }));
-  const [typing] = useState(() => trackTyping(base, draft?.unanswered));
+  const [dirtyFields] = useState(() => trackDirtyFields(base, draft?.unanswered));
   const [clientId, setClientId] = useState(() => (meetup ? null : (draft?.clientId ?? uuid.v4())));
   const [refusal, setRefusal] = useState(null);
   const [contested, setContested] = useState(false);
@@ -53,7 +53,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
 
   function resolver(values) {
     const { input, faults } = meetup
-      ? checkEdit(values, { typed: typing.typedIn(values), meetup }, me, serverNow())
+      ? checkEdit(values, { typed: dirtyFields.dirtyIn(values), meetup }, me, serverNow())
       : checkNewMeetup(values, me, serverNow());
     const { root, ...fields } = faults;
     const errors = Object.entries(fields).map(([name, message]) => [name, { message }]);
@@ -62,10 +62,10 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   const form = useForm({ defaultValues: { ...base, ...draft?.typed }, resolver });
 
   function keepDraft() {
-    const typed = typing.typedIn(form.getValues());
+    const typed = dirtyFields.dirtyIn(form.getValues());
     const isWorthKeeping = Object.keys(typed).length > 0;
     setHasTyped(isWorthKeeping);
-    if (isWorthKeeping) drafts.write({ typed, unanswered: typing.unanswered(), clientId });
+    if (isWorthKeeping) drafts.write({ typed, unanswered: dirtyFields.unanswered(), clientId });
     else drafts.drop();
   }
 
@@ -91,7 +91,10 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   }, [form]);
 
   const follow = useEffectEvent(() => {
-    const { updates, contested: fields } = typing.follow(form.getValues(), valuesOfMeetup(meetup));
+    const { updates, contested: fields } = dirtyFields.follow(
+      form.getValues(),
+      valuesOfMeetup(meetup)
+    );
     if (Object.keys(updates).length > 0) form.setValues(updates);
     if (fields.length > 0) setContested(true);
   });
@@ -107,7 +110,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   }
 
   function send(input) {
-    const unmark = typing.markSent(form.getValues());
+    const unmark = dirtyFields.markSent(form.getValues());
     keepDraft();
     setIdsBeforeSaving((ids) => ids ?? me.activeMeetupIds);
     // Not through the mutation's own callbacks, which are skipped once the form has closed.

@@ -25,12 +25,12 @@ export function Snapshot({ snapshot }) {
       {body ? <UserText color="textSoft" text={body} /> : null}
       {snapshot.requestNote ? (
         <Text color="textSoft">
-          {t('account.moderation.requestNote', { note: snapshot.requestNote })}
+          {t('safety.moderation.requestNote', { note: snapshot.requestNote })}
         </Text>
       ) : null}
       {place || !heading ? (
         <Text variant="caption" color="textSoft">
-          {place || t('account.moderation.erased')}
+          {place || t('safety.moderation.erased')}
         </Text>
       ) : null}
     </View>
@@ -49,7 +49,7 @@ function Line({ line, name, isReported }) {
   const caption = [
     name,
     `${formatShortDay(sentAt)} ${formatTime(sentAt)}`,
-    ...marks.filter(Boolean).map((mark) => t(`account.moderation.marks.${mark}`)),
+    ...marks.filter(Boolean).map((mark) => t(`safety.moderation.marks.${mark}`)),
   ];
   const text = [plan?.startAt && formatDateAndTime(plan.startAt), line.text].filter(Boolean);
 
@@ -64,7 +64,7 @@ function Line({ line, name, isReported }) {
       {photoUrl && (
         <Image
           source={photoSourceOf(photoUrl)}
-          accessibilityLabel={t('account.moderation.marks.photo')}
+          accessibilityLabel={t('safety.moderation.marks.photo')}
           cachePolicy="memory"
           contentFit="contain"
           style={styles.photo}

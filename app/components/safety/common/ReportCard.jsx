@@ -28,9 +28,9 @@ const distinctSnapshots = (reports) => [
 function EarlierSanctions({ sanctions }) {
   const { t } = useTranslation();
   const list = sanctions.map(({ type, reason, createdAt }) =>
-    t('account.moderation.earlier.one', {
-      action: t(`account.moderation.actions.${type}`),
-      reason: t(`account.reasons.${reason}`),
+    t('safety.moderation.earlier.one', {
+      action: t(`safety.moderation.actions.${type}`),
+      reason: t(`safety.reasons.${reason}`),
       date: formatFullDate(createdAt),
     })
   );
@@ -38,11 +38,11 @@ function EarlierSanctions({ sanctions }) {
     <Notice
       tone="danger"
       icon="history"
-      text={t('account.moderation.earlier.some', { list: list.join(', ') })}
+      text={t('safety.moderation.earlier.some', { list: list.join(', ') })}
     />
   ) : (
     <Text variant="caption" color="muted">
-      {t('account.moderation.earlier.none')}
+      {t('safety.moderation.earlier.none')}
     </Text>
   );
 }
@@ -53,7 +53,7 @@ function Filing({ report: { reporter, reason, note, createdAt }, now }) {
   return (
     <View>
       <Text variant="caption" color="muted">
-        {`${t('account.moderation.reportedBy', by)} · ${t(`account.reasons.${reason}`)}`}
+        {`${t('safety.moderation.reportedBy', by)} · ${t(`safety.reasons.${reason}`)}`}
       </Text>
       {note ? <UserText variant="small" foldAfter={4} text={note} /> : null}
     </View>
@@ -77,18 +77,18 @@ export default function ReportCard({ report }) {
           <Badge
             key={reason}
             tone={reason === 'underage' ? 'danger' : 'warning'}
-            label={t(`account.reasons.${reason}`)}
+            label={t(`safety.reasons.${reason}`)}
           />
         ))}
-        <Badge label={t(`account.moderation.targets.${targetType}`)} />
+        <Badge label={t(`safety.moderation.targets.${targetType}`)} />
         {reportCount > 1 && (
-          <Badge tone="primary" label={t('account.moderation.reportCount', { reportCount })} />
+          <Badge tone="primary" label={t('safety.moderation.reportCount', { reportCount })} />
         )}
       </View>
       <ListRow
         left={<Avatar user={hasProfile ? subject : null} size={40} />}
         title={nameOf(subject)}
-        subtitle={hasProfile && t('account.manner', { score: subject.mannerScore })}
+        subtitle={hasProfile && t('safety.manner', { score: subject.mannerScore })}
         onPress={hasProfile ? openProfile : undefined}
         style={styles.row}
       />
@@ -106,7 +106,7 @@ export default function ReportCard({ report }) {
         />
       )}
       {!meetup && reasons.includes('no-show') && (
-        <Notice tone="neutral" text={t('account.moderation.noSharedMeetup')} />
+        <Notice tone="neutral" text={t('safety.moderation.noSharedMeetup')} />
       )}
       {lines.length > 0 && <Conversation lines={lines} reportedId={targetId} />}
       {reports.map((one) => (

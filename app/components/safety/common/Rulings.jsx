@@ -15,10 +15,10 @@ const ASKED_FIRST = ['suspend', 'ban'];
 function Record({ action: { type, until, moderator, createdAt, undoneAt, undoneBy } }) {
   const { t } = useTranslation();
   const parts = [
-    t(`account.moderation.taken.${type}`, { until: until && formatDateAndTime(until) }),
+    t(`safety.moderation.taken.${type}`, { until: until && formatDateAndTime(until) }),
     nameOf(moderator),
     undoneAt
-      ? t('account.moderation.undoneBy', { name: nameOf(undoneBy) })
+      ? t('safety.moderation.undoneBy', { name: nameOf(undoneBy) })
       : formatDateAndTime(createdAt),
   ];
   return (
@@ -49,7 +49,7 @@ export default function Rulings({ report }) {
             key={type}
             small
             variant={type === 'dismiss' || type === 'undo' ? 'outline' : 'secondary'}
-            label={t(`account.moderation.actions.${type}`)}
+            label={t(`safety.moderation.actions.${type}`)}
             disabled={ruling.isPending}
             onPress={() => (ASKED_FIRST.includes(type) ? setAsking(type) : rule(type))}
             style={styles.choice}
@@ -60,9 +60,9 @@ export default function Rulings({ report }) {
         <ConfirmDialog
           danger
           visible
-          title={t(`account.moderation.ask.${asking}.title`, { name: nameOf(report.subject) })}
-          message={t(`account.moderation.ask.${asking}.message`)}
-          confirmLabel={t(`account.moderation.ask.${asking}.confirm`)}
+          title={t(`safety.moderation.ask.${asking}.title`, { name: nameOf(report.subject) })}
+          message={t(`safety.moderation.ask.${asking}.message`)}
+          confirmLabel={t(`safety.moderation.ask.${asking}.confirm`)}
           loading={ruling.isPending}
           onConfirm={() => rule(asking)}
           onClose={() => setAsking(null)}

@@ -7,18 +7,18 @@ const pick = (values, test) => Object.fromEntries(Object.entries(values).filter(
  * out in a save with no answer. The server may hold such a value, so putting the old one back is
  * a change too. `unanswered` names the fields of such saves in an earlier run.
  */
-export function trackTyping(base, unanswered = []) {
-  const typedIn = (values) =>
+export function trackDirtyFields(base, unanswered = []) {
+  const dirtyIn = (values) =>
     pick(values, ([field, value]) => unanswered.includes(field) || !isSame(value, base[field]));
 
   return {
-    typedIn,
+    dirtyIn,
     unanswered: () => unanswered,
 
     /** Call it before a save goes out. The returned function is for when it was refused. */
     markSent(values) {
       const before = unanswered;
-      unanswered = Object.keys(typedIn(values));
+      unanswered = Object.keys(dirtyIn(values));
       return () => (unanswered = before);
     },
 
@@ -27,7 +27,7 @@ export function trackTyping(base, unanswered = []) {
      * alone; `contested` names those that changed too while the host had typed something else.
      */
     follow(values, latest) {
-      const typed = typedIn(values);
+      const typed = dirtyIn(values);
       const changed = pick(latest, ([field, value]) => !isSame(value, base[field]));
       base = latest;
       return {
