@@ -1,12 +1,5 @@
+import { nameAmong } from '../../rules/namesakes.js';
 import { avatarTones } from '../palette.js';
-
-const TAG_LENGTH = 4;
-
-const lookOf = (nickname) =>
-  nickname
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
 
 /** The index in `avatarTones` that a person has wherever nobody beside them has it too. */
 export const usualToneOf = (id) =>
@@ -25,18 +18,12 @@ function tonesOf(ids) {
   return new Map([...ids].sort().map((id) => [id, toneOf(id)]));
 }
 
-/**
- * The `people` of one meetup, each with a `tone` of their own for the avatar. Those whose names look
- * the same get the start of their id after it, as "민지 #4f2a", which is the same for every viewer.
- */
+/** The `people` of one meetup, each with a name and an avatar's `tone` that nobody else there has. */
 export function tellApart(people) {
-  const looks = people.map(({ nickname }) => lookOf(nickname ?? ''));
   const tones = tonesOf(people.map(({ id }) => id));
-  return people.map((person, index) => {
-    const tone = tones.get(person.id);
-    const look = looks[index];
-    const hasNamesake = person.nickname && looks.indexOf(look) !== looks.lastIndexOf(look);
-    const tag = hasNamesake ? ` #${person.id.slice(0, TAG_LENGTH)}` : '';
-    return { ...person, tone, nickname: person.nickname && person.nickname + tag };
-  });
+  return people.map((person) => ({
+    ...person,
+    tone: tones.get(person.id),
+    nickname: nameAmong(person, people),
+  }));
 }
