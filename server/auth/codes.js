@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { CODE_LENGTH } from '../../rules/limits.js';
 import { MINUTE_MS } from '../../rules/time.js';
-import { tooManyRequests } from '../runtime/rateLimits.js';
+import { tooManyRequests } from '../runtime/shares.js';
 import { hashCode, hashPhone } from '../users/phoneSecrets.js';
 import { refuseSignIn } from './refusals.js';
 import { isReviewer } from '../users/reviewAccount.js';

@@ -1,11 +1,5 @@
 import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
-import { Refusal } from './Refusal.js';
-
-export function tooManyRequests(waitMs) {
-  const retryAfterS = Math.ceil(waitMs / 1000);
-  const message = `Too many requests. Try again in ${retryAfterS} s.`;
-  return new Refusal(429, 'rate_limited', message, { retryAfterS });
-}
+import { tooManyRequests } from './shares.js';
 
 /**
  * `defineLimit(name, { count, perSeconds })` returns `spend(key)`, which throws a 429 past the

@@ -5,7 +5,8 @@ import { OperatorError } from './OperatorError.js';
 const BOUNDARIES_URL =
   'https://raw.githubusercontent.com/vuski/admdongkor/3bc00489b76696db864bdbea4b19985cdfa8b403/ver20261001/HangJeongDong_ver20261001.geojson';
 
-const port = z.coerce.number().int().min(0).max(65535);
+const count = z.coerce.number().int().min(0);
+const port = count.max(65535);
 const url = (protocol) => z.url({ protocol }).optional();
 const shaped = (pattern) => z.string().regex(pattern).optional();
 
@@ -46,11 +47,14 @@ const SETTINGS = {
   secret: ['SECRET', 'at least 32 characters', z.string().min(32).optional()],
   smsGatewayUrl: ['SMS_GATEWAY_URL', 'an http(s) URL', url(/^https?$/)],
   smsGatewayToken: ['SMS_GATEWAY_TOKEN', 'text', z.string().optional()],
-  noticeTextsPerDay: [
-    'NOTICE_TEXTS_PER_DAY',
+  noticeTextsPerDay: ['NOTICE_TEXTS_PER_DAY', 'a whole number', count.default(2000)],
+  codeTextsPerDay: ['CODE_TEXTS_PER_DAY', 'a whole number', count.default(5000)],
+  photoStorageBytes: [
+    'PHOTO_STORAGE_MB',
     'a whole number',
-    z.coerce.number().int().min(0).default(2000),
+    count.default(20_000).transform((megabytes) => megabytes * 2 ** 20),
   ],
+  blockedWordsFile: ['BLOCKED_WORDS_FILE', 'a text file', z.string().optional()],
   reviewCode: [
     'REVIEW_CODE',
     'six digits, not all the same',

@@ -11,6 +11,7 @@ import { createAdmission } from '../runtime/admission.js';
 import { createJobs } from '../runtime/jobs.js';
 import { createLimitDefiner } from '../runtime/rateLimits.js';
 import { connectRedis } from '../runtime/redis.js';
+import { createShares } from '../runtime/shares.js';
 
 /**
  * What features depend on. They find it as `api.services`, and in a transaction as `tx`.
@@ -24,6 +25,10 @@ export async function createServices({ settings, db, pools = sharing(db), clock,
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
   const services = { settings, ...pools, clock, log, secret, functions, redis };
+  services.redisPrefix = 'beongae';
+  // A feature adds `name: async () => ({ spent, size })` for what all accounts share, for the metrics.
+  services.budgets = {};
+  services.shares = createShares(services);
   Object.assign(services, createAdmission(pools));
   services.jobs = createJobs(services);
   services.tokens = createTokens(services);

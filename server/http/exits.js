@@ -1,0 +1,14 @@
+// The ways to get away from someone. Others can make a phone use up its allowance of requests by
+// giving it news to fetch, so each of these has an allowance that nothing else spends.
+const EXITS = new Set([
+  'POST /api/meetups/:id/leave',
+  'POST /api/meetups/:id/cancel',
+  'DELETE /api/meetups/:id/participants/:userId',
+  'PUT /api/blocks/:userId',
+  'POST /api/reports',
+  'DELETE /api/auth/session',
+  'DELETE /api/auth/other-sessions',
+  'DELETE /api/me',
+]);
+
+export const isExit = (route) => EXITS.has(route);
