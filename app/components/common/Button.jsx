@@ -1,8 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colors, radius, sizes, spacing, textGrowth } from '../../theme';
+import { colors, pressedStyle, radius, sizes, spacing, textGrowth } from '../../theme';
 import Icon from './Icon';
 import { useTextGrowth } from './Pinned';
+import { useSubmitLock, useSubmitting } from './submitting';
 import { useGuardedPress } from './tapGuard';
 import Text from './Text';
 
@@ -16,7 +17,8 @@ const VARIANTS = {
 };
 
 /**
- * `label` (or children) is its text. While `loading`, it shows a spinner and ignores taps.
+ * `label` (or children) is its text. While `loading`, it shows a spinner and locks the form or
+ * dialog around it. Turn `submits` off for a wait that saves nothing, and so may be left.
  * It is Paper's ripple and not its Button, which cuts a label that large text makes too long.
  */
 export default function Button({
@@ -25,6 +27,7 @@ export default function Button({
   variant = 'primary',
   small = false,
   loading = false,
+  submits = true,
   disabled = false,
   icon,
   style,
@@ -32,6 +35,8 @@ export default function Button({
   ...button
 }) {
   const press = useGuardedPress(onPress, { meaning: `${label} ${loading}` });
+  useSubmitLock(loading && submits);
+  const locked = useSubmitting() && !loading;
   const growth = useTextGrowth();
   const { ink, ground, edge } = VARIANTS[variant];
   const color = disabled ? colors.muted : ink;
@@ -46,9 +51,9 @@ export default function Button({
       borderless
       role="button"
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || locked}
       onPress={press}
-      style={[styles.button, look, style]}
+      style={[styles.button, look, locked && pressedStyle, style]}
       {...button}>
       <View style={styles.content}>
         {loading && <ActivityIndicator aria-hidden color={color} />}

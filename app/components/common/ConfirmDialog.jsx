@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
 import Button from './Button';
 import Overlay from './Overlay';
+import { SubmitScope, useSubmitScope } from './submitting';
 import Text from './Text';
 import { useDialogKeys } from './useDialogKeys';
 
-/** A question with two answers. The caller hides it, so it can stay up while `loading`. */
+/** A question with two answers. The caller hides it, and it stays up, locked, while `loading`. */
 export default function ConfirmDialog({
   visible,
   title,
@@ -20,36 +21,40 @@ export default function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const dialog = useDialogKeys(onClose);
+  const scope = useSubmitScope();
+  const close = () => scope.submitting || onClose();
+  const dialog = useDialogKeys(close);
   if (!visible) return null;
 
   return (
-    <Overlay onClose={onClose} contentContainerStyle={styles.dialog}>
-      <ScrollView
-        ref={dialog}
-        role="alertdialog"
-        aria-modal
-        aria-label={title}
-        contentContainerStyle={styles.content}>
-        <Text variant="heading">{title}</Text>
-        {message ? <Text color="textSoft">{message}</Text> : null}
-        <View style={styles.answers}>
-          <Button
-            variant="outline"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={onClose}
-            style={styles.answer}
-          />
-          <Button
-            variant={danger ? 'danger' : 'primary'}
-            label={confirmLabel ?? t('common.confirm')}
-            loading={loading}
-            onPress={onConfirm}
-            style={styles.answer}
-          />
-        </View>
-        {children}
-      </ScrollView>
+    <Overlay onClose={close} contentContainerStyle={styles.dialog}>
+      <SubmitScope value={scope}>
+        <ScrollView
+          ref={dialog}
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          contentContainerStyle={styles.content}>
+          <Text variant="heading">{title}</Text>
+          {message ? <Text color="textSoft">{message}</Text> : null}
+          <View style={styles.answers}>
+            <Button
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onClose}
+              style={styles.answer}
+            />
+            <Button
+              variant={danger ? 'danger' : 'primary'}
+              label={confirmLabel ?? t('common.confirm')}
+              loading={loading}
+              onPress={onConfirm}
+              style={styles.answer}
+            />
+          </View>
+          {children}
+        </ScrollView>
+      </SubmitScope>
     </Overlay>
   );
 }

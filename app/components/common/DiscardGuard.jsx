@@ -5,6 +5,7 @@ import { useLeaveWarning } from '../../stores/leaveWarning';
 import { askBeforeOpening } from '../../stores/navigation';
 import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
+import { useSubmitting } from './submitting';
 
 export function DiscardDialog(dialog) {
   const { t } = useTranslation();
@@ -23,21 +24,21 @@ export function DiscardDialog(dialog) {
 /**
  * Asks before a screen with `unsaved` input is left, by any way back or by a reload. With
  * `onDiscard`, which drops that input, it also asks before a banner opens another screen. With
- * `dropDraft`, the input is stored too, so it can be left without being lost.
+ * `dropDraft`, the input is stored too, so it can be left without being lost. Input that is being
+ * submitted can no longer be discarded, so the screen then stays without a question.
  */
 export default function DiscardGuard({ unsaved, onDiscard, dropDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState(null);
-  usePreventRemove(unsaved, ({ data }) => setHeld({ go: () => navigation.dispatch(data.action) }));
+  const submitting = useSubmitting();
+  const ask = useCallback((go) => submitting || setHeld({ go }), [submitting]);
+  usePreventRemove(unsaved, ({ data }) => ask(() => navigation.dispatch(data.action)));
   useLeaveWarning(unsaved);
 
   const holdsBanners = unsaved && Boolean(onDiscard);
   useFocusEffect(
-    useCallback(
-      () => (holdsBanners ? askBeforeOpening((go) => setHeld({ go })) : undefined),
-      [holdsBanners]
-    )
+    useCallback(() => (holdsBanners ? askBeforeOpening(ask) : undefined), [holdsBanners, ask])
   );
 
   function discard() {

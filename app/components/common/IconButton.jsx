@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { colors, pressedStyle, radius, sizes } from '../../theme';
 import Icon from './Icon';
+import { useSubmitting } from './submitting';
 import Tappable from './Tappable';
 
 /** A 44 px round target. `label` is what a screen reader says; `filled` makes it indigo. */
 export default function IconButton({ icon, label, size, color, filled, style, ...pressable }) {
+  const submitting = useSubmitting();
   return (
     <Tappable
       role="button"
@@ -13,7 +15,7 @@ export default function IconButton({ icon, label, size, color, filled, style, ..
         styles.target,
         filled && styles.filled,
         pressed && pressedStyle,
-        pressable.disabled && styles.disabled,
+        (pressable.disabled || submitting) && styles.disabled,
         style,
       ]}
       {...pressable}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import IconButton from './IconButton';
 import KeyboardSafe from './KeyboardSafe';
 import Overlay from './Overlay';
 import Pinned from './Pinned';
+import { SubmitScope, useSubmitScope } from './submitting';
 import Tappable from './Tappable';
 import Text from './Text';
 import { useDialogKeys } from './useDialogKeys';
@@ -15,37 +16,42 @@ import { useDialogKeys } from './useDialogKeys';
 function OpenSheet({ onClose, title, footer, tall, scroll = true, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const dialog = useDialogKeys(onClose);
+  // Paper's portal carries no context, so the scope is provided again inside it.
+  const scope = use(SubmitScope);
+  const close = () => scope.submitting || onClose();
+  const dialog = useDialogKeys(close);
 
   return (
-    <Overlay onClose={onClose} style={styles.modal} contentContainerStyle={styles.frame}>
-      <KeyboardSafe style={styles.dock}>
-        {/* On iOS the frame takes every tap, so none reaches Paper's backdrop behind it. */}
-        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          ref={dialog}
-          role="dialog"
-          aria-modal
-          aria-label={title ?? t('common.more')}
-          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
-          <Pinned>
-            <View style={styles.header}>
-              <Text variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
-          </Pinned>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.fitted]}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardSafe>
+    <Overlay onClose={close} style={styles.modal} contentContainerStyle={styles.frame}>
+      <SubmitScope value={scope}>
+        <KeyboardSafe style={styles.dock}>
+          {/* On iOS the frame takes every tap, so none reaches Paper's backdrop behind it. */}
+          <Tappable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <View
+            ref={dialog}
+            role="dialog"
+            aria-modal
+            aria-label={title ?? t('common.more')}
+            style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + spacing.lg }]}>
+            <Pinned>
+              <View style={styles.header}>
+                <Text variant="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={close} />
+              </View>
+            </Pinned>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fitted]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </KeyboardSafe>
+      </SubmitScope>
     </Overlay>
   );
 }
@@ -67,8 +73,13 @@ function InputSheet({ unsaved, onClose, ...sheet }) {
  * when it holds a list or a map of its own. One that takes input says whether it is `unsaved`.
  */
 export default function Sheet({ visible, ...sheet }) {
+  const scope = useSubmitScope();
   if (!visible) return null;
-  return 'unsaved' in sheet ? <InputSheet {...sheet} /> : <OpenSheet {...sheet} />;
+  return (
+    <SubmitScope value={scope}>
+      {'unsaved' in sheet ? <InputSheet {...sheet} /> : <OpenSheet {...sheet} />}
+    </SubmitScope>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import { Pressable } from 'react-native';
+import { useSubmitting } from './submitting';
 import { useGuardedPress } from './tapGuard';
 
 /** The app's Pressable: a second tap on the same spot acts on nothing, unless it `repeats`. */
-export default function Tappable({ onPress, repeats, ...pressable }) {
+export default function Tappable({ onPress, repeats, disabled, ...pressable }) {
   const press = useGuardedPress(onPress, { repeats, meaning: pressable['aria-label'] });
-  return <Pressable onPress={press} {...pressable} />;
+  const submitting = useSubmitting();
+  return <Pressable onPress={press} disabled={submitting || disabled} {...pressable} />;
 }

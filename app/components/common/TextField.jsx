@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
 import { colors, fieldBox, fonts, sizes, spacing } from '../../theme';
 import Field from './Field';
 import Icon from './Icon';
+import { useSubmitting } from './submitting';
 import Text from './Text';
 
 function Counter({ text, max }) {
@@ -30,6 +31,10 @@ function useTypedValue(value, onChangeText) {
   };
 }
 
+// On a phone, `readOnly` would close the keyboard and refuse the focus that an error gives the
+// field. There the edit is ignored, and React Native puts the value back.
+const LOCKED = { readOnly: Platform.OS === 'web', onChangeText() {}, onSubmitEditing() {} };
+
 /**
  * A labelled TextInput. `maxLength` only shows a counter, and the schema refuses the excess: the
  * native limit would cut a Hangul syllable while it is being composed.
@@ -50,6 +55,7 @@ export default function TextField({
 }) {
   const [focused, setFocused] = useState(false);
   const typing = useTypedValue(value, onChangeText);
+  const submitting = useSubmitting();
   const counter = maxLength ? <Counter text={value ?? ''} max={maxLength} /> : null;
 
   return (
@@ -72,6 +78,7 @@ export default function TextField({
           style={[styles.input, input.multiline && styles.multiline]}
           {...typing}
           {...input}
+          {...(submitting && LOCKED)}
         />
         {right}
       </View>

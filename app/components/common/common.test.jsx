@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
 import Button from './Button';
+import ConfirmDialog from './ConfirmDialog';
 import IconButton from './IconButton';
 import { useBeneathOverlays } from './overlayStack';
 import Sheet from './Sheet';
 import TapShield from './TapShield';
 import Text from './Text';
+import TextField from './TextField';
 import UserText from './UserText';
 
 jest.useFakeTimers();
@@ -87,4 +89,41 @@ test('a screen reader reaches only the top one of a screen, a sheet and its ques
   expect(reachable()).toEqual(['Discard']);
   press('Discard');
   expect(reachable()).toEqual(['page']);
+});
+
+const pressEvery = (name) =>
+  screen.getAllByRole('button', { name }).forEach((button) => fireEvent.press(button));
+
+test('a sheet takes no edit and cannot be closed while it is being submitted', async () => {
+  function Page() {
+    const [text, setText] = useState('sent');
+    const [saving, setSaving] = useState(false);
+    function save() {
+      setSaving(true);
+      setTimeout(() => setSaving(false), 5000);
+    }
+    return (
+      <Sheet visible unsaved footer={<Button label="Save" loading={saving} onPress={save} />}>
+        <TextField label="Note" value={text} onChangeText={setText} />
+      </Sheet>
+    );
+  }
+  const field = () => screen.getByLabelText('Note');
+  await renderScreen(Page);
+  press('Save');
+  fireEvent.changeText(field(), 'typed on');
+  pressEvery('Close');
+  expect(field()).toHaveDisplayValue('sent');
+  expect(screen.queryByText('Discard')).toBeNull();
+
+  await pass(5000);
+  fireEvent.changeText(field(), 'typed on');
+  expect(field()).toHaveDisplayValue('typed on');
+});
+
+test('a dialog cannot be cancelled once its request has left', async () => {
+  const onClose = jest.fn();
+  await renderScreen(() => <ConfirmDialog visible loading title="Delete?" onClose={onClose} />);
+  pressEvery(/Cancel|Close/);
+  expect(onClose).not.toHaveBeenCalled();
 });
