@@ -1,4 +1,5 @@
 import { isLive } from './meetupStatus.js';
+import { traitsOf } from './messageKinds.js';
 import { changesIn, timingRefusal } from './planning.js';
 import { DAY_MS, HOUR_MS, toMs } from './time.js';
 
@@ -15,17 +16,6 @@ export const REPORTABLE_FOR_MS = 7 * DAY_MS;
 /** One-tap statuses run from an hour before the start until the end. */
 export const isArrivalOpen = (meetup, now) =>
   isLive(meetup, now) && now >= toMs(meetup.startAt) - HOUR_MS;
-
-export const MESSAGE_KINDS = ['text', 'photo', 'proposal', 'system'];
-/** The system lines that count as unread. All of them are the host's doing. */
-export const NEWS_EVENTS = [
-  'plan_changed',
-  'time_changed',
-  'place_changed',
-  'note_changed',
-  'cancelled',
-];
-const SYSTEM_EVENTS = ['created', 'joined', 'left', ...NEWS_EVENTS];
 
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '👌'];
 
@@ -53,28 +43,26 @@ export const BLANK_MESSAGE = Object.freeze({
 export const isWithheld = ({ hidden, takenBack }) => Boolean(hidden || takenBack);
 
 /** False for what only a newer app can show. It still has its number in the room's sequence. */
-export const isKnownMessage = (message) =>
-  MESSAGE_KINDS.includes(message.kind) &&
-  (message.kind !== 'system' || isWithheld(message) || SYSTEM_EVENTS.includes(message.data.event));
+export const isKnownMessage = (message) => traitsOf(message).known;
 
+/** A line with no sender is the host's doing. `unread_messages.sql` applies this to stored rows. */
 export function countsAsUnread(message, userId, isBlocked, hostId) {
-  if (isWithheld(message) || message.senderId === userId || isBlocked(message.senderId)) {
-    return false;
-  }
-  return (
-    message.kind !== 'system' || (NEWS_EVENTS.includes(message.data.event) && userId !== hostId)
-  );
+  const { kind, senderId } = message;
+  const isOwn = userId === senderId || (kind === 'system' && userId === hostId);
+  return traitsOf(message).unread && !isWithheld(message) && !isOwn && !isBlocked(senderId);
 }
 
-/** Whatever a member wrote, the host's note included. A message in the outbox has no id yet. */
-export const canTakeBack = (message, userId) =>
-  Boolean(message.id) &&
-  message.senderId === userId &&
-  !isWithheld(message) &&
-  (message.kind !== 'system' || message.data.event === 'note_changed');
+/** A message in the outbox has no id yet. */
+const isStoredAndShown = (message) => Boolean(message.id) && !isWithheld(message);
 
-export const canReact = (message) =>
-  Boolean(message.id) && message.kind !== 'system' && !isWithheld(message);
+/** A confirmed proposal has become the plan, which is not its author's to take from everyone. */
+export const canTakeBack = (message, userId) =>
+  isStoredAndShown(message) &&
+  message.senderId === userId &&
+  traitsOf(message).retractable &&
+  message.data?.state !== 'confirmed';
+
+export const canReact = (message) => isStoredAndShown(message) && traitsOf(message).answerable;
 
 /** `reactions` with one person's set to `emoji`, or removed by null. */
 export function withReaction(reactions, userId, emoji) {
@@ -98,13 +86,25 @@ export const yetToRead = ({ seq, senderId }, members) =>
 export const isOpenProposal = (message) =>
   message.kind === 'proposal' && !isWithheld(message) && message.data.state === 'open';
 
-/** Who answered Works and who Can't. The vote of someone who left no longer counts. */
+/**
+ * Whether a chat's `proposals` hold it. Beside the open ones, they keep those from before the
+ * member's join, which their history lacks, so that a newcomer sees how those ended.
+ */
+export const isListedProposal = (message, joinedSeq) =>
+  isOpenProposal(message) ||
+  (message.kind === 'proposal' && !isWithheld(message) && message.seq < joinedSeq);
+
+/**
+ * Who answered Works and who Can't, out of `total` members. While it is open, the vote of someone
+ * who left does not count. Once it is closed, it stays as it closed.
+ */
 export function tallyOf({ data }, members) {
-  const voters = (vote) => members.map(({ id }) => id).filter((id) => data?.votes[id] === vote);
-  return { yes: voters('yes'), no: voters('no') };
+  const ids = data?.memberCount ? Object.keys(data.votes) : members.map(({ id }) => id);
+  const voters = (vote) => ids.filter((id) => data?.votes[id] === vote);
+  return { yes: voters('yes'), no: voters('no'), total: data?.memberCount ?? members.length };
 }
 
-/** Why the meetup cannot move to `plan`, or null. The server also checks the host's reach. */
+/** Why the meetup cannot move to `plan`, or null. The server also checks the host's range. */
 export function planRefusal(plan, meetup, now) {
   const changes = changesIn(plan, meetup);
   return (
@@ -119,7 +119,7 @@ export const proposalRefusal = (message, meetup, now) =>
 
 /**
  * `open`, or how a proposal ended: `confirmed`, `declined`, `withdrawn`, `superseded` (that part of
- * the plan changed), `author_left` or `expired`. Only the last is not stored: it follows the clock.
+ * the plan changed), `author_left` or `expired`. Expiry follows the clock, so it may not be stored yet.
  */
 export function proposalStateOf({ data }, meetup, now) {
   const refusal = data.state === 'open' && planRefusal(data.plan, meetup, now);

@@ -37,7 +37,7 @@ test('the read mark counts members who can see a message and have not read it', 
 test('a tally leaves out those who left', () => {
   const data = { votes: { a: 'yes', b: 'no', gone: 'yes' } };
   const members = ['a', 'b', 'c'].map((id) => ({ id }));
-  assert.deepEqual(tallyOf({ data }, members), { yes: ['a'], no: ['b'] });
+  assert.deepEqual(tallyOf({ data }, members), { yes: ['a'], no: ['b'], total: 3 });
 });
 
 test('a proposal says why it has become impossible', () => {

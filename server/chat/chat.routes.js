@@ -49,7 +49,7 @@ export default async function chatRoutes(api) {
     },
     // Checking 20 rooms against the schema would take longer than reading them. A test does it.
     async handler({ viewer, query }, reply) {
-      const json = await chats.list(viewer.id, query);
+      const json = JSON.stringify(await chats.list(viewer.id, query));
       return reply.type('application/json; charset=utf-8').send(json);
     },
   });

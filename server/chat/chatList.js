@@ -1,19 +1,13 @@
 import { sql } from 'kysely';
-import {
-  CHATS_PER_PAGE,
-  MAX_LISTED_PROPOSALS,
-  MAX_UNREAD_COUNT,
-  NEWS_EVENTS,
-} from '../../rules/chat.js';
+import { CHATS_PER_PAGE, MAX_LISTED_PROPOSALS, MAX_UNREAD_COUNT } from '../../rules/chat.js';
 import { CHAT_OPEN_AFTER_END_MS, START_LEAD_MS } from '../../rules/limits.js';
+import { typesWith } from '../../rules/messageKinds.js';
 import { compiledOnce } from '../db/compiledOnce.js';
 import { sharedQuery } from '../db/batchLoader.js';
-import { jsonWithList } from '../http/jsonWithList.js';
 import { toPage } from '../http/paging.js';
 import { serverBusy } from '../runtime/busy.js';
 import { toChat } from './chatRows.js';
 import { refuseChat } from '../messageStore/refusals.js';
-import { createSentChats } from './sentChats.js';
 
 // A seat in an open room is at most this old, unless the start was put off. The phone then misses
 // the room in its check, and fetches it.
@@ -38,7 +32,6 @@ const toMarks = ([meetupId, headSeq, readSeq, readTotal, stamp]) => ({
 /** A member's chats, by the functions in `db/functions/`. */
 export function createChatList({ db, clock, functions, authorize }) {
   const plainDb = db.withoutPlugins();
-  const readEntries = createSentChats(clock);
   const ago = (ms) => new Date(clock.now() - ms);
   const openIfEndedAfter = (current) => (current ? ago(CHAT_OPEN_AFTER_END_MS) : null);
 
@@ -54,7 +47,7 @@ export function createChatList({ db, clock, functions, authorize }) {
         ${reader}, ${sid}, ${openIfEndedAfter}, ${seatedAfter}, ${roomCount}) as marks`
   );
 
-  async function select(userId, { meetupId = null, current, cursor, limit, heldMarks = [] }) {
+  async function select(userId, { meetupId = null, current, cursor, limit }) {
     const [{ chats }] = await readChats(
       plainDb,
       userId,
@@ -62,8 +55,7 @@ export function createChatList({ db, clock, functions, authorize }) {
       openIfEndedAfter(current),
       ...(cursor ? [new Date(cursor[0]), cursor[1]] : [null, null]),
       limit,
-      heldMarks,
-      NEWS_EVENTS,
+      typesWith('unread'),
       MAX_LISTED_PROPOSALS,
       MAX_UNREAD_COUNT
     );
@@ -77,17 +69,14 @@ export function createChatList({ db, clock, functions, authorize }) {
       return toChat(row, clock.now());
     },
 
-    /** Resolves to the reply's bytes. */
     async list(userId, query) {
-      const found = await readEntries(`${userId} ${query.current} ${query.cursor}`, (heldMarks) =>
-        select(userId, { ...query, limit: CHATS_PER_PAGE + 1, heldMarks })
+      const found = await select(userId, { ...query, limit: CHATS_PER_PAGE + 1 });
+      const { rows, next } = toPage(
+        found.map((row) => toChat(row, clock.now())),
+        CHATS_PER_PAGE,
+        ({ liveUntil, meetupId }) => [new Date(liveUntil), meetupId]
       );
-      const { rows, next } = toPage(found, CHATS_PER_PAGE, ({ position }) => position);
-      return jsonWithList(
-        JSON.stringify({ next }),
-        'items',
-        rows.map(({ json }) => json)
-      );
+      return { items: rows, next };
     },
 
     /** Every phone asks this every few seconds, so the same statement checks the account. */

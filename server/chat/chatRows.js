@@ -69,7 +69,6 @@ function toPeople(seats) {
 /** Exactly what `chatSchema` sends, so that it can go out as it is. */
 export function toChat(row, now) {
   const [
-    ,
     meetupId,
     liveUntil,
     plan,

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { ARRIVALS, BLANK_MESSAGE, isWithheld, MESSAGE_KINDS } from '../../rules/chat.js';
+import { ARRIVALS, BLANK_MESSAGE, isWithheld } from '../../rules/chat.js';
 import { CATEGORIES } from '../../rules/limits.js';
 import { MEETUP_STATUSES } from '../../rules/meetupStatus.js';
+import { MESSAGE_KINDS } from '../../rules/messageKinds.js';
 import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema } from '../users/publicProfile.js';
 import { idParams } from '../http/schemas.js';

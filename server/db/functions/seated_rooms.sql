@@ -3,7 +3,7 @@
 --
 -- `seats` are the people whom the chat names: members, those who left since the reader came, and
 -- authors of proposals. `stamp` changes with everything in the chat that takes no sequence number,
--- read marks aside: phones, and chat/sentChats.js, never read a chat again for what it leaves out.
+-- read marks aside: phones never read a chat again for what it leaves out.
 -- chat/chatRows.js reads `plan` and `seats`, which become JSON only if they are sent.
 create or replace function seated_rooms(
   reader uuid, room_id uuid, open_if_ended_after timestamptz, seated_after timestamptz,
