@@ -24,8 +24,11 @@ export function statusHoldsUntil(meetup) {
 
 export const isUpcoming = (meetup, now) => ['open', 'full'].includes(statusOf(meetup, now));
 
-/** A live meetup is listed, and counts toward its members' limit. */
+/** A live meetup counts toward its members' limit. */
 export const isLive = (meetup, now) => ['open', 'full', 'ongoing'].includes(statusOf(meetup, now));
+
+/** Whether nearby lists hold it. `requestsPaused` is set while its host is suspended. */
+export const isListed = (meetup, now) => isLive(meetup, now) && !meetup.requestsPaused;
 
 export const chatClosesAt = (meetup) => endOf(meetup) + CHAT_OPEN_AFTER_END_MS;
 

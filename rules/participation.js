@@ -43,6 +43,10 @@ export function canJoin(meetup, me, now) {
   return role === 'outsider' && refusal === null;
 }
 
+/** Guests' photos are for those who could join, were the meetup not full or they at their limit. */
+export const maySeeGuestPhotos = (meetup, me, now) =>
+  joinRefusal({ ...meetup, participantCount: 0 }, { ...me, activeMeetupIds: [] }, now) === null;
+
 /** Why `me` cannot ask to be told when a seat opens, or null. */
 export function seatAlertRefusal(meetup, me, now) {
   const refusal = joinRefusal(meetup, me, now);

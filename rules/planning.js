@@ -1,12 +1,12 @@
 import { venueOf } from './distance.js';
 import { STATUS_REFUSALS } from './joining.js';
 import { START_LEAD_MS } from './limits.js';
-import { isLive, isUpcoming, statusOf } from './meetupStatus.js';
+import { endOf, isLive, isUpcoming, statusOf } from './meetupStatus.js';
 import { venueRefusal } from './neighborhood.js';
 import { toMs } from './time.js';
 
 export const VENUE_FIELDS = ['placeName', 'placeAddress', 'placeLat', 'placeLng'];
-const EDITABLE_WHILE_ONGOING = [...VENUE_FIELDS, 'note'];
+export const EDITABLE_WHILE_ONGOING = [...VENUE_FIELDS, 'durationMin', 'note'];
 
 export function startRefusal(startAt, now) {
   const lead = toMs(startAt) - now;
@@ -28,7 +28,8 @@ export function timingRefusal(meetup, changes, now) {
     ? isLive
     : isUpcoming;
   if (!mayEdit(meetup, now)) return STATUS_REFUSALS[statusOf(meetup, now)];
-  return 'startAt' in changes ? startRefusal(changes.startAt, now) : null;
+  if ('startAt' in changes) return startRefusal(changes.startAt, now);
+  return endOf({ ...meetup, ...changes }) <= now ? 'end_in_past' : null;
 }
 
 /** Why a host with these neighborhoods cannot make `changes`, or null. */

@@ -42,10 +42,13 @@ export const newMeetupSchema = meetupFields
 
 export const joinRequestSchema = z.object({
   note: text(TEXT_LENGTH.requestNote).optional().describe('For the host, if they must approve'),
+  anyway: z.boolean().optional().describe('Goes ahead after a `blocked_member` refusal'),
 });
 
 export const cancellationSchema = z.object({
-  reason: text(TEXT_LENGTH.cancelReason).optional().describe('For guests and requesters'),
+  reason: text(TEXT_LENGTH.cancelReason)
+    .optional()
+    .describe('For guests, requesters and those who wait for a seat'),
 });
 
 export const meetupEditSchema = meetupFields
