@@ -2,6 +2,7 @@ import { startAreaLists } from './nearby/areaLists';
 import { startLive } from './live/live';
 import { startBrowsing } from './nearby/browsing';
 import { startChat } from './chat/chat';
+import { startUnreadTitle } from './chat/unreadTitle';
 import { startLocation } from './nearby/location';
 import { startNotificationPermission } from './notifications/notificationPermission';
 import { startNotifications } from './notifications/notifications';
@@ -14,6 +15,7 @@ const services = [
   startBrowsing,
   startLive,
   startChat,
+  startUnreadTitle,
   startNotificationPermission,
   startNotifications,
   startSocketSession,

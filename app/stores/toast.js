@@ -5,6 +5,9 @@ import { errorText } from '../utils/errors';
 /** True on the tabs, whose header holds nothing that a toast could keep anyone from. */
 export const useToastCoversHeader = create(() => false);
 
+/** The height of what a screen pins under its header. Toasts and banners stay below it. */
+export const useToastInset = create(() => 0);
+
 /** The head of the banner queue, or null: a notice with `open()` and `dismiss()`. */
 export const useBanner = create(() => null);
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { hideToast, useToastCoversHeader } from '../../stores/toast';
+import { hideToast, useToastCoversHeader, useToastInset } from '../../stores/toast';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import Banner from '../notifications/Banner';
 import Icon from './Icon';
@@ -30,9 +30,10 @@ export default function ToastHost() {
   const { top } = useSafeAreaInsets();
   // Elsewhere it stays below the header, so that Back and the menu stay within reach.
   const offset = useToastCoversHeader() ? spacing.xs : sizes.header;
+  const inset = useToastInset();
   // The library reads its own offset only once a toast, and one often outlasts its screen.
   return (
-    <View style={[styles.stage, { top: top + offset }]}>
+    <View style={[styles.stage, { top: top + offset + inset }]}>
       <Pinned>
         <Banner />
         <View style={styles.fill}>

@@ -9,8 +9,10 @@ const UNREAD = {
   importantForAccessibility: 'no-hide-descendants',
 };
 
+export const useHasOverlay = () => useOpenOverlays((ids) => ids.length > 0);
+
 /** Props for the view that holds the screens: a screen reader skips it while an overlay is open. */
-export const useBeneathOverlays = () => (useOpenOverlays((ids) => ids.length > 0) ? UNREAD : null);
+export const useBeneathOverlays = () => (useHasOverlay() ? UNREAD : null);
 
 /** Counts an overlay as open, and gives the same props while a later one covers it. */
 export function useOverlayLayer() {

@@ -83,6 +83,7 @@ export function createChatSync({
       forgetMessages(meetupId);
       outbox.forget(meetupId);
       drafts.set(meetupId, undefined);
+      roomMap(store, 'replies').set(meetupId, undefined);
       if (!stopped) flush();
     },
   });

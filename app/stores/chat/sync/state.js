@@ -12,6 +12,8 @@ export const EMPTY_STATE = {
   // By `clientId`.
   uploads: {},
   drafts: {},
+  // The id of the message that a draft answers.
+  replies: {},
   quotes: {},
   // By message: the user's own reaction, until the server has answered.
   reacting: {},

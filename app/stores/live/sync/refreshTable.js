@@ -7,6 +7,7 @@ const MY_MEETUPS = ['myMeetups'];
 const DETAILS = ['meetup'];
 // Updates, and the reminders of the member's meetups.
 const INBOX = ['notifications'];
+const PAST_MEETUPS = [['attendance'], ['leftMeetups']];
 
 /** The list of the account that holds a meetup, by the member's state in it. */
 export const MEETUP_LISTS = { joined: 'activeMeetupIds', pending: 'pendingMeetupIds' };
@@ -29,7 +30,7 @@ const ACCOUNT_REFRESHES = {
     partialMatchKey(settledMe(cache)?.notificationSettings, notificationSettings) ? [] : [ME],
   profile: () => [ME, DETAILS],
   neighborhoods: () => [ME, DETAILS],
-  blocks: () => [ME, DETAILS, ['blocks'], ['user'], INBOX],
+  blocks: () => [ME, DETAILS, ['blocks'], ['user'], INBOX, ...PAST_MEETUPS],
   meetups({ meetupId, state }, cache) {
     const details = cache.getQueryCache().findAll({ queryKey: DETAILS });
     const isKnown = ([, id]) =>
@@ -39,6 +40,7 @@ const ACCOUNT_REFRESHES = {
       ...(isInAccount ? [] : [ME]),
       MY_MEETUPS,
       INBOX,
+      ...PAST_MEETUPS,
       ...details.map(({ queryKey }) => queryKey).filter((k) => !isKnown(k)),
     ];
   },
@@ -84,4 +86,6 @@ export const REFRESHES = {
   'message:hidden': ({ kind }) => (kind === 'system' ? [INBOX] : []),
 
   'user:changed': ({ userId }) => [['user', userId], INBOX],
+
+  'moderation:changed': () => [['moderation']],
 };
