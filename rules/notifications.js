@@ -1,58 +1,44 @@
-/** Each kind of notification, and the setting that turns it off. */
-export const SETTING_OF_KIND = {
-  plan_changed: 'planChanges',
-  meetup_cancelled: 'cancellations',
-  meetup_hidden: 'cancellations',
-  meetup_restored: 'cancellations',
-  seat_lost: 'cancellations',
-  meetup_reminder: 'reminders',
-  chat_message: 'messages',
-  participant_joined: 'participants',
-  participant_left: 'participants',
-  join_requested: 'participants',
-  participant_late: 'lateness',
-  request_approved: 'requests',
-  request_rejected: 'requests',
-  seat_opened: 'alerts',
-  meetup_nearby: 'alerts',
-  invited: 'invitations',
-  content_hidden: 'moderation',
+import { NOTIFICATION_KINDS } from './notificationKinds.js';
+
+/** The names of the kinds whose row passes `test`. */
+export const kindsWhere = (test) =>
+  Object.keys(NOTIFICATION_KINDS).filter((kind) => test(NOTIFICATION_KINDS[kind]));
+
+/** The stored settings behind each switch on screen. `texts` turns off the SMS of every kind. */
+export const SETTING_GROUPS = {
+  meetups: ['planChanges', 'cancellations', 'reminders', 'participants', 'requests', 'moderation'],
+  chat: ['messages', 'lateness'],
+  offers: ['alerts', 'invitations'],
+  sms: ['texts'],
 };
 
-/** `texts` is no kind's setting: it turns off the text messages of all urgent kinds. */
-export const NOTIFICATION_SETTINGS = [...new Set(Object.values(SETTING_OF_KIND)), 'texts'];
+export const NOTIFICATION_SETTINGS = Object.values(SETTING_GROUPS).flat();
 
 /** Every setting is on until it is turned off. */
-export const wantsNotification = (settings, kind) => settings[SETTING_OF_KIND[kind]] !== false;
+export const wantsNotification = (settings, kind) =>
+  settings[NOTIFICATION_KINDS[kind].setting] !== false;
 
-/** The kinds that change whether or where someone should go. */
-export const URGENT_KINDS = [
-  'meetup_cancelled',
-  'meetup_hidden',
-  'seat_lost',
-  'request_approved',
-  'plan_changed',
+export const URGENT_KINDS = kindsWhere(({ urgent }) => urgent);
+
+/** Why a request closed, what came of a report, and how near a blocked person came. */
+export const OUTCOMES = [
+  'full',
+  'conditions',
+  'unavailable',
+  'actioned',
+  'dismissed',
+  'joined',
+  'warned',
 ];
 
-/** What an account's texts can be written in. */
+/** What an account's SMS can be written in. */
 export const LANGUAGES = ['ko', 'en'];
 
-const REPLACING_EACH_OTHER = [
-  ['participant_joined', 'participant_left', 'join_requested', 'participant_late'],
-  ['request_approved', 'request_rejected', 'seat_lost'],
-  ['meetup_hidden', 'meetup_restored'],
-];
-const NEVER_REPLACED = ['plan_changed', 'content_hidden'];
-
-/** The kinds that a new notification replaces, among those of the same meetup and actor. */
-export function kindsReplacedBy(kind) {
-  if (NEVER_REPLACED.includes(kind)) return [];
-  return REPLACING_EACH_OTHER.find((kinds) => kinds.includes(kind)) ?? [kind];
-}
-
 /** Of two notifications on one topic, only the later is kept. A room has one for its messages. */
-export function topicOf({ id, kind, meetupId, actor }) {
-  const [family] = kindsReplacedBy(kind);
-  if (!family) return id;
-  return [family, meetupId, kind === 'chat_message' ? '' : (actor?.id ?? '')].join(':');
+export function topicOf(notification) {
+  const { id, kind, meetupId, actor } = notification;
+  const { topic, oneForEach } = NOTIFICATION_KINDS[kind] ?? {};
+  if (!topic) return id;
+  const parts = [topic, meetupId, kind === 'chat_message' ? '' : actor?.id];
+  return (oneForEach ? [...parts, notification[oneForEach]] : parts).join(':');
 }

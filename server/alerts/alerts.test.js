@@ -86,6 +86,44 @@ describe('an alert for a neighborhood', () => {
   });
 });
 
+describe('the neighbors who are waiting', () => {
+  const waitingPath = (code = MANGWON.code) => `/api/me/neighborhoods/${code}/waiting`;
+  const waitingFor = async (host, query = '') => (await host.get(waitingPath() + query)).atLeast;
+
+  test('are those whom a meetup at the center would alert, once each', async () => {
+    const host = await subscriber();
+    const told = [
+      await subscriber({}, ['walk']),
+      await subscriber({ neighborhoods: [MANGWON, dongAt(2.9, 45, '1100000001')] }),
+    ];
+    const busy = await subscriber();
+    for (let count = 0; count < 3; count++) await busy.host();
+    await subscriber({ neighborhoods: [dongAt(3.1, 45, '1100000002')] });
+    await subscriber({
+      status: 'suspended',
+      suspendedUntil: new Date(server.clock.now() + DAY_MS),
+    });
+    await (await subscriber()).patch('/api/me', { notificationSettings: { alerts: false } });
+    await (await subscriber()).put(`/api/blocks/${host.id}`);
+    await host.put(`/api/blocks/${(await subscriber()).id}`);
+    await subscriber({}, ['study']);
+    assert.deepEqual([await waitingFor(host, '?category=walk'), await waitingFor(host)], [0, 3]);
+
+    told.push(await subscriber({ neighborhoods: [dongAt(2.9, 90, '1100000003')] }));
+    assert.equal(await waitingFor(host, '?category=walk'), 3);
+    assert.deepEqual(await announced(host, { category: 'walk' }), idsOf(...told));
+  });
+
+  test('are rounded down, and shown only for a neighborhood of your own', async () => {
+    const host = await server.person();
+    const counts = [];
+    while (counts.length < 11) counts.push(await subscriber().then(() => waitingFor(host)));
+    assert.deepEqual(counts, [0, 0, 3, 3, 5, 5, 5, 5, 5, 10, 10]);
+    assert.equal(await host.refusalOf('GET', waitingPath('1100000009')), 'neighborhood_not_held');
+    assert.equal(await host.refusalOf('GET', `${waitingPath()}?category=x`), 'invalid_input');
+  });
+});
+
 describe('an alert for a seat', () => {
   async function fullMeetup(waiting) {
     const [host, guest, ...others] = await people(2 + waiting);

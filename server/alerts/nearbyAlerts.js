@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { centerOf, isNearby, reachOf, venueOf } from '../../rules/distance.js';
+import { centerOf, isNearby, venueOf } from '../../rules/distance.js';
 import { canJoin } from '../../rules/participation.js';
 import { announceAccountChange } from '../users/users.js';
 import { refuse } from '../meetupStore/refusals.js';
 import { toMeetup } from '../meetupStore/shapes.js';
-import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
+import { notifyThoseWho } from './audience.js';
+import { alertsAround, isOpenToAlert } from './subscribers.js';
 
 /** `categories` is null to turn the alert off, and empty for all of them. */
 export async function setNearbyAlert(tx, userId, code, categories) {
@@ -22,30 +23,19 @@ export async function setNearbyAlert(tx, userId, code, categories) {
   announceAccountChange(tx, [userId], { changed: 'neighborhoods' });
 }
 
-/** SQL for the neighborhoods around `meetup` that have an alert. */
-function alertsAround(meetup) {
-  const { lat, lng } = venueOf(meetup);
-  const box = reachOf({ minLat: lat, maxLat: lat, minLng: lng, maxLng: lng });
-  return sql`neighborhoods where alert_categories is not null
-    and center_lat between ${box.minLat} and ${box.maxLat}
-    and center_lng between ${box.minLng} and ${box.maxLng}`;
-}
-
 /** Creating only queues the meetup, so it takes no longer among thousands of alerts. */
 export const queueAnnouncement = ({ db }, meetup) =>
   sql`insert into unannounced_meetups
-    select ${meetup.id} where exists (select from ${alertsAround(meetup)})`.execute(db);
+    select ${meetup.id} where exists (select from ${alertsAround(venueOf(meetup))})`.execute(db);
 
-async function readSubscribers({ db, now }, meetup) {
+async function readSubscribers(tx, meetup) {
   const { rows } = await sql`
-    select user_id, center_lat, center_lng from ${alertsAround(meetup)}
-      and (alert_categories = '{}' or ${meetup.category} = any(alert_categories))
-      and alert_since <= ${meetup.createdAt} and expires_at > ${new Date(now)}
-      and ${isUnderDailyLimit('neighborhoods.user_id', sql`kind = 'meetup_nearby'`, now)}
+    select user_id, center_lat, center_lng from ${alertsAround(venueOf(meetup))}
+      and alert_since <= ${meetup.createdAt} and ${isOpenToAlert(tx, meetup)}
       and not exists (
         select from notifications
         where user_id = neighborhoods.user_id and meetup_id = ${meetup.id} and kind = 'invited')
-    `.execute(db);
+    `.execute(tx.db);
   return rows.filter((row) => isNearby(centerOf(row), venueOf(meetup)));
 }
 

@@ -3,6 +3,7 @@ import { CATEGORIES } from '../../rules/limits.js';
 import { dongCode } from '../../rules/schemas/fields.js';
 import { done } from '../http/schemas.js';
 import { setNearbyAlert } from './nearbyAlerts.js';
+import { countWaitingNeighbors, WAITING_STEPS } from './waitingNeighbors.js';
 
 const NEARBY_ALERT = '/api/me/neighborhoods/:code/alert';
 
@@ -12,7 +13,7 @@ const nearbyAlertSchema = z.object({
 });
 
 export default async function nearbyAlertRoutes(api) {
-  const { inTransaction } = api.services;
+  const { db, clock, shares, inTransaction } = api.services;
 
   async function setAlert({ viewer, params }, categories) {
     await inTransaction((tx) => setNearbyAlert(tx, viewer.id, params.code, categories));
@@ -42,5 +43,29 @@ export default async function nearbyAlertRoutes(api) {
       },
     },
     (request) => setAlert(request, null)
+  );
+
+  api.get(
+    '/api/me/neighborhoods/:code/waiting',
+    {
+      schema: {
+        summary: "How many others a meetup at a neighborhood's center would alert",
+        params: neighborhoodParams,
+        querystring: z.object({
+          category: z.enum(CATEGORIES).optional().describe('Absent: an alert for any category'),
+        }),
+        response: {
+          200: z.object({ atLeast: z.literal(WAITING_STEPS).describe('Rounded down') }),
+        },
+      },
+    },
+    async ({ viewer, params, query }) => ({
+      atLeast: await countWaitingNeighbors(
+        { db, shares, now: clock.now() },
+        viewer.id,
+        params.code,
+        query.category
+      ),
+    })
   );
 }

@@ -1,22 +1,25 @@
 import { sql } from 'kysely';
-import { kindsReplacedBy, SETTING_OF_KIND, URGENT_KINDS } from '../../rules/notifications.js';
+import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
+import { kindsWhere } from '../../rules/notifications.js';
 import { compiledOnce } from '../db/compiledOnce.js';
-import { toNotification } from './shapes.js';
+import { isUrgent, toNotification } from './shapes.js';
 import { queueTexts } from './textQueue.js';
 import { selectTrueNotifications } from './truth.js';
 
 // A row that is being marked seen is left in place: waiting for it could deadlock.
 // As a plain join, statistics from before a burst would have every row meet every recipient.
 const store = compiledOnce(
-  (db, userIds, meetupIds, kind, replacedKinds, setting, actorId, data, now) => sql`
+  (db, userIds, meetupIds, kind, replacedKinds, oneForEach, setting, actorId, data, now) => sql`
     with recipient as (
       select distinct * from unnest(${userIds}::uuid[], ${meetupIds}::uuid[]) as one(user_id, meetup_id)
     ), replaced as (
       delete from notifications where id = any(array(
         select earlier.id from recipient cross join lateral (
           select id from notifications
-          where user_id = recipient.user_id and meetup_id = recipient.meetup_id
+          where user_id = recipient.user_id
+            and (meetup_id = recipient.meetup_id or coalesce(meetup_id, recipient.meetup_id) is null)
             and kind = any(${replacedKinds}) and actor_id is not distinct from ${actorId}
+            and data ->> ${oneForEach}::text is not distinct from ${data}::jsonb ->> ${oneForEach}::text
           for update skip locked) earlier))
     ), stored as (
       insert into notifications (user_id, kind, meetup_id, actor_id, data, created_at)
@@ -29,13 +32,19 @@ const store = compiledOnce(
 );
 
 /** As `notify`, for many meetups at once. Each recipient is `{ userId, meetupId }`. */
-export async function notifyEach(tx, recipients, { kind, actorId = null, data = null }) {
+export async function notifyEach(tx, recipients, { kind, actorId = null, urgent, ...event }) {
   if (recipients.length === 0) return;
   const userIds = recipients.map(({ userId }) => userId);
   const meetupIds = recipients.map(({ meetupId }) => meetupId);
-  const values = [kind, kindsReplacedBy(kind), SETTING_OF_KIND[kind], actorId, data];
+  const { topic, oneForEach, setting } = NOTIFICATION_KINDS[kind];
+  const replacedKinds = topic ? kindsWhere((row) => row.topic === topic) : [];
+  const data = urgent === undefined ? event.data : { ...event.data, urgent };
+  const values = [kind, replacedKinds, oneForEach, setting, actorId, data ?? null];
   const rows = await store(tx.db, userIds, meetupIds, ...values, new Date(tx.now));
-  if (URGENT_KINDS.includes(kind)) await queueTexts(tx, rows);
+  await queueTexts(
+    tx,
+    rows.filter((row) => row.meetupId && isUrgent(row))
+  );
   tx.afterCommit(() => {
     for (const row of rows) tx.realtime.emitTo([row.userId], 'notification', toNotification(row));
   });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { REPORT_REASONS } from '../../rules/limits.js';
-import { SETTING_OF_KIND } from '../../rules/notifications.js';
+import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
+import { OUTCOMES } from '../../rules/notifications.js';
 import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema, toPerson } from '../users/publicProfile.js';
 import { timestamp } from '../http/schemas.js';
@@ -17,18 +18,27 @@ const planSchema = z
 
 export const notificationSchema = z.object({
   id: id.describe("For a chat message, the message's id"),
-  kind: z.enum(Object.keys(SETTING_OF_KIND)),
-  meetupId: id.nullable().describe('Null for a hidden profile'),
+  kind: z.enum(Object.keys(NOTIFICATION_KINDS)),
+  urgent: z.boolean().describe('Shown first, and sent by SMS if it stays unseen'),
+  meetupId: id.nullable().describe('Null for a hidden profile, and for news of a report'),
   meetupTitle: z.string().describe('Empty once the meetup is hidden'),
   hostId: id.nullable(),
   startAt: timestamp.nullable(),
+  approvalRequired: z.boolean().nullable(),
   actor: personSchema.nullable().describe('Who joined, left, asked, invited, wrote or is late'),
+  outcome: z
+    .enum(OUTCOMES)
+    .nullable()
+    .describe('For request_closed, report_decided and blocked_person_near'),
   text: z.string().nullable().describe("A room's latest unread message, or why the host cancelled"),
   change: z
     .object({ from: planSchema, to: planSchema })
     .nullable()
     .describe('What was edited, unless a moderator hid its line in the chat'),
-  reason: z.enum(REPORT_REASONS).nullable().describe('Why it was hidden, for its author only'),
+  reason: z
+    .enum(REPORT_REASONS)
+    .nullable()
+    .describe('Why it was hidden, for its author, or reported, for a moderator'),
   seen: z.boolean().describe('Shown once, or no longer worth showing'),
   read: z.boolean().describe('Opened, or dealt with'),
   createdAt: timestamp,
@@ -45,15 +55,20 @@ export const agendaSchema = z
   )
   .describe("The caller's meetups that have yet to start");
 
+export const isUrgent = ({ kind, data }) => data?.urgent ?? NOTIFICATION_KINDS[kind].urgent;
+
 /** `row` comes from `selectTrueNotifications`. */
 export const toNotification = (row) => ({
   id: row.id,
   kind: row.kind,
+  urgent: isUrgent(row),
   meetupId: row.meetupId,
   meetupTitle: row.meetupTitle,
   hostId: row.hostId,
   startAt: row.startAt,
+  approvalRequired: row.approvalRequired,
   actor: row.actor && toPerson(row.actor),
+  outcome: row.data?.outcome ?? null,
   text: row.text ?? row.lineText,
   change: row.isLineHidden ? null : (row.data?.change ?? null),
   reason: row.data?.reason ?? null,

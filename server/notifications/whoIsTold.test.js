@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { SETTING_OF_KIND, URGENT_KINDS } from '../../rules/notifications.js';
+import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { reportOn, ruleOn, sendAs } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
@@ -192,7 +192,7 @@ async function play([act, , { before, gone } = {}], prepare) {
 }
 
 const listOf = (kind) => (kind ? [kind] : []);
-const isUrgent = (kind) => URGENT_KINDS.includes(kind);
+const isUrgent = (kind) => Boolean(NOTIFICATION_KINDS[kind]?.urgent);
 const kindsOf = (notifications) => notifications.map(({ kind }) => kind);
 
 for (const [name, row] of Object.entries(TABLE)) {
@@ -226,7 +226,7 @@ for (const [name, row] of Object.entries(TABLE)) {
   });
 }
 
-for (const [kind, setting] of Object.entries(SETTING_OF_KIND)) {
+for (const [kind, { setting }] of Object.entries(NOTIFICATION_KINDS)) {
   test(`${kind} has a row in the table, and is silent with ${setting} off`, async () => {
     const row = Object.values(TABLE).find(([, told]) => Object.values(told).includes(kind));
     assert.ok(row, 'Say in TABLE who is told this kind, and when.');

@@ -1,4 +1,4 @@
-import { SETTING_OF_KIND } from '../../../rules/notifications.js';
+import { NOTIFICATION_KINDS } from '../../../rules/notificationKinds.js';
 import { isKnownKind, toNotice } from './notices';
 
 const now = Date.now();
@@ -11,7 +11,7 @@ const base = {
 };
 
 test('every kind has its words', () => {
-  const kinds = Object.keys(SETTING_OF_KIND).filter((kind) => kind !== 'plan_changed');
+  const kinds = Object.keys(NOTIFICATION_KINDS).filter((kind) => kind !== 'plan_changed');
   for (const kind of kinds) expect(toNotice({ ...base, kind }, now).text).not.toMatch(/news\.|{{/);
   expect(isKnownKind({ kind: 'from_a_newer_server' })).toBe(false);
 });

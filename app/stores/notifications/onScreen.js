@@ -1,22 +1,13 @@
-import { URGENT_KINDS } from '../../../rules/notifications.js';
+import { NOTIFICATION_KINDS } from '../../../rules/notificationKinds.js';
 import { isAppActive } from '../../device/appState';
 import { isShowing } from '../navigation';
 import { isUpdate } from './inbox';
 import { routeOf, UPDATES_ROUTE } from './notices';
 
-const SHOWN_BY_ROOM = [
-  'chat_message',
-  'participant_joined',
-  'participant_left',
-  'participant_late',
-  'plan_changed',
-  'meetup_cancelled',
-];
-
 const isInView = (route) => isAppActive() && isShowing(route);
 
 export const isInOpenRoom = ({ kind, meetupId }) =>
-  SHOWN_BY_ROOM.includes(kind) && isInView({ name: 'MeetupChat', params: { meetupId } });
+  NOTIFICATION_KINDS[kind].shownInRoom && isInView({ name: 'MeetupChat', params: { meetupId } });
 
 /** Whether the screen in view says it by itself, so that a banner would add nothing. */
 export const isOnScreen = (notification) =>
@@ -30,5 +21,5 @@ export const isOnScreen = (notification) =>
 export function isReached(notification) {
   if (isInOpenRoom(notification)) return true;
   const route = routeOf(notification);
-  return !URGENT_KINDS.includes(notification.kind) && route !== UPDATES_ROUTE && isInView(route);
+  return !notification.urgent && route !== UPDATES_ROUTE && isInView(route);
 }

@@ -7,6 +7,7 @@ export default function rows({ proposalId }) {
     'DELETE /api/me/devices': [accounts, { query: 'token=device' }],
     'PUT /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
     'DELETE /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
+    'GET /api/me/neighborhoods/:code/waiting': [accounts, { params: { code: MANGWON.code } }],
     'GET /api/notifications': [accounts],
     'POST /api/notifications/seen': [accounts, { body: { ids: [proposalId] } }],
   };
