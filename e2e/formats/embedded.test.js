@@ -1,4 +1,5 @@
 import { openMemoryPool } from '../../server/testing/memoryPool.js';
-import { testFormat1 } from './opensWhole.js';
+import { testFormat } from './opensWhole.js';
+import { FORMATS } from './restore.js';
 
-await testFormat1(await openMemoryPool());
+for (const format of FORMATS) testFormat(format, openMemoryPool);

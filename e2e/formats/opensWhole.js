@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { reportOn, sendAs, signInByCode } from '../../server/testing/accounts.js';
 import { MANGWON } from '../../server/testing/people.js';
-import { FORMAT_1, restoreDatabase, serveRestored } from './restore.js';
-
-const { tables, people, meetups, reports, signedOutToken } = FORMAT_1;
+import { restoreDatabase, serveRestored } from './restore.js';
+import { testSinceFormat2 } from './sinceFormat2.js';
 
 /**
  * The stored rows that no row of today's table holds whole, with the same values. Only a room's
  * sequence may have moved on, which is how a migration makes phones catch up.
  */
-async function lostRows(db) {
+async function lostRows(db, tables) {
   const lost = [];
   await sql`set time zone 'UTC'`.execute(db);
   for (const [name, stored] of Object.entries(tables)) {
@@ -26,12 +25,16 @@ async function lostRows(db) {
   return lost;
 }
 
-/** Declares the tests that format 1 opens whole, on the empty database behind `pool`. */
-export async function testFormat1(pool) {
-  const db = await restoreDatabase(FORMAT_1, pool);
+/** Declares the tests that `format` opens whole, on the empty database that `openPool` gives. */
+export const testFormat = (format, openPool) =>
+  describe(`format ${format.version}`, async () => declareTests(format, await openPool()));
+
+async function declareTests(format, pool) {
+  const { tables, people, meetups, reports, signedOutToken } = format;
+  const db = await restoreDatabase(format, pool);
   // Before the server starts, whose jobs change rows.
-  const lost = await db.connection().execute(lostRows);
-  const server = await serveRestored(FORMAT_1, db);
+  const lost = await db.connection().execute((connection) => lostRows(connection, tables));
+  const server = await serveRestored(format, db);
   after(() => server.close());
   const as = (name) => ({ ...people[name], ...server.caller(people[name].token) });
   const [host, guest, moderator] = ['host', 'guest', 'moderator'].map(as);
@@ -90,7 +93,7 @@ export async function testFormat1(pool) {
       history.map(({ id, text }) => [id, text]),
       stored
         .toSorted((a, b) => a.seq - b.seq)
-        .map(({ id, text, hidden }) => [id, hidden ? '' : text])
+        .map((row) => [row.id, row.hidden || row.taken_back_at ? '' : row.text])
     );
     const { proposals, headSeq } = await host.get(`/api/chats/${meetups.live}`);
     assert.equal(proposals[0].data.votes[host.id], 'no');
@@ -131,8 +134,11 @@ export async function testFormat1(pool) {
 
   test('a stored name that could not be chosen today keeps working', async () => {
     const oddlyNamed = as('oddlyNamed');
-    assert.equal((await oddlyNamed.patch('/api/me', { bio: '새 소개' })).nickname, '운영자');
+    const { nickname } = tables.users.find(({ id }) => id === oddlyNamed.id);
+    assert.equal((await oddlyNamed.patch('/api/me', { bio: '새 소개' })).nickname, nickname);
     await oddlyNamed.post(`${live}/join`);
     await reportOn(host, 'user', oddlyNamed);
   });
+
+  if (format.version >= 2) testSinceFormat2(format, as);
 }

@@ -8,14 +8,20 @@ import { startTestServer } from '../../server/testing/startTestServer.js';
 const read = async (file) => JSON.parse(await readFile(new URL(file, import.meta.url), 'utf8'));
 
 /**
- * What the release of format 1 wrote while sample accounts used it: every table's rows, the
+ * What a release wrote while sample accounts played one scene in it: every table's rows, the
  * guest's phone storage, and who and what they are. These files never change.
  */
-export const FORMAT_1 = {
-  tables: await read('1/database.json'),
-  phoneStorage: await read('1/phone.json'),
-  ...(await read('1/scene.json')),
-};
+const readFormat = async (version) => ({
+  version,
+  tables: await read(`${version}/database.json`),
+  phoneStorage: await read(`${version}/phone.json`),
+  ...(await read(`${version}/scene.json`)),
+});
+
+const FORMAT_1 = await readFormat(1);
+/** `phoneFiles` is the browser's IndexedDB, by database, store and key, in base64. */
+export const FORMAT_2 = { ...(await readFormat(2)), phoneFiles: await read('2/phoneFiles.json') };
+export const FORMATS = [FORMAT_1, FORMAT_2];
 
 /** Fills the empty database behind `pool` as the release left it, then opens it with today's code. */
 export async function restoreDatabase({ tables, lastMigration }, pool) {
