@@ -3,7 +3,6 @@ import { DAY_MS } from './time.js';
 export const SANCTION_TYPES = ['warn', 'suspend', 'ban'];
 export const MODERATION_ACTIONS = ['hide', ...SANCTION_TYPES, 'dismiss'];
 export const SUSPENSION_MS = 7 * DAY_MS;
-export const POINTS_PER_UPHELD_REPORT = 5;
 
 /** An upheld report can take more actions (hide, then suspend), each once. */
 export function availableActions({ status, hasSubject, taken }) {

@@ -2,15 +2,16 @@ import * as z from 'zod';
 import { idParams } from '../http/schemas.js';
 import { personSchema, toPerson } from '../users/publicProfile.js';
 import { refuseAccount } from '../users/refusals.js';
+import { trackRecordOf, trackRecordShape } from '../users/trackRecord.js';
 
 const profileSchema = personSchema.extend({
   bio: z.string(),
   neighborhoodName: z.string().nullable(),
-  meetupCount: z.int().describe('Finished meetups that they hosted or joined'),
+  ...trackRecordShape,
   blocked: z.boolean().describe('Whether the caller blocks this user. The reverse is never told'),
 });
 
-const NOTHING_LEFT = { bio: '', neighborhoodName: null, meetupCount: 0 };
+const NOTHING_LEFT = { bio: '', neighborhoodName: null };
 
 const readProfile = (db, userId, viewerId, now) =>
   db
@@ -24,15 +25,7 @@ const readProfile = (db, userId, viewerId, now) =>
         .orderBy('verifiedAt', 'desc')
         .limit(1)
         .as('neighborhoodName'),
-      selectFrom('participations')
-        .innerJoin('meetups', 'meetups.id', 'meetupId')
-        .select(({ fn }) => fn.countAll().as('count'))
-        .where('userId', '=', userId)
-        .where('state', '=', 'joined')
-        .where('endAt', '<=', new Date(now))
-        .where('cancelledAt', 'is', null)
-        .where('hiddenAt', 'is', null)
-        .as('meetupCount'),
+      trackRecordOf(new Date(now)).as('trackRecord'),
       exists(
         selectFrom('blocks')
           .select('blockedId')
@@ -58,7 +51,12 @@ export default async function userRoutes(api) {
     async ({ params, viewer }) => {
       const user = await readProfile(db, params.id, viewer.id, clock.now());
       if (!user) throw refuseAccount('user_unavailable');
-      return { ...user, ...toPerson(user), ...(user.status === 'deleted' && NOTHING_LEFT) };
+      return {
+        ...user,
+        ...toPerson(user),
+        ...user.trackRecord,
+        ...(user.status === 'deleted' && NOTHING_LEFT),
+      };
     }
   );
 }

@@ -1,4 +1,5 @@
-import { POINTS_PER_UPHELD_REPORT, SUSPENSION_MS } from '../../rules/moderation.js';
+import { clampScore, MANNER_POINTS } from '../../rules/manner.js';
+import { SUSPENSION_MS } from '../../rules/moderation.js';
 import { findUser, updateUser } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
 import { findMeetup } from '../meetupStore/visibility.js';
@@ -61,8 +62,8 @@ async function settlePoints(db, report, subject) {
     .execute();
   const fullScore = cases.reduce((sum, one) => sum + one.pointsTaken, subject.mannerScore);
   const upheld = cases.find(({ status }) => status === 'actioned');
-  const points = upheld ? Math.min(POINTS_PER_UPHELD_REPORT, fullScore) : 0;
-  await updateUser(db, subject.id, { mannerScore: fullScore - points });
+  const points = upheld ? Math.min(MANNER_POINTS.upheldReport, fullScore) : 0;
+  await updateUser(db, subject.id, { mannerScore: clampScore(fullScore - points) });
   for (const one of cases) {
     const pointsTaken = one === upheld ? points : 0;
     if (pointsTaken === one.pointsTaken) continue;
