@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
-import ReportSheet, { ReportGuard } from '../components/safety/ReportSheet';
+import SafetySheet, { ReportGuard } from '../components/safety/SafetySheet';
 import SanctionDialog from '../components/safety/SanctionDialog';
 import { startAccountServices } from '../stores/accountServices';
 import { navigationRef } from '../stores/navigation';
@@ -50,7 +50,7 @@ function MemberNavigator({ accountId }) {
       screenLayout={withReportGuard}
       linking={linking}
       onReady={verifyAfterSignUp}>
-      <ReportSheet />
+      <SafetySheet />
       <SanctionDialog />
     </StackRoot>
   );

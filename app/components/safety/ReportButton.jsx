@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { openReport } from '../../stores/safety/reports';
+import { openSafety } from '../../stores/safety/safetySheet';
 import Button from '../common/Button';
 
-/** Opens the report sheet for a person. Takes Button's props. */
+/** Opens the safety sheet for a person. Takes Button's props. */
 export default function ReportButton({ user, ...button }) {
   const { t } = useTranslation();
   return (
     <Button
       variant="outline"
       label={t('safety.report.action')}
-      onPress={() => openReport({ targetType: 'user', targetId: user.id })}
+      onPress={() => openSafety({ person: user })}
       {...button}
     />
   );

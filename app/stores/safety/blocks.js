@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { recoverLostAnswer } from '../../api/lostAnswer';
 import { blockUser, fetchBlockedUsers, unblockUser } from '../../api/safety';
 import { refreshAccount } from '../live/accountChanges';
 import { editMe, useSession } from '../session/session';
@@ -20,12 +21,18 @@ export const onBlocksChanged = (handler) => useBlocks.subscribe(() => handler())
 /** Their names and photos, for the screen that lists them. */
 export const useBlockedUsers = () => useQuery({ queryKey: ['blocks'], queryFn: fetchBlockedUsers });
 
-async function setBlocked({ userId, blocked }) {
-  await (blocked ? blockUser : unblockUser)(userId);
+export async function setBlocked({ userId, blocked }) {
+  const isDone = async () =>
+    blocked === (await fetchBlockedUsers()).some(({ id }) => id === userId);
+  await recoverLostAnswer((blocked ? blockUser : unblockUser)(userId), isDone);
   const others = [...useBlocks.getState().ids].filter((id) => id !== userId);
   editMe({ blockedIds: blocked ? [...others, userId].sort() : others });
   refreshAccount({ changed: 'blocks' });
 }
 
-/** A mutation that takes `{ userId, blocked }`. */
-export const useSetBlocked = () => useMutation({ mutationFn: setBlocked, onError: showError });
+/** A mutation that takes the person's id. */
+export const useUnblock = () =>
+  useMutation({
+    mutationFn: (userId) => setBlocked({ userId, blocked: false }),
+    onError: showError,
+  });
