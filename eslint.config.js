@@ -32,6 +32,7 @@ const SERVER_LAYERS = {
   features: [
     ...['neighborhoods', 'places', 'meetups', 'reports', 'chat', 'attendance', 'moderation'],
     ...['deletion', 'auth', 'accounts', 'service', 'nearby', 'blocks', 'pages'],
+    ...['wordFilter', 'exporting', 'stats'],
   ],
   wiring: ['demo', 'wiring', 'cli', 'testing'],
 };

@@ -17,14 +17,20 @@ export function errorText(error, values) {
   if (code === 'rate_limited' && error.retryAfterS) {
     return i18next.t('common.tryAgainIn', { wait: waitText(error.retryAfterS) });
   }
-  return i18next.t([`errors.${code}`, 'errors.unknown'], { replace: values });
+  return i18next.t([`errors.${code}`, 'errors.unknown'], {
+    replace: { word: error?.word, ...values },
+  });
 }
+
+/** A refusal's faults by field, each for `errorText`: a code, or a code with the word at fault. */
+export const fieldFaultsOf = (error) =>
+  error?.word ? { [error.field]: { code: error.code, word: error.word } } : (error?.fields ?? {});
 
 /** Puts a refusal's `fields` on a react-hook-form form. Returns whether it had any. */
 export function applyFieldErrors(error, setError) {
-  const fields = Object.entries(error?.fields ?? {});
-  fields.forEach(([name, code], index) =>
-    setError(name, { type: 'server', message: code }, { shouldFocus: index === 0 })
+  const fields = Object.entries(fieldFaultsOf(error));
+  fields.forEach(([name, fault], index) =>
+    setError(name, { type: 'server', message: fault }, { shouldFocus: index === 0 })
   );
   return fields.length > 0;
 }

@@ -36,6 +36,11 @@ program
   .action(run('./accounts.js', 'erase'));
 
 program
+  .command('sign-out-everyone')
+  .description('end every session, as after a restore; sanctions stay linked')
+  .action(run('./signOut.js', 'signOutEveryoneCommand'));
+
+program
   .command('sms')
   .description('check the SMS gateway')
   .command('test <phone>')

@@ -13,7 +13,7 @@ const HAS_VOWEL = /[가-힣ㅏ-ㅣ]/;
 // An import asks for the same few thousand syllables millions of times.
 const keysBySyllable = new Map();
 
-function keysOf(character) {
+export function keysOf(character) {
   if (!keysBySyllable.has(character)) keysBySyllable.set(character, [...disassemble(character)]);
   return keysBySyllable.get(character);
 }
