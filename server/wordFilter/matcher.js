@@ -2,17 +2,21 @@ import { keysOf } from '../places/spelling.js';
 
 // Words are compared by the keys that type them, so 시발 and ㅅㅣ바ㄹ are one word.
 
+// Not the loose jamo that NFC leaves, which no keyboard types.
+const LETTERS = /[^\P{L}\p{DI}\u1100-\u11ff]+/gu;
+// NFKD would change a lone ㅅ, and make 18 letters of one Arabic sign.
+const FOLDABLE = /[^\p{sc=Hangul}\p{sc=Arabic}]+/gu;
 // More than this between two letters parts them, as in "다시... 발표".
 const LONGEST_GAP = 3;
 
-/** Without invisible marks, and with plain letters for fancy ones. NFKC would also change a lone ㅅ. */
+/** Without invisible marks, and with plain letters for fancy ones. */
 const plain = (text) =>
-  text.replace(/\P{sc=Hangul}+/gu, (run) => run.normalize('NFKD').replace(/[\p{DI}\p{M}]+/gu, ''));
+  text.replace(FOLDABLE, (run) => run.normalize('NFKD').replace(/[\p{DI}\p{M}]+/gu, ''));
 
 /** Each letter of `text` with its place, and the `gap` of other characters that stands before it. */
 function lettersOf(text) {
   const letters = [];
-  for (const { 0: word, index } of text.matchAll(/[^\P{L}\p{DI}]+/gu)) {
+  for (const { 0: word, index } of text.matchAll(LETTERS)) {
     let gap =
       letters.length > 0 ? text.slice(letters.at(-1).end, index) : ` ${text.slice(0, index)}`;
     let start = index;

@@ -12,18 +12,20 @@ const HARMLESS = words(`
   은년 한년 딴년 런년 친년 이따위 이기야 절라 졸라 조온 종나 정병 자살 찍찍이 첫빠 텐덕 핑끄 후려
   후팔 극혐 찌질 찌질한 거지같 그지같 돌았나 돌았네 돌았구만 꺼져요 레기다 레기네 레친 조녜 쪼녜
   존귀 존똑 존맛 존멋 존버 존웃 존잘 존잼 존좋 존내 졸맛 졸멋 졸예 졸웃 졸잼 졸좋 쫀맛 쫀귀 존1
-  아닥 입털 쪽본 발놈 🚬 ㅎㅌㅊ 미친ㅋ 미친~
+  아닥 입털 쪽본 발놈 시바 🚬 ㅎㅌㅊ 미친ㅋ 미친~
 `);
 
-// Coarse, but they mean "very" and abuse nobody.
-const INTENSIFIERS = words(`
+// Coarse or dialect, but not plain abuse: "very", "a fish's head", "to stuff oneself".
+const COARSE = words(`
+  대가리 느그 처먹 꼬라지 와꾸 기레기 꼬추 웅앵 웅엥 디졌 디지고 뒤지겠 뒤진다 노무노무 망해라 쿰척
+  까내리 글러먹 덜떨어 도라이 도랏 도랐
   존나 존.나 존1나 존ㄴ나 존낙 ㅈㄴ ㅈ.ㄴ 조낸 조온나 죠낸 죠온나 죤나 죤내 죵나 쥰나 쥰내 쥰니 젼나
 `);
 
 const ABUSE = words(`
-  새끼 ㅅㄲ ㅅㅂ 등신 염병 미친놈 미친년 닥쳐 쳐먹 쳐맞 씹년 씹놈 씹새 개씹 개놈 개돼지 개독 찐따 틀딱
-  빨갱이 베충 한남충 맘충 급식충 걸레년 니애비 느개비 깜둥이 똥꼬충 똥남아 뷩신 씨바 멍청한
-  좌빨 좌좀 문재앙 매국노 전라디언 보빨 ㅈ같 ㅈ까 ㅈ밥 ㅅ발 ㅆ발 ㅂ신 꺼져라 저능아 새낀 새꺄 새기들
+  새끼 ㅅㄲ ㅅㅂ 등신 염병 미친놈 미친년 닥쳐 쳐맞 씹년 씹놈 씹새 개씹 개놈 개돼지 개독 찐따 틀딱
+  빨갱이 베충 한남충 맘충 급식충 걸레년 니애비 느개비 깜둥이 똥꼬충 똥남아 뷩신 씨바
+  좌빨 좌좀 문재앙 돌대가리 전라디언 보빨 ㅈ같 ㅈ까 ㅈ밥 ㅅ발 ㅆ발 ㅂ신 꺼져라 저능아 새낀 새꺄 새기들
   쉐끼 인간쓰레기 죽여버 똥양인 페미년 처맞 걸레같 씹충 씹돼지 씹쓰레기 같은년들 이년들 저년들 그년들
   fuck fucks fucked fucker fucking fuckin fck motherfucker bitch bitches cunt asshole assholes
   dickhead bastard whore slut faggot nigger nigga chink retard retards
@@ -37,16 +39,16 @@ const SOLICITATION = words(`
 
 /** Ordinary words that hold a blocked one, or part of one. */
 export const INNOCENT = words(`
-  시발점 시발역 시발택시 시발자동차 시바견 시바이누 시바스 시바타 시바르 햅시바 도시바 낚시 스시
+  시발점 시발역 시발택시 시발자동차 낚시 스시
   택시 전시 수시 임시 역시 동시 즉시 날씨 아저씨 솜씨 마음씨 글씨 피씨 비씨 엠씨
   새끼손 새끼발 새끼줄 새끼고양 새끼강아지 새끼냥 새끼오리 새끼돼지 고양이새끼 강아지새끼 삼시새끼
-  전염병 감염병 팔등신 등신대 질병 신병 유리병 물병 도라이몽 도라이바
-  번개 무지개 찌개 조개 안개 날개 소개 공개 베개 뜨개 부침개 기존 보존 공존 생존 포토존
-  키즈존 아마존 피크닉존 흡연존 창녕 창남초 느그적 섹스폰 유니섹스 쪼다가 들이닥쳐 닥쳐올
+  전염병 감염병 팔등신 등신대 질병 신병 유리병 물병 도라이바
+  번개 무지개 찌개 조개 안개 날개 소개 공개 베개 뜨개 부침개
+  창녕 창남초 섹스폰 유니섹스 쪼다가 들이닥쳐 닥쳐올
   닥쳐오 닥쳐온 부쳐 무쳐 데쳐
 `);
 
-const isHarmless = (word) => [...HARMLESS, ...INTENSIFIERS].includes(word.replace(/\s/g, ''));
+const isHarmless = (word) => [...HARMLESS, ...COARSE].includes(word.replace(/\s/g, ''));
 
 export const BLOCKED = [
   ...new PublishedFilter().options.list.filter((word) => !isHarmless(word)),
