@@ -71,6 +71,7 @@ export async function createBoundaryIndex({ db, jobs }) {
     refresh,
     edition: () => index.edition,
     dongByCode: (code) => index.byCode.get(code),
+    currentDongs: () => index.outlineList.map(({ dong }) => dong),
     partsOf: (code) => (index.outlines.has(code) ? partsOfOutline(index.outlines.get(code)) : []),
     dongAt: (point) =>
       index.outlineList.find(

@@ -59,7 +59,8 @@ importing
 importing
   .command('places')
   .description('add places to the venue search')
-  .argument('<FILE...>', 'CSV files of shops, parks, stations, libraries or public facilities')
+  .argument('<FILE...>', 'CSV files with a name, a latitude and a longitude')
+  .option('--name-column <HEADING>', 'the column that holds the names, where that is unclear')
   .action(run('./importPlaces.js', 'importPlacesCommand'));
 
 try {

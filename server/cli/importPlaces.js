@@ -3,7 +3,8 @@ import { startProgress } from '../importing/progress.js';
 import { importPlaces } from '../places/importPlaces.js';
 import { withEnvironment } from './environment.js';
 
-function printReport({ file, added, known, unsuitable, skipped, firstSkips }) {
+function printReport({ file, nameHeading, added, known, unsuitable, skipped, firstSkips }) {
+  console.log(`${file}: names are from the column ${nameHeading}`);
   for (const { line, reason } of firstSkips) {
     console.log(`${file}: skipped line ${line}: ${reason}`);
   }
@@ -15,13 +16,14 @@ function printReport({ file, added, known, unsuitable, skipped, firstSkips }) {
   );
 }
 
-export async function importPlacesCommand(files) {
+export async function importPlacesCommand(files, { nameColumn }) {
   const sizes = await Promise.all(files.map(async (file) => (await stat(file)).size));
   const totalBytes = sizes.reduce((sum, size) => sum + size);
   await withEnvironment(async ({ db }) => {
     const progress = startProgress('places', totalBytes);
-    const reports = await importPlaces(db, files, (bytes) => progress.increment(bytes)).finally(
-      () => progress.stop()
+    const onBytes = (bytes) => progress.increment(bytes);
+    const reports = await importPlaces(db, files, { nameColumn, onBytes }).finally(() =>
+      progress.stop()
     );
     reports.forEach(printReport);
   });

@@ -9,7 +9,15 @@ const MAX_LISTED_SKIPS = 1000;
 
 async function importFile(db, source, onBytes) {
   const { file } = source;
-  const report = { file, added: 0, known: 0, unsuitable: 0, skipped: 0, firstSkips: [] };
+  const report = {
+    file,
+    nameHeading: source.layout.nameHeading,
+    added: 0,
+    known: 0,
+    unsuitable: 0,
+    skipped: 0,
+    firstSkips: [],
+  };
   let batch = [];
   let storing;
   let projectedLine;
@@ -53,9 +61,9 @@ async function importFile(db, source, onBytes) {
 }
 
 /** Adds the places of all `files` or, if one cannot be read, of none. Returns a report a file. */
-export async function importPlaces(db, files, onBytes = () => {}) {
+export async function importPlaces(db, files, { nameColumn, onBytes = () => {} } = {}) {
   const sources = [];
-  for (const file of files) sources.push(await inspectPlaceFile(file));
+  for (const file of files) sources.push(await inspectPlaceFile(file, nameColumn));
   const reports = await db.transaction().execute(async (transaction) => {
     // Two imports at once could deadlock on the rows that they share. Searches go on.
     await sql`lock table places in exclusive mode`.execute(transaction);

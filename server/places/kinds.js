@@ -30,3 +30,16 @@ const TRADES = [
 /** The kind of a shop in this trade, or null where people do not meet. */
 export const kindOfTrade = (trade) =>
   TRADES.find(([, pattern]) => pattern.test(trade))?.[0] ?? null;
+
+const SEARCH_WORDS = {
+  park: /^(공원|park)$/,
+  library: /^(도서관|library)$/,
+  cafe: /^(카페|까페|커피|커피숍|cafe|coffee)$/,
+  restaurant: /^(식당|음식점|맛집|밥집|restaurant)$/,
+  bar: /^(술집|주점|호프|호프집|bar|pub)$/,
+  study: /^(스터디|스터디카페|스터디룸|독서실)$/,
+};
+
+/** The kind of place that a search word stands for, as 술집 does for bars. */
+export const kindAskedFor = (word) =>
+  PLACE_KINDS.find((kind) => SEARCH_WORDS[kind]?.test(word.toLowerCase()));

@@ -1,4 +1,5 @@
 import { kindOfTrade } from './kinds.js';
+import { nameColumnsIn } from './nameColumn.js';
 
 // The headings that the publishers use for each field, the preferred one first.
 const HEADINGS = {
@@ -62,29 +63,45 @@ const plainHeading = (heading) =>
     .toLowerCase()
     .replace(/\(wgs ?84\)|[^\p{L}\p{N}]/gu, '');
 
+function findNameColumn(header, headings, chosen) {
+  if (chosen !== undefined) {
+    const index = headings.indexOf(plainHeading(chosen));
+    return index >= 0 ? { index } : { fault: `has no column headed "${chosen}"` };
+  }
+  const known = Object.keys(LAYOUTS).flatMap((field) => HEADINGS[field]);
+  const index = headings.indexOf(known.find((one) => headings.includes(one)));
+  const candidates = index >= 0 ? [index] : nameColumnsIn(headings);
+  if (candidates.length === 1) return { index: candidates[0] };
+  const names = candidates.map((one) => header[one].trim()).join(', ');
+  const cause = names
+    ? `has several columns that may be the name (${names})`
+    : 'has no column for name';
+  return { fault: `${cause}: say which it is with --name-column` };
+}
+
 /**
- * What a header row offers: `columns` (field to index), `nameField`, `describe`, and the
- * `missing` columns, with which it cannot be used.
+ * What a header row offers: `columns` (field to index), `nameHeading`, `describe`, and the `faults`
+ * for which it cannot be used. `nameColumn` is the heading that the operator chose, if any.
  */
-export function layoutOf(header) {
+export function layoutOf(header, nameColumn) {
   const headings = header.map(plainHeading);
-  const columns = {};
+  const name = findNameColumn(header, headings, nameColumn);
+  const columns = { name: name.index };
   for (const [field, known] of Object.entries(HEADINGS)) {
     columns[field] = known.map((one) => headings.indexOf(one)).find((index) => index >= 0);
   }
-  const nameField = Object.keys(LAYOUTS).find((field) => columns[field] !== undefined);
-  const missing = [
-    !nameField && 'name (상호명, 공원명, 역사명, 도서관명, 개방시설명 or name)',
-    columns.lat === undefined && 'latitude (위도 or lat)',
-    columns.lng === undefined && 'longitude (경도 or lng)',
+  const kind = Object.keys(LAYOUTS).find((field) => HEADINGS[field].includes(headings[name.index]));
+  const faults = [
+    columns.lat === undefined && 'has no column for latitude (위도 or lat)',
+    columns.lng === undefined && 'has no column for longitude (경도 or lng)',
+    name.fault,
   ].filter(Boolean);
-  const namedWidth = header.findLastIndex((heading) => heading.trim() !== '') + 1;
   return {
     columns,
-    nameField,
-    describe: LAYOUTS[nameField],
-    missing,
+    nameHeading: header[name.index]?.trim(),
+    describe: LAYOUTS[kind ?? 'other'],
+    faults,
     width: header.length,
-    namedWidth,
+    namedWidth: header.findLastIndex((heading) => heading.trim() !== '') + 1,
   };
 }

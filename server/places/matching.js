@@ -55,6 +55,18 @@ export async function namesHolding(db, terms, origin) {
   return nearestWhere(db, isMatch, origin, MATCHES);
 }
 
+/** Those of the nearest places that hold every term in their name, or are of `kind`. */
+export const matchingNearby = (db, terms, kind, origin) =>
+  placesWithIds(
+    db,
+    sql`
+      select id from (
+        select id, spelling, initials, kind from places
+        order by ${distanceFrom(origin)} limit ${sql.lit(WALKS[0])}
+      ) as nearest
+      where (${containsAll(terms)}) or kind = ${kind ?? null} limit ${sql.lit(MATCHES)}`
+  );
+
 export const stationsStartingWith = (db, term, origin) =>
   nearestWhere(db, sql`kind = 'station' and ${positionOf(term)} = 1`, origin, LANDMARK_MATCHES);
 

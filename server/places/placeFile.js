@@ -22,18 +22,18 @@ const CSV = {
 };
 
 /** The header may stand under a title, so it is the line that names the most that we need. */
-function findHeader(text) {
+function findHeader(text, nameColumn) {
   const candidates = text.split(/\r\n|\n|\r/, HEADER_WITHIN_LINES).flatMap((line, index) =>
     DELIMITERS.map((delimiter) => {
       const [cells = []] = parseText(line, { ...CSV, delimiter, skip_records_with_error: true });
-      return { layout: layoutOf(cells), delimiter, headerLine: index + 1 };
+      return { layout: layoutOf(cells, nameColumn), delimiter, headerLine: index + 1 };
     })
   );
-  return candidates.reduce((a, b) => (b.layout.missing.length < a.layout.missing.length ? b : a));
+  return candidates.reduce((a, b) => (b.layout.faults.length < a.layout.faults.length ? b : a));
 }
 
 /** A place file's encoding, delimiter and layout, from its start. Refuses one it cannot read. */
-export async function inspectPlaceFile(file) {
+export async function inspectPlaceFile(file, nameColumn) {
   const refuse = (cause) => new OperatorError(`${file} ${cause}. Nothing was imported.`);
   if ((await stat(file)).isDirectory()) throw refuse('is a folder: name the files in it');
   const head = await buffer(createReadStream(file, { end: HEAD_BYTES }));
@@ -41,9 +41,9 @@ export async function inspectPlaceFile(file) {
   const binaryKind = binaryKindOf(head);
   if (binaryKind) throw refuse(`is ${binaryKind}: unpack it, or save it as CSV`);
   const encoding = encodingOf(head);
-  const header = findHeader(iconv.decode(head, encoding));
-  const { missing } = header.layout;
-  if (missing.length > 0) throw refuse(`has no column for ${missing.join(', nor for ')}`);
+  const header = findHeader(iconv.decode(head, encoding), nameColumn);
+  const { faults } = header.layout;
+  if (faults.length > 0) throw refuse(faults.join(', and '));
   return { file, encoding, ...header };
 }
 

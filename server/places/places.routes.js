@@ -30,7 +30,8 @@ export default async function placeRoutes(api) {
     async ({ query, viewer }) => {
       const dong = requireDong(boundaryIndex, query.area);
       const held = (await readNeighborhoods(db, viewer.id)).find(({ code }) => code === dong.code);
-      return { items: await searchPlaces(db, query.q, centerOf(held ?? dong)), next: null };
+      const items = await searchPlaces(api.services, query.q, centerOf(held ?? dong));
+      return { items, next: null };
     }
   );
 
@@ -47,7 +48,7 @@ export default async function placeRoutes(api) {
     async ({ params, query, viewer }) => {
       const meetup = await requireSeat(db, params.id, viewer.id);
       const [places, range] = await Promise.all([
-        searchPlaces(db, query.q, venueOf(meetup)),
+        searchPlaces(api.services, query.q, venueOf(meetup)),
         readHostRange(api.services, meetup, viewer.id),
       ]);
       const isInRange = (place) => Boolean(neighborhoodCovering(range, place, clock.now()));

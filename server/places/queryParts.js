@@ -8,10 +8,14 @@ const EXITS = [
   new RegExp(`^(\\D.*?)(?: station)? exit ?${EXIT_NUMBER}$`, 'i'),
 ];
 
+// The lists do not say which exits a station has, but none has more than Daegu's 반월당역.
+const HIGHEST_EXIT = 23;
+
 /** "망원역 2번 출구" as `{ station: '망원역', exit: '2' }`, or null. */
 export function exitIn(text) {
   const [, station, exit] = EXITS.map((pattern) => text.match(pattern)).find(Boolean) ?? [];
-  return station ? { station, exit } : null;
+  const number = Number.parseInt(exit, 10);
+  return number >= 1 && number <= HIGHEST_EXIT ? { station, exit } : null;
 }
 
 // Lists write a side street as one word (월드컵로13길), and people often do not.
@@ -25,4 +29,17 @@ export function addressIn(text) {
   const joined = text.replace(SIDE_STREET, '');
   const [, street, number] = joined.match(NUMBERED) ?? joined.match(ROAD) ?? [];
   return street ? { street, number } : null;
+}
+
+const NEAR = /^(근처|주변|인근|부근|앞|near|in)$/i;
+
+/** The ways to read "합정역 근처 스타벅스" as `where` and `what`. The area stands first or last. */
+export function areaReadingsOf(text) {
+  const spaced = text.includes(' ') ? text : text.replace(/^(.{2,}?[역동])(?=..)/, '$1 ');
+  const words = spaced.split(' ').filter((word) => !NEAR.test(word));
+  if (words.length < 2) return [];
+  return [
+    { where: words[0], what: words.slice(1) },
+    { where: words.at(-1), what: words.slice(0, -1) },
+  ];
 }

@@ -33,7 +33,7 @@ function nameFault(name) {
 }
 
 /** One row as `{ place }`, as `{ fault, found? }`, or as `{}` when people do not meet there. */
-export function readPlace(cells, { columns, nameField, describe, width, namedWidth }) {
+export function readPlace(cells, { columns, describe, width, namedWidth }) {
   // A stray or lost separator shifts every later cell into the wrong column.
   if (cells.length < namedWidth || cells.slice(width).some((cell) => cell.trim() !== '')) {
     return { fault: `${cells.length} columns where the header has ${width}` };
@@ -42,7 +42,7 @@ export function readPlace(cells, { columns, nameField, describe, width, namedWid
     return { fault: `a cell of over ${MAX_CELL_LENGTH} characters` };
   }
   const field = (name) => cleanCell(cells[columns[name]]);
-  const listedName = field(nameField);
+  const listedName = field('name');
   if (!listedName) return { fault: 'no name' };
   const { name, kind } = describe(listedName, field);
   if (!kind) return {};

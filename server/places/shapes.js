@@ -9,4 +9,5 @@ export const placeSchema = z.object({
   address: z.string(),
   lat: latitude,
   lng: longitude,
+  exitAsTyped: z.boolean().optional().describe('No list says whether the station has this exit'),
 });

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { distanceKm } from '../../rules/distance.js';
 
 const RADIANS = Math.PI / 180;
 
@@ -11,3 +12,6 @@ export const isInBox = ({ minLat, minLng, maxLat, maxLng }) => {
 };
 
 export const distanceFrom = (origin) => sql`spot <-> ${spotOf(origin)}::text::point`;
+
+export const nearestFirst = (places, origin) =>
+  places.sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b));

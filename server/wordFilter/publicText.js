@@ -37,9 +37,9 @@ const PUBLIC_TEXT = {
   'POST /api/meetups/:id/cancel': [['reason']],
 };
 
-async function findImportedVenue(db, meetup) {
+async function findImportedVenue(services, meetup) {
   if (!meetup.placeName || !meetup.placeLat || !meetup.placeLng) return undefined;
-  const places = await searchPlaces(db, meetup.placeName, venueOf(meetup));
+  const places = await searchPlaces(services, meetup.placeName, venueOf(meetup));
   return places.find(({ name }) => name === meetup.placeName);
 }
 
@@ -57,7 +57,7 @@ export async function filterPublicText(api) {
     if (isReserved && body.nickname !== stored?.nickname) {
       throw invalidInput([{ path: ['nickname'], message: 'name_reserved' }]);
     }
-    const venue = await findImportedVenue(db, { ...stored, ...body });
+    const venue = await findImportedVenue(api.services, { ...stored, ...body });
     for (const field of suspect.filter((one) => body[one] !== venue?.address)) {
       const typed = venue ? body[field].replaceAll(venue.name, ' ') : body[field];
       // What a field holds already may stay while the rest of it is edited.
