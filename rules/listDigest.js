@@ -65,7 +65,7 @@ export function differenceOf(listings, digest) {
 export const sortsAfter = ([start, id], [otherStart, otherId]) =>
   start > otherStart || (start === otherStart && id > otherId);
 
-/** Whether a list that covers the box `reach`, up to the place `last` if any, would hold `listing`. */
-export const isInRange = ({ reach, last }, listing) =>
-  boxContains(reach, listing) &&
+/** Whether a list that covers `box`, up to the place `last` if any, would hold `listing`. */
+export const isInRange = ({ reach, box = reach, last }, listing) =>
+  boxContains(box, listing) &&
   (!last || listing.start < last[0] || !sortsAfter([listing.start, listing.id], last));

@@ -3,10 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBeneathOverlays } from '../components/common/overlayStack';
+import { pageTitle } from '../device/pageTitle';
 import { navigationTheme } from '../theme';
 
 const Stack = createNativeStackNavigator();
-const documentTitle = { formatter: () => 'Beongae' };
+const documentTitle = { formatter: pageTitle };
 
 function Beneath({ children }) {
   return (

@@ -7,8 +7,8 @@ const GATHER_MS = 500;
  * Redis keeps nothing for a node that was away, and a node keeps only so much for Redis. So after
  * any outage the phones that may have missed something hear `resync`, as does the bus.
  */
-export function shareThroughRedis(io, bus, redis, subscriber) {
-  io.adapter(createAdapter(redis, subscriber));
+export function shareThroughRedis(io, bus, { redis, redisPrefix }, subscriber) {
+  io.adapter(createAdapter(redis, subscriber, { key: redisPrefix }));
 
   let timer;
   function resyncSoon() {

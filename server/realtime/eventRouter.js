@@ -2,17 +2,16 @@ import { requireUnexpired } from '../runtime/access.js';
 import { whenAdmitted } from '../runtime/admission.js';
 import { asRefusal, invalidInput, Refusal } from '../runtime/Refusal.js';
 
-const DEFAULT_LIMIT = { count: 600, perSeconds: 60 };
 // It has a queue and connections of its own, and goes ahead of all other work.
 const NEVER_QUEUED = 'message:send';
 
 /**
- * `on(event, { schema, access, limit }, handler)` gives a socket event what a route has: a schema,
+ * `on(event, { schema, access, share }, handler)` gives a socket event what a route has: a schema,
  * a rate limit, an access level and the one error shape. The handler gets
  * `(payload, { socket, userId, viewer })`, and what it returns is the acknowledgement.
  * With `access: 'inHandler'`, the handler's own SQL must check the account.
  */
-export function createEventRouter({ authorize, admit, defineLimit, clock, log }) {
+export function createEventRouter({ authorize, admit, shares, clock, log }) {
   const events = new Map();
   let observer;
 
@@ -29,7 +28,10 @@ export function createEventRouter({ authorize, admit, defineLimit, clock, log })
   async function answer(socket, event, payload) {
     const route = events.get(event);
     if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
-    await route.spend(socket.data.claims.sub);
+    const { sub } = socket.data.claims;
+    await (route.share
+      ? shares.spend(route.share, sub)
+      : shares.spend('socketEvents', `${event} ${sub}`));
     const task = () => handle(socket, route, payload);
     return event === NEVER_QUEUED ? task() : whenAdmitted(admit, 'chat', task);
   }
@@ -37,8 +39,8 @@ export function createEventRouter({ authorize, admit, defineLimit, clock, log })
   return {
     events,
     observe: (listener) => (observer = listener),
-    on(event, { schema, access = 'member', limit = DEFAULT_LIMIT }, handler) {
-      events.set(event, { schema, access, handler, spend: defineLimit(event, limit) });
+    on(event, { schema, access = 'member', share }, handler) {
+      events.set(event, { schema, access, handler, share });
     },
     async dispatch(socket, event, args) {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;

@@ -6,8 +6,13 @@ import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
 import { createUserEmitter } from './toUsers.js';
 
-// Several devices that each reconnect every few seconds stay under it.
-const CONNECTIONS_PER_USER = { count: 120, perSeconds: 60 };
+const TIMING = {
+  // Each side gives a silent line up after the sum of these two.
+  pingInterval: 10_000,
+  pingTimeout: 8000,
+  // A connection that has not signed in by then counts toward nobody's share, so it is closed.
+  connectTimeout: 10_000,
+};
 
 export const userRoom = (userId) => `user:${userId}`;
 
@@ -16,23 +21,29 @@ export const userRoom = (userId) => `user:${userId}`;
  * the transaction that made it, so there is no room membership that could go stale.
  */
 export function createRealtime(services, subscriber) {
-  const { settings, tokens, authorize, admit, defineLimit, redis, log } = services;
-  const io = new Server({ serveClient: false, cors: settings.demo ? { origin: true } : undefined });
+  const { settings, tokens, authorize, admit, shares, redis, log } = services;
+  const io = new Server({
+    ...TIMING,
+    serveClient: false,
+    cors: settings.demo ? { origin: true } : undefined,
+  });
   const bus = createBus(io, Boolean(redis));
   const emitTo = createUserEmitter(io, bus);
   const router = createEventRouter(services);
-  const spendConnection = defineLimit('connection', CONNECTIONS_PER_USER);
-  if (redis) shareThroughRedis(io, bus, redis, subscriber);
+  if (redis) shareThroughRedis(io, bus, services, subscriber);
 
   io.use(async (socket, next) => {
     try {
       socket.data.claims = tokens.read(socket.handshake.auth.token);
-      await spendConnection(socket.data.claims.sub);
+      // The share is the connection's, which a client can keep open after its socket has left.
+      socket.conn.once('close', shares.hold('sockets', socket.data.claims.sub));
+      await shares.spend('connections', socket.data.claims.sub);
       await whenAdmitted(admit, 'chat', () => authorize(socket.data.claims, 'member'));
       next();
     } catch (error) {
       const { error: data } = asRefusal(error, log).toJSON();
       next(Object.assign(new Error(data.message), { data }));
+      setImmediate(() => socket.conn.close());
     }
   });
 
