@@ -13,7 +13,7 @@ let viewer;
 before(async () => {
   server = await startTestServer();
   viewer = await server.person();
-  // Across four tiles and past the dong's reach, ten to a start time.
+  // Across four tiles and past the dong's box, ten to a start time.
   const plan = (_, index) => ({
     at: pointAt(centerOf(MANGWON), (index % 13) * 0.4, index * 47),
     inMinutes: 120 + Math.floor(index / 10),

@@ -1,61 +1,46 @@
 import { sql } from 'kysely';
-import { isInRange, listingOf } from '../../rules/listDigest.js';
-import { throttledBatch } from '../runtime/throttledBatch.js';
-import { cellsOf, earliestRunning, liveInCell } from './nearbyQuery.js';
+import { DURATION_MIN } from '../../rules/limits.js';
+import { listingOf } from '../../rules/listDigest.js';
+import { endOf } from '../../rules/meetupStatus.js';
+import { MINUTE_MS } from '../../rules/time.js';
 
-const union = (a, b) => ({
-  minLat: Math.min(a.minLat, b.minLat),
-  minLng: Math.min(a.minLng, b.minLng),
-  maxLat: Math.max(a.maxLat, b.maxLat),
-  maxLng: Math.max(a.maxLng, b.maxLng),
-});
+const CELLS_PER_DEGREE = 20;
 
-/** By cell, the latest start that any of `ranges` needs of it. */
-function latestStarts(ranges) {
-  const latest = new Map();
-  for (const { reach, last } of ranges) {
-    for (const cell of cellsOf(reach)) {
-      latest.set(cell, Math.max(latest.get(cell) ?? -Infinity, last?.[0] ?? Infinity));
+const indexOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
+const cellAt = (row, column) => row * 10_000 + column;
+
+/** The number of a point's grid cell, as `cell_of` in the database gives it. */
+export const cellOf = ({ lat, lng }) => cellAt(indexOf(lat), indexOf(lng));
+
+export function cellsOf({ minLat, minLng, maxLat, maxLng }) {
+  const cells = [];
+  for (let row = indexOf(minLat); row <= indexOf(maxLat); row++) {
+    for (let column = indexOf(minLng); column <= indexOf(maxLng); column++) {
+      cells.push(cellAt(row, column));
     }
   }
-  return latest;
+  return cells;
 }
 
-const toListings = ({ ids, versions, hostIds, starts, lats, lngs }) =>
-  (ids ?? []).map((id, at) => {
-    const [version, hostId] = [versions[at], hostIds[at]];
-    const meetup = { id, version, startAt: starts[at], placeLat: lats[at], placeLng: lngs[at] };
-    // Not a spread, which would give each a shape of its own and make every comparison slow.
-    return Object.assign(listingOf(meetup), { version, hostId });
-  });
+/** What decides whether a meetup is in a list, and where. */
+export function toListing(meetup) {
+  const { id, start, lat, lng, bucket, hash } = listingOf(meetup);
+  const { version, hostId, category } = meetup;
+  // Not a spread, which would give each a shape of its own and make every scan slow.
+  return { id, start, end: endOf(meetup), lat, lng, bucket, hash, version, hostId, category };
+}
 
-// A JSON array for each column: for thousands of meetups that takes a fraction of the time of rows.
-async function readCells(db, ranges, now) {
-  const latest = latestStarts(ranges);
-  const box = ranges.map(({ reach }) => reach).reduce(union);
+/** The listings of a cell's meetups that are listed at `now`, by start and id. */
+export async function readCell(db, cell, now) {
+  // One JSON value: for thousands of meetups that takes a fraction of the time of rows.
   const { rows } = await sql`
-    select cell, found.*
-    from unnest(${[...latest.keys()]}::integer[], ${[...latest.values()]}::float8[])
-      as wanted (cell, until_ms), lateral (
-      select json_agg(id) as ids, json_agg(version) as versions, json_agg(host_id) as "hostIds",
-        json_agg(round(date_part('epoch', start_at) * 1000)::bigint) as starts,
-        json_agg(place_lat) as lats, json_agg(place_lng) as lngs
-      from ${liveInCell(box, now)}
-        and start_at between ${new Date(earliestRunning(now))} and to_timestamp((until_ms + 1) / 1000)
-    ) as found`.execute(db.withoutPlugins());
-  return new Map(rows.map((row) => [row.cell, toListings(row)]));
-}
-
-/**
- * `readListings({ reach, last })` resolves to a function that gives the listing, with `version` and
- * `hostId`, of each live meetup in that range. Every answer comes from a read that began after the
- * question, so nothing is cached or can be stale; questions that wait together share one read.
- */
-export function createListings({ db, clock }) {
-  const read = throttledBatch((ranges) => readCells(db, ranges, clock.now()));
-  return async (range) => {
-    const cells = await read(range);
-    const inCell = (cell) => cells.get(cell).filter((listing) => isInRange(range, listing));
-    return () => [].concat(...cellsOf(range.reach).map(inCell));
-  };
+    select json_agg(listed order by "startAt", id)::text as meetups from (
+      select id, version, category, host_id as "hostId", duration_min as "durationMin",
+        round(date_part('epoch', start_at) * 1000)::bigint as "startAt",
+        place_lat as "placeLat", place_lng as "placeLng"
+      from meetups
+      where cell_of(place_lat, place_lng) = ${cell}
+        and cancelled_at is null and hidden_at is null and not requests_paused
+        and start_at > ${new Date(now - DURATION_MIN.max * MINUTE_MS)}) as listed`.execute(db);
+  return JSON.parse(rows[0].meetups ?? '[]').map(toListing);
 }

@@ -10,8 +10,11 @@ export const MAX_WATCHED_AREAS = 4;
 
 const areaRoom = (code) => `area:${code}`;
 
+// A suspended host's meetup leaves the lists as a hidden one does.
 const eventOf = (item) =>
-  item.status === 'hidden' ? { id: item.id, version: item.version, status: 'hidden' } : item;
+  item.status === 'hidden' || item.requestsPaused
+    ? { id: item.id, version: item.version, status: 'hidden' }
+    : item;
 
 function emitToWatchers({ io }, { item, areas, blockedEitherWayIds }) {
   io.local
@@ -30,13 +33,13 @@ function emitToOne({ io }, { item, areas, viewerId }) {
   }
 }
 
-/** Brings each change of a meetup to this node's cached pages, then to its watching phones. */
-export function keepListsLive({ boundaryIndex, bus, realtime, log }, pages) {
-  const areasReaching = (...venues) =>
+/** Brings each change of a meetup to the phones on this node that watch its area. */
+export function keepListsLive({ boundaryIndex, bus, realtime, log }) {
+  const areasListing = (...venues) =>
     new Set(venues.flatMap((venue) => boundaryIndex.dongsReaching(venue)).map(({ code }) => code));
 
-  // Most of the cost is one write to each socket, in the next tick. A round's changes share it.
-  const emitInRound = throttledBatch(async (changes) => {
+  // Most of the cost is one write to each socket, in the next tick. A batch's changes share it.
+  const emitInBatch = throttledBatch(async (changes) => {
     for (const change of changes) (change.viewerId ? emitToOne : emitToWatchers)(realtime, change);
     await new Promise(process.nextTick);
   });
@@ -44,7 +47,7 @@ export function keepListsLive({ boundaryIndex, bus, realtime, log }, pages) {
   function announce(change) {
     // Socket.IO reads an empty list of rooms as "everyone".
     if (change.areas.size === 0) return;
-    emitInRound(change).catch((err) => log.error({ err }, 'could not announce a change'));
+    emitInBatch(change).catch((err) => log.error({ err }, 'could not announce a change'));
   }
 
   realtime.on(
@@ -54,14 +57,11 @@ export function keepListsLive({ boundaryIndex, bus, realtime, log }, pages) {
   );
 
   bus.subscribe('meetup', ({ item, formerVenue, blockedEitherWayIds }) => {
-    const areas = areasReaching(venueOf(item), ...(formerVenue ? [formerVenue] : []));
-    pages.follow(item, areas);
+    const areas = areasListing(venueOf(item), ...(formerVenue ? [formerVenue] : []));
     announce({ item, areas, blockedEitherWayIds });
   });
 
   bus.subscribe('meetup for one', ({ item, viewerId }) =>
-    announce({ item, areas: areasReaching(venueOf(item)), viewerId })
+    announce({ item, areas: areasListing(venueOf(item)), viewerId })
   );
-
-  bus.subscribe('resync', pages.clear);
 }

@@ -85,7 +85,7 @@ test('a block hides meetups both ways, in the list and live, and from nobody els
   socket.close();
 });
 
-test('after any change, the cached pages equal a fresh read', async () => {
+test('after any change, the lists in memory equal a fresh read', async () => {
   const [host, guest] = await Promise.all([server.person(), server.person()]);
   const filler = await server.person();
   await addCopies(await filler.host({ startAt: fromNow(2 * HOUR_MS) }), 50);
@@ -117,4 +117,20 @@ test('a bad area or cursor is refused, and no area is logged', async () => {
   assert.equal(await viewer.refusalOf('GET', '/api/meetups?area=9999999999'), 'dong_not_found');
   assert.equal(await viewer.refusalOf('GET', `${LIST}&cursor=1e99_x`), 'invalid_input');
   assert.doesNotMatch(server.logLines.join(), new RegExp(MANGWON.code));
+});
+
+test('a client that takes no gzip gets the same page', async () => {
+  const host = await server.person();
+  await addCopies(await host.host(), 200);
+  const expected = await host.get(`${LIST}&limit=150`);
+  for (const [accepted, encoding] of [
+    ['br, gzip;q=0.5', 'gzip'],
+    ['identity', null],
+    ['gzip;q=0, identity', null],
+  ]) {
+    const headers = { authorization: `Bearer ${host.token}`, 'accept-encoding': accepted };
+    const reply = await fetch(`${server.url}${LIST}&limit=150`, { headers });
+    assert.equal(reply.headers.get('content-encoding'), encoding);
+    assert.deepEqual(await reply.json(), expected);
+  }
 });

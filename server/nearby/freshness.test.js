@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '../../rules/time.js';
+import { updateMeetup } from '../meetupStore/changes.js';
 import { MANGWON } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
@@ -12,7 +13,7 @@ async function listed(person, { id }) {
   return items.find((item) => item.id === id);
 }
 
-test('a change whose announcement was lost is in the list within 2 s', async (t) => {
+test('a change whose announcement was lost is in the very next list', async (t) => {
   const host = await server.person();
   await listed(host, {});
   t.mock.method(server.services.bus, 'publish', () => {});
@@ -23,7 +24,6 @@ test('a change whose announcement was lost is in the list within 2 s', async (t)
     [() => host.post(`/api/meetups/${meetup.id}/cancel`), undefined],
   ]) {
     await change();
-    server.clock.advance(2000);
     assert.equal((await listed(host, meetup))?.title, expected);
   }
 });
@@ -39,7 +39,7 @@ test('announcements that arrive in the wrong order leave the list right', async 
   assert.equal(await listed(host, meetup), undefined);
 });
 
-test('a cached page follows a start and an end at once', async () => {
+test('a list follows a start and an end at once', async () => {
   const host = await server.person();
   const meetup = await host.host();
   const start = Date.parse(meetup.startAt);
@@ -52,4 +52,34 @@ test('a cached page follows a start and an end at once', async () => {
     server.clock.set(moment);
     assert.equal((await listed(host, meetup))?.status, status);
   }
+});
+
+test('a meetup that a stepping clock had ended is listed again when it steps back', async () => {
+  const host = await server.person();
+  const meetup = await host.host();
+  server.clock.advance(9 * 60 * MINUTE_MS);
+  assert.equal(await listed(host, meetup), undefined);
+  server.clock.advance(-9 * 60 * MINUTE_MS);
+  assert.equal((await listed(host, meetup)).status, 'open');
+});
+
+test("a suspended host's meetup leaves the list and its watchers, and returns", async (t) => {
+  const [host, viewer] = [await server.person(), await server.person()];
+  const meetup = await host.host();
+  const socket = await viewer.connect();
+  t.after(() => socket.close());
+  await socket.emitWithAck('watch_areas', { areas: [MANGWON.code] });
+  const pause = (requestsPaused) =>
+    server.services.inTransaction((tx) => updateMeetup(tx, meetup, { requestsPaused }));
+
+  await pause(true);
+  assert.equal(await listed(viewer, meetup), undefined);
+  const withdrawal = await socket.hears('meetup:changed', ({ version }) => version === 2);
+  assert.deepEqual(withdrawal, { id: meetup.id, version: 2, status: 'hidden' });
+  server.services.bus.publishLocally('resync');
+  assert.equal(await listed(viewer, meetup), undefined);
+
+  await pause(false);
+  assert.ok(await listed(viewer, meetup));
+  await socket.hears('meetup:changed', ({ version, status }) => version === 3 && status === 'open');
 });
