@@ -1,9 +1,11 @@
 // Local notifications only. They need no push vendor, and they also work in Expo Go.
 import { isRunningInExpoGo } from 'expo';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 // Expo Go on Android fails to create a channel. Without an id, a notice goes to Expo's own.
-const channelId = () => (isRunningInExpoGo() ? undefined : 'meetups');
+const hasChannels = () => Platform.OS === 'android' && !isRunningInExpoGo();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -19,25 +21,32 @@ const stateOf = ({ granted, canAskAgain }) => {
   return canAskAgain ? 'askable' : 'denied';
 };
 
-const post = ({ id, topic, title, text, route }, when) =>
+const post = ({ id, topic, channel, title, text, route }, when) =>
   Notifications.scheduleNotificationAsync({
     identifier: topic,
     content: { title, body: text, sound: true, data: { id, route } },
-    trigger: { channelId: channelId(), ...when },
+    trigger: { channelId: hasChannels() ? channel : undefined, ...when },
   });
 
-/** The system's tray. A notice is `{ id, topic, title, text, route }`, and replaces one on its topic. */
+/** The system's tray. A notice is `{ id, topic, channel, title, text, route }`, and replaces one on its topic. */
 export const notificationTray = {
-  /** Creates Android's channel, which its settings list under `name`. */
-  async prepare(name) {
-    if (!channelId()) return;
+  /** Creates one of Android's channels, which its settings list under `name`. */
+  async prepare(channel, name) {
+    if (!hasChannels()) return;
     const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(channelId(), { name, importance });
+    await Notifications.setNotificationChannelAsync(channel, { name, importance });
+  },
+
+  /** Android accepts a notice for a channel that is turned off, and shows nothing. */
+  async isOpen(channel) {
+    const found = hasChannels() ? await Notifications.getNotificationChannelAsync(channel) : null;
+    return found?.importance !== Notifications.AndroidImportance.NONE;
   },
 
   /** Resolves to granted, askable or denied. */
   permission: async () => stateOf(await Notifications.getPermissionsAsync()),
   askPermission: async () => stateOf(await Notifications.requestPermissionsAsync()),
+  openSettings,
 
   show: (notice) => post(notice),
   shown: async () =>

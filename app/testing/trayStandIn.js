@@ -4,12 +4,14 @@
 export const tray = {
   reset(permission) {
     Object.assign(tray, { permission, scheduled: new Map(), shown: new Map(), lastTap: null });
+    tray.channels = new Map();
   },
   /** For a tap that launches the app. */
   tap(identifier) {
     tray.lastTap = { notification: { request: tray.shown.get(identifier) } };
     tray.shown.delete(identifier);
   },
+  turnOff: (channel) => tray.channels.set(channel, { importance: AndroidImportance.NONE }),
   ring(identifier) {
     tray.shown.set(identifier, tray.scheduled.get(identifier));
     tray.scheduled.delete(identifier);
@@ -17,11 +19,14 @@ export const tray = {
 };
 tray.reset({ granted: true });
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = jest.fn(async () => {});
+// Once a channel exists, its importance is the user's to set.
+export const setNotificationChannelAsync = async (id, { name, importance }) =>
+  tray.channels.set(id, { importance, ...tray.channels.get(id), name });
+export const getNotificationChannelAsync = async (id) => tray.channels.get(id) ?? null;
 export const getPermissionsAsync = async () => tray.permission;
 export const requestPermissionsAsync = async () => (tray.permission = { granted: true });
 

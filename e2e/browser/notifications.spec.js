@@ -177,15 +177,18 @@ test('a banner asks before it drops a report being written', async ({ server, op
 
 test('a kind that is turned off stays silent', async ({ server, openApp }) => {
   const { host, me, meetup } = await guestOf(server);
+  await me.patch('/api/me', { notificationSettings: { participants: false, reminders: false } });
   const page = await openApp({ as: me, path: '/me/notifications' });
-  for (const name of [/^Participants/, 'Chat messages', 'Reminders']) {
-    await page.getByRole('switch', { name }).click();
-  }
+  await expect(page.getByRole('switch')).toHaveCount(4);
+  await expect(
+    page.getByRole('switch', { name: 'On, except: Reminders, Participants' })
+  ).toBeChecked();
+  await page.getByRole('switch', { name: /^Chat/ }).click();
   await expect
     .poll(async () => (await me.get('/api/me')).notificationSettings)
     .toMatchObject({ participants: false, messages: false, reminders: false, requests: true });
   await page.reload();
-  await expect(page.getByRole('switch', { checked: false })).toHaveCount(3);
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(1);
   await expectAccessible(page);
 
   await setVisibility(page, 'hidden');

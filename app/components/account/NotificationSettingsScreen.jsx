@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NOTIFICATION_SETTINGS } from '../../../rules/notifications.js';
+import { SETTING_GROUPS } from '../../../rules/notifications.js';
 import {
   allowNotifications,
   hasExactAlarmSwitch,
@@ -18,18 +18,29 @@ import Text from '../common/Text';
 import RowGroup from './common/RowGroup';
 import ScrollPage from '../common/ScrollPage';
 
-function SettingRow({ setting }) {
+/** One switch for a group of stored settings. If only some of them are off, it says which. */
+function GroupSwitch({ group }) {
   const { t } = useTranslation();
-  const stored = useMe().notificationSettings[setting] !== false;
+  const stored = useMe().notificationSettings;
   const saving = useSaveNotificationSettings();
-  const on = saving.isPending ? saving.variables[setting] : stored;
+  const settings = SETTING_GROUPS[group];
+  const off = settings.filter(
+    (one) => (saving.isPending ? saving.variables : stored)[one] === false
+  );
+  const on = off.length < settings.length;
+  const names = () => off.map((one) => t(`news.settings.parts.${one}`)).join(', ');
+  const toggle = () => saving.mutate(Object.fromEntries(settings.map((one) => [one, !on])));
 
   return (
     <ListRow
       role="switch"
       aria-checked={on}
-      title={t(`news.settings.${setting}.title`)}
-      subtitle={t(`news.settings.${setting}.hint`)}
+      title={t(`news.settings.${group}.title`)}
+      subtitle={
+        on && off.length > 0
+          ? t('news.settings.except', { names: names() })
+          : t(`news.settings.${group}.hint`)
+      }
       right={
         <Icon
           name={on ? 'toggle-switch' : 'toggle-switch-off'}
@@ -37,7 +48,7 @@ function SettingRow({ setting }) {
           color={on ? 'primary' : 'borderStrong'}
         />
       }
-      onPress={() => saving.isPending || saving.mutate({ [setting]: !on })}
+      onPress={() => saving.isPending || toggle()}
     />
   );
 }
@@ -76,8 +87,8 @@ export default function NotificationSettingsScreen() {
           </RowGroup>
         )}
         <RowGroup>
-          {NOTIFICATION_SETTINGS.map((setting) => (
-            <SettingRow key={setting} setting={setting} />
+          {Object.keys(SETTING_GROUPS).map((group) => (
+            <GroupSwitch key={group} group={group} />
           ))}
         </RowGroup>
         <Text variant="caption" color="muted">

@@ -10,7 +10,7 @@ import {
   useInboxQuery,
 } from '../../stores/notifications/inbox';
 import { toNotice, toWaitingNotice } from '../../stores/notifications/notices';
-import { markRead } from '../../stores/notifications/notifications';
+import { markRead } from '../../stores/notifications/reading';
 import { openReport } from '../../stores/safety/reports';
 import { formatAgo } from '../../utils/time';
 import Button from '../common/Button';

@@ -1,10 +1,9 @@
-import { openSettings } from 'expo-linking';
-import i18next from 'i18next';
 import { create } from 'zustand';
 import { onAppResume } from '../../device/appState';
 import { exactAlarms } from '../../device/exactAlarms';
 import { notificationTray } from '../../device/notificationTray';
 import { useSession } from '../session/session';
+import { prepareChannels } from './channels';
 
 /** `permission` is granted, askable, denied or, on the web, unavailable; null until it is read. */
 export const useNotificationPermission = create(() => ({ permission: null }));
@@ -15,14 +14,14 @@ export const isTrayAllowed = () => getState().permission === 'granted';
 
 /** Shows the system's question or, once it will not ask again, the system's settings. */
 export async function allowNotifications() {
-  if (getState().permission === 'denied') await openSettings();
+  if (getState().permission === 'denied') await notificationTray.openSettings();
   else setState({ permission: await notificationTray.askPermission() });
 }
 
 export const { haveSwitch: hasExactAlarmSwitch, openSwitch: openExactAlarmSwitch } = exactAlarms;
 
 async function readPermission() {
-  await notificationTray.prepare(i18next.t('news.channel'));
+  await prepareChannels();
   setState({ permission: await notificationTray.permission() });
 }
 

@@ -76,6 +76,35 @@ test('with the app dead and the phone locked, the task fills the tray and moves 
   expect(phone.tray.lastTap).toBeNull();
 });
 
+test('a channel that is turned off silences no other, and what it cannot show stays unseen', async () => {
+  // iOS has no channels, and shows everything.
+  const onAndroid = (android, ios) => Platform.select({ android, ios });
+  const channels = () => [...phone.tray.shown.values()].map(({ trigger }) => trigger.channelId);
+  await phone.signIn(me);
+  await until(reminders, [-30]);
+  await phone.closeScreens();
+  await phone.kill();
+
+  phone.tray.turnOff('chat');
+  await host.say(meetup, '어디세요?');
+  await host.patch(path, { durationMin: 90 });
+  await phone.runBackgroundTasks();
+  expect(channels()).toEqual(onAndroid(['urgent'], [undefined, undefined]));
+  expect(await unseen()).toEqual(onAndroid(['chat_message'], []));
+
+  phone.tray.turnOff('urgent');
+  await host.post(`${path}/cancel`);
+  await phone.runBackgroundTasks();
+  expect(await unseen()).toEqual(onAndroid(['meetup_cancelled', 'chat_message'], []));
+});
+
+test('a task that the system held back until the app is in front leaves the news to the banners', async () => {
+  await host.patch(path, { placeName: '옆 가게' });
+  await phone.signIn(me);
+  await phone.runBackgroundTasks();
+  expect(trayTexts()).toEqual([]);
+});
+
 test('a running app follows the plan, uses the tray while away, and leaves nothing at sign-out', async () => {
   const tokens = async () =>
     (await server.rows('deviceTokens')).filter(({ userId }) => userId === me.id);
