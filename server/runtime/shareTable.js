@@ -1,3 +1,4 @@
+import { ALERTS_PER_DAY } from '../../rules/limits.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 
 const MB = 2 ** 20;
@@ -38,8 +39,9 @@ export const SHARES = {
   reports: { size: 30, perMs: HOUR_MS },
 
   // Alerts. The fixed rows here and below are promises to the recipient.
-  alertsPerRecipient: { size: 5, perMs: DAY_MS, fixed: true },
-  alertsPerRecipientFromHost: { size: 2, perMs: DAY_MS },
+  alertsPerRecipient: { size: ALERTS_PER_DAY, perMs: DAY_MS, fixed: true },
+  alertsPerRecipientFromHost: { size: 3, perMs: DAY_MS },
+  invitationsPerRecipientFromHost: { size: 5, perMs: DAY_MS, fixed: true },
 
   // Disk and the upload spool.
   uploads: { size: 4 },
@@ -47,11 +49,14 @@ export const SHARES = {
   profilePhotos: { size: 20, perMs: HOUR_MS },
   photoBytes: { size: 100 * MB, perMs: DAY_MS },
 
-  // SMS that carry news.
+  // SMS that carry news. The last two rows hold for each class of SMS apart.
   smsPerRecipient: { size: 6, perMs: DAY_MS, fixed: true },
   smsPerRecipientAndMeetup: { size: 3, perMs: 7 * DAY_MS, fixed: true },
+  reportSmsPerModerator: { size: 6, perMs: DAY_MS, fixed: true },
+  safetySmsPerRecipient: { size: 6, perMs: DAY_MS },
   cancellationSmsPerRecipient: { size: 6, perMs: DAY_MS },
   smsCaused: { size: 60, perMs: DAY_MS },
+  smsCausedPerRecipient: { size: 4, perMs: DAY_MS },
 
   // SMS that carry a sign-in code. At 5 tries a code, a number can be guessed at 100 times a day.
   codesPerNumberHourly: { size: 5, perMs: HOUR_MS },

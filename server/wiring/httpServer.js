@@ -17,6 +17,7 @@ import { sendError } from '../http/errors.js';
 import { guardRoutes } from '../http/guard.js';
 import { secureApi } from '../http/securityHeaders.js';
 import { shedLoad } from '../http/shedding.js';
+import { filterPublicText } from '../wordFilter/publicText.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 
@@ -30,6 +31,7 @@ const REFERENCE = {
 async function features(api) {
   secureApi(api, api.services.settings);
   guardRoutes(api);
+  await filterPublicText(api);
   await api.register(autoload, {
     dir: fileURLToPath(new URL('..', import.meta.url)),
     matchFilter: /\.(routes|events|jobs)\.js$/,
