@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ageOn } from './age.js';
-import { boxContains, distanceKm, isNearby, reachOf, roundedKm } from './distance.js';
+import { boxContains, distanceKm, isNearby, nearbyBoxOf, roundedKm } from './distance.js';
 import { joinRefusal } from './joining.js';
 import { chatClosesAt, endOf, readOnlyReason, statusOf } from './meetupStatus.js';
 import { venueRefusal } from './neighborhood.js';
@@ -37,7 +37,10 @@ test("a dong's reach holds whatever is within 3 km of its corners", () => {
     fc.property(pointInKorea, offset, offset, ({ lat, lng }, north, east) => {
       const venue = { lat: lat + north, lng: lng + east };
       fc.pre(isNearby({ lat, lng }, venue));
-      return boxContains(reachOf({ minLat: lat, maxLat: lat, minLng: lng, maxLng: lng }), venue);
+      return boxContains(
+        nearbyBoxOf({ minLat: lat, maxLat: lat, minLng: lng, maxLng: lng }),
+        venue
+      );
     })
   );
 });

@@ -8,7 +8,9 @@ await ensureInstalled();
 const { nodeTestArgs } = await import('./lib/nodeTests.js');
 const { prepareDatabaseCopy } = await import('../server/testing/testDatabase.js');
 
-const NODE_TESTS = ['{rules,server,e2e/formats,app/{api,locales,stores,utils}}/**/*.test.js'];
+const NODE_TESTS = [
+  '{rules,server,e2e/formats,bench/support,app/{api,locales,stores,utils}}/**/*.test.js',
+];
 const CACHE = ['--cache', '--cache-location'];
 const halfTheCores = Math.max(2, Math.floor(availableParallelism() / 2));
 const failures = [];

@@ -79,14 +79,14 @@ test("a dong's landmarks name every park and station that brute force finds in i
   const places = await server.db.selectFrom('places').select(['name', 'lat', 'lng']).execute();
   const person = await server.person();
   for (const { dong } of parks.filter((_, index) => index % 200 === 0)) {
-    const { reach } = server.services.boundaryIndex.dongByCode(dong.code);
+    const { box } = server.services.boundaryIndex.dongByCode(dong.code);
     const { items } = await person.get(`/api/landmarks?area=${dong.code}`);
     const isDrawn = (place) =>
       items.some((one) => place.name.startsWith(one.name) && distanceKm(one, place) < 1);
-    const inReach = places.filter((place) => boxContains(reach, place));
-    assert.ok(inReach.length > 0);
+    const inBox = places.filter((place) => boxContains(box, place));
+    assert.ok(inBox.length > 0);
     assert.deepEqual(
-      inReach.filter((place) => !isDrawn(place)),
+      inBox.filter((place) => !isDrawn(place)),
       []
     );
   }

@@ -1,4 +1,4 @@
-import { boxContains, centerOf, reachOf } from '../../rules/distance.js';
+import { boxContains, centerOf, nearbyBoxOf } from '../../rules/distance.js';
 import { geometryContains } from '../../rules/tiles.js';
 import { readEdition } from './editions.js';
 import { partsOf } from './parts.js';
@@ -11,8 +11,9 @@ function indexDongs(edition, rows) {
   const byTile = new Map();
   const outlines = new Map();
   for (const { bounds, tiles, geometry, importNumber, ...properties } of rows) {
+    const box = nearbyBoxOf(bounds);
     // With the spread first, each would get a shape of its own, and be slow to read.
-    const dong = { reach: reachOf(bounds), retired: geometry === null, ...properties };
+    const dong = { box, reach: box, retired: geometry === null, ...properties };
     byCode.set(dong.code, dong);
     if (dong.retired) continue;
     const outline = { dong, properties, bounds, geometry };
@@ -56,8 +57,9 @@ function featureJson(outline) {
 }
 
 /**
- * The dongs, in memory. A dong is `{ code, name, district, centerLat, centerLng, reach, retired }`.
- * A retired one has no outline, and is still found by its code and its reach.
+ * The dongs, in memory. A dong is `{ code, name, district, centerLat, centerLng, box, retired }`,
+ * where `box` is its bounding box widened by 3 km. A retired one has no outline, and is still found
+ * by its code and its box.
  */
 export async function createBoundaryIndex({ db, jobs }) {
   let index = await loadDongs(db);
@@ -78,6 +80,7 @@ export async function createBoundaryIndex({ db, jobs }) {
         ({ bounds, geometry }) =>
           boxContains(bounds, point) && geometryContains(JSON.parse(geometry), point)
       )?.dong,
+    dongsListing: (point) => index.dongs.filter(({ box }) => boxContains(box, point)),
     dongsReaching: (point) => index.dongs.filter(({ reach }) => boxContains(reach, point)),
     tileJson(tile) {
       const features = (index.byTile.get(tile) ?? []).map(featureJson);

@@ -21,7 +21,7 @@ export async function stationsAndParks(db, dong) {
   const ofKind = async (kind) => {
     const { rows } = await sql`
       select name, kind, lat, lng from places
-      where kind = ${sql.lit(kind)} and ${isInBox(dong.reach)}`.execute(db);
+      where kind = ${sql.lit(kind)} and ${isInBox(dong.box)}`.execute(db);
     return rows.sort((a, b) => distanceKm(center, a) - distanceKm(center, b));
   };
   const places = [...(await ofKind('station')), ...(await ofKind('park'))];
@@ -38,7 +38,7 @@ export async function otherPlaces(db, dong) {
     select name, kind, lat, lng from (
       select distinct on (${square}) * from (
         select id, name, kind, lat, lng, ${distanceFrom(center)} as distance from places
-        where ${isInBox(dong.reach)} and kind not in ('station', 'park')
+        where ${isInBox(dong.box)} and kind not in ('station', 'park')
         order by distance limit ${sql.lit(PLACES_TO_THIN)}
       ) as nearest
       order by ${square}, kind <> 'library', length(name), id
