@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { colors } from '../app/palette.js';
 import { APP } from './lib/run.js';
 
-// Redraws app/assets/icons: a lightning bolt (번개) cut out of a map pin, on a 100 × 100 grid.
+// Redraws app/assets/icons and a link's picture. The mark is a lightning bolt (번개) cut out of a map pin,
+// on a 100 × 100 grid.
 const { primary: INDIGO, onPrimary: WHITE } = colors;
 const PIN = 'M50 98C40 86 13 63 13 39a37 37 0 0 1 74 0C87 63 60 86 50 98Z';
 const BOLT = 'M56 15 33 45h14l-4 23 24-32H52Z';
@@ -27,3 +28,23 @@ for (const [name, { size, scale, color, ground }] of Object.entries(ICONS)) {
   if (ground) image.flatten({ background: ground });
   await image.toFile(path.join(APP, `assets/icons/${name}.png`));
 }
+
+// Messengers crop a link's picture to a square or a strip, so all of it stands in the middle.
+const mark = await sharp(path.join(APP, 'assets/icons/mark.png')).resize(560).toBuffer();
+const { data: name, info } = await sharp({
+  text: {
+    text: `<span foreground="${WHITE}">번개 Beongae</span>`,
+    font: 'Pretendard Bold 76',
+    fontfile: path.join(APP, 'assets/fonts/Pretendard-Bold.otf'),
+    rgba: true,
+  },
+})
+  .png()
+  .toBuffer({ resolveWithObject: true });
+await sharp({ create: { width: 1200, height: 630, channels: 3, background: INDIGO } })
+  .composite([
+    { input: mark, left: 320, top: -20 },
+    { input: name, left: Math.round(600 - info.width / 2), top: 425 },
+  ])
+  .png({ palette: true })
+  .toFile(path.join(APP, 'public/invitation.png'));

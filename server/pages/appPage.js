@@ -6,11 +6,16 @@ export const WEB_BUILD = new URL('../../app/dist/', import.meta.url);
 
 const meta = (kind, name, content) => `<meta ${kind}="${name}" content="${escapeHtml(content)}">`;
 
-export const invitationTags = (invitation, language) => [
+/** The picture is the same for every meetup, so it gives nothing away. */
+export const invitationTags = (invitation, { language, origin, path }) => [
   meta('property', 'og:type', 'website'),
   meta('property', 'og:site_name', language === 'ko' ? '번개' : 'Beongae'),
   meta('property', 'og:title', invitation.title),
   meta('property', 'og:description', invitationLine(invitation, language)),
+  meta('property', 'og:url', origin + path),
+  meta('property', 'og:image', `${origin}/invitation.png`),
+  meta('property', 'og:image:width', '1200'),
+  meta('property', 'og:image:height', '630'),
 ];
 
 /** The web app's page, with `tags` in its head. */

@@ -20,6 +20,8 @@ export async function webPages(pages) {
   const { services } = pages;
   const { settings } = services;
   const unlisted = { schema: { hide: true } };
+  const addPage = (path, handler) =>
+    [path, `${path}/`].map((url) => pages.get(url, unlisted, handler));
   await securePages(pages, settings);
   await pages.register(staticFiles, {
     root: fileURLToPath(WEB_BUILD),
@@ -35,18 +37,20 @@ export async function webPages(pages) {
   const { ko, en } = pages.documents;
   for (const [name, path] of Object.entries(DOCUMENT_PATHS)) {
     const html = documentPage({ ko: ko[name], en: en[name] });
-    pages.get(path, unlisted, (request, reply) => sendPage(reply, html));
+    addPage(path, (request, reply) => sendPage(reply, html));
   }
   for (const [name, content] of Object.entries(appLinkFiles(settings))) {
     pages.get(`/.well-known/${name}`, unlisted, async () => content);
   }
 
-  pages.get('/m/:id', unlisted, async ({ params, headers }, reply) => {
+  addPage('/m/:id', async ({ params, headers, protocol, host }, reply) => {
     const { success, data: meetupId } = id.safeParse(params.id);
     const invitation = success && (await readInvitation(services, meetupId));
     // The programs that draw a link's preview often name no language.
     const language = /^en/i.test(headers['accept-language']) ? 'en' : 'ko';
-    const tags = invitation ? invitationTags(invitation, language) : [];
+    const origin = settings.publicUrl ?? `${protocol}://${host}`;
+    const path = `/m/${meetupId}`;
+    const tags = invitation ? invitationTags(invitation, { language, origin, path }) : [];
     return sendPage(reply, await appPage(settings, tags));
   });
 
