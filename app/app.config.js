@@ -4,6 +4,12 @@ import { colors } from './palette.js';
 // The settings are described in docs/phone-build.md. `npm run phone` sets DEMO_PORT.
 const { API_URL, APP_ID = 'org.example.beongae', ANDROID_MAPS_KEY, DEMO_PORT } = process.env;
 
+// The stores refuse an upload whose number is no higher than the last one's.
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+}
+
 const { primary: INDIGO, page: PAGE } = colors;
 const icon = (name) => `./assets/icons/${name}.png`;
 
@@ -55,6 +61,7 @@ export default {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
@@ -62,6 +69,7 @@ export default {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     // Cached chats stay on the phone, out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
