@@ -78,3 +78,10 @@ export const reactionLooks = {
   '😢': { icon: 'emoticon-sad', color: '#0B6E75' },
   '👌': { icon: 'check-circle', color: '#15753A' },
 };
+
+/** A pin shows its meetup's category, unless that has begun or the pin is only a place. */
+export const pinLooks = {
+  ...categoryLooks,
+  running: { icon: 'progress-clock', color: colors.muted },
+  place: { icon: 'map-marker', color: colors.primary },
+};

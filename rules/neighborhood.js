@@ -18,6 +18,13 @@ export function venueRefusal(neighborhoods, venue, now) {
   return wouldCover ? 'neighborhood_expired' : 'venue_too_far';
 }
 
+/** Whether a refusal is for a distance that verifying the current `dong`, if any, would not mend. */
+export const isOutOfRange = (refusal, venue, dong) =>
+  dong
+    ? ['venue_too_far', 'neighborhood_required'].includes(refusal) &&
+      !isNearby(centerOf(dong), venue)
+    : refusal === 'venue_too_far';
+
 /** A dong's own centre, which has no `id`, and those of its parts. */
 export const centersOf = ({ centerLat, centerLng, parts = [] }) => [
   { centerLat, centerLng },

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { launchBrowser } from '../e2e/browser/support/browser.js';
-import { categoryLooks, colors } from '../app/palette.js';
+import { colors, pinLooks } from '../app/palette.js';
 import { APP, ROOT } from './lib/run.js';
 
 // Redraws app/assets/map: the marks of MapMarker.jsx as pictures, for the phones' maps.
@@ -31,9 +31,8 @@ const count = (least) =>
 const dot = disc(`background: ${colors.primary}; width: 20px; height: 20px; border-width: 3px`);
 
 const markers = [
-  ...Object.entries(categoryLooks).map(([category, look]) => [category, pin(look)]),
+  ...Object.entries(pinLooks).map(([category, look]) => [category, pin(look)]),
   ...COUNTS.map((least) => [`count-${least}`, count(least)]),
-  ['place', pin({ icon: 'map-marker', color: colors.primary })],
   ['you', `<div style="background: ${colors.mapHighlight}">${dot}</div>`],
 ];
 

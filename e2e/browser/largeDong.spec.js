@@ -103,3 +103,23 @@ test('two fixes in one part see its landmarks by the same requests, whatever the
   expect(visits[0].sort()).toEqual(visits[1].sort());
   expect(visits[0].join()).toMatch(/"part":"\w+"/);
 });
+
+test('renewing in another part asks before the centre and its alert move', async ({
+  server,
+  openApp,
+}) => {
+  const me = await server.person({ neighborhoods: [] });
+  const before = await me.post('/api/me/neighborhoods', { code, accuracyM: 20 });
+  await me.put(`/api/me/neighborhoods/${code}/alert`, { categories: [] });
+  const movedKm = async () =>
+    distanceKm(centerOf(before), centerOf((await me.get('/api/me')).neighborhoods[0]));
+  const page = await openApp({ as: me, fix: CORNER, path: '/verify' });
+  await tap(page, 'Renew');
+  await expect(shown(page, /your center, and its alert, by \d\.\d km/)).toBeInViewport({
+    ratio: 1,
+  });
+  expect(await movedKm()).toBe(0);
+  await tap(page, 'Move and renew');
+  await expect(shown(page, '너른면 is verified')).toBeVisible();
+  expect(await movedKm()).toBeGreaterThan(4);
+});

@@ -6,8 +6,8 @@ import MapSurface from './common/MapSurface';
 import { useMarkers } from './common/useMarkers';
 
 const NONE = [];
-const PANNING_REACH_KM = 4;
-const MAX_REACH_KM = 7;
+const PANNING_RADIUS_KM = 4;
+const MAX_RADIUS_KM = 7;
 
 /**
  * The app's one map. It loads and draws boundaries and landmarks by itself. A point is `{ lat, lng }`.
@@ -42,12 +42,12 @@ export default function AreaMap({
 }) {
   const [size, setSize] = useState(null);
   const [zoom, setZoom] = useState(null);
-  const markers = useMarkers(pins, zoom, surface.userDot);
+  const { markers, dotPoint } = useMarkers(pins, zoom, surface.userDot);
 
   // Panning must fetch nothing.
   const boundaries = useBoundariesAround(
     around ?? [center],
-    Math.min(MAX_REACH_KM, interactive ? Math.max(PANNING_REACH_KM, spanKm * 0.75) : spanKm)
+    Math.min(MAX_RADIUS_KM, interactive ? Math.max(PANNING_RADIUS_KM, spanKm * 0.75) : spanKm)
   );
   const codes = highlightCodes.join();
   const highlighted = useMemo(
@@ -68,6 +68,7 @@ export default function AreaMap({
       {size && (
         <MapSurface
           {...{ center, spanKm, size, boundaries, highlighted, circles, markers, interactive }}
+          dotPoint={dotPoint}
           areaCodes={areaCodes}
           onZoomChange={setZoom}
           {...surface}

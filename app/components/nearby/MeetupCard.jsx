@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { venueOf } from '../../../rules/distance.js';
 import { statusOf } from '../../../rules/meetupStatus.js';
+import { isOutOfRange } from '../../../rules/neighborhood.js';
 import { participationIn } from '../../../rules/participation.js';
 import { seoulDate } from '../../../rules/seoulTime.js';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { serverNow, useClock, useNow } from '../../stores/clock';
 import { remedyFor } from '../../stores/meetups/meetupViewer';
+import { useLocation } from '../../stores/nearby/location';
 import { useSession } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import { conditionLabels, formatDistance } from '../../stores/nearby/nearbyLabels';
@@ -27,8 +30,9 @@ const BADGE_TONES = {
   verify: 'warning',
 };
 
-function badgeOf(meetup, me, now) {
+function badgeOf(meetup, me, dong, now) {
   const { role, refusal } = participationIn(meetup, me, now);
+  if (isOutOfRange(refusal, venueOf(meetup), dong)) return 'outOfRange';
   return remedyFor(refusal) === 'VerifyNeighborhood' ? 'verify' : ROLE_BADGES[role];
 }
 
@@ -42,7 +46,8 @@ function MeetupCard({ meetup, km = null, gone = false, onOpen }) {
   const status = useClock((now) => statusOf(meetup, now));
   const waiting = useWaitingLabel(meetup.id);
   const minute = useNow(MINUTE_MS);
-  const badge = useSession(({ me }) => me && badgeOf(meetup, me, serverNow()));
+  const dong = useLocation((location) => location.dong);
+  const badge = useSession(({ me }) => me && badgeOf(meetup, me, dong, serverNow()));
 
   const { id, title, category, startAt, placeName } = meetup;
   const seats = { taken: meetup.participantCount, seats: meetup.maxParticipants };

@@ -10,7 +10,7 @@ export default function NearbyScreen() {
     <BrowseFrame nearby={nearby}>
       <MeetupList nearby={nearby} header={<Nudge />} />
       {/* The empty state has a Create button of its own. */}
-      {nearby.rows.length > 0 && <CreateButton />}
+      {nearby.hasUpcoming && <CreateButton />}
     </BrowseFrame>
   );
 }

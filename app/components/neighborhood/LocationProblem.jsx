@@ -55,7 +55,12 @@ export default function LocationProblem({ problem, onRetried }) {
       style={styles.state}>
       <View style={styles.ways}>
         {ways.map((way, index) => (
-          <Button key={way} variant={index === 0 ? 'primary' : 'outline'} {...buttons[way]} />
+          <Button
+            key={way}
+            submits={false}
+            variant={index === 0 ? 'primary' : 'outline'}
+            {...buttons[way]}
+          />
         ))}
         <DemoSpotButton variant="secondary" onMoved={onRetried} />
       </View>

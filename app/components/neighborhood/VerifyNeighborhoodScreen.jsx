@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { locate, useLocation } from '../../stores/nearby/location';
 import { dongName } from '../../stores/nearby/nearbyLabels';
 import { useVerificationProblem } from '../../stores/nearby/neighborhoods';
@@ -8,9 +8,9 @@ import { useMe } from '../../stores/session/session';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
+import FormScreen from '../common/FormScreen';
 import LoadingState from '../common/LoadingState';
 import Notice from '../common/Notice';
-import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import DemoSpotButton from './DemoSpotButton';
 import FoundDong from './common/FoundDong';
@@ -32,7 +32,7 @@ export default function VerifyNeighborhoodScreen({ navigation, route }) {
   }, []);
 
   const footer = found ? (
-    <VerifyButton dong={dong} locating={locating} onVerified={close} />
+    <VerifyButton dong={dong} named={Boolean(elsewhere)} locating={locating} onVerified={close} />
   ) : (
     onboarding && <Button variant="text" label={t('nearby.verify.later')} onPress={close} />
   );
@@ -67,14 +67,17 @@ export default function VerifyNeighborhoodScreen({ navigation, route }) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('nearby.verify.title')} />} footer={footer}>
-      <ScrollView contentContainerStyle={styles.content}>{body()}</ScrollView>
-    </Screen>
+    <FormScreen
+      contentStyle={styles.content}
+      header={<ScreenHeader title={t('nearby.verify.title')} />}
+      footer={footer}>
+      {body()}
+    </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  content: { gap: 0, paddingTop: spacing.xs, paddingBottom: 0 },
   elsewhere: { marginBottom: spacing.md },
   spinner: { flexGrow: 0, padding: spacing.lg },
 });

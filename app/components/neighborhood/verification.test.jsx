@@ -176,6 +176,7 @@ test('a new edition replaces a cached tile, and its nearest part is the one veri
   expect(screen.getByText(/its center moves to this part/)).toBeOnTheScreen();
 
   press('Renew');
+  press('Move and renew');
   await waitFor(() => expect(bodiesSent(requests)).toHaveLength(2));
   expect(bodiesSent(requests)[1]).toEqual({ code: dong.code, part: 'near', accuracyM: 25 });
   await act(async () => stop());

@@ -106,6 +106,7 @@ export function useNearby() {
       ...row,
       running: row.startsAt <= now,
     }));
+    const hasUpcoming = rows.some((row) => !row.running);
     const [, until] = windowOf(filters, now);
     const unfinished = lists.filter((list) => !(list?.knownUntil >= until));
     const loadTimes = shown.map((list) => list.loadedAt).filter(Boolean);
@@ -113,7 +114,8 @@ export function useNearby() {
       scope,
       filters,
       rows,
-      wider: rows.length === 0 ? widerFilters(inRange, filters, viewer) : null,
+      hasUpcoming,
+      wider: hasUpcoming ? null : widerFilters(inRange, filters, viewer),
       loading: unfinished.some((list) => list?.loading ?? true),
       hasMore: unfinished.some((list) => list?.next),
       failed: scope.isStranded ? rows.length === 0 : unfinished.some((list) => list?.error),

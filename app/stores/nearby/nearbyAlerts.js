@@ -1,15 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { putNearbyAlert } from '../../api/neighborhoods';
-import { refreshAccount } from '../live/accountChanges';
 import { askIfAskable } from '../notifications/notificationPermission';
 import { showError } from '../toast';
+import { changeNeighborhood } from './neighborhoods';
 
 /** A mutation that takes the categories to hear of (empty: all), or null to turn the alert off. */
 export const useNearbyAlert = (code) =>
   useMutation({
-    mutationFn: (categories) => putNearbyAlert(code, categories),
+    mutationFn: (categories) =>
+      changeNeighborhood(
+        code,
+        putNearbyAlert(code, categories),
+        (held) => held?.alertCategories?.join() === categories?.join()
+      ),
     onSuccess: (_, categories) => void (categories && askIfAskable()),
     onError: showError,
-    // Also after a failure, which may only have been a lost answer.
-    onSettled: () => refreshAccount({ changed: 'neighborhoods' }),
   });

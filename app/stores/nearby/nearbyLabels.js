@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { roundedKm } from '../../../rules/distance.js';
+import { centerOf, distanceKm, roundedKm } from '../../../rules/distance.js';
 import { daysLeft } from './verification';
 
 const word = (key, values) => i18next.t(`nearby.${key}`, values);
@@ -35,3 +35,11 @@ export const dongName = (dong, others) =>
   others.some((other) => other?.name === dong.name && other.code !== dong.code)
     ? nameWithDistrict(dong)
     : dong.name;
+
+/** Why `venue` is out of range, by the nearest of `dongs`. Rounded up, so it never reads "3.0 km". */
+export function outOfRangeText(venue, dongs) {
+  const kmFrom = (dong) => distanceKm(centerOf(dong), venue);
+  const nearest = dongs.reduce((a, b) => (kmFrom(b) < kmFrom(a) ? b : a));
+  const km = (Math.ceil(kmFrom(nearest) * 10) / 10).toFixed(1);
+  return word('outOfRange', { name: dongName(nearest, dongs), km });
+}

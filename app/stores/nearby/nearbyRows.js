@@ -1,6 +1,6 @@
 import { centerOf, distanceKm, venueOf } from '../../../rules/distance.js';
 import { NEARBY_KM } from '../../../rules/limits.js';
-import { isLive } from '../../../rules/meetupStatus.js';
+import { isListed } from '../../../rules/meetupStatus.js';
 import { canJoin } from '../../../rules/participation.js';
 import { nextSeoulMidnight } from '../../../rules/seoulTime.js';
 import { HOUR_MS, toMs } from '../../../rules/time.js';
@@ -22,6 +22,12 @@ export function scopeOf(choice, { fix, dong, lastDong }, neighborhoods) {
   if (fix && !wantsCenters) return { id: 'here', areas: around, origins: [fix] };
   const areas = chosen.length > 0 ? chosen : neighborhoods;
   return { id: areas.length === 1 ? areas[0].code : 'all', areas, origins: areas.map(centerOf) };
+}
+
+/** Whether `choice` names a neighborhood that has been removed or replaced since. */
+export function isChoiceLost(choice, neighborhoods) {
+  const codes = neighborhoods.map(({ code }) => code);
+  return ![null, 'here', codes.length > 1 && 'all', ...codes].includes(choice);
 }
 
 export const nearestKm = (origins, point) =>
@@ -60,13 +66,15 @@ export function filterRows(rows, filters, { me, blockedIds, now }) {
       startsAt >= from &&
       startsAt < until &&
       (filters.category === null || meetup.category === filters.category) &&
-      isLive(meetup, now) &&
+      isListed(meetup, now) &&
       !blockedIds.has(meetup.hostId) &&
       (!filters.canJoin || canJoin(meetup, me, now))
   );
 }
 
-/** The smallest change of filters that would find something, with its count; or null. */
+export const countUpcoming = (rows, now) => rows.filter(({ startsAt }) => startsAt > now).length;
+
+/** The smallest change of filters that would find something to join, with its count; or null. */
 export function widerFilters(rows, filters, viewer) {
   const otherDay = filters.day === 'today' ? 'upcoming' : 'today';
   const candidates = [
@@ -77,7 +85,7 @@ export function widerFilters(rows, filters, viewer) {
     { ...defaultFilters, day: otherDay },
   ];
   for (const candidate of candidates) {
-    const count = filterRows(rows, candidate, viewer).length;
+    const count = countUpcoming(filterRows(rows, candidate, viewer), viewer.now);
     if (count > 0) return { filters: candidate, count };
   }
   return null;

@@ -1,6 +1,6 @@
 import { centerOf } from '../../../rules/distance.js';
 import { neighborhoodCovering } from '../../../rules/neighborhood.js';
-import { filterRows, nearbyRows, widerFilters } from './nearbyRows.js';
+import { countUpcoming, filterRows, nearbyRows, widerFilters } from './nearbyRows.js';
 
 // What an empty Home can offer. All of it comes from lists that the phone holds anyway: fetching
 // because the 3 km filter left nothing would say something about the fix.
@@ -17,7 +17,7 @@ export function meetupsElsewhere({ scope, filters }, meetups, listsByCode, viewe
     .flatMap((neighborhood) => {
       const lists = [listsByCode[neighborhood.code]];
       const rows = nearbyRows(meetups, lists, [centerOf(neighborhood)]);
-      const count = filterRows(rows, filters, viewer).length;
+      const count = countUpcoming(filterRows(rows, filters, viewer), viewer.now);
       const found = count > 0 ? { filters, count } : widerFilters(rows, filters, viewer);
       return found ? { neighborhood, ...found } : [];
     });

@@ -73,7 +73,7 @@ export default function LeafletMap(props) {
           <Outlines map={map} features={props.highlighted} look={mapLook.highlight} />
           <Circles map={map} circles={circlesToDraw(props.circles, userDot)} />
           {userDot && (
-            <Placed map={map} point={userDot} zIndexOffset={1000}>
+            <Placed map={map} point={props.dotPoint} zIndexOffset={1000}>
               <UserDot label={t('nearby.map.you')} />
             </Placed>
           )}

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { categoryLooks, colors, pressedStyle, radius, shadows, sizes } from '../../../theme';
+import { pinLooks } from '../../../palette';
+import { colors, pressedStyle, radius, shadows, sizes } from '../../../theme';
 import Icon from '../../common/Icon';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 
-const PLACE_LOOK = { icon: 'map-marker', color: colors.primary };
 const COUNT_LOOK = { color: colors.textSoft };
 
 /** A pin or a count, in the middle of a 44 px target. */
-export function MapMarker({ marker: { ids, category, label }, onPress }) {
-  const { icon, color } = ids.length > 1 ? COUNT_LOOK : (categoryLooks[category] ?? PLACE_LOOK);
+export function MapMarker({ marker: { ids, category = 'place', label }, onPress }) {
+  const { icon, color } = ids.length > 1 ? COUNT_LOOK : pinLooks[category];
   const face = (
     <View style={[styles.disc, { backgroundColor: color }]}>
       {!icon ? (

@@ -80,7 +80,7 @@ export default function OutlineMap(props) {
         </View>
       ))}
       {userDot && (
-        <View style={placed(userDot)}>
+        <View style={placed(props.dotPoint)}>
           <UserDot label={t('nearby.map.you')} />
         </View>
       )}

@@ -50,7 +50,7 @@ const Outline = memo(function Outline({ feature }) {
   ));
 });
 
-function Shapes({ highlighted, circles, userDot, markers, onPinPress }) {
+function Shapes({ highlighted, circles, userDot, dotPoint, markers, onPinPress }) {
   const { t } = useTranslation();
   const rings = circlesToDraw(circles, userDot);
   // Android's map loses track of its shapes when one is put between others, so a new set of
@@ -77,7 +77,7 @@ function Shapes({ highlighted, circles, userDot, markers, onPinPress }) {
       ))}
       {userDot && (
         <PictureMarker
-          point={userDot}
+          point={dotPoint}
           picture={userDotImage}
           accessibilityLabel={t('nearby.map.you')}
         />

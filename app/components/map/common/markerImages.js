@@ -7,6 +7,7 @@ const PINS = {
   walk: require('../../../assets/map/walk.png'),
   study: require('../../../assets/map/study.png'),
   hobby: require('../../../assets/map/hobby.png'),
+  running: require('../../../assets/map/running.png'),
   place: require('../../../assets/map/place.png'),
 };
 

@@ -6,7 +6,7 @@ import { clearOf, pxPerKmAt } from '../../../stores/nearby/mapView';
 const WORLD = [-180, -85, 180, 85];
 // Beyond any zoom that a map offers, so pins at one venue always stay one count.
 const MAX_ZOOM = 22;
-// Half a count and half the user's dot.
+// Half a marker and half the user's dot.
 const CLEAR_OF_DOT_PX = 30;
 
 const toFeature = (pin) => ({
@@ -16,8 +16,9 @@ const toFeature = (pin) => ({
 });
 
 /**
- * The pins as drawn at `zoom`: `{ key, ids, lat, lng, label, category? }` each. A count marks no
- * exact point, so it steps aside for `userDot`.
+ * The `markers` as drawn at `zoom`, `{ key, ids, lat, lng, label, category? }` each, and the
+ * `dotPoint` at which to draw `userDot`. People walk to a pin, so the dot steps aside for it. A
+ * count marks no exact point, so it steps aside for the dot.
  */
 export function useMarkers(pins, zoom, userDot) {
   const { t } = useTranslation();
@@ -39,11 +40,11 @@ export function useMarkers(pins, zoom, userDot) {
     });
   }, [index, level, t]);
 
-  if (!userDot) return markers;
+  if (!userDot) return { markers };
   const pxPerKm = pxPerKmAt(zoom, userDot.lat);
-  return markers.map((marker) =>
-    marker.ids.length > 1
-      ? { ...marker, ...clearOf(marker, userDot, CLEAR_OF_DOT_PX, pxPerKm) }
-      : marker
-  );
+  const stepAside = (point, other) => clearOf(point, other, CLEAR_OF_DOT_PX, pxPerKm);
+  const dotPoint = markers.filter(({ ids }) => ids.length === 1).reduce(stepAside, userDot);
+  const placed = (marker) =>
+    marker.ids.length > 1 ? { ...marker, ...stepAside(marker, dotPoint) } : marker;
+  return { markers: markers.map(placed), dotPoint };
 }

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../../rules/limits.js';
 import { setFilters } from '../../../stores/nearby/browsing';
 import { useLocation } from '../../../stores/nearby/location';
+import { dongName } from '../../../stores/nearby/nearbyLabels';
+import { useMe } from '../../../stores/session/session';
 import { shadows, spacing } from '../../../theme';
 import Chip from '../../common/Chip';
 import Pinned from '../../common/Pinned';
@@ -13,12 +15,12 @@ import ScopeSwitcher from './ScopeSwitcher';
 
 const DAYS = ['today', 'upcoming'];
 
-function originText({ id, areas }, demoSpot, t) {
+function originText({ id, areas }, demoSpot, dongs, t) {
   if (id === 'here')
     return t(demoSpot ? 'nearby.scope.fromSpot' : 'nearby.scope.fromHere', {
       name: demoSpot?.name,
     });
-  if (areas.length === 1) return t('nearby.scope.fromCenter', { name: areas[0].name });
+  if (areas.length === 1) return t('nearby.scope.fromCenter', { name: dongName(areas[0], dongs) });
   return areas.length > 1 ? t('nearby.scope.fromCenters') : '';
 }
 
@@ -39,6 +41,8 @@ const ToggleChip = memo(function ToggleChip({ name, selected }) {
 export default function FilterBar({ scope, filters }) {
   const { t } = useTranslation();
   const demoSpot = useLocation((location) => location.demoSpot);
+  const dong = useLocation((location) => location.dong);
+  const { neighborhoods } = useMe();
 
   return (
     <Pinned>
@@ -69,7 +73,7 @@ export default function FilterBar({ scope, filters }) {
         </View>
         <View style={styles.line}>
           <Text variant="caption" color="muted" style={styles.origin}>
-            {originText(scope, demoSpot, t)}
+            {originText(scope, demoSpot, [...neighborhoods, dong], t)}
           </Text>
           {['canJoin', 'soon'].map((name) => (
             <ToggleChip key={name} name={name} selected={filters[name]} />

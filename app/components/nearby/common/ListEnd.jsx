@@ -6,7 +6,7 @@ import LoadingState from '../../common/LoadingState';
 import NoMeetups from './NoMeetups';
 
 /** What follows the cards: more on the way, more on a tap, a failure, or why there are none. */
-export default function ListEnd({ nearby, isEmpty }) {
+export default function ListEnd({ nearby, demand, isEmpty }) {
   const { t } = useTranslation();
 
   if (nearby.loading) return <LoadingState />;
@@ -21,5 +21,5 @@ export default function ListEnd({ nearby, isEmpty }) {
       />
     );
   }
-  return isEmpty && <NoMeetups nearby={nearby} />;
+  return isEmpty && <NoMeetups nearby={nearby} demand={demand} />;
 }

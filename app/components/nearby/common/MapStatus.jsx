@@ -31,12 +31,15 @@ export default function MapStatus({ nearby }) {
     const more = { label: t('nearby.list.more'), onPress: () => loadMore(scope.areas) };
     return say(t('nearby.map.cluster', { count: rows.length }), more);
   }
-  if (rows.length > 0) return null;
+  if (nearby.hasUpcoming) return null;
   const widen = wider && {
     label: t('nearby.list.wider', { count: wider.count }),
     onPress: () => setFilters(wider.filters),
   };
-  return say(t('nearby.list.empty'), widen ?? waysOn.action);
+  return say(
+    t(rows.length > 0 ? 'nearby.list.allRunning' : 'nearby.list.empty'),
+    widen ?? waysOn.action
+  );
 }
 
 const styles = StyleSheet.create({

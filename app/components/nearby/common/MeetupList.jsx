@@ -4,10 +4,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { refreshAreaLists } from '../../../stores/live/live';
 import { useUpNext } from '../../../stores/meetups/seatedMeetups';
 import { useBrowsing } from '../../../stores/nearby/browsing';
+import { useDemand } from '../../../stores/nearby/demand';
 import { locate } from '../../../stores/nearby/location';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
+import AttendanceQuestion from '../../safety/AttendanceQuestion';
 import ListEnd from './ListEnd';
 import MeetupCard from '../MeetupCard';
 import PullToRefresh from './PullToRefresh';
@@ -25,7 +27,7 @@ const renderRow = ({ item: { meetup, km, gone } }) => (
 );
 
 /** The cards of `nearby`, under the member's own. Running ones cannot be joined, so they fold. */
-function SteadyList({ nearby, header }) {
+function SteadyList({ nearby, demand, header }) {
   const { t } = useTranslation();
   const [rows, touchHandlers] = useSteadyRows(nearby.rows);
   const [unfolded, setUnfolded] = useState(false);
@@ -67,11 +69,14 @@ function SteadyList({ nearby, header }) {
           {upNext.map((meetup) => (
             <UpNext key={meetup.id} meetup={meetup} />
           ))}
+          <AttendanceQuestion style={styles.question} />
           {header}
           {fold}
         </>
       }
-      ListFooterComponent={<ListEnd nearby={nearby} isEmpty={rows.length === 0} />}
+      ListFooterComponent={
+        <ListEnd nearby={nearby} demand={demand} isEmpty={rows.every((row) => row.running)} />
+      }
       ListFooterComponentStyle={styles.end}
       refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
       contentContainerStyle={styles.content}
@@ -83,7 +88,8 @@ function SteadyList({ nearby, header }) {
 /** A new question gets a new list, which starts at its top. */
 export default function MeetupList(props) {
   const question = useBrowsing((browsing) => JSON.stringify(browsing));
-  return <SteadyList key={question} {...props} />;
+  const demand = useDemand(props.nearby.filters.category);
+  return <SteadyList key={question} demand={demand} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -95,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
+  question: { marginBottom: spacing.md },
   row: { paddingBottom: spacing.md },
   // Clear of the Create button.
   end: { flexGrow: 1, paddingBottom: sizes.button + spacing.xl },

@@ -14,11 +14,11 @@ import SampleMapBadge from '../../map/SampleMapBadge';
 import MapStatus from './MapStatus';
 import MeetupCard from '../MeetupCard';
 
-const toPin = ({ id, meetup }) => ({
+const toPin = ({ id, meetup, running }, t) => ({
   id,
   ...venueOf(meetup),
-  category: meetup.category,
-  label: meetup.title,
+  category: running ? 'running' : meetup.category,
+  label: running ? t('nearby.map.running', { title: meetup.title }) : meetup.title,
 });
 
 /**
@@ -33,7 +33,7 @@ export default function MeetupMap({ nearby }) {
   const [gathered, setGathered] = useState(null);
   const { rows, scope } = nearby;
 
-  const pins = useMemo(() => rows.map(toPin), [rows]);
+  const pins = useMemo(() => rows.map((row) => toPin(row, t)), [rows, t]);
   const centers = scope.areas.map(centerOf);
   const listed = gathered ? rows.filter(({ id }) => gathered.has(id)) : [];
   const closeSheet = () => setGathered(null);

@@ -12,10 +12,11 @@ import { spacing } from '../../../theme';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import NearbyAlertButton from '../../neighborhood/NearbyAlertButton';
+import { WaitingNotice } from '../../notifications/WaitingNeighbors';
 import { useWaysOn } from './useWaysOn';
 
-/** An empty Home, with every way on from it. */
-export default function NoMeetups({ nearby }) {
+/** A Home with nothing to join, and every way on from it. */
+export default function NoMeetups({ nearby, demand }) {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
@@ -35,9 +36,13 @@ export default function NoMeetups({ nearby }) {
     <EmptyState
       icon="lightning-bolt"
       style={styles.state}
-      title={t('nearby.list.empty')}
+      title={t(nearby.rows.length > 0 ? 'nearby.list.allRunning' : 'nearby.list.empty')}
       message={t(wider ? 'nearby.list.widerHint' : hint)}>
       <View style={styles.ways}>
+        <WaitingNotice
+          atLeast={Math.max(0, ...around.map(({ code }) => demand[code]))}
+          category={filters.category}
+        />
         <Button {...action} />
         {around.map((neighborhood) => (
           <NearbyAlertButton

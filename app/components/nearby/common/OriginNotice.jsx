@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useBrowsing } from '../../../stores/nearby/browsing';
+import { chooseScope, useBrowsing } from '../../../stores/nearby/browsing';
 import { locate, useLocation } from '../../../stores/nearby/location';
 import { formatDistance } from '../../../stores/nearby/nearbyLabels';
+import { isChoiceLost } from '../../../stores/nearby/nearbyRows';
 import { isRough } from '../../../stores/nearby/verification';
+import { useMe } from '../../../stores/session/session';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 
-function useDoubt(scope) {
+function useFixWarning(scope) {
   const { t } = useTranslation();
   const { fix, failure, lastDong } = useLocation();
   const choice = useBrowsing((browsing) => browsing.choice);
@@ -23,20 +25,23 @@ function useDoubt(scope) {
   return t('nearby.scope.lost', { cause: t(`nearby.problems.${failure}.title`) });
 }
 
-/** Says when distances are not from where the user stands, though they would expect that. */
+/** Says when distances are not from the origin that the user would expect. */
 export default function OriginNotice({ scope, style }) {
   const { t } = useTranslation();
   const locating = useLocation((location) => location.locating);
-  const doubt = useDoubt(scope);
-  if (!doubt) return null;
-  const retry = (
-    <Button
-      small
-      variant="text"
-      label={t('nearby.scope.locate')}
-      loading={locating}
-      onPress={() => locate({ ask: true })}
-    />
-  );
-  return <Notice role="status" tone="warning" text={doubt} right={retry} style={style} />;
+  const fixWarning = useFixWarning(scope);
+  const choice = useBrowsing((browsing) => browsing.choice);
+  const [text, action] = isChoiceLost(choice, useMe().neighborhoods)
+    ? [t('nearby.scope.removed'), { label: t('common.close'), onPress: () => chooseScope(null) }]
+    : [
+        fixWarning,
+        {
+          label: t('nearby.scope.locate'),
+          loading: locating,
+          onPress: () => locate({ ask: true }),
+        },
+      ];
+  if (!text) return null;
+  const button = <Button small variant="text" {...action} />;
+  return <Notice role="status" tone="warning" text={text} right={button} style={style} />;
 }

@@ -10,6 +10,7 @@ import { colors, radius, sizes, spacing } from '../../../theme';
 import CountBadge from '../../common/CountBadge';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
+import Text from '../../common/Text';
 import MeetupCard from '../MeetupCard';
 
 /** The member's own meetup as it nears and while it runs, with its chat and the host's note. */
@@ -23,6 +24,9 @@ function UpNext({ meetup }) {
 
   return (
     <View role="group" aria-label={t('nearby.list.upNext')} style={styles.frame}>
+      <Text role="heading" variant="label" color="primary" style={styles.heading}>
+        {t('nearby.list.upNext')}
+      </Text>
       <MeetupCard meetup={{ ...listed, ...meetup }} km={km} />
       <ListRow
         icon="chat-outline"
@@ -52,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
+  heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   chat: { minHeight: sizes.touch, paddingHorizontal: spacing.lg },
 });
