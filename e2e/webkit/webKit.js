@@ -18,13 +18,13 @@ export async function openWebKit(context) {
 
   const screen = launch('Xvfb', ['-displayfd', '1', '-nolisten', 'tcp']);
   stops.push(() => screen.stop());
-  const [display] = await eventually(() => screen.output.match(/^\d+$/m), 'a screen');
+  const [display] = await screen.until(() => screen.output().match(/^\d+$/m), 'a screen');
   const port = await freePort();
   const env = { ...process.env, DISPLAY: `:${display}`, LC_ALL: 'C.UTF-8', no_proxy: '*' };
   const service = launch('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1'], { env });
   stops.push(() => service.stop());
   const address = `http://127.0.0.1:${port}`;
-  await eventually(() => fetch(`${address}/status`).catch(() => null), "WebKit's driver");
+  await service.until(() => fetch(`${address}/status`).catch(() => null), "WebKit's driver");
   const driver = await new Builder()
     .usingServer(address)
     .withCapabilities({ browserName: 'MiniBrowser' })
