@@ -65,7 +65,9 @@ async function documentsIn(language, settings) {
   // The built-in policy never stands beside the operator's, which it might contradict.
   const ownFile = (language === 'en' && englishPolicyFile) || policyFile || englishPolicyFile;
   const childSafety = await builtIn('childSafety');
-  const policy = ownFile ? await readOperatorPolicy(ownFile) : [...(await builtIn('policy')), ...childSafety];
+  const policy = ownFile
+    ? await readOperatorPolicy(ownFile)
+    : [...(await builtIn('policy')), ...childSafety];
   const last = { title: words.contact, paragraphs: [contact] };
   return {
     policy: { title: words.policy, sections: [...policy, ...(await builtIn('credits')), last] },

@@ -57,7 +57,9 @@ const operatorContact = 'help$&@example.org';
 const { en, ko } = await readDocuments({ operatorContact });
 const missingFrom = (read, rows) =>
   [en, ko].flatMap(({ policy }, column) =>
-    rows.map((row) => row[column]).filter((words) => !policy.sections.map(read).join().includes(words))
+    rows
+      .map((row) => row[column])
+      .filter((words) => !policy.sections.map(read).join().includes(words))
   );
 
 test('the policy names all that the schema holds of a person, in both languages', async () => {
@@ -67,11 +69,17 @@ test('the policy names all that the schema holds of a person, in both languages'
     [...named, ...SAYS_NOTHING_OF_THE_PERSON].sort(),
     [...users, ...Object.keys(tables)].sort()
   );
-  assert.deepEqual(missingFrom(({ paragraphs }) => paragraphs, NAMED_AS), []);
+  assert.deepEqual(
+    missingFrom(({ paragraphs }) => paragraphs, NAMED_AS),
+    []
+  );
 });
 
 test('it has the sections that the law and the stores ask for', () => {
-  assert.deepEqual(missingFrom(({ title }) => title, SECTIONS), []);
+  assert.deepEqual(
+    missingFrom(({ title }) => title, SECTIONS),
+    []
+  );
 });
 
 test("it names the operator's officer and SMS provider, or else gives their contact", async () => {

@@ -9,7 +9,11 @@ import { documentPage } from './documentPage.js';
 import { readInvitation } from './invitation.js';
 
 const HASHED_NAME = /[0-9a-f]{32}/;
-const DOCUMENT_PATHS = { policy: '/policy', deletion: '/delete-account', childSafety: '/child-safety' };
+const DOCUMENT_PATHS = {
+  policy: '/policy',
+  deletion: '/delete-account',
+  childSafety: '/child-safety',
+};
 const NOT_AN_APP_ADDRESS = /^\/(api|\.well-known)($|[/?])|^[^?]*\.\w+($|\?)/;
 
 const sendPage = (reply, html) =>

@@ -9,12 +9,10 @@ import { otherPlaces, stationsAndParks } from './landmarks.js';
 import { placeSchema } from './shapes.js';
 
 const LAYERS = { wide: stationsAndParks, close: otherPlaces };
-const LIMIT = { count: 60, perSeconds: 60 };
 const CACHE = { ttl: 10 * MINUTE_MS, maxSize: 10e6, sizeCalculation: ({ length }) => length };
 
 export default async function landmarkRoutes(api) {
-  const { db, boundaryIndex, defineLimit } = api.services;
-  const spend = defineLimit('landmarks', LIMIT);
+  const { db, boundaryIndex, shares } = api.services;
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   const replies = new LRUCache({
@@ -42,7 +40,7 @@ export default async function landmarkRoutes(api) {
       },
     },
     async ({ query: { area, layer }, viewer }, reply) => {
-      await spend(viewer.id);
+      await shares.spend('landmarks', viewer.id);
       const context = { dong: requireDong(boundaryIndex, area), layer };
       const json = await replies.fetch(`${area} ${layer}`, { context });
       return reply.type('application/json; charset=utf-8').send(json);

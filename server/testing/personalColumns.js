@@ -1,7 +1,15 @@
 import { openTestDatabase } from './testDatabase.js';
 
 // Every other table counts as personal, so a new one must be thought about.
-const ABOUT_NOBODY = ['facts', 'epoch', 'dongs', 'places', 'unannouncedMeetups', 'codeSms', 'tallies'];
+const ABOUT_NOBODY = [
+  'facts',
+  'epoch',
+  'dongs',
+  'places',
+  'unannouncedMeetups',
+  'codeSms',
+  'tallies',
+];
 
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
