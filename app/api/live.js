@@ -4,15 +4,18 @@ export const MEETUPS_PER_PAGE = 500;
 
 /** The calls that keep the screens current, on an axios instance and a socket. */
 export const createLiveApi = (http, socket) => ({
-  /** One page of the meetups within 3 km of a dong's bounds, and the box that this is: its `reach`. */
+  /** One page of the meetups within 3 km of a dong's bounds, and the bounding `box` of that ground. */
   async fetchAreaPage(area, cursor) {
     const params = { area, limit: MEETUPS_PER_PAGE, cursor };
     const { data, headers } = await http.get('/meetups', { params });
-    return { ...data, reach: JSON.parse(headers['list-reach'] ?? null) };
+    return { ...data, box: JSON.parse(headers['list-reach'] ?? null) };
   },
 
   /** The server's settings, the account, and where it disagrees with the digests in `areas`. */
-  catchUp: async (areas, signal) => (await http.post('/catch-up', { areas }, { signal })).data,
+  async catchUp(areas, signal) {
+    const { data } = await http.post('/catch-up', { areas }, { signal });
+    return { ...data, areas: data.areas.map(({ reach, ...area }) => ({ ...area, box: reach })) };
+  },
 
   /** Replaces one of the socket's subscriptions. Resolves to why that failed, or to undefined. */
   async watch(event, payload) {

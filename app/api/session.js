@@ -2,8 +2,8 @@ import { client } from './client';
 
 export const requestCode = async (phone) => (await client.post('/auth/code', { phone })).data;
 
-export const createSession = async (phone, code, answer) =>
-  (await client.post('/auth/session', { phone, code, ...answer })).data;
+export const createSession = async (phone, code, attempt) =>
+  (await client.post('/auth/session', { phone, code, ...attempt })).data;
 
 export const renewToken = async () => (await client.post('/auth/renew')).data.token;
 

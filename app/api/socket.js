@@ -8,10 +8,3 @@ export const socket = io(serverUrl, {
   ...SOCKET_OPTIONS,
   auth: (send) => send({ token: getToken() }),
 });
-
-/** Adds `{ eventName: handler }` listeners, and returns the function that removes them. */
-export function listenToSocket(handlers) {
-  const entries = Object.entries(handlers);
-  entries.forEach(([event, handler]) => socket.on(event, handler));
-  return () => entries.forEach(([event, handler]) => socket.off(event, handler));
-}

@@ -1,7 +1,9 @@
+import { limitAsync } from 'es-toolkit/promise';
 import { accountStorage, DOWNLOAD_PREFIX } from './storage';
 
-// One write at a time, or two would each undo the other's entry in a cache's index.
-let writing = Promise.resolve();
+// One at a time, or two writes would each undo the other's entry in a cache's index. Storage that
+// is full or unreadable costs only a later download.
+const inTurn = limitAsync((task) => task().catch(() => null), 1);
 
 /**
  * A cache in the account's storage that holds at most `maxChars` of JSON and drops what was
@@ -11,11 +13,14 @@ export function openDownloadCache(accountId, name, maxChars) {
   const storage = accountStorage(accountId);
   const indexKey = DOWNLOAD_PREFIX + name;
   const rowOf = (key) => `${indexKey}:${key}`;
+  const readIndex = async () => (await storage.get(indexKey)) ?? [];
+  const withEachRow = async (action) =>
+    Promise.all((await readIndex()).map(({ key }) => action(rowOf(key))));
 
   async function write(key, value) {
     const size = JSON.stringify(value).length;
     if (size > maxChars) return storage.remove(rowOf(key));
-    const others = ((await storage.get(indexKey)) ?? []).filter((entry) => entry.key !== key);
+    const others = (await readIndex()).filter((entry) => entry.key !== key);
     const entries = [...others, { key, size }];
     while (entries.reduce((sum, entry) => sum + entry.size, 0) > maxChars) {
       await storage.remove(rowOf(entries.shift().key));
@@ -24,17 +29,10 @@ export function openDownloadCache(accountId, name, maxChars) {
     await storage.set(rowOf(key), value);
   }
 
-  // Storage that is full or unreadable costs only a later download.
-  const get = (key) => storage.get(rowOf(key)).catch(() => null);
   return {
-    get,
-    async values() {
-      const entries = await storage.get(indexKey).catch(() => null);
-      return (await Promise.all((entries ?? []).map(({ key }) => get(key)))).filter(Boolean);
-    },
-    set(key, value) {
-      writing = writing.then(() => write(key, value)).catch(() => {});
-      return writing;
-    },
+    get: (key) => inTurn(() => storage.get(rowOf(key))),
+    values: async () => ((await inTurn(() => withEachRow(storage.get))) ?? []).filter(Boolean),
+    set: (key, value) => inTurn(() => write(key, value)),
+    clear: () => inTurn(() => withEachRow(storage.remove).then(() => storage.remove(indexKey))),
   };
 }

@@ -1,10 +1,10 @@
-import { createURL, getLinkingURL } from 'expo-linking';
+import { createURL } from 'expo-linking';
+import { linkSource } from '../stores/session/publicPages';
 import { routePaths } from './routePaths';
 
 export const linking = {
   // The system hands over only the https links of our own server.
   prefixes: [createURL('/'), 'beongae://', 'https://*'],
-  // The latest link, not only the one at launch: it may have come while nobody was signed in.
-  getInitialURL: getLinkingURL,
+  ...linkSource,
   config: { initialRouteName: 'Tabs', screens: routePaths },
 };

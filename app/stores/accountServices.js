@@ -1,12 +1,10 @@
 import { startAreaLists } from './nearby/areaLists';
 import { startLive } from './live/live';
 import { startBrowsing } from './nearby/browsing';
-import { startChat } from './chat/chat';
 import { startUnreadTitle } from './chat/unreadTitle';
 import { startLocation } from './nearby/location';
 import { startNotificationPermission } from './notifications/notificationPermission';
 import { startNotifications } from './notifications/notifications';
-import { startSocketSession } from './live/socketSession';
 
 /** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
 const services = [
@@ -14,11 +12,9 @@ const services = [
   startAreaLists,
   startBrowsing,
   startLive,
-  startChat,
   startUnreadTitle,
   startNotificationPermission,
   startNotifications,
-  startSocketSession,
 ];
 
 export function startAccountServices(accountId) {

@@ -9,14 +9,14 @@ const LATTE = { id: 'latte', nickname: '라떼' };
 
 /** The stand-in, new for each test of a file that imports this. */
 export let server;
-let stopChat;
+let stops;
 
 beforeEach(() => {
   server = createChatStandIn({ userId: 'me' });
   useBlocks.setState({ ids: new Set() });
 });
 
-afterEach(() => stopChat());
+afterEach(() => stops.forEach((stop) => stop()));
 
 export const addRoom = (meetup) =>
   server.addChat({ meetup: { id: 'room', ...meetup }, others: [LATTE] });
@@ -28,7 +28,8 @@ export const happen = (event) => act(async () => void event());
 
 /** `dependencies` replace the stand-in's. */
 export function show(Screen, { dependencies, ...options } = {}) {
-  stopChat = startChat('me', { ...server.dependencies, ...dependencies });
+  const chat = startChat('me', { ...server.dependencies, ...dependencies });
+  stops = [server.connect(chat.sync).stop, chat.stop];
   return renderScreen(Screen, options);
 }
 

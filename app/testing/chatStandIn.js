@@ -7,6 +7,8 @@ import {
 } from '../../rules/chat.js';
 import { endOf } from '../../rules/meetupStatus.js';
 import { HOUR_MS } from '../../rules/time.js';
+import { createChatSync } from '../stores/chat/sync/chatSync.js';
+import { startLiveLayer } from './liveLayer.js';
 import { memoryPhotoFiles } from './memoryPhotoFiles.js';
 import { memoryStorage } from './memoryStorage.js';
 
@@ -32,6 +34,7 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
   const emitted = [];
   let sendRefusal = null;
   let isLosingEvents = false;
+  let epoch = 1;
   let count = 0;
   const newId = () => `id-${(count += 1)}`;
 
@@ -142,6 +145,7 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     if (!meetupId) return { items: [...rooms.values()].map(chatOf), next: null };
     const room = rooms.get(meetupId);
     if (!room) throw Object.assign(new Error('Not a member'), { code: 'not_member' });
+    if (rest[1] === 'note') return Object.assign(room.meetup, body);
     if (resource === 'messages' && rest.length > 0) return answerMessage(room, rest, body);
     if (resource === 'quotes') return quotesOf(room, body.params);
     if (resource === 'photos') {
@@ -172,6 +176,9 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
   const socket = {
     connected: true,
     sendBuffer: [],
+    io: { on() {}, off() {} },
+    connect: () => socket,
+    disconnect: () => socket,
     on: (event, listener) => listeners.add({ event, listener }),
     off: (event, listener) =>
       listeners.forEach(
@@ -184,15 +191,36 @@ export function createChatStandIn({ userId, now = () => Date.now() }) {
     },
   };
 
+  const dependencies = {
+    socket,
+    http: { get: request, post: request, put: request, patch: request, delete: request },
+    storage: memoryStorage(),
+    photoFiles: memoryPhotoFiles(),
+    now,
+    newId,
+  };
+  const api = { catchUp: async () => ({ config: { epoch } }) };
+  /** Feeds `chat` through the app's own event table and catch-up. */
+  const connect = (chat) => startLiveLayer({ socket, api, chat, storage: memoryStorage() });
+
   return {
-    dependencies: {
-      socket,
-      http: { get: request, post: request, put: request, patch: request, delete: request },
-      storage: memoryStorage(),
-      photoFiles: memoryPhotoFiles(),
-      now,
-      newId,
+    dependencies,
+    connect,
+
+    /** Resolves to a chat sync that is started and connected. */
+    async startSync(overrides) {
+      const sync = createChatSync({ userId, ...dependencies, ...overrides });
+      await sync.start();
+      const layer = connect(sync);
+      await layer.live.resume();
+      return { ...sync, stop: () => (layer.stop(), sync.stop()) };
     },
+
+    announceRestore() {
+      epoch += 1;
+      emit('resync');
+    },
+
     rooms,
     emitted,
     emit,

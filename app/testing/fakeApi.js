@@ -1,15 +1,18 @@
 import { AxiosError } from 'axios';
 import { client } from '../api/client';
+import { socket } from '../api/socket';
 
 /** What a handler returns to refuse a request. */
 export const refusal = (status, code, fields) => ({ status, error: { code, fields } });
 
 /**
  * Answers the app's requests from `routes`, such as `{ 'GET /me': me, 'PUT /me/profile': fn }`. A
- * function gets `{ body, params }`. Any other request fails as if offline. Returns the requests.
+ * function gets `{ body, params }`. Any other request fails as if offline, and the socket dials
+ * nowhere. Returns the requests.
  */
 export function fakeApi(routes = {}) {
   const requests = [];
+  socket.connect = () => socket;
   client.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

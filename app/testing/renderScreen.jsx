@@ -4,12 +4,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import ToastHost from '../components/common/ToastHost';
-import ReportSheet from '../components/safety/ReportSheet';
+import SafetySheet from '../components/safety/SafetySheet';
 import { routePaths } from '../navigation/routePaths';
 import { useConnection } from '../stores/live/connection';
 import { navigationRef } from '../stores/navigation';
 import { queryClient } from '../stores/queryClient';
-import { followMe, useSession } from '../stores/session/session';
+import { followMe } from '../stores/session/followMe';
+import { useSession } from '../stores/session/session';
 import { paperTheme } from '../theme';
 import { fakeApi } from './fakeApi';
 
@@ -46,6 +47,9 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
+// A query that failed would otherwise go on retrying after its test.
+afterEach(() => queryClient.clear());
+
 /**
  * Renders a screen inside the app's providers, signed in as `sampleMe` plus `me` (null: signed
  * out), with `api` as the routes of `fakeApi`. Every other route is a blank screen.
@@ -74,7 +78,7 @@ export async function renderScreen(Screen, { params, me = {}, api, online = true
               <Stack.Screen key={name} name={name} component={Blank} />
             ))}
           </Stack.Navigator>
-          <ReportSheet />
+          <SafetySheet />
         </PaperProvider>
       </NavigationContainer>
       <ToastHost />

@@ -23,7 +23,7 @@ test('a sign-up whose answer is lost carries on, with its photo on white', async
   await expect(alerts(page)).toHaveCount(3);
   await field(page, 'Nickname').fill('하늘');
   await field(page, 'Birth date').fill('19950302');
-  await page.getByRole('checkbox').check();
+  for (const box of await page.getByRole('checkbox').all()) await box.check();
   await expect(alerts(page)).toHaveCount(0);
 
   await chooseTransparentPhoto(page);

@@ -1,62 +1,68 @@
+import { randomUUID } from 'node:crypto';
 import { QueryObserver } from '@tanstack/query-core';
+import { jwtDecode } from 'jwt-decode';
 import { io } from 'socket.io-client';
-import { createStore } from 'zustand/vanilla';
 import { createClient } from '../../app/api/createClient.js';
 import { createLiveApi } from '../../app/api/live.js';
 import { SOCKET_OPTIONS } from '../../app/api/socketOptions.js';
-import { keepConnected } from '../../app/stores/live/sync/keepConnected.js';
-import { createLiveData } from '../../app/stores/live/sync/liveData.js';
-import { createQueryClient } from '../../app/stores/live/sync/queries.js';
-import { createRefresher } from '../../app/stores/live/sync/refresher.js';
-import { createWatched } from '../../app/stores/live/sync/watching.js';
-import { createMeetupCopies } from '../../app/stores/meetups/sync/meetupCopies.js';
+import { createChatSync } from '../../app/stores/chat/sync/chatSync.js';
+import { startLiveLayer } from '../../app/testing/liveLayer.js';
+import { memoryPhotoFiles } from '../../app/testing/memoryPhotoFiles.js';
+import { memoryStorage } from '../../app/testing/memoryStorage.js';
 
 /**
- * The app's own client, socket and live layer, without React, listing the dongs in `areas`.
- * `cache` is its storage. `timing`, `socketOptions` and `httpOptions` replace the app's defaults.
+ * The app's own client, socket, chat and live layer, without React, listing the dongs in `areas`.
+ * Its disk is `storage`, and `cache` for the lists. `socketOptions`, `httpOptions` and `chatTiming`
+ * replace the app's defaults, and the other options go to `startLiveLayer`.
  */
-export function startLivePhone(url, token, { areas, cache, now = Date.now, ...options }) {
-  const { timing, socketOptions, httpOptions } = options;
+export function startLivePhone(url, token, { socketOptions, httpOptions, chatTiming, ...options }) {
+  const { storage = memoryStorage(), now = Date.now } = options;
   const { client, setToken } = createClient(url, { proxy: false, ...httpOptions });
   setToken(token);
   const socket = io(url, { ...SOCKET_OPTIONS, ...socketOptions, auth: { token }, forceNew: true });
-  const queryClient = createQueryClient(timing);
-  const parts = {
+  const chat = createChatSync({
+    userId: jwtDecode(token).sub,
     socket,
-    queryClient,
-    refresher: createRefresher(queryClient),
-    copies: createMeetupCopies(),
-    lists: createStore(() => ({})),
-    watched: createWatched(),
-  };
-  parts.watched.setState({ areas });
+    http: client,
+    storage,
+    photoFiles: memoryPhotoFiles(),
+    timing: chatTiming,
+    now,
+    newId: randomUUID,
+    onStalled: () => socket.disconnect().connect(),
+  });
+  chat.start();
   const api = createLiveApi(client, socket);
-  const isOnline = () => true;
-  const live = createLiveData({ ...parts, api, cache, now, timing, isOnline, onConfig() {} });
-  const connection = keepConnected(socket, { timing, onSessionEnded() {} });
+  // Registering is the catch-up's last step.
+  let hasCaughtUp = false;
+  const registerDevice = async () => (hasCaughtUp = true);
+  socket.on('disconnect', () => (hasCaughtUp = false));
+  const layer = startLiveLayer({ ...options, socket, api, chat, storage, now, registerDevice });
   const closers = new Set();
   const get = async (path) => (await client.get(path)).data;
 
   return {
-    ...parts,
-    live,
+    ...layer,
+    socket,
+    chat,
     client,
     get,
+    hasCaughtUp: () => hasCaughtUp,
 
     /** Holds a query as a screen would. Returns the function that closes the screen. */
     show(queryKey, pathOrFetch) {
       const queryFn = typeof pathOrFetch === 'string' ? () => get(pathOrFetch) : pathOrFetch;
-      const close = new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {});
+      const close = new QueryObserver(layer.queryClient, { queryKey, queryFn }).subscribe(() => {});
       closers.add(close);
       return close;
     },
 
+    /** Resolves once the chat is on disk. */
     stop() {
       closers.forEach((close) => close());
-      connection.stop();
-      live.stop();
+      layer.stop();
       setToken(null);
-      queryClient.clear();
+      return chat.stop();
     },
   };
 }

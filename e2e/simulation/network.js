@@ -39,12 +39,14 @@ export function connectThrough(signal, nextUrl, token, wire) {
       if (wire.hearsEvents) deliver(() => events.emit(event, payload));
     });
   }
-  dial();
 
   return {
+    io: new EventEmitter(),
+    active: true,
+    connect: dial,
     sendBuffer: [],
     get connected() {
-      return real.connected;
+      return Boolean(real?.connected);
     },
     on: (event, listener) => events.on(event, listener),
     off: (event, listener) => events.off(event, listener),
@@ -56,7 +58,7 @@ export function connectThrough(signal, nextUrl, token, wire) {
       deliver(() => real.emit(event, payload, hearAck));
     },
     drop: () => real.io.engine?.close(),
-    close() {
+    disconnect() {
       isClosed = true;
       real.disconnect();
     },

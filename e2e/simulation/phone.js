@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createLiveApi } from '../../app/api/live.js';
 import { createChatSync } from '../../app/stores/chat/sync/chatSync.js';
+import { startLiveLayer } from '../../app/testing/liveLayer.js';
 import { memoryPhotoFiles } from '../../app/testing/memoryPhotoFiles.js';
 import { memoryStorage } from '../../app/testing/memoryStorage.js';
 import { CLEAR_SIGNAL, connectThrough, requestThrough } from './network.js';
@@ -9,12 +11,14 @@ const TIMING = {
   failAfterMs: 3000,
   ackTimeoutMs: 400,
   retryMs: 50,
+  refetchEveryMs: 100,
   checkEveryMs: 1500,
   saveEveryMs: 200,
 };
+const RETRY_TIMING = { firstMs: 50, longestMs: 1500 };
 
 /**
- * The app's real sync module on a real socket, and a record of what its user did and saw.
+ * The app's real chat sync and live layer on a real socket, and a record of what its user did and saw.
  * It dials `urls` in turn, as a load balancer would choose among nodes.
  */
 export async function startPhone(person, urls, options = {}) {
@@ -24,6 +28,7 @@ export async function startPhone(person, urls, options = {}) {
   let storage = memoryStorage();
   let photoFiles = memoryPhotoFiles();
   let socket;
+  let layer;
   const nextUrl = () => (url = urls[dialCount++ % urls.length]);
 
   function noteTap(meetupId, refusal) {
@@ -59,7 +64,7 @@ export async function startPhone(person, urls, options = {}) {
 
     stop() {
       phone.sync.stop();
-      socket.close();
+      layer.stop();
     },
 
     /** A kill: the next run has only what was on disk at this instant. */
@@ -89,15 +94,16 @@ export async function startPhone(person, urls, options = {}) {
       onAck: (message) => phone.acks.push(message),
       onEvent: (event, payload) => payload?.changeSeq && phone.heard.push(payload),
     });
+    const http = requestThrough(
+      signal,
+      () => url,
+      person.token,
+      (path) => phone.requests.push(path)
+    );
     phone.sync = createChatSync({
       userId: person.id,
       socket,
-      http: requestThrough(
-        signal,
-        () => url,
-        person.token,
-        (path) => phone.requests.push(path)
-      ),
+      http,
       storage,
       photoFiles,
       now: Date.now,
@@ -108,6 +114,8 @@ export async function startPhone(person, urls, options = {}) {
       timing: { ...TIMING, ...timing },
     });
     phone.sync.store.subscribe(noteOutbox);
+    const api = createLiveApi(http, socket);
+    layer = startLiveLayer({ socket, api, chat: phone.sync, storage, timing: RETRY_TIMING });
     return phone.sync.start();
   }
 

@@ -33,7 +33,7 @@ const updatesOf = (overlay, page) =>
 
 /** A member with Home, My meetups and Updates open, and perhaps a detail and a profile. */
 export function startViewer(server, person, { areas, weather }) {
-  const cache = memoryStorage();
+  const [cache, storage] = [memoryStorage(), memoryStorage()];
   const open = { meetupId: null, userId: null };
   const closers = {};
   let phone;
@@ -53,10 +53,15 @@ export function startViewer(server, person, { areas, weather }) {
     closers.profile = userId && phone.show(['user', userId], `/users/${userId}`);
   }
 
+  const resetInbox = () => (inbox = createInboxOverlay());
+
   function launch() {
+    resetInbox();
     phone = startLivePhone(server.url, person.token, {
       areas,
       cache,
+      storage,
+      inbox: { hear: (notification) => inbox.hear(notification), reset: resetInbox },
       now: server.clock.now,
       timing: TIMING,
       socketOptions: SOCKET_OPTIONS,
@@ -65,13 +70,10 @@ export function startViewer(server, person, { areas, weather }) {
     phone.show(['me'], '/me');
     const { get } = phone;
     phone.show(['myMeetups'], async () => ({ pages: [await get('/me/meetups')] }));
-    const overlay = createInboxOverlay();
-    phone.socket.on('notification', overlay.hear);
     phone.show(['notifications'], async () => {
-      const heardBefore = overlay.mark();
-      return { ...(await get('/notifications')), heardBefore };
+      const heardSince = inbox.follow();
+      return { ...(await get('/notifications')), heardSince };
     });
-    inbox = overlay;
     showDetail();
     showProfile();
   }
@@ -100,9 +102,9 @@ export function startViewer(server, person, { areas, weather }) {
   }
 
   function shownList(area) {
-    const { reach, knownUntil } = phone.lists.getState()[area] ?? {};
+    const { box, knownUntil } = phone.lists.getState()[area] ?? {};
     if (knownUntil !== Infinity) return 'loading';
-    const isShown = (one) => boxContains(reach, venueOf(one)) && isLive(one, server.clock.now());
+    const isShown = (one) => boxContains(box, venueOf(one)) && isLive(one, server.clock.now());
     return byId(listedIn(phone.copies.store.getState().records).filter(isShown));
   }
 
@@ -110,7 +112,7 @@ export function startViewer(server, person, { areas, weather }) {
     person,
     stop: () => phone.stop(),
     dropConnection: () => phone.socket.io.engine?.close(),
-    resume: () => phone.live.catchUp(),
+    resume: () => phone.live.resume(),
     leave: () => phone.socket.disconnect(),
     comeBack: () => phone.socket.connect(),
 

@@ -21,7 +21,10 @@ export default function PhotoPicker({ value, onChange, nickname, error }) {
   });
 
   return (
-    <Field error={picking.isError ? t('account.photo.unreadable') : error} style={styles.field}>
+    <Field
+      hint={t('auth.profile.photoHint')}
+      error={picking.isError ? t('account.photo.unreadable') : error}
+      style={styles.field}>
       <Tappable
         role="button"
         aria-label={t(value ? 'account.photo.change' : 'account.photo.add')}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '../../stores/leaveWarning';
-import { signOut } from '../../stores/session/session';
+import { signOut } from '../../stores/session/signIn';
 import { completeProfile } from '../../stores/session/signUp';
 import { showError } from '../../stores/toast';
 import { applyFieldErrors } from '../../utils/errors';
@@ -17,7 +17,14 @@ import Consent from './common/Consent';
 import { BioField, GenderField, NicknameField } from '../account/ProfileFields';
 import { signUpSchema } from './common/signUpSchema';
 
-const BLANK = { nickname: '', birthDate: '', gender: 'none', bio: '', adultConfirmed: false };
+const BLANK = {
+  nickname: '',
+  birthDate: '',
+  gender: 'none',
+  bio: '',
+  adultConfirmed: false,
+  policyAccepted: false,
+};
 
 export default function ProfileSetupScreen() {
   const { t } = useTranslation();
@@ -33,7 +40,7 @@ export default function ProfileSetupScreen() {
   useLeaveWarning(unsaved);
   const nickname = useWatch({ control, name: 'nickname' });
 
-  const save = handleSubmit(async (profile) => {
+  const save = handleSubmit(async ({ policyAccepted, ...profile }) => {
     try {
       await completeProfile(profile, photo);
     } catch (error) {

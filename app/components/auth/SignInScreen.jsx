@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import uuid from 'react-native-uuid';
 import { serverNow } from '../../stores/clock';
-import { requestCode, signIn } from '../../stores/session/session';
+import { requestCode, signIn } from '../../stores/session/signIn';
 import CodeStep from './common/CodeStep';
 import OwnerStep from './common/OwnerStep';
 import PhoneStep from './common/PhoneStep';
@@ -10,6 +11,8 @@ export default function SignInScreen() {
   const [phone, setPhone] = useState('');
   const [step, setStep] = useState({ name: 'phone' });
   const [resendAt, setResendAt] = useState(0);
+  // With it, the server accepts a code again when the answer to the first try was lost.
+  const [clientId] = useState(() => uuid.v4());
 
   function awaitCode(resendAfterS) {
     setResendAt(serverNow() + resendAfterS * 1000);
@@ -24,7 +27,7 @@ export default function SignInScreen() {
   });
 
   const entering = useMutation({
-    mutationFn: ({ code, ...answer }) => signIn(phone, code, answer),
+    mutationFn: ({ code, ...answer }) => signIn(phone, code, { ...answer, clientId }),
     onError({ code: refusal, triesLeft }, { code }) {
       if (refusal === 'code_expired') setStep({ name: 'code' });
       if (refusal === 'birth_date_required' || refusal === 'wrong_birth_date') {

@@ -47,12 +47,34 @@ test('profile setup sends nothing for a minor, and never cuts the nickname', asy
   const { requests } = await renderScreen(ProfileSetupScreen, { me: null });
   type('Nickname', '하늘');
   type('Birth date', `${new Date().getFullYear() - 16}0101`);
-  fireEvent.press(screen.getByRole('checkbox'));
+  screen.getAllByRole('checkbox').forEach((box) => fireEvent.press(box));
   press('Continue');
 
   expect(await screen.findByText('This service is for adults 18+')).toBeOnTheScreen();
   expect(requests).toEqual([]);
   expect(screen.getByLabelText('Nickname').props.maxLength).toBeUndefined();
+});
+
+test('sign-up needs consent apart from age, and sends only the released fields', async () => {
+  const api = { 'PUT /me/profile': sampleMe };
+  const { requests } = await renderScreen(ProfileSetupScreen, { me: null, api });
+  type('Nickname', '하늘');
+  type('Birth date', '19950302');
+  fireEvent.press(screen.getByRole('checkbox', { name: /18 or older/ }));
+  press('Continue');
+  expect(await screen.findByText(en.auth.profile.consentRequired)).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /accept/ }));
+  press('Continue');
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].body).toEqual({
+    nickname: '하늘',
+    birthDate: '1995-03-02',
+    gender: 'none',
+    bio: '',
+    adultConfirmed: true,
+  });
 });
 
 test("the policy is the server's, in the reader's language", async () => {

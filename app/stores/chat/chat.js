@@ -2,17 +2,13 @@ import { useMemo } from 'react';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import { MINUTE_MS } from '../../../rules/time.js';
-import { client } from '../../api/client';
-import { socket } from '../../api/socket';
-import { accountStorage } from '../../caching/storage';
 import { onAppStateChange } from '../../device/appState';
 import { openPhotoFiles } from '../../device/photoFiles';
 import { createChatSync } from './sync/chatSync.js';
 import { sortChats, totalUnread, withOwnReactions } from './sync/selectors.js';
 import { EMPTY_STATE } from './sync/state.js';
 import { onBlocksChanged, useBlocks } from '../safety/blocks';
-import { serverNow, useNow } from '../clock';
-import { redial } from '../live/connection';
+import { useNow } from '../clock';
 import { useNewest } from '../meetups/meetupCopies';
 import { hearMessage, withdrawMessage } from '../notifications/incomingMessages';
 
@@ -37,34 +33,30 @@ export function useSortedChats() {
   return sortChats(chats, useNow(MINUTE_MS));
 }
 
-/** Tests pass the stand-in's `dependencies`. */
-export function startChat(accountId, dependencies) {
+/** `stores/live` gives it the `line` to the server, and feeds its `sync` with events. */
+export function startChat(accountId, line) {
   const sync = createChatSync({
     userId: accountId,
-    socket,
-    http: client,
-    storage: accountStorage(accountId),
     photoFiles: openPhotoFiles(accountId),
-    now: serverNow,
     newId: () => uuid.v4(),
     isBlocked: (userId) => useBlocks.getState().ids.has(userId),
-    onStalled: redial,
     onWithheld: withdrawMessage,
-    ...dependencies,
+    ...line,
   });
   useChats.setState({ ...sync.store.getState(), sync });
 
   const stops = [
-    onAppStateChange((state) => (state === 'active' ? sync.refresh() : sync.flush())),
+    onAppStateChange((state) => state === 'active' || sync.flush()),
     sync.store.subscribe((state) => useChats.setState(withOwnReactions(state, accountId))),
     sync.onIncoming(hearMessage),
     onBlocksChanged(() => sync.refresh()),
   ];
   sync.start();
 
-  return () => {
-    stops.forEach((stop) => stop());
+  function stop() {
+    stops.forEach((one) => one());
     sync.stop();
     useChats.setState(useChats.getInitialState(), true);
-  };
+  }
+  return { sync, stop };
 }

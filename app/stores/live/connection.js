@@ -1,15 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
 import { create } from 'zustand';
 import { observeClient } from '../../api/client';
 import { CONFIG_PATH } from '../../api/config';
 import { createRetry } from '../../api/retry.js';
-import { listenToSocket, socket } from '../../api/socket';
+import { socket } from '../../api/socket';
+import { onNetworkChange } from '../../device/network';
+import { singleFlight } from '../../utils/singleFlight.js';
 import { refreshServerConfig } from '../serverConfig';
 
 const PROBE_TIMING = { longestMs: 5000 };
 // A socket that is dialling finds the server sooner, and costs it less.
 const LEAVE_TO_SOCKET_MS = 20_000;
+// The socket closes after 18 s without a ping. An app that was only asleep is back within this.
+const SILENT_REDIAL_MS = 1500;
 
 /**
  * `online` is false from the moment that the network or the server gives no answer, until it does.
@@ -24,43 +27,56 @@ export const onBackOnline = (handler) =>
     if (now.online && !before.online) handler();
   });
 
-/** The same, for each time that the socket connects. */
-export const onSocketConnected = (handler) => listenToSocket({ connect: handler });
-
 /** The error code for a request that failed, where only the failure was kept. */
 export const failureCode = ({ online } = useConnection.getState()) =>
   online ? 'server_error' : 'network';
 
-let probing = null;
-
 /** Asks the server for its settings and time. The client's observer hears how that went. */
-export const probeServer = () =>
-  (probing ??= refreshServerConfig()
-    .catch(() => {})
-    .finally(() => (probing = null)));
+export const probeServer = singleFlight(() => refreshServerConfig().catch(() => {}));
 
 /** Drops the socket, which may only look alive, and dials at once. */
 export function redial() {
   if (socket.active) socket.disconnect().connect();
 }
 
+let socketLostAt = -Infinity;
+let hasRedialled = true;
+let redialDeadline;
+
+const isOnline = () => useConnection.getState().online;
+
+const prober = createRetry(async () => {
+  if (socket.connected || Date.now() - socketLostAt > LEAVE_TO_SOCKET_MS) await probeServer();
+  if (!isOnline()) prober.later();
+}, PROBE_TIMING);
+
+function setOnline(online) {
+  clearTimeout(redialDeadline);
+  if (online === isOnline()) return;
+  if (online) prober.reset();
+  else prober.later();
+  useConnection.setState({ online });
+  onlineManager.setOnline(online);
+}
+
+/** What the socket's events say about being online. */
+export const connection = {
+  isOnline,
+  hearConnect: () => setOnline(true),
+  hearDisconnect(reason) {
+    [socketLostAt, hasRedialled] = [Date.now(), false];
+    // On a line that died silently the next dial hangs too, and would fail only 20 s later.
+    if (reason === 'ping timeout') redialDeadline = setTimeout(setOnline, SILENT_REDIAL_MS, false);
+  },
+  // Only the first failure counts, since a network may block sockets and pass requests.
+  hearFailure(refusal) {
+    if (!hasRedialled && !refusal) setOnline(false);
+    hasRedialled = true;
+  },
+};
+
 export function watchConnection() {
-  let socketLostAt = -Infinity;
-  let hasRedialled = true;
   let networkType;
-
-  const prober = createRetry(async () => {
-    if (socket.connected || Date.now() - socketLostAt > LEAVE_TO_SOCKET_MS) await probeServer();
-    if (!useConnection.getState().online) prober.later();
-  }, PROBE_TIMING);
-
-  function setOnline(online) {
-    if (online === useConnection.getState().online) return;
-    if (online) prober.reset();
-    else prober.later();
-    useConnection.setState({ online });
-    onlineManager.setOnline(online);
-  }
 
   observeClient({
     onAnswer: () => setOnline(true),
@@ -69,9 +85,9 @@ export function watchConnection() {
       socket.connected && path !== CONFIG_PATH ? probeServer() : setOnline(false),
   });
 
-  const network = addNetworkStateListener(({ isConnected, type }) => {
+  const stopListening = onNetworkChange(({ isConnected, type }) => {
     // Android also reports each change of a network's strength or speed.
-    if (isConnected && type === networkType && useConnection.getState().online) return;
+    if (isConnected && type === networkType && isOnline()) return;
     // A socket on the network that was left would look alive until its pings ran out.
     if (socket.connected && (!isConnected || type !== networkType)) redial();
     networkType = type;
@@ -79,20 +95,7 @@ export function watchConnection() {
     else setOnline(false);
   });
 
-  const stopListening = listenToSocket({
-    connect: () => setOnline(true),
-    disconnect() {
-      [socketLostAt, hasRedialled] = [Date.now(), false];
-    },
-    // Only the first failure counts, since a network may block sockets and pass requests.
-    connect_error({ data: refusal }) {
-      if (!hasRedialled && !refusal) setOnline(false);
-      hasRedialled = true;
-    },
-  });
-
   return () => {
-    network.remove();
     stopListening();
     prober.reset();
   };

@@ -2,14 +2,13 @@ import { addNetworkStateListener } from 'expo-network';
 import { client } from '../../api/client';
 import { socket } from '../../api/socket';
 import { fakeApi } from '../../testing/fakeApi';
-import { useConnection, watchConnection } from './connection';
+import { connection, useConnection, watchConnection } from './connection';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const isOnline = () => useConnection.getState().online;
 const networkSays = (state) => addNetworkStateListener.mock.lastCall[0](state);
-const socketSays = (event, payload) => socket.listeners(event).forEach((hear) => hear(payload));
 const CONFIG = { 'GET /config': () => ({ now: new Date().toISOString() }) };
 
 let stop;
@@ -17,7 +16,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(socket, 'active', 'get').mockReturnValue(true);
   jest.spyOn(socket, 'disconnect').mockReturnValue(socket);
-  jest.spyOn(socket, 'connect').mockReturnValue(socket);
   useConnection.setState({ online: true });
   socket.connected = false;
   stop = watchConnection();
@@ -34,6 +32,7 @@ afterEach(() => {
 
 test('going from Wi-Fi to mobile data dials again at once, and news of the same network costs nothing', async () => {
   const requests = fakeApi(CONFIG);
+  jest.spyOn(socket, 'connect');
   networkSays({ isConnected: true, type: 'WIFI' });
   await pass(0);
   expect([socket.connect.mock.calls, requests]).toEqual([[], []]);
@@ -57,10 +56,23 @@ test('one silent route is not offline, a silent server is, and its return is fou
 
 test('a network that blocks sockets is online once a request passes, and stays so', async () => {
   socket.connected = false;
-  socketSays('disconnect');
-  socketSays('connect_error', {});
+  connection.hearDisconnect();
+  connection.hearFailure();
   expect(isOnline()).toBe(false);
   await pass(30_000);
-  socketSays('connect_error', {});
+  connection.hearFailure();
   expect(isOnline()).toBe(true);
+});
+
+test('missed pings mean offline without waiting for the next dial, unless that connects', async () => {
+  connection.hearDisconnect('ping timeout');
+  await pass(700);
+  connection.hearConnect();
+  await pass(800);
+  expect(isOnline()).toBe(true);
+
+  socket.connected = false;
+  connection.hearDisconnect('ping timeout');
+  await pass(1500);
+  expect(isOnline()).toBe(false);
 });

@@ -14,12 +14,12 @@ async function restoreStoredLists(accountId) {
     meetupCopies.restore(outsideOf(fresher, items));
     fresher.push({ ...list, knownUntil: list.knownUntil ?? Infinity });
   }
-  return stored.map(({ reach, loadedAt }) => ({ reach, loadedAt }));
+  return stored.map(({ box, loadedAt }) => ({ box, loadedAt }));
 }
 
 /**
  * While `enabled`, brings the meetups of every list in storage into the copies, for someone who is
- * offline in a dong that has no list. Returns each list's `{ reach, loadedAt }`.
+ * offline in a dong that has no list. Returns each list's `{ box, loadedAt }`.
  */
 export function useStoredLists(enabled) {
   const accountId = useSession((session) => session.accountId);

@@ -19,8 +19,8 @@ let overlay = createInboxOverlay();
 const inboxQuery = {
   queryKey: INBOX_KEY,
   async queryFn({ pageParam, signal }) {
-    const heardBefore = overlay.mark();
-    return { ...(await fetchNotifications(pageParam, signal)), heardBefore };
+    const heardSince = overlay.follow();
+    return { ...(await fetchNotifications(pageParam, signal)), heardSince };
   },
   initialPageParam: undefined,
   getNextPageParam: (page) => page.next,
@@ -45,6 +45,9 @@ export const addToInbox = publishing('hear');
 export const showAsRead = publishing('read');
 export const withdrawFromInbox = publishing('withdraw');
 
+/** Forgets what came live. */
+export const resetInbox = () => (overlay = createInboxOverlay());
+
 /** Keeps `useInbox` equal to its query, which `stores/live` fetches and refreshes. */
 export function followInbox() {
   const observer = new InfiniteQueryObserver(queryClient, {
@@ -56,7 +59,7 @@ export function followInbox() {
     stop();
     // Its pages count by this overlay, and the next observer would hear nothing of equal ones.
     queryClient.removeQueries({ queryKey: INBOX_KEY });
-    overlay = createInboxOverlay();
+    resetInbox();
     useInbox.setState(useInbox.getInitialState());
   };
 }

@@ -1,12 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { partialMatchKey, useMutation, useQuery } from '@tanstack/react-query';
+import { recoverLostAnswer } from '../../api/lostAnswer.js';
 import * as profileApi from '../../api/profile';
-import { revokeOtherTokens } from '../../api/session';
+import { fetchMe, revokeOtherTokens } from '../../api/session';
 import { refreshAccount } from '../live/accountChanges';
 import { useWatch } from '../live/watched';
 import { meetupCopies, useNewestOfEach } from '../meetups/meetupCopies';
-import { unregisterDevice } from '../notifications/notifications';
+import { unregisterDevice } from '../notifications/device';
 import { usePagedQuery } from '../pagedQuery';
-import { editMe, endSession, signOut, useSession } from './session';
+import { editMe, refreshMe, useSession } from './session';
+import { endSession, signOut } from './signIn';
 import { showError } from '../toast';
 
 export function useUserProfile(userId) {
@@ -24,14 +26,24 @@ export function useMyMeetups(role) {
   return { ...query, data: useNewestOfEach(query.data) };
 }
 
+const updateMe = (changes) =>
+  recoverLostAnswer(profileApi.updateMe(changes), async () =>
+    partialMatchKey(await fetchMe(), changes)
+  );
+
+function savePhoto(photo) {
+  const { photoUrl } = useSession.getState().me;
+  const request = photo ? profileApi.uploadPhoto(photo) : profileApi.removePhoto();
+  return recoverLostAnswer(request, async () => (await fetchMe()).photoUrl !== photoUrl);
+}
+
 /** `photo` is a picked photo, null to remove it, or undefined to keep it. */
 export async function saveProfile(changes, photo) {
   const { accountId } = useSession.getState();
   try {
-    if (Object.keys(changes).length > 0) await profileApi.updateMe(changes);
+    if (Object.keys(changes).length > 0) await updateMe(changes);
     editMe(changes);
-    if (photo) await profileApi.uploadPhoto(photo);
-    if (photo === null) await profileApi.removePhoto();
+    if (photo !== undefined) await savePhoto(photo);
   } finally {
     if (useSession.getState().accountId === accountId) await refreshAccount({ changed: 'profile' });
   }
@@ -40,7 +52,7 @@ export async function saveProfile(changes, photo) {
 /** A mutation that takes the settings to change, such as `{ reminders: false }`. */
 export const useSaveNotificationSettings = () =>
   useMutation({
-    mutationFn: (notificationSettings) => profileApi.updateMe({ notificationSettings }),
+    mutationFn: (notificationSettings) => updateMe({ notificationSettings }),
     onSuccess(reply, changes) {
       const { notificationSettings } = useSession.getState().me;
       editMe({ notificationSettings: { ...notificationSettings, ...changes } });
@@ -56,7 +68,11 @@ export const useSignOutOthers = () =>
 
 export const useDeleteAccount = () =>
   useMutation({
-    mutationFn: profileApi.deleteAccount,
+    // A deleted account's next request is refused, which ends the session.
+    mutationFn: () =>
+      recoverLostAnswer(profileApi.deleteAccount(), () =>
+        refreshMe().then(() => !useSession.getState().accountId)
+      ),
     onSuccess: () => endSession('account_deleted'),
     onError: showError,
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchInvitation, fetchPolicy } from '../../api/pages';
 import { useOpenedLink } from '../../device/openedLink';
 
-export { installedAppLink } from '../../device/openedLink';
+export { installedAppLink, linkSource } from '../../device/openedLink';
 
 const MEETUP_IN_LINK = /\/m\/([\da-f-]{36})\b/i;
 

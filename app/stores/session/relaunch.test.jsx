@@ -15,7 +15,7 @@ const untilAt = (name) => phone.waitFor(() => expect(phone.route()?.name).toBe(n
 test('a sign-up that was killed before its answer goes on to verification, once', async () => {
   await phone.launch();
   await phone.screen.findByRole('button', { name: 'Send code' });
-  const { requestCode, signIn } = require('./session');
+  const { requestCode, signIn } = require('./signIn');
   await requestCode('010-7777-0001');
   await signIn('010-7777-0001', '000000');
   await phone.screen.findByLabelText('Nickname');

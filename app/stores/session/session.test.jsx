@@ -16,7 +16,9 @@ import { saveProfile } from './profile';
 import { queryClient } from '../queryClient';
 import { refreshServerConfig, restoreServerConfig, useServerConfig } from '../serverConfig';
 import { showError } from '../toast';
-import { endSession, followMe, restoreSession, signOut, useSession } from './session';
+import { followMe } from './followMe';
+import { useSession } from './session';
+import { endSession, restoreSession, signOut } from './signIn';
 
 jest.mock('../../device/location', () => ({ readFix: jest.fn() }));
 

@@ -10,6 +10,7 @@ export async function submitProfile(page, { nickname, birthDate = '19950302' }) 
   await page.getByLabel('Nickname').fill(nickname);
   await page.getByLabel('Birth date').fill(birthDate);
   await page.getByRole('checkbox', { name: /18 or older/ }).check();
+  await page.getByRole('checkbox', { name: /I accept/ }).check();
   await page.getByRole('button', { name: 'Continue' }).click();
 }
 

@@ -5,33 +5,46 @@ import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Checkbox from '../../common/Checkbox';
+import Field from '../../common/Field';
 
-/** The 18+ and policy box, beside the link to what it accepts. */
+/** One box for being 18 or older, and one for the policy, beside the link to it. */
 export default function Consent({ control }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { field, fieldState } = useController({ control, name: 'adultConfirmed' });
+  const age = useController({ control, name: 'adultConfirmed' });
+  const policy = useController({ control, name: 'policyAccepted' });
+  // One line at a time, since this rides on the keyboard.
+  const error = age.fieldState.error
+    ? errorText(age.fieldState.error.message)
+    : policy.fieldState.error && t('auth.profile.consentRequired');
 
   return (
-    <View style={styles.row}>
+    <Field error={error} style={styles.boxes}>
       <Checkbox
-        label={t('auth.profile.confirm')}
-        checked={field.value}
-        onChange={field.onChange}
-        error={fieldState.error && errorText(fieldState.error.message)}
-        style={styles.box}
+        label={t('auth.profile.adult')}
+        checked={age.field.value}
+        onChange={age.field.onChange}
       />
-      <Button
-        small
-        variant="text"
-        label={t('auth.profile.readPolicy')}
-        onPress={() => navigation.navigate('Policy')}
-      />
-    </View>
+      <View style={styles.row}>
+        <Checkbox
+          label={t('auth.profile.consent')}
+          checked={policy.field.value}
+          onChange={policy.field.onChange}
+          style={styles.box}
+        />
+        <Button
+          small
+          variant="text"
+          label={t('auth.profile.readPolicy')}
+          onPress={() => navigation.navigate('Policy')}
+        />
+      </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  boxes: { gap: 0 },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   box: { flex: 1 },
 });

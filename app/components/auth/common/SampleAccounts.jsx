@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDemo } from '../../../stores/serverConfig';
-import { requestCode, signIn } from '../../../stores/session/session';
+import { requestCode, signIn } from '../../../stores/session/signIn';
 import { showError } from '../../../stores/toast';
 import { spacing } from '../../../theme';
 import Card from '../../common/Card';

@@ -16,5 +16,8 @@ export const typedBirthDate = z
   .refine(isPastDate, { error: 'invalid_birth_date', abort: true })
   .refine((date) => isAdult(date, serverNow()), 'underage');
 
-/** The server's profile schema, with the birth date as it is typed. */
-export const signUpSchema = profileSchema.extend({ birthDate: typedBirthDate });
+/** The server's profile schema, with the birth date as it is typed, and consent asked apart from age. */
+export const signUpSchema = profileSchema.extend({
+  birthDate: typedBirthDate,
+  policyAccepted: z.literal(true),
+});

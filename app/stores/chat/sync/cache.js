@@ -1,4 +1,4 @@
-import { BLANK_MESSAGE } from '../../../../rules/chat.js';
+import { once, throttle } from 'es-toolkit/function';
 import { toMs } from '../../../../rules/time.js';
 import { KEPT_WHILE_CLOSED } from './histories.js';
 import { keepingNewest } from './historyUpdates.js';
@@ -16,14 +16,6 @@ const latestChats = (chats) =>
   Object.values(chats)
     .sort((a, b) => toMs(b.liveUntil) - toMs(a.liveUntil))
     .slice(0, MAX_CHATS);
-
-// What an earlier version of the app stored lacks the newer fields.
-const completed = (message) => message && { ...BLANK_MESSAGE, ...message };
-const completedChat = (chat) => ({
-  ...chat,
-  lastMessage: completed(chat.lastMessage),
-  proposals: chat.proposals.map(completed),
-});
 
 function boundedHistory(history, count = KEPT_WHILE_CLOSED) {
   const kept = { ...keepingNewest(history, count), ahead: [] };
@@ -45,33 +37,27 @@ function partsOf({ chats, histories, listStatus }) {
 }
 
 /** Writes the chats and histories to storage a little after they change, and only those that did. */
-export function createCache({ store, storage, timers, timing, warn }) {
+export function createCache({ store, storage, signal, timing, warn }) {
   const enqueue = createTaskQueue({ onError: warn });
   const written = new Map();
-  let loading;
 
   async function read() {
     const keys = (await storage.keys()).filter((key) => key.startsWith(HISTORY));
     const [list, ...saved] = await Promise.all(
       [CHATS, ...keys].map((key) => storage.get(key).catch(() => null))
     );
-    const chats = Object.fromEntries(
-      (list ?? []).map((chat) => [chat.meetupId, completedChat(chat)])
-    );
+    const chats = Object.fromEntries((list ?? []).map((chat) => [chat.meetupId, chat]));
     const histories = { ...store.getState().histories };
     keys.forEach((key, index) => {
       const meetupId = key.slice(HISTORY.length);
-      const history = saved[index] && {
-        ...saved[index],
-        messages: saved[index].messages.map(completed),
-      };
+      const history = saved[index];
       written.set(key, history);
       if (history && chats[meetupId]) histories[meetupId] = history;
     });
     store.setState({ chats, listStatus: list ? 'ready' : 'loading', histories });
   }
 
-  const load = () => (loading ??= read().catch(warn));
+  const load = once(() => read().catch(warn));
 
   async function writeChanges() {
     await load();
@@ -88,10 +74,10 @@ export function createCache({ store, storage, timers, timing, warn }) {
   }
 
   const save = () => enqueue('save', writeChanges);
+  const saveSoon = throttle(save, timing.saveEveryMs, { edges: ['trailing'], signal });
 
   store.subscribe(({ chats, histories }, before) => {
-    const isChanged = chats !== before.chats || histories !== before.histories;
-    if (isChanged) timers.setOnce('save', timing.saveEveryMs, save);
+    if (chats !== before.chats || histories !== before.histories) saveSoon();
   });
 
   return { load, save };

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { countsAsUnread, isKnownMessage, isWithheld } from '../../../../rules/chat.js';
+import { countsAsUnread, isWithheld } from '../../../../rules/chat.js';
+import { traitsOf } from '../../../../rules/messageKinds.js';
 import { createChatApi } from '../../../api/chat.js';
+import { createChatEvents } from '../../../api/chatEvents.js';
 import { createCache } from './cache.js';
-import { createCatchingUp } from './catchingUp.js';
 import { createChats } from './chats.js';
 import { createHistories } from './histories.js';
 import { createOutbox } from './outbox.js';
@@ -18,17 +19,14 @@ const TIMING = {
   failAfterMs: 30_000,
   ackTimeoutMs: 8000,
   retryMs: 1000,
+  refetchEveryMs: 1000,
   checkEveryMs: 20_000,
   saveEveryMs: 1200,
 };
 
-// A change of plan and a cancellation come with a notification of their own.
-const isToldHere = (message) =>
-  isKnownMessage(message) && (message.kind !== 'system' || message.data.event === 'note_changed');
-
 /**
- * The phone's copy of its chats, and its outbox. It needs `userId`, `socket` (the caller connects
- * it), `http` (axios), `storage`, `photoFiles`, `now`, `newId`, and `onStalled`, which replaces a
+ * The phone's copy of its chats, and its outbox. It needs `userId`, `socket` (only to send
+ * on), `http` (axios), `storage`, `photoFiles`, `now`, `newId`, and `onStalled`, which replaces a
  * socket that does not answer. `onWithheld` gets each message that turns out hidden or taken back.
  * `state.js` describes what `store` holds.
  */
@@ -43,21 +41,25 @@ export function createChatSync({
   const timers = createTimers();
   const openRooms = new Set();
   const incomingListeners = new Set();
-  let stopped = false;
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  let isStarted = false;
+  let reportFailure = () => {};
   const context = {
     ...options,
     api: createChatApi(options.http),
+    events: createChatEvents(socket),
     timing: { ...TIMING, ...options.timing },
     store,
     timers,
     openRooms,
     isBlocked,
     warn,
-    isStopped: () => stopped,
+    signal,
     onError(error) {
       // A request's error has a code, and is expected on a phone. Any other is a bug.
       if (!error.code) warn(error);
-      if (!stopped) catchingUp.retryLater(error);
+      reportFailure(error);
     },
   };
   const [known, shown, drafts, gone] = ['chats', 'histories', 'drafts', 'gone'].map((name) =>
@@ -71,7 +73,7 @@ export function createChatSync({
   const typing = createTyping(context);
   const quotes = createQuotes(context);
   const outbox = createOutbox(context, {
-    save: () => !stopped && unsent.save(),
+    save: () => !signal.aborted && unsent.save(),
     onStored: hearMessage,
   });
   const chats = createChats(context, {
@@ -84,7 +86,7 @@ export function createChatSync({
       outbox.forget(meetupId);
       drafts.set(meetupId, undefined);
       roomMap(store, 'replies').set(meetupId, undefined);
-      if (!stopped) flush();
+      if (!signal.aborted) flush();
     },
   });
   const histories = createHistories(context, {
@@ -95,7 +97,6 @@ export function createChatSync({
     },
     onRefused: chats.refreshOne,
   });
-  const catchingUp = createCatchingUp(context, chats, histories, quotes);
 
   function forgetMessages(meetupId) {
     histories.forget(meetupId);
@@ -123,33 +124,40 @@ export function createChatSync({
     histories.follow(meetupId);
     if (seq !== changeSeq || !(seq > chat?.headSeq)) return;
     typing.stop(meetupId, message.senderId);
-    if (chat.muted || !countsAsUnread(message, userId, isBlocked) || !isToldHere(message)) return;
+    if (chat.muted || !countsAsUnread(message, userId, isBlocked) || !traitsOf(message).notifies)
+      return;
     incomingListeners.forEach((listener) => listener({ message, chat }));
   }
 
-  const listeners = Object.entries({
-    connect() {
-      outbox.sendAll();
-      catchingUp.refresh();
-    },
-    disconnect: outbox.hearDisconnect,
-    resync: catchingUp.refresh,
-    'message:new': hearMessage,
-    'message:hidden': hearMessage,
-    'message:changed': hearMessage,
-    system: hearMessage,
-    typing: typing.hear,
-    'room:read': chats.hearRead,
-    'room:person': chats.hearPerson,
-    'room:left': chats.hearLeft,
-    // It also comes for a meetup that the user is only looking at.
-    'meetup:touched': ({ meetupId }) => known.get(meetupId) && chats.refreshOne(meetupId),
-  });
+  async function enterRoom(meetupId, { isChecked } = {}) {
+    if (socket.connected) {
+      context.events.joinRoom(meetupId, ({ headSeq }) => {
+        if (headSeq > known.get(meetupId)?.headSeq) chats.refreshOne(meetupId);
+      });
+    }
+    if (!isChecked || !known.get(meetupId)) await chats.refreshOne(meetupId);
+    if (!known.get(meetupId)) return histories.awaitChat(meetupId, 'error');
+    await histories.follow(meetupId);
+    await histories.paging.resumePaging(meetupId);
+  }
+
+  async function refresh() {
+    await load();
+    await chats.refreshAll();
+    const entered = [...openRooms].filter((meetupId) => !gone.get(meetupId));
+    await Promise.all([
+      ...entered.map((meetupId) => enterRoom(meetupId, { isChecked: true })),
+      ...Object.keys(known.all()).map(histories.follow),
+      quotes.loadAll(),
+    ]);
+  }
+
+  // An event that comes before the cache is read is covered by the first catch-up.
+  const onceStarted = (handler) => (event) => isStarted && handler(event);
 
   return {
     store,
     ...createRoomActions(context, { hearMessage, refreshChat: chats.refreshOne }),
-    refresh: () => load().then(catchingUp.refresh),
     loadMoreChats: chats.loadMore,
     ...histories.paging,
     loadQuote: quotes.want,
@@ -160,22 +168,43 @@ export function createChatSync({
     flush,
     setDraft: (meetupId, text) => drafts.set(meetupId, text || undefined),
 
+    // For the event table and the catch-up, in stores/live.
+    hearMessage: onceStarted(hearMessage),
+    hearTouch: onceStarted(chats.hearTouch),
+    hearLeft: onceStarted(chats.hearLeft),
+    hearRead: chats.hearRead,
+    hearPerson: chats.hearPerson,
+    hearTyping: typing.hear,
+    hearDisconnect: outbox.hearDisconnect,
+    sendOutbox: onceStarted(outbox.sendAll),
+    sendReads: chats.sendReads,
+    refresh,
+    fill: () => load().then(() => store.getState().listStatus === 'ready' || refresh()),
+    onFailure: (listener) => (reportFailure = listener),
+
+    /** Forgets every chat and message, on disk too. Drafts and the outbox stay. */
+    async reset() {
+      await load();
+      await chats.reset((meetupId) => {
+        forgetMessages(meetupId);
+        histories.awaitChat(meetupId, 'loading');
+      });
+      await cache.save();
+    },
+
     async start() {
       await load();
-      if (stopped) return;
-      listeners.forEach(([event, listener]) => socket.on(event, listener));
+      if (signal.aborted) return;
+      isStarted = true;
       Object.values(shown.all()).forEach(({ messages }) => messages.forEach(outbox.settle));
       outbox.resume();
-      catchingUp.checkPeriodically();
-      catchingUp.refresh();
+      chats.checkPeriodically();
     },
 
     stop() {
-      stopped = true;
+      lifetime.abort();
       timers.stop();
-      catchingUp.stop();
       outbox.stop();
-      listeners.forEach(([event, listener]) => socket.off(event, listener));
       return flush();
     },
 
@@ -185,11 +214,12 @@ export function createChatSync({
       await load();
       if (known.get(meetupId)) histories.follow(meetupId);
       else histories.awaitChat(meetupId, 'loading');
-      await catchingUp.enterRoom(meetupId);
+      await enterRoom(meetupId);
     },
 
     closeRoom(meetupId) {
       openRooms.delete(meetupId);
+      typing.reset();
       quotes.forget(meetupId);
       if (known.get(meetupId)) histories.trim(meetupId);
       else histories.forget(meetupId);
@@ -198,7 +228,7 @@ export function createChatSync({
     send(meetupId, text, options) {
       const refusal = outbox.send(meetupId, text, options);
       if (refusal) return refusal;
-      typing.sent(meetupId);
+      typing.reset();
       drafts.set(meetupId, undefined);
       return null;
     },

@@ -3,7 +3,6 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import fc from 'fast-check';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
 import { pass, settle } from '../../../testing/stoppedClock.js';
-import { createChatSync } from './chatSync.js';
 import { messageKey, totalUnread } from './selectors.js';
 
 // Timing and storage, on a stopped clock. e2e/simulation drives the module against the real server.
@@ -13,8 +12,7 @@ let server, room, sync, socket, storage;
 async function launch(overrides) {
   sync?.stop();
   await settle();
-  sync = createChatSync({ userId: 'me', ...server.dependencies, ...overrides });
-  await sync.start();
+  sync = await server.startSync(overrides);
   await settle();
 }
 async function setUp() {
@@ -245,8 +243,20 @@ test('a server restored from a backup replaces what the phone had', async () => 
   ['a', 'b'].forEach(boSays);
   Object.assign(server.rooms.get(room), { headSeq: 1, messages: messages().slice(0, 1) });
   server.unheard(() => boSays('c'));
-  await sync.refresh();
+  server.announceRestore();
+  await settle();
   assert.deepEqual(texts(), ['c']);
+});
+
+test('a roommate who changes the room in a loop costs one request a second', async (t) => {
+  const get = t.mock.method(server.dependencies.http, 'get');
+  for (let count = 0; count < 100; count += 1) {
+    server.rooms.get(room).people.bo.nickname = `name ${count}`;
+    server.emit('meetup:touched', { meetupId: room });
+    await pass(50);
+  }
+  await pass(1000);
+  assert.deepEqual([get.mock.callCount(), state().chats[room].people.bo.nickname], [6, 'name 99']);
 });
 
 test('banners and typing skip the blocked, and banners skip repeats and muted rooms', async () => {

@@ -1,16 +1,20 @@
-import { isOpenProposal, MAX_LISTED_PROPOSALS, MAX_UNREAD_COUNT } from '../../../../rules/chat.js';
+import {
+  isListedProposal,
+  MAX_LISTED_PROPOSALS,
+  MAX_UNREAD_COUNT,
+} from '../../../../rules/chat.js';
 
 // What a live event does to a chat. Applying one twice changes nothing.
 
-function withProposal(proposals, message) {
+function withProposal({ proposals, joinedSeq }, message) {
   if (message.kind !== 'proposal') return proposals;
   const others = proposals.filter(({ id }) => id !== message.id);
-  if (!isOpenProposal(message)) return others;
+  if (!isListedProposal(message, joinedSeq)) return others;
   return [...others, message].sort((a, b) => a.seq - b.seq).slice(-MAX_LISTED_PROPOSALS);
 }
 
 /** A chat without its stamp fails every check, also after a restart, until it is fetched again. */
-export const doubted = (chat) => ({ ...chat, stamp: null });
+export const asStale = (chat) => ({ ...chat, stamp: null });
 
 /** Only the very next number is applied: after a gap, the count would be a guess. */
 export function withMessage(chat, message, isUnread) {
@@ -22,7 +26,7 @@ export function withMessage(chat, message, isUnread) {
     headSeq: message.changeSeq,
     lastMessage: isNew || chat.lastMessage?.id === message.id ? message : chat.lastMessage,
     unreadCount: Math.min(chat.unreadCount + added, MAX_UNREAD_COUNT),
-    proposals: withProposal(chat.proposals, message),
+    proposals: withProposal(chat, message),
   };
 }
 
@@ -32,7 +36,7 @@ export function withRead(chat, { userId, seq }, ownId) {
   if (userId !== ownId) return { ...chat, members };
   const read = { ...chat, members, readSeq: seq };
   // Only the server can count what is left of a room that is partly read.
-  return seq >= (chat.lastMessage?.seq ?? 0) ? { ...read, unreadCount: 0 } : doubted(read);
+  return seq >= (chat.lastMessage?.seq ?? 0) ? { ...read, unreadCount: 0 } : asStale(read);
 }
 
 export const withPerson = (chat, person) =>

@@ -1,7 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
-import { countsAsUnread, MAX_CHECKED_PAGES } from '../../../../rules/chat.js';
+import { throttle } from 'es-toolkit/function';
+import { countsAsUnread, MAX_CHECKED_PAGES, MAX_UNREAD_COUNT } from '../../../../rules/chat.js';
 import { readOnlyReason } from '../../../../rules/meetupStatus.js';
-import { doubted, needsRefetch, withMessage, withPerson, withRead } from './chatUpdates.js';
+import { createEventLog } from '../../../utils/lateReplies.js';
+import { asStale, needsRefetch, withMessage, withPerson, withRead } from './chatUpdates.js';
 import { askForMarks, staleRoomIds } from './checking.js';
 import { roomMap } from './state.js';
 import { createTaskQueue } from './taskQueue.js';
@@ -14,50 +16,65 @@ const MAX_FETCHED_SINGLY = 2;
  * sent, and `onGone(meetupId)` for each that the user is no longer in.
  */
 export function createChats(context, { onFetched, onGone }) {
-  const { store, api, socket, userId, isBlocked, now } = context;
+  const { store, api, socket, events, userId, isBlocked, now, timers, timing, signal } = context;
   const chats = roomMap(store, 'chats');
   const gone = roomMap(store, 'gone');
   const enqueue = createTaskQueue(context);
+  const log = createEventLog();
+  // The rooms that were read further than the server knows.
+  const unsentReads = new Set();
   let pagesLoaded = 1;
   // Undefined until this run of the app has fetched the list.
   let nextPage;
-  let heardDuringFetch = null;
 
   /** An answer can be older than events that overtook it, so those are applied again after it. */
   const fetching = (key, task) =>
     enqueue(key, async () => {
-      heardDuringFetch = [];
-      try {
-        await task(chats.all());
-        heardDuringFetch.forEach((apply) => apply());
-      } finally {
-        heardDuringFetch = null;
-      }
+      const heardSince = log.follow();
+      await task();
+      heardSince().forEach((replay) => replay());
     });
 
   const replayable =
     (apply) =>
     (...event) => {
-      heardDuringFetch?.push(() => apply(...event));
+      log.record(() => apply(...event));
       apply(...event);
     };
 
-  function markRead(meetupId, seq) {
-    chats.set(meetupId, withRead(chats.get(meetupId), { userId, seq }, userId));
-    // If this is lost, the next fetch shows the server to be behind, and it is sent again.
-    if (socket.connected) socket.emit('room:read', { meetupId, seq });
+  const isUnread = (message, { meetup }) =>
+    countsAsUnread(message, userId, isBlocked, meetup.hostId);
+
+  /** Until the server has counted anew, the count falls by the messages that the phone holds. */
+  function withOwnRead(chat, seq) {
+    const { messages = [], excerpt } = store.getState().histories[chat.meetupId] ?? {};
+    const read = [...(excerpt?.messages ?? []), ...messages].filter(
+      (one) => one.seq > chat.readSeq && one.seq <= seq && isUnread(one, chat)
+    );
+    const fallen =
+      chat.unreadCount < MAX_UNREAD_COUNT ? Math.min(read.length, chat.unreadCount) : 0;
+    return withRead({ ...chat, unreadCount: chat.unreadCount - fallen }, { userId, seq }, userId);
   }
 
-  function accept(fetched, chatsBefore) {
+  function markRead(meetupId, seq) {
+    chats.set(meetupId, withOwnRead(chats.get(meetupId), seq));
+    // If this is lost, the next fetch shows the server to be behind, and it is sent again.
+    if (socket.connected) events.markRead(meetupId, seq);
+  }
+
+  function sendReads() {
+    for (const id of unsentReads) if (chats.get(id)) markRead(id, chats.get(id).readSeq);
+    unsentReads.clear();
+  }
+
+  function accept(fetched) {
     const { meetupId } = fetched;
     const known = chats.get(meetupId);
-    // A head that went back means that the server was restored from a backup.
-    const isSameSeat =
-      known?.joinedSeq === fetched.joinedSeq && !(chatsBefore[meetupId]?.headSeq > fetched.headSeq);
+    const isSameSeat = known?.joinedSeq === fetched.joinedSeq;
     const seq = isSameSeat ? known.readSeq : 0;
-    chats.set(meetupId, replaceEqualDeep(known, withRead(fetched, { userId, seq }, userId)));
+    chats.set(meetupId, replaceEqualDeep(known, withOwnRead(fetched, seq)));
     gone.set(meetupId, undefined);
-    if (seq > fetched.readSeq) markRead(meetupId, seq);
+    if (seq > fetched.readSeq) unsentReads.add(meetupId);
     onFetched(meetupId, Boolean(known) && !isSameSeat);
   }
 
@@ -68,9 +85,9 @@ export function createChats(context, { onFetched, onGone }) {
   }
 
   const refreshOne = (meetupId) =>
-    fetching(meetupId, async (before) => {
+    fetching(meetupId, async () => {
       try {
-        accept(await api.fetchChat(meetupId), before);
+        accept(await api.fetchChat(meetupId));
       } catch (error) {
         // A link can name a meetup that is not even an id.
         if (!['not_member', 'invalid_input'].includes(error.code)) throw error;
@@ -78,9 +95,27 @@ export function createChats(context, { onFetched, onGone }) {
       }
     });
 
-  async function fetchPage(cursor, before) {
+  // Others decide how often a room changes, and must not use up this member's requests.
+  const touched = new Set();
+  const refreshTouched = throttle(
+    () => {
+      [...touched].filter(chats.get).forEach(refreshOne);
+      touched.clear();
+    },
+    timing.refetchEveryMs,
+    { signal }
+  );
+
+  function hearTouch({ meetupId }) {
+    // It also comes for a meetup that the user is only looking at.
+    if (!chats.get(meetupId)) return;
+    touched.add(meetupId);
+    refreshTouched();
+  }
+
+  async function fetchPage(cursor) {
     const { items, next } = await api.fetchChats(cursor);
-    items.forEach((chat) => accept(chat, before));
+    items.forEach(accept);
     return { items, next };
   }
 
@@ -94,11 +129,11 @@ export function createChats(context, { onFetched, onGone }) {
     store.setState({ listStatus: 'ready', hasMoreChats: next !== null });
   }
 
-  async function fetchList(before) {
+  async function fetchList() {
     const listed = [];
     let cursor;
     for (let page = 0; page < pagesLoaded && cursor !== null; page += 1) {
-      const { items, next } = await fetchPage(cursor, before);
+      const { items, next } = await fetchPage(cursor);
       listed.push(...items);
       cursor = next;
     }
@@ -148,19 +183,40 @@ export function createChats(context, { onFetched, onGone }) {
     const { rooms, hasMore } = (await check({ current: true })) ?? {};
     if (!rooms) return;
     const isExpected = ({ meetup }) => !hasMore && !readOnlyReason(meetup, now());
-    staleRoomIds(chats.all(), rooms, isExpected).forEach(refreshOne);
+    await Promise.all(staleRoomIds(chats.all(), rooms, isExpected).map(refreshOne));
+  }
+
+  /** An event is lost with no sign of it when a node dies between a commit and its announcement. */
+  function checkPeriodically() {
+    // Phones that connected together must not all ask together. The rest of the period is for the repair.
+    timers.set('check', timing.checkEveryMs * (0.75 + Math.random() * 0.15), () => {
+      checkPeriodically();
+      refreshCurrent().then(sendReads);
+    });
   }
 
   return {
     refreshOne,
     refreshAll,
-    refreshCurrent,
+    checkPeriodically,
     markRead,
+    sendReads,
+    hearTouch,
+
+    /** Forgets every chat, once the fetch under way has ended, and calls `onForgotten` for each. */
+    reset: (onForgotten) =>
+      enqueue('reset', () => {
+        Object.keys(chats.all()).forEach(onForgotten);
+        [pagesLoaded, nextPage] = [1, undefined];
+        store.setState({ chats: {}, gone: {}, listStatus: 'loading', hasMoreChats: false });
+        // An unsent message would otherwise wait unseen for a seat that is no more.
+        Object.keys(store.getState().outbox).forEach(refreshOne);
+      }),
 
     loadMore: () =>
-      fetching('more', async (before) => {
+      fetching('more', async () => {
         if (!nextPage) return;
-        endListAt((await fetchPage(nextPage, before)).next);
+        endListAt((await fetchPage(nextPage)).next);
         pagesLoaded += 1;
       }),
 
@@ -170,11 +226,11 @@ export function createChats(context, { onFetched, onGone }) {
       if (changeSeq <= chat?.headSeq) return;
       const isUnsure = needsRefetch(chat, message, change);
       if (chat) {
-        const isUnread = countsAsUnread(message, userId, isBlocked, chat.meetup.hostId);
-        const updated = withMessage(chat, message, isUnread);
-        chats.set(meetupId, isUnsure ? doubted(updated) : updated);
+        const updated = withMessage(chat, message, isUnread(message, chat));
+        chats.set(meetupId, isUnsure ? asStale(updated) : updated);
       }
-      if (isUnsure) refreshOne(meetupId);
+      if (changeSeq !== chat?.headSeq + 1) refreshOne(meetupId);
+      else if (isUnsure) hearTouch(message);
     }),
 
     hearPerson: replayable(({ meetupId, person }) => {

@@ -1,12 +1,12 @@
 import { marksOf } from '../../../../rules/chat.js';
 
 /** Asks the socket for the marks of the user's rooms. Resolves to the acknowledgement, or to null for none. */
-export function askForMarks({ socket, timing, timers, newId }, scope) {
+export function askForMarks({ socket, events, timing, timers, newId }, scope) {
   if (!socket.connected) return Promise.resolve(null);
   const timer = `marks ${newId()}`;
   return new Promise((resolve) => {
     timers.set(timer, timing.ackTimeoutMs, () => resolve(null));
-    socket.emit('rooms:check', scope, (answer) => {
+    events.checkRooms(scope, (answer) => {
       timers.clear(timer);
       resolve(answer);
     });

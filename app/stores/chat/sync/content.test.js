@@ -3,7 +3,6 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import { PHOTO_LIMITS } from '../../../../rules/chat.js';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
 import { pass, settle } from '../../../testing/stoppedClock.js';
-import { createChatSync } from './chatSync.js';
 import { withOwnReactions } from './selectors.js';
 
 // Photos, quotes, reactions and what they cost in requests, on a stopped clock.
@@ -14,8 +13,7 @@ let server, room, sync, http, files;
 
 async function launch() {
   await sync?.stop();
-  sync = createChatSync({ userId: 'me', ...server.dependencies });
-  await sync.start();
+  sync = await server.startSync();
   await settle();
 }
 const state = () => sync.store.getState();

@@ -27,7 +27,7 @@ export function createHistories(context, { onFetched, onRefused }) {
   const { store, api, now, openRooms } = context;
   const chats = roomMap(store, 'chats');
   const histories = roomMap(store, 'histories');
-  // A room that is forgotten loses its queue, which tells answers still under way to do nothing.
+  // Each room has a queue. Forgetting the room aborts it, so answers still under way do nothing.
   const queues = new Map();
 
   function update(meetupId, change) {
@@ -43,20 +43,20 @@ export function createHistories(context, { onFetched, onRefused }) {
 
   function enqueue(meetupId, key, task) {
     if (!histories.get(meetupId)) return false;
-    if (!queues.has(meetupId)) queues.set(meetupId, createTaskQueue(context));
-    const queue = queues.get(meetupId);
-    const isCurrent = () => queues.get(meetupId) === queue;
-    const change = (apply) => isCurrent() && update(meetupId, apply);
+    if (!queues.has(meetupId))
+      queues.set(meetupId, { queue: createTaskQueue(context), seat: new AbortController() });
+    const { queue, seat } = queues.get(meetupId);
+    const change = (apply) => seat.signal.aborted || update(meetupId, apply);
     async function fetchPage(params, apply) {
       const data = await api.fetchMessages(meetupId, params);
-      if (!isCurrent()) return { items: [], next: null };
+      if (seat.signal.aborted) return { items: [], next: null };
       onFetched(meetupId, data);
       if (apply) change((history) => apply(history, data));
       return data;
     }
     return queue(key, async () => {
       try {
-        if (isCurrent()) await task(histories.get(meetupId), fetchPage, change);
+        if (!seat.signal.aborted) await task(histories.get(meetupId), fetchPage, change);
       } catch (error) {
         if (error.code === 'not_member') onRefused(meetupId);
         markFailed(meetupId);
@@ -96,6 +96,7 @@ export function createHistories(context, { onFetched, onRefused }) {
     });
 
   function forget(meetupId) {
+    queues.get(meetupId)?.seat.abort();
     queues.delete(meetupId);
     histories.set(meetupId, undefined);
   }

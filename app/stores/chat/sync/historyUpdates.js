@@ -1,3 +1,5 @@
+import { newer } from '../../../utils/lateReplies.js';
+
 // A history holds every message from `fromSeq` on, as it stood at `syncedSeq` or later. `ahead`
 // has the numbers that were heard beyond a gap. Until the first page comes, `syncedSeq` is null.
 //
@@ -21,7 +23,8 @@ function merge(messages, incoming) {
     return [...messages, incoming[0]];
   }
   const bySeq = new Map(messages.map((message) => [message.seq, message]));
-  const news = incoming.filter(({ seq, changeSeq }) => !(bySeq.get(seq)?.changeSeq >= changeSeq));
+  const isNews = (held, copy) => newer(held, copy, 'changeSeq') !== held;
+  const news = incoming.filter((message) => isNews(bySeq.get(message.seq), message));
   if (news.length === 0) return messages;
   news.forEach((message) => bySeq.set(message.seq, message));
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);

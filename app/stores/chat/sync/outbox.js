@@ -24,7 +24,7 @@ const isSending = ({ delivery }) => delivery === 'sending';
  * repeats. `save()` writes the outbox to disk; `onStored(message)` gets each acknowledgement.
  */
 export function createOutbox(context, { save, onStored }) {
-  const { store, socket, userId, now, newId, timing, timers, isStopped, onStalled } = context;
+  const { store, socket, events, userId, now, newId, timing, timers, signal, onStalled } = context;
   const outbox = roomMap(store, 'outbox');
   const uploads = createUploads(context);
   const unsaved = new Set();
@@ -84,7 +84,7 @@ export function createOutbox(context, { save, onStored }) {
 
   // No timeout is given to Socket.IO, which would drop a late acknowledgement.
   function hearAck(entry, { error, ...message }) {
-    if (isStopped()) return;
+    if (signal.aborted) return;
     if (!error) return onStored(message);
     if (find(entry) !== entry) return;
     if (!isPassing(error)) return fail(entry, error.code);
@@ -108,10 +108,9 @@ export function createOutbox(context, { save, onStored }) {
   }
 
   function emitText(entry) {
-    const { meetupId, text, clientId, replyToId } = entry;
     underWay.set(laneOf(entry), { entry });
-    timers.set(`resend ${clientId}`, timing.ackTimeoutMs, () => giveUpOnAck(entry));
-    socket.emit('message:send', { meetupId, text, clientId, replyToId }, (ack) => {
+    timers.set(`resend ${entry.clientId}`, timing.ackTimeoutMs, () => giveUpOnAck(entry));
+    events.send(entry, (ack) => {
       unanswered = 0;
       hearAck(entry, ack);
     });
@@ -138,7 +137,7 @@ export function createOutbox(context, { save, onStored }) {
     if (!entry || unsaved.has(entry) || underWay.has(laneOf(entry))) return;
     // Timers stand still while the app is suspended, so the deadline is checked here too.
     if (timeLeft(entry) <= 0) return fail(entry, null);
-    if (!socket.connected || isStopped()) return;
+    if (!socket.connected || signal.aborted) return;
     if (isPhoto(entry)) uploadPhoto(entry);
     else emitText(entry);
   }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
-import { createChatSync } from './chatSync.js';
 import { windowOf } from './historyUpdates.js';
 
 async function openRoomOf(count, act) {
@@ -10,8 +9,7 @@ async function openRoomOf(count, act) {
   const room = server.addChat({ others: [{ id: 'bo' }] }).meetupId;
   const say = () => server.post(room, { senderId: 'bo', text: 'hello' });
   Array.from({ length: count }, say);
-  const sync = createChatSync({ userId: 'me', ...server.dependencies });
-  await sync.start();
+  const sync = await server.startSync();
   await sync.openRoom(room);
   const history = () => sync.store.getState().histories[room];
   try {

@@ -1,4 +1,5 @@
 import { MAX_QUOTES_AT_ONCE } from '../../../../rules/chat.js';
+import { newer } from '../../../utils/lateReplies.js';
 import { roomMap } from './state.js';
 import { createTaskQueue } from './taskQueue.js';
 
@@ -14,7 +15,6 @@ export function createQuotes(context) {
   const wanted = new Map();
 
   const isBehind = (meetupId) => quotes.get(meetupId)?.syncedSeq < chats.get(meetupId)?.headSeq;
-  const newerOf = (held, heard) => (held?.changeSeq >= heard?.changeSeq ? held : heard);
 
   async function fetchWanted(meetupId) {
     const asked = wanted.get(meetupId);
@@ -31,7 +31,8 @@ export function createQuotes(context) {
     const found = new Map(pages.flatMap(({ items }) => items).map((one) => [one.id, one]));
     const held = quotes.get(meetupId);
     const byId = { ...held?.byId };
-    for (const id of ids) byId[id] = newerOf(byId[id], found.get(id) ?? null);
+    for (const id of ids)
+      byId[id] = found.has(id) ? newer(byId[id], found.get(id), 'changeSeq') : null;
     const syncedSeq = Math.min(pages[0].headSeq, held && !isAll ? held.syncedSeq : Infinity);
     quotes.set(meetupId, { byId, syncedSeq });
     if (isBehind(meetupId)) load(meetupId);
@@ -61,7 +62,7 @@ export function createQuotes(context) {
       const held = quotes.get(meetupId);
       if (!held) return;
       const byId = held.byId[id]
-        ? { ...held.byId, [id]: newerOf(held.byId[id], message) }
+        ? { ...held.byId, [id]: newer(held.byId[id], message, 'changeSeq') }
         : held.byId;
       const syncedSeq = changeSeq === held.syncedSeq + 1 ? changeSeq : held.syncedSeq;
       quotes.set(meetupId, { byId, syncedSeq });

@@ -1,15 +1,15 @@
-/**
- * `enqueue(key, task)` runs tasks one at a time, so an older answer never lands on a newer one.
- * A task that is still waiting stands in for later ones with its key. Resolves to whether it
- * succeeded; its error goes to `onError`.
- */
-export function createTaskQueue({ isStopped = () => false, onError }) {
-  const waiting = new Map();
-  let last = Promise.resolve();
+import { memoize } from 'es-toolkit/function';
+import { limitAsync } from 'es-toolkit/promise';
 
-  async function run(key, task) {
-    waiting.delete(key);
-    if (isStopped()) return false;
+/**
+ * `enqueue(key, task)` runs tasks one at a time, and none once `signal` is aborted. A task that is
+ * still waiting stands in for later ones with its key. Resolves to whether it succeeded; its error
+ * goes to `onError`.
+ */
+export function createTaskQueue({ signal, onError }) {
+  async function run({ key, task }) {
+    enqueue.cache.delete(key);
+    if (signal?.aborted) return false;
     try {
       await task();
       return true;
@@ -18,12 +18,6 @@ export function createTaskQueue({ isStopped = () => false, onError }) {
       return false;
     }
   }
-
-  return (key, task) => {
-    if (!waiting.has(key)) {
-      last = last.then(() => run(key, task));
-      waiting.set(key, last);
-    }
-    return waiting.get(key);
-  };
+  const enqueue = memoize(limitAsync(run, 1), { getCacheKey: ({ key }) => key });
+  return (key, task) => enqueue({ key, task });
 }

@@ -1,11 +1,13 @@
+import { throttle } from 'es-toolkit/function';
 import { roomMap } from './state.js';
 
 const TELL_EVERY_MS = 3000;
 const SHOWN_FOR_MS = 5000;
 
 /** Keeps `state.typing`. Nobody says that they stopped: it ends by time, or with their message. */
-export function createTyping({ store, socket, timers, isBlocked }) {
+export function createTyping({ store, socket, events, timers, signal, isBlocked }) {
   const typing = roomMap(store, 'typing');
+  const tell = throttle(events.tellTyping, TELL_EVERY_MS, { edges: ['leading'], signal });
 
   function stop(meetupId, userId) {
     if (!typing.get(meetupId)?.includes(userId)) return;
@@ -23,13 +25,9 @@ export function createTyping({ store, socket, timers, isBlocked }) {
       timers.set(`typing ${meetupId} ${userId}`, SHOWN_FOR_MS, () => stop(meetupId, userId));
     },
 
-    tell(meetupId) {
-      if (!socket.connected || timers.has(`told ${meetupId}`)) return;
-      timers.set(`told ${meetupId}`, TELL_EVERY_MS, () => {});
-      socket.emit('typing', { meetupId });
-    },
+    tell: (meetupId) => socket.connected && tell(meetupId),
 
-    /** After a send, the next keystroke is news again. */
-    sent: (meetupId) => timers.clear(`told ${meetupId}`),
+    /** After a send, or in another room, the next keystroke is news again. */
+    reset: tell.cancel,
   };
 }

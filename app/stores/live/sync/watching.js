@@ -27,6 +27,8 @@ export function createWatching({ api, watched }) {
   return {
     /** Sends what the server has not agreed to. Resolves to a failure worth another try, if any. */
     renew: async () => (await Promise.all(Object.keys(EVENTS).map(renew))).find(isTemporary),
+    // The server refuses to watch a meetup that is withheld, and one that changes may be back.
+    hearChange: (meetupId) => meetupId === watched.getState().meetupId && renew('meetupId'),
     forget: () => (sent = {}),
   };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { listingOf } from '../../../../rules/listDigest.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
+import { createEventLog, newer } from '../../../utils/lateReplies.js';
 
 // What a detail or My meetups adds to a list's item depends on who asks, and stays in its query.
 const itemOf = ({ viewer, host, participants, description, placeAddress, note, ...rest }) => {
@@ -15,111 +16,88 @@ const outlineOf = (meetup) => ({
   isCancelled: meetup.status === 'cancelled',
 });
 
-const UNKNOWN = {
-  meetup: undefined,
-  ...outlineOf({ id: '' }),
-  listed: false,
-  version: 0,
-  listedAt: 0,
-  copiedAt: 0,
-};
+const UNKNOWN = { meetup: undefined, ...outlineOf({ id: '' }), listed: undefined, knownVersion: 0 };
 
 /** `held`, with the fields of `copy` if that is newer. Either may be missing. */
 export function withNewer(held, copy) {
-  if (!held || !(copy?.version > held.version)) return held ?? copy;
+  if (!held || newer(held, copy) === held) return held ?? copy;
   const hasMoved = copy.placeLat !== held.placeLat || copy.placeLng !== held.placeLng;
   // A list's item has no address, and the old one would lead people to the old place.
   return { ...held, ...(hasMoved && held.placeAddress && { placeAddress: '' }), ...copy };
 }
 
 /**
- * The phone's one copy of each meetup, in which the higher version wins. The state's `records` maps
- * an id to `{ meetup, listed, version }`: whether the nearby lists have it, as of which version.
- * A record is also its meetup's listing (rules/listDigest.js).
- *
- * An answer can be older than an event that overtook it. So a request takes a `mark()` when it is
- * sent, and each record notes when its copy (`copiedAt`) and its listing (`listedAt`) were learned.
+ * The newest list item that the phone has of each meetup. The state's `records` maps an id to
+ * `{ meetup, listed, knownVersion }`: whether the nearby lists have it, and the highest version that
+ * the server has named since the launch. A record is also its meetup's listing (rules/listDigest.js).
  */
 export function createMeetupCopies() {
   const store = createStore(() => ({ records: new Map() }));
-  let clock = 0;
+  const log = createEventLog();
 
   /** Runs `edit(get, set)`. The map is replaced only if something was set. */
   function change(edit) {
     const before = store.getState().records;
     let records = before;
-    edit(
-      (id) => records.get(id),
-      (id, fields) => {
-        if (records === before) records = new Map(before);
-        const outline = fields.meetup && outlineOf(fields.meetup);
-        records.set(id, { ...(records.get(id) ?? UNKNOWN), ...fields, ...outline });
-      }
-    );
+    const get = (id) => records.get(id) ?? UNKNOWN;
+    edit(get, (id, fields) => {
+      // An equal version counts: a block withdraws a meetup, and an unblock returns it, with no new one.
+      if (newer(fields, get(id), 'knownVersion') !== fields) return;
+      if (records === before) records = new Map(before);
+      records.set(id, { ...get(id), ...fields, ...(fields.meetup && outlineOf(fields.meetup)) });
+    });
     if (records !== before) store.setState({ records });
+  }
+
+  // One that is hidden from this member has only its id and version.
+  function list(items, set) {
+    for (const meetup of items) {
+      const listed = meetup.status !== 'hidden';
+      set(meetup.id, { ...(listed && { meetup }), listed, knownVersion: meetup.version });
+    }
   }
 
   return {
     store,
-    mark: () => ++clock,
 
-    /** Takes copies that say nothing of the lists: a detail, a chat's, a row of My meetups. */
+    /** Takes copies that say nothing of the lists: a detail, or a row of My meetups. */
     keep: (meetups) =>
       change((get, set) => {
-        for (const meetup of meetups) {
-          if (get(meetup.id)?.meetup?.version >= meetup.version) continue;
-          set(meetup.id, { meetup: itemOf(meetup), copiedAt: ++clock });
+        for (const meetup of meetups.filter(
+          ({ id, version }) => get(id).knownVersion !== version || !get(id).meetup
+        )) {
+          set(meetup.id, { meetup: itemOf(meetup), knownVersion: meetup.version });
         }
       }),
 
-    /**
-     * Takes `meetup:changed` events. One that is hidden from this member has only its id and version.
-     * A block withdraws a meetup, and an unblock returns it, with no new version.
-     */
-    hear: (events) =>
-      change((get, set) => {
-        for (const event of events) {
-          const { version = 0, meetup } = get(event.id) ?? {};
-          if (event.version < version) continue;
-          const listed = event.status !== 'hidden';
-          const isNewer = listed && !(meetup?.version > event.version);
-          const copy = isNewer && { meetup: event, copiedAt: ++clock };
-          set(event.id, { ...copy, version: event.version, listed, listedAt: ++clock });
-        }
-      }),
+    /** Takes `meetup:changed` events. */
+    hear(events) {
+      events.forEach(log.record);
+      change((get, set) => list(events, set));
+    },
 
     /**
-     * Takes the answer to a request marked `askedAt`: of the records that `covers` accepts, exactly
-     * `items` are listed. An `isExact` answer came from no cache, so it may also lower a version,
-     * as after the server was restored from a backup.
+     * Call it as a request for a list leaves. The function that it returns takes the answer: of the
+     * records that `covers` accepts, exactly `items` are listed.
      */
-    settle: ({ items, covers, askedAt, isExact = false }) =>
-      change((get, set) => {
-        const ids = new Set(items.map(({ id }) => id));
-        for (const { id, listedAt } of listedRecords(store.getState().records, covers)) {
-          if (listedAt < askedAt && !ids.has(id)) set(id, { listed: false, listedAt: askedAt });
-        }
-        for (const item of items) {
-          const { meetup, version = 0, listedAt = 0, copiedAt } = get(item.id) ?? {};
-          const isRolledBack = isExact && copiedAt < askedAt && meetup?.version > item.version;
-          if (isRolledBack || !(meetup?.version >= item.version)) {
-            set(item.id, { meetup: item, copiedAt: askedAt });
-          }
-          const isNews = listedAt < askedAt && (isExact || item.version >= version);
-          if (isNews || item.version > version) {
-            set(item.id, { version: item.version, listed: true, listedAt: askedAt });
-          }
-        }
-      }),
+    expectList() {
+      const heardSince = log.follow();
+      return (items, covers) =>
+        change((get, set) => {
+          const ids = new Set(items.map(({ id }) => id));
+          const isGone = (record) => !ids.has(record.id) && covers(record);
+          listedRecords(store.getState().records, isGone).forEach(({ id }) =>
+            set(id, { listed: false })
+          );
+          list([...items, ...heardSince()], set);
+        });
+    },
 
     /** Takes a list from the phone's storage, which is older than anything heard since the launch. */
     restore: (items) =>
       change((get, set) => {
-        for (const item of items) {
-          const { meetup, listedAt } = get(item.id) ?? {};
-          if (listedAt > 0 || item.status === 'hidden') continue;
-          const copy = !(meetup?.version >= item.version) && { meetup: item };
-          set(item.id, { ...copy, listed: true });
+        for (const item of items.filter(({ id }) => get(id).listed === undefined)) {
+          set(item.id, { meetup: get(item.id).meetup ?? item, listed: true });
         }
       }),
 

@@ -1,5 +1,6 @@
 import { digestOf, isInRange, listingOf } from '../../../../rules/listDigest.js';
 import { toMs } from '../../../../rules/time.js';
+import { singleFlight } from '../../../utils/singleFlight.js';
 import { listedRecords } from '../../meetups/sync/meetupCopies.js';
 
 export const MEETUPS_PER_LOAD = 1000;
@@ -8,16 +9,16 @@ const TOP_UP_AT = 250;
 
 /**
  * How much of a dong's list the phone has; the meetups themselves are in the copies. It has all
- * within the box `reach` that start before `knownUntil`. If a load stopped early, `last` is the
+ * within the bounding `box` that start before `knownUntil`. If a load stopped early, `last` is the
  * place of the last one and `next` the cursor. `loadedAt` is when it was last known to be right.
  */
-const NOTHING = { reach: null, knownUntil: -Infinity, last: null, next: null, loadedAt: null };
+const NOTHING = { box: null, knownUntil: -Infinity, last: null, next: null, loadedAt: null };
 
 const placeOf = (meetup) => [toMs(meetup.startAt), meetup.id];
 
 /** Whether `list` vouches for a meetup's being listed or not. */
 const speaksFor = (list, listing) =>
-  list.knownUntil > -Infinity && Boolean(list.reach) && isInRange(list, listing);
+  list.knownUntil > -Infinity && Boolean(list.box) && isInRange(list, listing);
 
 /** Those of `items` that none of `lists` vouches for. */
 export const outsideOf = (lists, items) =>
@@ -49,19 +50,19 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
   /** The records that the list holds. Sifting them out of all is kept until it could differ. */
   function held() {
     const [{ records }, at] = [copies.store.getState(), now()];
-    const { reach, last } = list;
-    const isSame = sifted?.records === records && sifted.reach === reach && sifted.last === last;
+    const { box, last } = list;
+    const isSame = sifted?.records === records && sifted.box === box && sifted.last === last;
     if (!isSame || at >= sifted.firstEnd || at < sifted.at) {
       const isHeld = (record) => record.end > at && !record.isCancelled && speaksFor(list, record);
       const found = listedRecords(records, isHeld);
       const firstEnd = found.reduce((first, { end }) => Math.min(first, end), Infinity);
-      sifted = { records, reach, last, at, firstEnd, found };
+      sifted = { records, box, last, at, firstEnd, found };
     }
     return sifted.found;
   }
 
   function save() {
-    if (stopped || !list.reach || list.loadedAt === null) return;
+    if (stopped || !list.box || list.loadedAt === null) return;
     if (saved?.list === list && saved.found === held()) return;
     saved = { list, found: held() };
     cache.set(code, { ...list, items: saved.found.map(({ meetup }) => meetup) });
@@ -72,26 +73,26 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
     const { items, knownUntil, ...rest } = stored;
     // What another list covers is that list's to keep right, and this one may be dropped unchecked.
     copies.restore(outsideOf(otherLists(), items));
-    // A list that 0.1 stored has no `reach`, so it shows until its pages are loaded anew.
-    needsPages = !rest.reach;
+    // A list without a box cannot be compared, so it shows until its pages are loaded anew.
+    needsPages = !rest.box;
     // JSON writes Infinity as null.
     update({ ...rest, knownUntil: knownUntil ?? Infinity }, { loading: needsPages });
   });
 
   /** Reads the page after `from`, and returns how far the list then goes. */
   async function readPage(from) {
-    const askedAt = copies.mark();
-    const { items, next, reach } = await api.fetchAreaPage(code, from.next ?? undefined);
+    const settle = copies.expectList();
+    const { items, next, box } = await api.fetchAreaPage(code, from.next ?? undefined);
     const last = next === null ? null : items.length > 0 ? placeOf(items.at(-1)) : from.last;
     // A page can end inside a tie, so its last start time is itself not yet known in full.
     const to = {
-      reach,
+      box,
       last,
       next,
       knownUntil: next === null ? Infinity : (last?.[0] ?? -Infinity),
     };
     const covers = (record) => speaksFor(to, record) && !speaksFor(from, record);
-    if (!stopped) copies.settle({ items, covers, askedAt });
+    if (!stopped) settle(items, covers);
     return { to, count: items.length };
   }
 
@@ -117,6 +118,19 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
     });
   }
 
+  function acceptComparison({ box, buckets, items, reload }, last, settle) {
+    if (stopped) return;
+    needsPages = reload;
+    if (reload) return;
+    const differing = new Set(buckets);
+    const covers = (record) => differing.has(record.bucket) && isInRange({ box, last }, record);
+    const isMended = buckets.length + items.length > 0;
+    if (isMended) settle(items, covers);
+    update({ box, loadedAt: now() }, { error: null });
+    // At once, or a kill would leave a cancelled meetup to show offline.
+    if (isMended) save();
+  }
+
   return {
     code,
     save,
@@ -125,7 +139,7 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
     isFollowed: false,
 
     /** Loads the pages that are missing, if any. */
-    fill: () => (filling ??= fill().finally(() => (filling = null))),
+    fill: singleFlight(() => (filling = fill())),
 
     /** Resolves once the cache is read and no page is on its way. */
     idle: () => Promise.allSettled([restored, filling]),
@@ -134,28 +148,16 @@ export function createAreaFeed(code, { api, copies, cache, now, onChange, otherL
       wanted = held().length + MEETUPS_PER_LOAD;
     },
 
-    /** What to send to the server for a comparison, or null if pages are needed instead. */
-    digest() {
-      if (!list.reach) needsPages = true;
-      return needsPages ? null : { area: code, last: list.last, digest: digestOf(held()) };
+    /** The `digest` to send to the server and what takes its answer, or null if pages are needed. */
+    startComparing() {
+      if (needsPages) return null;
+      const [{ last }, settle] = [list, copies.expectList()];
+      return {
+        digest: { area: code, last, digest: digestOf(held()) },
+        accept: (answer) => acceptComparison(answer, last, settle),
+        fail: (error) => update(null, { error }),
+      };
     },
-
-    /** Takes the server's answer to `asked`, a digest that was sent at the mark `askedAt`. */
-    compared(asked, { reach, buckets, items, reload }, askedAt) {
-      if (stopped) return;
-      needsPages = reload;
-      if (reload) return;
-      const differing = new Set(buckets);
-      const range = { reach, last: asked.last };
-      const covers = (record) => differing.has(record.bucket) && isInRange(range, record);
-      const isMended = buckets.length + items.length > 0;
-      if (isMended) copies.settle({ items, covers, askedAt, isExact: true });
-      update({ reach, loadedAt: now() }, { error: null });
-      // At once, or a kill would leave a cancelled meetup to show offline.
-      if (isMended) save();
-    },
-
-    fail: (error) => update(null, { error }),
 
     /** Notes that live changes kept the list right until `instant`. */
     wasRightAt(instant) {

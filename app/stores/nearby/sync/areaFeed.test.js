@@ -4,11 +4,12 @@ import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
 import { differenceOf, listingOf } from '../../../../rules/listDigest.js';
+import { migrateStorage } from '../../../caching/migration.js';
 import { memoryStorage } from '../../../testing/memoryStorage.js';
 import { createMeetupCopies, listedIn } from '../../meetups/sync/meetupCopies.js';
 import { createAreaFeed, MEETUPS_PER_LOAD } from './areaFeed.js';
 
-const reach = { minLat: 0, minLng: 0, maxLat: 2, maxLng: 2 };
+const box = { minLat: 0, minLng: 0, maxLat: 2, maxLng: 2 };
 const idOf = (name) => createHash('md5').update(`${name}`).digest('hex');
 const meetup = (name, start, rest) => ({
   id: idOf(name),
@@ -40,7 +41,7 @@ function harness(table, { pageSize = 2, cache = memoryStorage() } = {}) {
     rig.pagesAsked += 1;
     const rest = listed(table.values()).filter((item) => positionOf(item) > cursor);
     const items = rest.slice(0, pageSize);
-    return later({ items, reach, next: rest.length > pageSize ? positionOf(items.at(-1)) : null });
+    return later({ items, box, next: rest.length > pageSize ? positionOf(items.at(-1)) : null });
   }
   const onChange = (list) => (rig.list = list);
   const needs = { api: { fetchAreaPage }, copies, cache, now: () => 7, onChange };
@@ -48,12 +49,12 @@ function harness(table, { pageSize = 2, cache = memoryStorage() } = {}) {
 
   async function compare() {
     await feed.idle();
-    const [askedAt, asked] = [copies.mark(), feed.digest()];
+    const asked = feed.startComparing();
     if (!asked) return;
     const listings = listed(table.values()).map((item) => ({ ...item, ...listingOf(item) }));
-    const { buckets, wanted } = differenceOf(listings, asked.digest);
+    const { buckets, wanted } = differenceOf(listings, asked.digest.digest);
     const items = wanted.map(({ id }) => table.get(id));
-    feed.compared(asked, await later({ reach, buckets, items, reload: false }), askedAt);
+    asked.accept(await later({ box, buckets, items, reload: false }));
   }
 
   async function answer(error) {
@@ -142,7 +143,9 @@ test('a cached list shows first, and is mended with no page, even to a lower ver
 test('a list that 0.1 stored shows, outlasts a failure, and is then loaded anew', async () => {
   const items = [meetup('a', 1), meetup('b', 2), { id: idOf('c'), version: 2, status: 'hidden' }];
   const cache = memoryStorage();
-  await cache.set('dong', { items, knownUntil: null, next: null, loadedAt: 3 });
+  await cache.set('shelf:meetups:dong', { items, knownUntil: null, next: null, loadedAt: 3 });
+  await migrateStorage(cache);
+  await cache.set('dong', await cache.get('shelf:meetups:dong'));
   const rig = harness(tableOf([items[0]]), { cache });
   const failed = assert.rejects(rig.feed.fill());
   await rig.answer(new Error('offline'));

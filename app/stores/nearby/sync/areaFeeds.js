@@ -1,37 +1,34 @@
+import { throttle } from 'es-toolkit/function';
 import { createAreaFeed } from './areaFeed.js';
 
 const DRAW_CHANGES_MS = 150;
 const SAVE_CHANGES_MS = 5000;
-
-/** Runs `task` once, `ms` after the first of any number of calls to `ask`. */
-function gathered(ms, task) {
-  let timer = null;
-  return {
-    ask() {
-      timer ??= setTimeout(() => {
-        timer = null;
-        task();
-      }, ms);
-    },
-    stop: () => clearTimeout(timer),
-  };
-}
+const TRAILING = { edges: ['trailing'] };
+// The server pings every 10 s and waits 8 s. After a longer silence the app was suspended.
+const LONGEST_SILENCE_MS = 18_000;
 
 /** A feed for each followed dong. The store `lists` maps its code to how far it has loaded. */
 export function createAreaFeeds({ lists, ...needs }) {
-  const { copies } = needs;
+  const { copies, cache, now } = needs;
   const feeds = new Map();
   const all = () => [...feeds.values()];
   const heard = [];
-  const takeHeard = () => copies.hear(heard.splice(0));
-  const drawing = gathered(DRAW_CHANGES_MS, takeHeard);
-  const saving = gathered(SAVE_CHANGES_MS, () => all().forEach((feed) => feed.save()));
-  const stopSaving = copies.store.subscribe(saving.ask);
-  // An event must be in the copies before a later request takes its mark.
-  const mark = () => {
-    takeHeard();
-    return copies.mark();
-  };
+  const drawSoon = throttle(() => copies.hear(heard.splice(0)), DRAW_CHANGES_MS, TRAILING);
+  const saveSoon = throttle(() => all().forEach((feed) => feed.save()), SAVE_CHANGES_MS, TRAILING);
+  const stopSaving = copies.store.subscribe(saveSoon);
+  let heardAt = now();
+
+  // An event from before a request must not be replayed over its answer.
+  function expectList() {
+    drawSoon.flush();
+    return copies.expectList();
+  }
+
+  function hearPing() {
+    if (now() - heardAt < LONGEST_SILENCE_MS) heardAt = now();
+  }
+
+  const unfollow = () => all().forEach((feed) => (feed.isFollowed = false));
 
   function follow(codes) {
     for (const feed of all().filter(({ code }) => !codes.includes(code))) {
@@ -43,12 +40,12 @@ export function createAreaFeeds({ lists, ...needs }) {
     for (const code of codes.filter((one) => !feeds.has(one))) {
       const onChange = (list) => {
         lists.setState({ [code]: list });
-        saving.ask();
+        saveSoon();
       };
       const otherLists = () => Object.values(lists.getState());
       feeds.set(
         code,
-        createAreaFeed(code, { ...needs, copies: { ...copies, mark }, onChange, otherLists })
+        createAreaFeed(code, { ...needs, copies: { ...copies, expectList }, onChange, otherLists })
       );
     }
   }
@@ -56,15 +53,33 @@ export function createAreaFeeds({ lists, ...needs }) {
   return {
     all,
     follow,
-    mark,
-    hear(event) {
-      heard.push(event);
-      drawing.ask();
+    unfollow,
+    hearPing,
+    hearConnect: () => (heardAt = now()),
+    hearDisconnect() {
+      all().forEach((feed) => feed.isFollowed && feed.wasRightAt(heardAt));
+      unfollow();
     },
+    hear(event) {
+      hearPing();
+      heard.push(event);
+      drawSoon();
+    },
+
+    /** Starts every list from nothing. Resolves once the stored ones are gone too. */
+    reset() {
+      const codes = [...feeds.keys()];
+      follow([]);
+      copies.clear();
+      const clearing = cache.clear();
+      follow(codes);
+      return clearing;
+    },
+
     stop() {
       stopSaving();
-      drawing.stop();
-      saving.stop();
+      drawSoon.cancel();
+      saveSoon.cancel();
       follow([]);
     },
   };
