@@ -3,7 +3,6 @@ import { act, fireEvent, renderAsync, screen } from '@testing-library/react-nati
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
-import * as Notifications from 'expo-notifications';
 import { useEffect, useState } from 'react';
 import { BackHandler, Image, Keyboard, Platform } from 'react-native';
 import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';

@@ -5,6 +5,7 @@ import { startUnreadTitle } from './chat/unreadTitle';
 import { startLocation } from './nearby/location';
 import { startNotificationPermission } from './notifications/notificationPermission';
 import { startNotifications } from './notifications/notifications';
+import { startPersonalData } from './session/personalData';
 
 /** Each is `start(accountId) => stop`. Its `stop` also forgets what it holds of that account. */
 const services = [
@@ -15,6 +16,7 @@ const services = [
   startUnreadTitle,
   startNotificationPermission,
   startNotifications,
+  startPersonalData,
 ];
 
 export function startAccountServices(accountId) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inSeoul } from '../../../../rules/seoulTime.js';
 import { serverNow } from '../../../stores/clock';
-import { parseBirthDate } from '../../../stores/session/birthDate';
+import { parseBirthDate } from '../../../../rules/birthDate.js';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';

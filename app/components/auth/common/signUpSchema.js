@@ -3,7 +3,7 @@ import { ageOn, isAdult } from '../../../../rules/age.js';
 import { profileSchema } from '../../../../rules/schemas/profile.js';
 import { inSeoul } from '../../../../rules/seoulTime.js';
 import { serverNow } from '../../../stores/clock';
-import { parseBirthDate } from '../../../stores/session/birthDate';
+import { parseBirthDate } from '../../../../rules/birthDate.js';
 
 const isPastDate = (date) =>
   profileSchema.shape.birthDate.safeParse(date).success && ageOn(date, serverNow()) >= 0;
