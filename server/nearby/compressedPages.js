@@ -5,30 +5,30 @@ import { joinWithCommas, LIST_CLOSING, listOpening } from './jsonBytes.js';
 const MAX_CACHED_BYTES = 64 * 2 ** 20;
 const BYTES_BESIDE_A_PIECE = 800;
 // Shorter runs are quicker to compress again, and longer ones make a smaller page.
-const MEAN_RUN_LENGTH = 32;
+const SHORTEST_RUN = 6;
+const MARKED_ONE_IN = 16;
 
-const COMMA = storedPiece(',');
+const NOTHING = Buffer.alloc(0);
 const CLOSING = storedPiece(LIST_CLOSING);
 
-/** Where a run ends depends on a meetup's id alone, so a change disturbs only its own run. */
-function splitIntoRuns(listings, now) {
-  const runs = [];
-  let [from, key, ongoingCount] = [0, 0, 0];
-  for (let at = 0; at < listings.length; at++) {
-    const { hash, start, bucket } = listings[at];
-    key = (key + hash) | 0;
-    if (start <= now) ongoingCount += 1;
-    if (bucket % MEAN_RUN_LENGTH !== 0 && at < listings.length - 1) continue;
-    runs.push({ key, ongoingCount, listings: listings.slice(from, at + 1), piece: null });
-    [from, key, ongoingCount] = [at + 1, 0, 0];
+/**
+ * Content-defined chunking: a run ends before a marked meetup that is far enough from the mark
+ * before it. Marks follow from ids, so a change or another cursor seldom moves an end.
+ */
+function endOfRun(listings, from) {
+  for (let at = from + 1, lastMark = from; at < listings.length; at++) {
+    if (listings[at].bucket % MARKED_ONE_IN !== 0) continue;
+    if (at - lastMark >= SHORTEST_RUN) return at;
+    lastMark = at;
   }
-  return runs;
+  return listings.length;
 }
 
-const isSameRun = (a, b) =>
-  a.ongoingCount === b?.ongoingCount &&
-  a.listings.length === b.listings.length &&
-  a.listings.every((listing, at) => listing === b.listings[at]);
+const countOngoing = (run, now) =>
+  run[0].start > now ? 0 : run.filter(({ start }) => start <= now).length;
+
+const isSame = (run, other) =>
+  run.length === other.length && run.every((listing, at) => listing === other[at]);
 
 /**
  * `compressPage(fields, listings, now)` resolves to the gzip of `{ …fields, items }`. It caches runs
@@ -40,31 +40,40 @@ export function createPageCompressor(itemJson) {
     sizeCalculation: ({ piece }) => piece.deflated.length + BYTES_BESIDE_A_PIECE,
   });
 
-  function cachedOr(run) {
-    const cached = cache.get(run.key);
-    return isSameRun(run, cached) ? cached : run;
-  }
-
-  async function compress(runs, now) {
-    const unused = await itemJson.read([].concat(...runs.map(({ listings }) => listings)), now);
-    for (const run of runs) {
-      const items = unused.splice(0, run.listings.length).filter(Boolean);
-      if (items.length > 0) run.piece = compressedPiece(joinWithCommas(items));
-      if (items.length === run.listings.length) cache.set(run.key, run);
-    }
+  async function itemsOf(run, listings, now) {
+    const items = run.map((listing) => itemJson.recall(listing, now));
+    if (items.every(Boolean)) return items;
+    // One query also reads what the runs after this one lack.
+    const rest = await itemJson.read(listings.slice(listings.indexOf(run[0])), now);
+    return rest.slice(0, run.length).filter(Boolean);
   }
 
   return async (fields, listings, now) => {
-    const runs = splitIntoRuns(listings, now).map(cachedOr);
-    await compress(
-      runs.filter(({ piece }) => !piece),
-      now
-    );
-    const pieces = runs.flatMap(({ piece }) => (piece ? [COMMA, piece] : [])).slice(1);
-    return joinAsGzip([
-      storedPiece(listOpening(JSON.stringify(fields), 'items')),
-      ...pieces,
-      CLOSING,
-    ]);
+    const pieces = [storedPiece(listOpening(JSON.stringify(fields), 'items'))];
+    // A run is compressed against the item before it, which spares it spelling out the field names.
+    let itemBefore;
+    for (let from = 0; from < listings.length;) {
+      const run = listings.slice(from, endOfRun(listings, from));
+      const key = run.reduce((sum, { hash }) => (sum + hash) | 0, listings[from - 1]?.hash ?? 1);
+      const ongoingCount = countOngoing(run, now);
+      from += run.length;
+
+      let entry = cache.get(key);
+      if (
+        entry?.ongoingCount !== ongoingCount ||
+        entry.itemBefore !== itemBefore ||
+        !isSame(run, entry.run)
+      ) {
+        const items = await itemsOf(run, listings, now);
+        if (items.length === 0) continue;
+        const bytes = joinWithCommas(itemBefore ? [NOTHING, ...items] : items);
+        const piece = compressedPiece(bytes, itemBefore);
+        entry = { run, ongoingCount, itemBefore, lastItem: items.at(-1), piece };
+        if (items.length === run.length) cache.set(key, entry);
+      }
+      pieces.push(entry.piece);
+      itemBefore = entry.lastItem;
+    }
+    return joinAsGzip([...pieces, CLOSING]);
   };
 }

@@ -14,8 +14,13 @@ function toPiece(bytes, deflated) {
   return { deflated, length: bytes.length, crc, crcFactor };
 }
 
-export function compressedPiece(bytes) {
-  const options = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
+/** `dictionary`, if given, must be the bytes that come just before this piece in the stream. */
+export function compressedPiece(bytes, dictionary) {
+  const options = {
+    level: constants.Z_BEST_SPEED,
+    finishFlush: constants.Z_SYNC_FLUSH,
+    dictionary,
+  };
   // A copy, since zlib returns a view of a much larger buffer.
   return toPiece(bytes, new Uint8Array(deflateRawSync(bytes, options)));
 }

@@ -38,5 +38,5 @@ export function createItemJson({ db }) {
     });
   }
 
-  return { remember, read };
+  return { remember, recall, read };
 }

@@ -1,14 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { boxContains } from '../../rules/distance.js';
 import { isListed } from '../../rules/meetupStatus.js';
 import { MINUTE_MS } from '../../rules/time.js';
 import { batchLoader } from '../db/batchLoader.js';
 import { toMeetupItem } from '../meetupStore/shapes.js';
+import { createBoxList } from './boxList.js';
 import { createChangeFeed } from './changeFeed.js';
 import { cellOf, cellsOf, readCell, toListing } from './listings.js';
-import { indexAfter, mergeSorted } from './sortedListings.js';
-
-const BEFORE_ALL = { start: -Infinity, id: '' };
+import { insertSorted, removeSorted } from './sortedListings.js';
 
 /**
  * The listings of the grid cells that this node has been asked for, in memory. Only the database's
@@ -16,28 +14,30 @@ const BEFORE_ALL = { start: -Infinity, id: '' };
  * `onItem(listing, item)` gets each changed meetup.
  */
 export function createListingIndex(services, onItem) {
-  const { db, clock } = services;
+  const { db, clock, boundaryIndex } = services;
   const readChanges = createChangeFeed(services);
   const cells = new Map();
   const byId = new Map();
+  const lists = new Map();
   // Meetups that ended before this may be missing.
   let horizon = -Infinity;
+  // A new edition of the boundaries has new boxes.
+  let edition;
 
   function clear() {
-    cells.clear();
-    byId.clear();
+    for (const map of [cells, byId, lists]) map.clear();
   }
 
   function remove(listing) {
-    const sorted = cells.get(cellOf(listing));
-    sorted.splice(indexAfter(sorted, listing) - 1, 1);
     byId.delete(listing.id);
+    removeSorted(cells.get(cellOf(listing)), listing);
+    lists.forEach((list) => list.remove(listing));
   }
 
   function add(listing) {
-    const sorted = cells.get(cellOf(listing));
-    sorted.splice(indexAfter(sorted, listing), 0, listing);
     byId.set(listing.id, listing);
+    insertSorted(cells.get(cellOf(listing)), listing);
+    lists.forEach((list) => list.add(listing));
   }
 
   function follow(row) {
@@ -66,32 +66,38 @@ export function createListingIndex(services, onItem) {
     cells.set(cell, listings);
   }
 
+  async function openList(box) {
+    for (const cell of cellsOf(box)) if (!cells.has(cell)) await load(cell);
+    const list = createBoxList(
+      box,
+      cellsOf(box).map((cell) => cells.get(cell))
+    );
+    lists.set(box, list);
+  }
+
   async function refreshAll(boxes) {
     const changed = await readChanges();
     dropEnded(clock.now());
-    if (changed) changed.forEach(follow);
+    if (changed && edition === boundaryIndex.edition()) changed.forEach(follow);
     else clear();
-    for (const cell of new Set(boxes.flatMap(cellsOf))) if (!cells.has(cell)) await load(cell);
-    // The arrays are handed out, so that a later `clear` cannot empty a list that is being served.
-    return boxes.map((box) => cellsOf(box).map((cell) => cells.get(cell)));
+    edition = boundaryIndex.edition();
+    for (const box of boxes) if (!lists.has(box)) await openList(box);
+    return boxes.map((box) => lists.get(box));
   }
 
   const oneAtATime = new Mutex();
-  const freshCells = batchLoader((boxes) => oneAtATime.runExclusive(() => refreshAll(boxes)));
+  const freshList = batchLoader((boxes) => oneAtATime.runExclusive(() => refreshAll(boxes)));
 
   /**
-   * The listings in `box`, in order, with every change that was committed before the call. `after`,
-   * `upTo` and `limit` are as for `mergeSorted`. Concurrent calls share one query.
+   * The listings in a dong's `box`, in order, with every change that was committed before the call. `after`,
+   * `upTo` and `limit` are as in boxList.js. Concurrent calls share one query.
    */
-  return async function findListings({ box, category, hiddenHostIds, ...range }) {
-    const arrays = await freshCells(box);
-    const now = clock.now();
-    const hiddenHosts = hiddenHostIds?.length > 0 ? new Set(hiddenHostIds) : null;
-    const accepts = (listing) =>
-      boxContains(box, listing) &&
-      listing.end > now &&
-      (!category || listing.category === category) &&
-      !hiddenHosts?.has(listing.hostId);
-    return mergeSorted(arrays, { ...range, after: range.after ?? BEFORE_ALL, accepts });
+  return async function findListings({ box, category, hiddenHostIds, after, upTo, limit }) {
+    const list = await freshList(box);
+    const hiddenHosts = new Set(hiddenHostIds);
+    const isShown = (listing) =>
+      (!category || listing.category === category) && !hiddenHosts.has(listing.hostId);
+    const accepts = category || hiddenHosts.size > 0 ? isShown : null;
+    return list.select({ after, upTo, limit, accepts }, clock.now());
   };
 }

@@ -3,7 +3,7 @@
 /** A place in a list, from the pair that a cursor holds. */
 export const toPlace = ([start, id]) => ({ start, id });
 
-const comesAfter = (a, b) => a.start > b.start || (a.start === b.start && a.id > b.id);
+export const comesAfter = (a, b) => a.start > b.start || (a.start === b.start && a.id > b.id);
 
 /** The index of the first of `sorted` that comes after `place`. */
 export function indexAfter(sorted, place) {
@@ -16,24 +16,21 @@ export function indexAfter(sorted, place) {
   return low;
 }
 
-/**
- * Merges sorted arrays into one, of the first `limit` listings that `accepts` takes. They come
- * `after` one place, and go `upTo` another if that is given.
- */
-export function mergeSorted(arrays, { after, upTo, limit = Infinity, accepts }) {
+export const insertSorted = (sorted, listing) =>
+  sorted.splice(indexAfter(sorted, listing), 0, listing);
+
+/** `listing` must be in `sorted`. */
+export const removeSorted = (sorted, listing) => sorted.splice(indexAfter(sorted, listing) - 1, 1);
+
+/** Merges sorted arrays into one, of the first `limit` listings `after` a place that `accepts` takes. */
+export function mergeSorted(arrays, { after, limit, accepts }) {
   function advance(reader) {
-    const { sorted, end } = reader;
-    let { at } = reader;
-    while (at < end && !accepts(sorted[at])) at += 1;
-    reader.head = at < end ? sorted[at] : null;
-    reader.at = at + 1;
+    do reader.head = reader.sorted[reader.at++];
+    while (reader.head && !accepts(reader.head));
     return reader.head;
   }
   let readers = arrays
-    .map((sorted) => {
-      const end = upTo ? indexAfter(sorted, upTo) : sorted.length;
-      return { sorted, at: indexAfter(sorted, after), end, head: null };
-    })
+    .map((sorted) => ({ sorted, at: indexAfter(sorted, after), head: undefined }))
     .filter(advance);
 
   const merged = [];
