@@ -36,7 +36,7 @@ const toJson = (box, { reload = false, buckets = [], items = [] }) =>
 export const createListComparer =
   ({ boundaryIndex, clock }, findListings, itemJson) =>
   async (viewer, { area, last, digest }) => {
-    const box = boundaryIndex.dongByCode(area)?.reach;
+    const box = boundaryIndex.dongByCode(area)?.box;
     if (!box) return toJson(null, { reload: true });
     const hiddenHostIds = viewer.blockedEitherWayIds;
     const listings = await findListings({ box, hiddenHostIds, upTo: last && toPlace(last) });

@@ -36,7 +36,7 @@ function emitToOne({ io }, { item, areas, viewerId }) {
 /** Brings each change of a meetup to the phones on this node that watch its area. */
 export function keepListsLive({ boundaryIndex, bus, realtime, log }) {
   const areasListing = (...venues) =>
-    new Set(venues.flatMap((venue) => boundaryIndex.dongsReaching(venue)).map(({ code }) => code));
+    new Set(venues.flatMap((venue) => boundaryIndex.dongsListing(venue)).map(({ code }) => code));
 
   // Most of the cost is one write to each socket, in the next tick. A batch's changes share it.
   const emitInBatch = throttledBatch(async (changes) => {

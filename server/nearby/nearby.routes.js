@@ -51,7 +51,7 @@ export default async function nearbyRoutes(api) {
   keepListsLive(services);
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
-    const { reach: box } = requireDong(boundaryIndex, query.area);
+    const { box } = requireDong(boundaryIndex, query.area);
     const found = await findListings({
       box,
       category: query.category,
