@@ -42,6 +42,17 @@ export const BLANK_MESSAGE = Object.freeze({
 /** A withheld message keeps its place in the room, with no text, data or reactions. */
 export const isWithheld = ({ hidden, takenBack }) => Boolean(hidden || takenBack);
 
+/** A blocked host's line less what they typed. That the plan changed, and the new pin, remain. */
+export function withoutWords(message) {
+  const unnamed = (part) => ('placeName' in part ? { ...part, placeName: '' } : part);
+  if (!message.data) return { ...message, text: '' };
+  const { from, to, placeAddress, ...data } = unnamed(message.data);
+  const change = to && { from: unnamed(from), to: unnamed(to) };
+  return { ...message, text: '', data: { ...data, ...change } };
+}
+
+export const oneLine = (text) => text.replace(/[\s\u0085]+/g, ' ');
+
 /** False for what only a newer app can show. It still has its number in the room's sequence. */
 export const isKnownMessage = (message) => traitsOf(message).known;
 
@@ -99,9 +110,9 @@ export const isListedProposal = (message, joinedSeq) =>
  * who left does not count. Once it is closed, it stays as it closed.
  */
 export function tallyOf({ data }, members) {
-  const ids = data?.memberCount ? Object.keys(data.votes) : members.map(({ id }) => id);
+  const ids = data?.memberIds ?? members.map(({ id }) => id);
   const voters = (vote) => ids.filter((id) => data?.votes[id] === vote);
-  return { yes: voters('yes'), no: voters('no'), total: data?.memberCount ?? members.length };
+  return { yes: voters('yes'), no: voters('no'), total: ids.length };
 }
 
 /** Why the meetup cannot move to `plan`, or null. The server also checks the host's range. */

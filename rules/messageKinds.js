@@ -13,20 +13,18 @@ const NO_TRAITS = Object.freeze({
   pinnable: false,
   /** Changes when, where or whether people meet, so it shows even from a blocked host. */
   planNews: false,
-  /** Its words are the meetup's own, and are hidden with it. */
-  planWords: false,
   /** Has a file, which is uploaded over HTTP and stored apart. */
   attachment: false,
 });
 
 const row = (...traits) => Object.freeze(Object.assign({}, NO_TRAITS, { known: true }, ...traits));
 const FROM_A_MEMBER = { unread: true, notifies: true, answerable: true, retractable: true };
-const PLAN_NEWS = { unread: true, planNews: true, planWords: true };
+const PLAN_NEWS = { unread: true, planNews: true };
 
 const KINDS = {
   text: row(FROM_A_MEMBER, { pinnable: true }),
   photo: row(FROM_A_MEMBER, { attachment: true }),
-  proposal: row(FROM_A_MEMBER, { planWords: true }),
+  proposal: row(FROM_A_MEMBER),
   // A withheld line no longer says which event it was.
   system: row(),
 };
@@ -37,7 +35,7 @@ const SYSTEM_EVENTS = {
   left: row(),
   plan_changed: row(PLAN_NEWS),
   cancelled: row(PLAN_NEWS),
-  note_changed: row({ unread: true, notifies: true, retractable: true, planWords: true }),
+  note_changed: row({ unread: true, notifies: true, retractable: true }),
   // Release 0.1.0 stored these two in place of `plan_changed`.
   time_changed: row(PLAN_NEWS),
   place_changed: row(PLAN_NEWS),

@@ -8,10 +8,6 @@ import { refuseChat } from '../messageStore/refusals.js';
 import { isSeated, requireSeat, requireWritable } from '../messageStore/membership.js';
 import { createTextSender } from './sending.js';
 
-// Room for a whole outbox at once after a tunnel, and far above anyone's typing.
-const SEND_LIMIT = { count: 60, perSeconds: 20 };
-const TYPING_LIMIT = { count: 120, perSeconds: 60 };
-
 const room = z.object({ meetupId: id });
 const checkSchema = z.object({
   current: z.boolean().default(false),
@@ -46,7 +42,7 @@ export default async function chatEvents({ services }) {
 
   realtime.on(
     'message:send',
-    { schema: sendSchema, access: 'inHandler', limit: SEND_LIMIT },
+    { schema: sendSchema, access: 'inHandler', share: 'messages' },
     (send, { socket }) => sendText(socket.data.claims, send)
   );
 
@@ -62,7 +58,7 @@ export default async function chatEvents({ services }) {
 
   realtime.on(
     'typing',
-    { schema: room, access: 'active', limit: TYPING_LIMIT },
+    { schema: room, access: 'active', share: 'typing' },
     async ({ meetupId }, { userId }) => {
       const seat = await requireSeat(db, meetupId, userId);
       requireWritable(seat, clock.now());

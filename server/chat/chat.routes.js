@@ -1,18 +1,14 @@
 import * as z from 'zod';
-import { ARRIVALS, isArrivalOpen } from '../../rules/chat.js';
+import { ARRIVALS } from '../../rules/chat.js';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { id } from '../../rules/schemas/fields.js';
 import { cursorOf, cursorTime, digits } from '../http/paging.js';
 import { idParams, listOf } from '../http/schemas.js';
-import { toMeetupItem } from '../meetupStore/shapes.js';
-import { notify } from '../notifications/notify.js';
+import { setArrival } from './arrivals.js';
 import { createChatList } from './chatList.js';
 import { readHistory } from './history.js';
-import { refuseChat } from '../messageStore/refusals.js';
-import { lockSeat, requireSeat, updateSeat } from '../messageStore/membership.js';
+import { requireSeat, updateSeat } from '../messageStore/membership.js';
 import { chatSchema, messageSchema } from '../messageStore/shapes.js';
-
-const ARRIVAL_LIMIT = { count: 30, perSeconds: 60 };
 
 const seq = digits({ max: 2_000_000_000 });
 
@@ -33,8 +29,7 @@ const historyQuery = z
 
 export default async function chatRoutes(api) {
   const { services } = api;
-  const { db, inTransaction, realtime, defineLimit } = services;
-  const spendArrival = defineLimit('arrival', ARRIVAL_LIMIT);
+  const { db, inTransaction, realtime, shares } = services;
   const chats = createChatList(services);
   const oneChat = { params: idParams, response: { 200: chatSchema } };
 
@@ -81,24 +76,8 @@ export default async function chatRoutes(api) {
       ...oneChat,
     },
     async handler({ viewer, params, body }) {
-      await spendArrival(viewer.id);
-      const memberIds = await inTransaction(async (tx) => {
-        const seat = await lockSeat(tx, params.id, viewer.id);
-        if (!isArrivalOpen(toMeetupItem(seat, tx.now), tx.now)) {
-          throw refuseChat('arrival_not_open');
-        }
-        await updateSeat(tx.db, params.id, viewer.id, body);
-        if (body.arrival === 'late' && seat.arrival !== 'late') {
-          const others = seat.memberIds.filter((memberId) => memberId !== viewer.id);
-          await notify(tx, others, {
-            kind: 'participant_late',
-            meetupId: seat.id,
-            actorId: viewer.id,
-          });
-        }
-        return seat.memberIds;
-      });
-      realtime.emitTo(memberIds, 'meetup:touched', { meetupId: params.id });
+      await shares.spend('arrivals', viewer.id);
+      await inTransaction((tx) => setArrival(tx, params.id, viewer.id, body.arrival));
       return chats.read(params.id, viewer.id);
     },
   });

@@ -1,6 +1,7 @@
 import { proposalStateOf } from '../../rules/chat.js';
 import { toPerson } from '../users/publicProfile.js';
 import { statusOfStored } from '../meetupStore/shapes.js';
+import { planWordsFor } from '../messageStore/copiedWords.js';
 import { jsonToMessage } from '../messageStore/shapes.js';
 
 // `read_chats.sql` answers in tuples, which are less work to write and to parse.
@@ -25,6 +26,9 @@ function toRoomMeetup(id, plan, now) {
     noteMessageId,
     cancelledAt,
     hiddenAt,
+    placeMessageId,
+    neighborhoodName,
+    blocksHost,
   ] = plan;
   const startAt = new Date(start);
   const status = statusOfStored(
@@ -32,6 +36,7 @@ function toRoomMeetup(id, plan, now) {
     { startAt, durationMin, participantCount, maxParticipants },
     now
   );
+  const words = { note, placeName, placeAddress, placeMessageId, neighborhoodName };
   const meetup = {
     id,
     hostId,
@@ -40,15 +45,15 @@ function toRoomMeetup(id, plan, now) {
     status,
     startAt: startAt.toISOString(),
     durationMin,
-    placeName,
-    placeAddress,
     placeLat,
     placeLng,
     participantCount,
     maxParticipants,
-    note,
     noteMessageId,
+    placeMessageId,
+    placeWithheld: blocksHost && placeMessageId !== null,
     version,
+    ...planWordsFor(words, blocksHost),
   };
   return hiddenAt ? { ...meetup, ...WITHHELD } : meetup;
 }
@@ -91,7 +96,7 @@ export function toChat(row, now) {
     people,
     proposals: (proposals ?? [])
       .map(jsonToMessage)
-      .filter((proposal) => proposalStateOf(proposal, meetup, now) === 'open'),
+      .filter((one) => one.seq < joinedSeq || proposalStateOf(one, meetup, now) === 'open'),
     lastMessage: lastMessage && jsonToMessage(lastMessage),
     unreadCount,
     headSeq,

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { MAX_QUOTES_AT_ONCE, REACTIONS } from '../../rules/chat.js';
 import { id } from '../../rules/schemas/fields.js';
+import { meetupEditSchema } from '../../rules/schemas/meetup.js';
 import { idParams, listOf } from '../http/schemas.js';
 import { readQuoted } from '../messageStore/messages.js';
+import { pinAsNote } from './pinning.js';
 import { react } from './reactions.js';
 import { messageParams, messageSchema } from '../messageStore/shapes.js';
 import { takeBack } from '../messageStore/withholding.js';
-
-const CHANGE_LIMIT = { count: 120, perSeconds: 60 };
 
 const config = { access: 'active' };
 const oneMessage = { params: messageParams, response: { 200: messageSchema } };
@@ -19,8 +19,7 @@ const idList = z
   .pipe(z.array(id));
 
 export default async function messageRoutes(api) {
-  const { db, inTransaction, defineLimit } = api.services;
-  const spendChange = defineLimit('message change', CHANGE_LIMIT);
+  const { db, inTransaction, shares } = api.services;
 
   api.get('/api/meetups/:id/quotes', {
     schema: {
@@ -42,8 +41,23 @@ export default async function messageRoutes(api) {
       ...oneMessage,
     },
     async handler({ viewer, params, body }) {
-      await spendChange(viewer.id);
+      await shares.spend('messageChanges', viewer.id);
       return inTransaction((tx) => react(tx, params, viewer.id, body.emoji));
+    },
+  });
+
+  api.put('/api/meetups/:id/messages/:messageId/note', {
+    config,
+    schema: {
+      summary: 'Make my message the note, as the host. The note goes if the message is withheld',
+      params: messageParams,
+      body: z.object({ note: meetupEditSchema.shape.note.unwrap() }),
+      response: { 200: z.object({}) },
+    },
+    async handler({ viewer, params, body }) {
+      await shares.spend('meetupActions', viewer.id);
+      await inTransaction((tx) => pinAsNote(tx, params, viewer.id, body.note));
+      return {};
     },
   });
 
@@ -51,7 +65,7 @@ export default async function messageRoutes(api) {
     config,
     schema: { summary: 'Take back my message, while the room is open', ...oneMessage },
     async handler({ viewer, params }) {
-      await spendChange(viewer.id);
+      await shares.spend('messageChanges', viewer.id);
       return inTransaction((tx) => takeBack(tx, params, viewer.id));
     },
   });

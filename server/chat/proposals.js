@@ -5,6 +5,7 @@ import { readHostRange } from '../neighborhoods/hostRange.js';
 import { requireHost } from '../meetupStore/locks.js';
 import { enforce } from '../meetupStore/refusals.js';
 import { toMeetup } from '../meetupStore/shapes.js';
+import { copyWords } from '../messageStore/copiedWords.js';
 import { lockSeat, requireWritable } from '../messageStore/membership.js';
 import {
   appendMessage,
@@ -33,7 +34,7 @@ async function lockProposal(tx, { id, messageId }, userId) {
   const meetup = await lockMeetupAsMember(tx, id, userId);
   const row = await findMessage(tx.db, messageId);
   if (row?.meetupId !== id || row.kind !== 'proposal') throw refuseChat('message_not_found');
-  // One from before the user joined is theirs to see only while it is open.
+  // One that closed before the user joined is not theirs to see.
   if (!mayRead(meetup, row)) throw refuseChat('proposal_closed');
   return { meetup, row, proposal: toMessage(row) };
 }
@@ -47,7 +48,7 @@ export async function propose(tx, meetupId, senderId, { clientId, ...plan }) {
   const changes = changesIn(plan, meetup);
   enforceForProposal(planRefusal(plan, meetup, tx.now));
   const refusal = editRefusal(meetup, changes, neighborhoods, tx.now);
-  // What is left to refuse is the reach of the host's neighborhoods, which are not the guest's.
+  // What is left to refuse is the range of the host's neighborhoods, which are not the guest's.
   if (refusal && senderId !== meetup.hostId) throw refuseChat('venue_far_from_host');
   enforce(refusal);
   return appendMessage(tx, 'message:new', {
@@ -76,15 +77,17 @@ export async function confirm(tx, params, userId) {
   if (proposal.data?.state === 'confirmed') return proposal;
   enforceForProposal(proposalRefusal(proposal, meetup, tx.now));
   // First, since the edit closes whatever is still open about the part that it changes.
-  const confirmed = await closeProposal(tx, row, 'confirmed');
-  await editMeetup(tx, params.id, userId, row.data.plan);
+  const confirmed = await closeProposal(tx, row, 'confirmed', meetup.memberIds);
+  await copyWords(tx, row, 'placeMessageId', () =>
+    editMeetup(tx, params.id, userId, row.data.plan)
+  );
   return confirmed;
 }
 
-function closeOnce(tx, { row, proposal }, state) {
+function closeOnce(tx, { meetup, row, proposal }, state) {
   if (proposal.data?.state === state) return proposal;
   if (!isOpenProposal(proposal)) throw refuseChat('proposal_closed');
-  return closeProposal(tx, row, state);
+  return closeProposal(tx, row, state, meetup.memberIds);
 }
 
 export async function decline(tx, params, userId) {

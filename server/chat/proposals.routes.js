@@ -5,9 +5,6 @@ import { idParams } from '../http/schemas.js';
 import { confirm, decline, propose, vote, withdraw } from './proposals.js';
 import { messageParams, messageSchema } from '../messageStore/shapes.js';
 
-const PROPOSAL_LIMIT = { count: 10, perSeconds: 60 };
-const VOTE_LIMIT = { count: 60, perSeconds: 60 };
-
 const config = { access: 'active' };
 const response = { 200: messageSchema };
 
@@ -18,9 +15,7 @@ const ENDINGS = {
 };
 
 export default async function proposalRoutes(api) {
-  const { inTransaction, defineLimit } = api.services;
-  const spendProposal = defineLimit('proposal', PROPOSAL_LIMIT);
-  const spendVote = defineLimit('vote', VOTE_LIMIT);
+  const { inTransaction, shares } = api.services;
 
   api.post('/api/meetups/:id/proposals', {
     config,
@@ -31,7 +26,7 @@ export default async function proposalRoutes(api) {
       response,
     },
     async handler({ viewer, params, body }) {
-      await spendProposal(viewer.id);
+      await shares.spend('proposals', viewer.id);
       return inTransaction((tx) => propose(tx, params.id, viewer.id, body));
     },
   });
@@ -45,7 +40,7 @@ export default async function proposalRoutes(api) {
       response,
     },
     async handler({ viewer, params, body }) {
-      await spendVote(viewer.id);
+      await shares.spend('votes', viewer.id);
       return inTransaction((tx) => vote(tx, params, viewer.id, body.vote));
     },
   });

@@ -40,7 +40,7 @@ test('a proposal is answered live, by newcomers too, and confirmed as an edit', 
   assert.equal(await guest.refusalOf('POST', `${at}/confirm`), 'host_only');
   assert.deepEqual(await host.post(`${at}/confirm`), await host.post(`${at}/confirm`));
   await newcomer.socket.hears('message:changed', (one) => one.data.state === 'confirmed');
-  const { meetup, proposals } = await newcomer.chat();
+  const { meetup, proposals } = await guest.chat();
   assert.deepEqual([{ ...meetup, ...plan }, proposals], [meetup, []]);
   const lines = (await newcomer.history()).items.map((line) => line.data.event);
   assert.deepEqual(lines, ['joined', 'plan_changed']);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { isOpenProposal } from '../../rules/chat.js';
 import { compiledOnce } from '../db/compiledOnce.js';
-import { requireSeat } from './membership.js';
+import { isSeated, requireSeat } from './membership.js';
 import { refuseChat } from './refusals.js';
 import { toMessage } from './shapes.js';
 
@@ -18,10 +17,17 @@ export const findMessage = (db, messageId) =>
 /** For reports, which find a deleted account behind its messages until the purge. */
 export const authorOf = (row) => row.senderId ?? row.formerSenderId;
 
-/** A member reads from their own join onward, plus the note and the open proposals. */
+/** Whoever joined by this number may read the row. For a proposal, that is all who could vote. */
+export function readableUntilSeq({ kind, seq, data, takenBackAt, changeSeq }) {
+  if (kind !== 'proposal') return seq;
+  if (data?.state !== 'open') return data?.closedSeq ?? seq;
+  return takenBackAt ? changeSeq : Infinity;
+}
+
+/** A member reads from their own join onward, plus the note and the proposals that were open. */
 export const mayRead = (seat, row) =>
   row.meetupId === seat.id &&
-  (row.seq >= seat.joinedSeq || row.id === seat.noteMessageId || isOpenProposal(toMessage(row)));
+  (seat.joinedSeq <= readableUntilSeq(row) || row.id === seat.noteMessageId);
 
 /** The stored row, content included even if withheld, of a message that `seat` may read. */
 export async function requireMessage(db, seat, messageId) {
@@ -62,12 +68,11 @@ export async function findEarlierTry(db, { meetupId, senderId, clientId }, kind)
   return row;
 }
 
-/** The members who may see a stored message: those who were there, or all for an open proposal. */
-async function audienceOf(db, message) {
+async function audienceOf(db, row) {
   const { rows } = await sql`
     select user_id from participations join meetups on meetups.id = meetup_id
-    where meetup_id = ${message.meetupId} and user_id = any(member_ids)
-      and (joined_seq <= ${message.seq} or ${isOpenProposal(message)})`.execute(db);
+    where meetup_id = ${row.meetupId} and ${isSeated}
+      and joined_seq <= ${readableUntilSeq(row)}::float8`.execute(db);
   return rows.map(({ userId }) => userId);
 }
 
@@ -107,9 +112,8 @@ export async function changeMessage(tx, before, values) {
     .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  const [former, message] = [before, after].map(toMessage);
-  // Whoever could see a proposal while it was open also hears how it closed.
-  const audience = await audienceOf(tx.db, isOpenProposal(former) ? former : message);
+  const message = toMessage(after);
+  const audience = await audienceOf(tx.db, after);
   const event = message.hidden ? 'message:hidden' : 'message:changed';
   tx.afterCommit(() => tx.realtime.emitTo(audience, event, message));
   return message;

@@ -1,31 +1,39 @@
 import { sql } from 'kysely';
+import { proposalStateOf } from '../../rules/chat.js';
+import { toMeetup } from '../meetupStore/shapes.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { changeMessage } from './messages.js';
 
-export const closeProposal = (tx, row, state) =>
-  changeMessage(tx, row, { data: { ...row.data, state } });
+/**
+ * Keeps the tally as it stands among `memberIds`. `closedSeq` says who joined while it was open,
+ * and so may see how it ended.
+ */
+export const closeProposal = (tx, row, state, memberIds) =>
+  changeMessage(tx, row, {
+    data: sql`data || ${{ state, memberIds }}::jsonb
+      || jsonb_build_object('closedSeq', (select head_seq from meetups where id = meetup_id))`,
+  });
 
-/** Hidden ones too, or undoing the hide would open them again. */
-async function closeOpenProposals(tx, meetupId, condition, state) {
-  const rows = await tx.db
+// Hidden ones too, or undoing the hide would open them again.
+const selectOpen = compiledOnce((db, meetupId) =>
+  db
     .selectFrom('messages')
     .selectAll()
     .where('meetupId', '=', meetupId)
     .where(sql`kind = 'proposal' and data->>'state' = 'open' and taken_back_at is null`)
-    .where(condition)
     .orderBy('seq')
-    .execute();
-  for (const row of rows) await closeProposal(tx, row, state);
+);
+
+/**
+ * Stores the end of the proposals that have expired, and closes those for which `endingOf(row)`
+ * names a state. `room` is the meetup's row, with the members who were there to vote.
+ */
+export async function settleProposals(tx, room, endingOf = () => null) {
+  // A hide can be undone, so it ends no proposal.
+  const meetup = toMeetup({ ...room, hiddenAt: null }, tx.now);
+  for (const row of await selectOpen(tx.db, room.id)) {
+    const state = proposalStateOf(row, meetup, tx.now);
+    const ending = state === 'open' ? endingOf(row) : state;
+    if (ending) await closeProposal(tx, row, ending, room.memberIds);
+  }
 }
-
-/** `field` is the part of the plan that changed: `startAt` or `placeName`. */
-export const closeProposalsAbout = (tx, meetupId, field) =>
-  closeOpenProposals(tx, meetupId, sql`data->'plan'->>${field}::text is not null`, 'superseded');
-
-/** A deleted account's proposals have lost their author by the time that it leaves. */
-export const closeProposalsOf = (tx, meetupId, userId) =>
-  closeOpenProposals(
-    tx,
-    meetupId,
-    sql`(sender_id = ${userId} or sender_id is null)`,
-    'author_left'
-  );

@@ -22,8 +22,9 @@ export const messageSchema = z.object({
     .record(z.string(), z.unknown())
     .nullable()
     .describe(
-      'A photo: width, height, erased?. A proposal: plan, votes by user, state. ' +
-        'A system line: event, and its userId, startAt or placeName'
+      'A photo: width, height, erased?. ' +
+        'A proposal: plan, votes by user, state, and once closed memberIds and closedSeq. ' +
+        'A system line: event, and its userId, or the from and to of a change of plan'
     ),
   replyToId: id.nullable(),
   reactions: z.record(z.string(), z.string()).describe('An emoji by user'),
@@ -34,9 +35,10 @@ export const messageSchema = z.object({
 
 /** The only way out for a stored message. A withheld one keeps its content for moderators, not for this. */
 export function toMessage(row) {
-  const hidden = Boolean(row.hidden || row.hiddenWithMeetup);
+  const hidden = Boolean(row.hidden || row.hiddenWithMeetup || row.hiddenWithSource);
   const takenBack = Boolean(row.takenBackAt);
   const content = isWithheld({ hidden, takenBack }) ? BLANK_MESSAGE : row;
+  const { data = null } = content;
   return {
     id: row.id,
     meetupId: row.meetupId,
@@ -46,7 +48,7 @@ export function toMessage(row) {
     senderId: row.senderId ?? null,
     clientId: row.clientId ?? null,
     text: content.text,
-    data: content.data ?? null,
+    data: data && row.formerHidden ? { ...data, from: { ...data.from, placeName: '' } } : data,
     replyToId: content.replyToId ?? null,
     reactions: content.reactions ?? BLANK_MESSAGE.reactions,
     hidden,
@@ -71,6 +73,8 @@ export const jsonToMessage = (json) =>
     reactions: json.reactions,
     hidden: json.hidden,
     hiddenWithMeetup: json.hidden_with_meetup,
+    hiddenWithSource: json.hidden_with_source,
+    formerHidden: json.former_hidden,
     takenBackAt: json.taken_back_at,
     sentAt: json.sent_at,
   });
@@ -93,13 +97,17 @@ export const chatSchema = z.object({
     maxParticipants: z.int(),
     note: z.string(),
     noteMessageId: id.nullable(),
+    placeMessageId: id.nullable().describe('The line that named the place, if it was changed'),
+    placeWithheld: z.boolean().describe("I block the host, so the dong's name stands in for it"),
     version: z.int(),
   }),
   members: z.array(
     z.object({ id, joinedSeq: z.int(), readSeq: z.int(), arrival: z.enum(ARRIVALS).nullable() })
   ),
   people: z.record(z.string(), personSchema).describe('Also those who left since I joined'),
-  proposals: z.array(messageSchema).describe('The newest open ones, also from before I joined'),
+  proposals: z
+    .array(messageSchema)
+    .describe('The newest that are open, or that were open when I joined'),
   lastMessage: messageSchema.nullable(),
   unreadCount: z.int(),
   headSeq: z.int(),

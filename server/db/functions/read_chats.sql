@@ -19,11 +19,13 @@ begin
         -- The last message.
         (select to_json(messages) from messages
           where meetup_id = room.id and seq >= joined_seq order by seq desc limit 1),
-        -- The open proposals.
+        -- The proposals that are open, or that were when the reader joined.
         (select json_agg(proposal order by seq) from (
           select * from messages
-          where meetup_id = room.id and kind = 'proposal' and data->>'state' = 'open'
-            and not (hidden or hidden_with_meetup) and taken_back_at is null
+          where meetup_id = room.id and kind = 'proposal'
+            and (data->>'state' = 'open'
+              or (seq < joined_seq and (data->>'closedSeq')::integer >= joined_seq))
+            and not (hidden or hidden_with_meetup or hidden_with_source) and taken_back_at is null
           order by seq desc limit max_proposals) proposal),
         -- The unread count.
         (select count(*) from (

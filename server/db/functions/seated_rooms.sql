@@ -16,7 +16,8 @@ as $$
   select room.id, host_id, live_until, head_seq, joined_seq, read_seq, muted,
     json_build_array(host_id, title, category, version, start_at, duration_min,
       place_name, place_address, place_lat, place_lng, cardinality(member_ids), max_participants,
-      note, note_message_id, cancelled_at, hidden_at),
+      note, note_message_id, cancelled_at, hidden_at,
+      place_message_id, neighborhood_name, host_id = any(blocked)),
     seats, read_total, people_stamp + hashtext(concat(version, note_message_id, note, muted, blocked))
   from (
     select meetups.*, joined_seq, read_seq, muted, updated_at as seated_at,
@@ -33,10 +34,14 @@ as $$
   lateral (
     select
       array_agg(row(users.id, nickname, photo_id, manner_score, status, is_sample,
-        array_position(member_ids, user_id), seat.joined_seq, seat.read_seq, arrival)) as seats,
+        array_position(member_ids, user_id), seat.joined_seq, seat.read_seq, shown_arrival)) as seats,
       sum(seat.read_seq) filter (where state = 'joined') as read_total,
-      sum(hashtext(concat(users.id, nickname, photo_id, manner_score, status, arrival))) as people_stamp
-    from participations as seat join users on users.id = user_id
+      sum(hashtext(concat(users.id, nickname, photo_id, manner_score, status, shown_arrival)))
+        as people_stamp
+    from participations as seat join users on users.id = user_id,
+      -- Nobody is shown the status of someone who blocks them.
+      lateral (select case when arrival is not null and (select 1 from blocks
+        where blocker_id = user_id and blocked_id = reader) is null then arrival end as shown_arrival) shown
     where meetup_id = room.id and seat.joined_seq > 0
       and (state = 'joined' or updated_at >= seated_at or user_id in (
         select sender_id from messages where meetup_id = room.id and kind = 'proposal'))) people

@@ -8,7 +8,7 @@ as $$
   select * from messages
   where meetup_id = room_id and seq > read_seq
     and case kind when 'system' then data->>'event' else kind end = any(types)
-    and not (hidden or hidden_with_meetup) and taken_back_at is null
+    and not (hidden or hidden_with_meetup or hidden_with_source) and taken_back_at is null
     and (sender_id is null or (sender_id <> reader and sender_id <> all(blocked)))
     and (kind <> 'system' or host_id <> reader)
 $$

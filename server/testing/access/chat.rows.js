@@ -24,6 +24,10 @@ export default function rows({ now, meetupId, proposalId, photoMessageId, text, 
       active(seated),
       { ...photo, body: { emoji: '👍' } },
     ],
+    'PUT /api/meetups/:id/messages/:messageId/note': [
+      active({ ...seated, member: 'host_only', host: 'not_own_message' }),
+      { ...photo, body: { note: 'By the window' } },
+    ],
     'DELETE /api/meetups/:id/messages/:messageId': [
       active({ ...seated, host: 'not_own_message' }),
       photo,
