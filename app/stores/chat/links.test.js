@@ -23,13 +23,71 @@ test('a link begins and ends where its address does', () => {
     ],
     ['https://example.com/Café?!', 'https://example.com/Café'],
     ['https://망원시장.한국/길', 'https://망원시장.한국/길'],
-    ['https://example.com@other.net/a', 'https://example.com'],
     ['https://example.com/a\u202egpj.exe', 'https://example.com/a'],
     ['me@example.com first.me@example.com photo.jpg 7.30 3.5km https:// https://x'],
     ['javascript://example.com ftp://example.com //example.com'],
   ]) {
     assert.deepEqual(linksIn(text), urls, text);
   }
+});
+
+test('Hangul inside an address stays in it', () => {
+  for (const url of [
+    'https://map.naver.com/p/search/망원역2번출구',
+    'https://map.kakao.com/?q=GS25망원점',
+    'https://map.kakao.com/?q=CU이태원점',
+    'https://map.naver.com/p/search/을지로3가',
+    'https://map.naver.com/p/search/emart24망원점/place/1234567?c=15.00',
+    'https://example.com/shops/GS25망원점',
+    'https://example.com/2027년계획',
+    'https://example.com/files/20270106메뉴.pdf',
+    'https://example.com/?query=iPhone15케이스',
+    'https://ru.wikipedia.org/wiki/Сеул',
+    'https://vi.wikipedia.org/wiki/Phở',
+    'https://www.망원시장.com/길',
+  ]) {
+    assert.deepEqual(linksIn(`여기 ${url} 어때요`), [url]);
+  }
+});
+
+test('a Korean ending stays outside a plain address', () => {
+  const endings = '입니다 이에요 예요 에서 에서요 으로 로 요 를 는 이랑 인데요 여기로 보세요 참고';
+  for (const url of [
+    'https://example.com',
+    'https://example.com/menu',
+    'https://naver.me/5xYz12Ab',
+    'https://place.map.kakao.com/1234567',
+    'https://youtube.com/watch?v=dQw4w9WgXcQ',
+    'https://example.com/?id=3',
+  ]) {
+    for (const ending of endings.split(' ')) assert.deepEqual(linksIn(url + ending), [url], ending);
+  }
+  assert.deepEqual(linksIn('map.kakao.com/?q=GS25에서'), ['https://map.kakao.com/?q=GS25']);
+  assert.deepEqual(linksIn('a.com이랑b.com'), ['https://a.com', 'https://b.com']);
+});
+
+test('no piece of a host becomes a link, and a look-alike is plain text', () => {
+  for (const host of [
+    'crêperie.com',
+    'cre\u0302perie.com',
+    'www.café.example.com',
+    'n\u0430ver.com',
+    'naver.c\u03bfm',
+    'naver.co\u043c',
+    '\uff4eaver.com',
+    '\u24ddaver.com',
+    '\u{1d427}aver.com',
+    'na\u200bver.com',
+    'na\u00adver.com',
+    'evil.\u200bnaver.com',
+    'my.own_site.com',
+    'example.com@other.net',
+  ]) {
+    for (const text of [host, `https://${host}/a?next=naver.com`, `여기${host}/a에서`]) {
+      assert.deepEqual(linksIn(text), [], text);
+    }
+  }
+  assert.deepEqual(linksIn('망원시장.co.kr https://망원cafe.com https://shop.my망원.com'), []);
 });
 
 const PIECES = [
@@ -45,7 +103,22 @@ const PIECES = [
   '/',
   '(',
   ')',
-].concat(['망', 'ㅋ', '@', ':', '?', ' ', '\n', '😀', 'javascript:']);
+].concat([
+  '망',
+  'ㅋ',
+  '@',
+  ':',
+  '?',
+  ' ',
+  '\n',
+  '😀',
+  'javascript:',
+  'ê',
+  '\u200b',
+  '_',
+  '에서',
+  '?q=',
+]);
 const texts = (maxLength) =>
   fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength }).map((all) => all.join(''));
 
