@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { PHOTO_LIMITS } from '../../rules/chat.js';
+import { fitPhoto } from '../../rules/photoSize.js';
 import { scalePhoto } from './scalePhoto';
 
 // Expo leaves a copy of each picked photo here, with the place where it was taken.
@@ -13,7 +13,7 @@ export function openPhotoFiles(accountId) {
   return {
     /** Stores a picked photo, scaled down. */
     async keep(name, photo) {
-      const scaled = await scalePhoto(photo, PHOTO_LIMITS.sidePx);
+      const scaled = await scalePhoto(photo, fitPhoto(photo).width);
       folder().create({ intermediates: true, idempotent: true });
       await new File(scaled.uri).move(fileOf(name));
     },

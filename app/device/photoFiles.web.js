@@ -1,11 +1,11 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
-import { PHOTO_LIMITS } from '../../rules/chat.js';
+import { fitPhoto } from '../../rules/photoSize.js';
 
 /** The browser's own scaling: expo-image-manipulator does it in a script, which stops the page. */
 async function scale({ uri }) {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-  const ratio = Math.min(1, PHOTO_LIMITS.sidePx / Math.max(bitmap.width, bitmap.height));
-  const size = [bitmap.width, bitmap.height].map((side) => Math.max(1, Math.round(side * ratio)));
+  const { width, height } = fitPhoto(bitmap);
+  const size = [width, height];
   const canvas = new OffscreenCanvas(...size);
   const context = canvas.getContext('2d');
   Object.assign(context, { fillStyle: 'white', imageSmoothingQuality: 'medium' });

@@ -13,5 +13,8 @@ export async function pickPhoto() {
     allowsEditing: true,
     aspect: [1, 1],
   });
-  return canceled ? null : scalePhoto(assets[0], LONGEST_SIDE_PX, { base64: true });
+  if (canceled) return null;
+  const [picked] = assets;
+  const widthPx = Math.ceil(LONGEST_SIDE_PX * Math.min(1, picked.width / picked.height));
+  return scalePhoto(picked, widthPx, { base64: true });
 }
