@@ -1,9 +1,10 @@
+import { once, throttle } from 'es-toolkit/function';
 import { DAY_MS, toMs } from '../../../../rules/time.js';
 import { createTaskQueue } from './taskQueue.js';
 
-// One row holds both, so that a send turns a draft into a message in a single write.
+// One row holds them all, so that a send turns a draft into a message in a single write.
 const KEY = 'chat:unsent';
-const NOTHING = { messages: [], drafts: {} };
+const NOTHING = { messages: [], drafts: {}, replies: {} };
 const MAX_DRAFTS = 20;
 const MAX_DRAFT_CHARS = 20_000;
 // By then its room has closed.
@@ -33,12 +34,11 @@ function mergeDrafts(stored, before, after) {
   );
 }
 
-/** Keeps `state.outbox` and `state.drafts` on disk. Unlike the cache, they exist nowhere else. */
-export function createUnsent({ store, storage, now, timers, timing, warn }) {
+/** Keeps `state.outbox`, `drafts` and `replies` on disk. Unlike the cache, they exist nowhere else. */
+export function createUnsent({ store, storage, now, signal, timing, warn }) {
   const enqueue = createTaskQueue({ onError: warn });
-  const readRow = async () => (await storage.get(KEY)) ?? NOTHING;
+  const readRow = async () => ({ ...NOTHING, ...(await storage.get(KEY)) });
   let written = NOTHING;
-  let loading;
 
   async function read() {
     written = await readRow();
@@ -50,27 +50,33 @@ export function createUnsent({ store, storage, now, timers, timing, warn }) {
     for (const message of [...recent, ...Object.values(state.outbox).flat()]) {
       (outbox[message.meetupId] ??= []).push(message);
     }
-    store.setState({ outbox, drafts: { ...written.drafts, ...state.drafts } });
+    store.setState({
+      outbox,
+      drafts: { ...written.drafts, ...state.drafts },
+      replies: { ...written.replies, ...state.replies },
+    });
   }
 
-  const load = () => (loading ??= read().catch(warn));
+  const load = once(() => read().catch(warn));
 
   async function write() {
     await load();
     const stored = await readRow();
-    const { outbox, drafts } = store.getState();
+    const { outbox, drafts, replies } = store.getState();
     const messages = Object.values(outbox).flat();
     await storage.set(KEY, {
       messages: mergeMessages(stored.messages, written.messages, messages),
       drafts: mergeDrafts(stored.drafts, written.drafts, drafts),
+      replies: mergeDrafts(stored.replies, written.replies, replies),
     });
-    written = { messages, drafts };
+    written = { messages, drafts, replies };
   }
 
   const save = () => enqueue(KEY, write);
+  const saveSoon = throttle(save, timing.saveEveryMs / 4, { edges: ['trailing'], signal });
 
-  store.subscribe(({ drafts }, before) => {
-    if (drafts !== before.drafts) timers.setOnce('save drafts', timing.saveEveryMs / 4, save);
+  store.subscribe(({ drafts, replies }, before) => {
+    if (drafts !== before.drafts || replies !== before.replies) saveSoon();
   });
 
   return { load, save };

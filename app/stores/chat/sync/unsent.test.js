@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import { createChatStandIn } from '../../../testing/chatStandIn.js';
 import { memoryStorage } from '../../../testing/memoryStorage.js';
-import { createChatSync } from './chatSync.js';
 
 // What a member typed must outlast a kill, a failing disk and a second tab.
 
@@ -11,9 +10,8 @@ let server, room, disk, running;
 const settle = () => new Promise(setImmediate);
 
 async function launch(overrides) {
-  const sync = createChatSync({ userId: 'me', ...server.dependencies, warn() {}, ...overrides });
+  const sync = await server.startSync({ warn() {}, ...overrides });
   running.push(sync);
-  await sync.start();
   await settle();
   return sync;
 }
