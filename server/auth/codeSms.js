@@ -1,4 +1,8 @@
 import { sendSms } from '../sms/gateway.js';
+import { hashPhone } from '../users/phoneSecrets.js';
+import { isReviewer } from '../users/reviewAccount.js';
+import { findByPhone } from '../users/users.js';
+import { createCodeBudget } from './codeBudget.js';
 import { refuseSignIn } from './refusals.js';
 
 export const codeMessage = (to, code) => ({
@@ -7,9 +11,32 @@ export const codeMessage = (to, code) => ({
   code,
 });
 
-export async function sendCodeSms({ settings, log }, phone, code) {
+async function sendCodeSms({ settings, log }, phone, code) {
   const failure = await sendSms(settings, codeMessage(phone, code));
   if (!failure) return;
   log.warn(failure, 'the SMS gateway did not take a sign-in code');
   throw refuseSignIn('sms_failed');
+}
+
+/** Returns `deliver(phone, code, network)`, which spends no share or budget unless it succeeds. */
+export function createCodeDelivery(services) {
+  const { db, settings, secret, shares, budgets } = services;
+  const budget = createCodeBudget(services);
+  budgets.code_sms = budget.read;
+
+  return async (phone, code, network) => {
+    if (settings.demo) return;
+    const number = hashPhone(secret, phone);
+    // The longest waits first, so that the wait that a refusal names is enough.
+    const costs = [
+      ['codesPerNumberDaily', number],
+      ['codesPerAddress', network],
+      ['codesPerNumberHourly', number],
+    ];
+    await shares.spendOn(costs, async () => {
+      if (isReviewer(settings, phone)) return;
+      const isMember = Boolean(await findByPhone(db, phone));
+      await budget.spendOn({ isMember }, () => sendCodeSms(services, phone, code));
+    });
+  };
 }

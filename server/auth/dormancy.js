@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../rules/time.js';
 import { deleteAccount } from '../deletion/deletion.js';
 import { updateUser } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
+import { serverBusy } from '../runtime/busy.js';
 import { refuseSignIn } from './refusals.js';
 import { isReviewer } from '../users/reviewAccount.js';
 
@@ -28,6 +29,7 @@ async function weighAnswer(tx, userId, { birthDate, startAfresh }) {
   const { db, now } = tx;
   const [user] = await lockRows(db, 'users', [userId]);
   if (!isDormant(tx.settings, user, now)) return null;
+  if (startAfresh && tx.clock.isInDoubt?.()) throw serverBusy();
   if (startAfresh) return deleteAccount(tx, userId);
 
   const missesLapseInMs = Number(user.birthDateMissedAt) + DORMANT_AFTER_MS - now;

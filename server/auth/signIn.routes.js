@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { clientId } from '../../rules/schemas/fields.js';
 import { profileSchema } from '../../rules/schemas/profile.js';
 import { codeRequestSchema, sessionRequestSchema } from '../../rules/schemas/signIn.js';
+import { networkOf } from '../http/addresses.js';
 import { findByPhone } from '../users/users.js';
 import { sanctionedStanding } from '../users/sanctions.js';
 import { refuseAccess } from '../runtime/access.js';
@@ -9,34 +11,24 @@ import { checkCode, hasGoodCode, issueCode, redeemCode } from './codes.js';
 import { isDormant, noteUse, settleDormantAccount } from './dormancy.js';
 import { hashPhone, sealPhone } from '../users/phoneSecrets.js';
 import { isReviewer } from '../users/reviewAccount.js';
-import { createSendingLimits } from './sendingLimits.js';
 import { admitSession } from './sessions.js';
-import { sendCodeSms } from './codeSms.js';
-
-// Wide and soon over, because a carrier puts thousands of phones behind one address.
-const REQUESTS_PER_ADDRESS = { count: 100, perSeconds: 600 };
+import { createCodeDelivery } from './codeSms.js';
 
 const config = { access: 'public' };
 const tokenSchema = z.object({ token: z.string() });
 
 const sessionBody = sessionRequestSchema.extend({
+  clientId: clientId
+    .optional()
+    .describe('Random. A repeat with the same one may use the code again'),
   birthDate: profileSchema.shape.birthDate.optional().describe('Answers `birth_date_required`'),
   startAfresh: z.boolean().optional().describe('Answers it too, by deleting the unused account'),
 });
 
 export default async function signInRoutes(api) {
   const { services } = api;
-  const { db, clock, secret, settings, tokens, defineLimit } = services;
-  const spendAsAddress = defineLimit('code-address', REQUESTS_PER_ADDRESS);
-  const withinLimits = createSendingLimits(services);
-
-  async function deliver(phone, code) {
-    if (settings.demo) return;
-    await withinLimits(
-      phone,
-      () => isReviewer(settings, phone) || sendCodeSms(services, phone, code)
-    );
-  }
+  const { db, clock, secret, settings, tokens, shares, epoch } = services;
+  const deliver = createCodeDelivery(services);
 
   api.post(
     '/api/auth/code',
@@ -49,9 +41,10 @@ export default async function signInRoutes(api) {
       },
     },
     async ({ body: { phone }, ip }) => {
-      await spendAsAddress(ip);
+      const network = networkOf(ip);
+      await shares.spend('codeRequestsPerAddress', network);
       try {
-        return await issueCode(services, phone, (code) => deliver(phone, code));
+        return await issueCode(services, phone, (code) => deliver(phone, code, network));
       } catch (error) {
         if (error.details) error.details.hasGoodCode = await hasGoodCode(services, phone);
         throw error;
@@ -69,13 +62,13 @@ export default async function signInRoutes(api) {
         response: { 200: tokenSchema.extend({ needsProfile: z.boolean() }) },
       },
     },
-    async ({ body: { phone, code, ...answer } }) => {
+    async ({ body: { phone, code, clientId, ...answer } }) => {
       const found = await findByPhone(db, phone);
       if (found && isDormant(settings, found, clock.now())) {
-        await checkCode(services, phone, code);
+        await checkCode(services, { phone, code, clientId });
         await settleDormantAccount(services, found.id, answer);
       }
-      const signUpId = await redeemCode(services, phone, code);
+      const signUpId = await redeemCode(services, { phone, code, clientId });
       const user = await findByPhone(db, phone);
       const { status } =
         user ??
@@ -87,7 +80,7 @@ export default async function signInRoutes(api) {
         await Promise.all([noteUse(services, user), admitSession(db, user.id, session.sid)]);
       const claims = user
         ? { sub: user.id, role: user.role }
-        : { sub: signUpId, role: 'member', sealedPhone: sealPhone(secret, phone) };
+        : { sub: signUpId, role: 'member', sealedPhone: sealPhone(secret, phone), epoch: epoch.id };
       return { token: tokens.sign({ ...claims, ...session }), needsProfile: !user };
     }
   );
@@ -100,9 +93,9 @@ export default async function signInRoutes(api) {
         response: { 200: tokenSchema },
       },
     },
-    async ({ viewer, claims: { sid, review } }) => {
+    async ({ viewer, claims }) => {
       await noteUse(services, viewer);
-      return { token: tokens.sign({ sub: viewer.id, role: viewer.role, sid, review }) };
+      return { token: tokens.renew(claims, viewer.role) };
     }
   );
 }

@@ -73,6 +73,31 @@ describe('codes', () => {
     assert.equal(await tryCode('01012345678', code), 'code_expired');
   });
 
+  test('a sign-in whose answer was slow or lost can be repeated, by that phone alone', async () => {
+    const phone = newPhone();
+    const attempt = { phone, code: await receiveCode(phone), clientId: 'the-first-phone' };
+    const send = (change) =>
+      guest.refusalOf('POST', '/api/auth/session', { ...attempt, ...change });
+    assert.deepEqual(await Promise.all([send(), send()]), [undefined, undefined]);
+    const { token } = await guest.post('/api/auth/session', attempt);
+    await server.caller(token).put('/api/me/profile', ADULT);
+
+    assert.equal(await send({ clientId: 'another-phone' }), 'code_expired');
+    assert.equal(await send({ clientId: undefined }), 'code_expired');
+    assert.equal(await send({ code: otherThan(attempt.code) }), 'wrong_code');
+    assert.equal(await send(), undefined);
+    server.clock.advance(CODE_LIFETIME_MS);
+    assert.equal(await send(), 'code_expired');
+  });
+
+  test('a code sent under a clock that was hours ahead leaves no wait behind', async () => {
+    const phone = newPhone();
+    server.clock.advance(9 * HOUR_MS);
+    await receiveCode(phone);
+    server.clock.advance(-9 * HOUR_MS);
+    assert.equal((await askForCode(phone)).status, 200);
+  });
+
   test('codes are random, and each is for one number', async () => {
     const phones = [newPhone(), newPhone(), newPhone()];
     const codes = [];
@@ -263,7 +288,8 @@ describe('tokens', () => {
         (socket) => void socket.close(),
         ({ data }) => data.code
       );
-    const refusals = await Promise.all(Array.from({ length: 121 }, open));
+    const refusals = [];
+    while (refusals.length < 121) refusals.push(await open());
     assert.deepEqual(refusals.filter(Boolean), ['rate_limited']);
   });
 

@@ -12,6 +12,10 @@ const selectViewer = ({ id }) => sql`
 const hasEnded = ({ endedSessions, keptSessions }, sid) =>
   sid in endedSessions || keptSessions?.includes(sid) === false;
 
+/** Any other token without an account had one that a restore has lost. */
+const isSigningUp = (claims, epoch) =>
+  claims.sealedPhone && (claims.epoch ?? epoch.id) === epoch.id;
+
 const findEndedSignUp = (db, { sub, sid }) =>
   db
     .selectFrom('endedSignUps')
@@ -24,12 +28,14 @@ const findEndedSignUp = (db, { sub, sid }) =>
  * from the database on every call, so a sanction, a block or a sign-out holds at once.
  * Calls that arrive together share one query; nothing is cached.
  */
-export function createAuthorizer({ db, clock, settings }) {
+export function createAuthorizer({ db, clock, settings, epoch }) {
   const readViewer = sharedQuery(db, { id: 'uuid' }, selectViewer);
   return async (claims, level) => {
     requireUnexpired(claims, clock.now());
     const [viewer] = await readViewer({ id: claims.sub });
-    const ended = viewer ? hasEnded(viewer, claims.sid) : await findEndedSignUp(db, claims);
+    const ended = viewer
+      ? hasEnded(viewer, claims.sid)
+      : !isSigningUp(claims, epoch) || (await findEndedSignUp(db, claims));
     if (ended || (claims.review && !settings.reviewCode)) throw refuseAccess('signed_out');
     requireAccess(level, viewer, clock.now());
     return viewer;

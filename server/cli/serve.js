@@ -8,6 +8,7 @@ import { applyBoundariesSetting } from './importBoundaries.js';
 
 const NO_DATABASE = 'PostgreSQL is missing: set DATABASE_URL.';
 const NO_GATEWAY = 'An SMS gateway is missing: set SMS_GATEWAY_URL.';
+const NO_CONTACT = 'A contact for users and the stores is missing: set OPERATOR_CONTACT.';
 const NO_BOUNDARIES = 'Boundaries are missing: run `beongae import boundaries`, or set BOUNDARIES.';
 const USED_BY_DEMO =
   'A demo has used this database, so anyone could have signed in as anyone. Use a new database.';
@@ -15,6 +16,7 @@ const USED_BY_DEMO =
 /** Finds everything that is missing, so that an operator need not start it again for each. */
 async function inspect(settings) {
   const faults = settings.smsGatewayUrl ? [] : [NO_GATEWAY];
+  if (!settings.operatorContact) faults.push(NO_CONTACT);
   let environment;
   if (!settings.databaseUrl) faults.push(NO_DATABASE);
   else {

@@ -6,12 +6,15 @@ import { queryBuilderOn } from './queryBuilder.js';
 const GENERAL_CONNECTIONS = 11;
 const URGENT_CONNECTIONS = 5;
 
-const TIME_LIMITS = {
-  statement_timeout: 5000,
-  lock_timeout: 2000,
+// Set after connecting, since PgBouncer refuses them as start-up parameters.
+const SESSION_SETTINGS = [
+  'set statement_timeout = 5000',
+  'set lock_timeout = 2000',
   // So that a node that is paused or cut off in mid-transaction gives up its locks.
-  idle_in_transaction_session_timeout: 5000,
-};
+  'set idle_in_transaction_session_timeout = 5000',
+  // Compiling a plan takes longer than any of these statements runs.
+  'set jit = off',
+].join('; ');
 // A transaction hardly waits for a lock at first: `inTransaction` gives it a place in line instead.
 const BEGIN = 'begin; set local lock_timeout = 25';
 // A backend that is stopped enforces none of the above.
@@ -58,10 +61,8 @@ export function openServingPools(databaseUrl, log) {
     }
   }
 
-  // Compiling a plan takes longer than any of these statements runs.
-  const onConnect = (client) => client.query('set jit = off', []);
-  const open = (max) =>
-    openPostgresPool(databaseUrl, log, { Client, max, onConnect, ...TIME_LIMITS });
+  const onConnect = (client) => client.query(SESSION_SETTINGS, []);
+  const open = (max) => openPostgresPool(databaseUrl, log, { Client, max, onConnect });
   const general = open(GENERAL_CONNECTIONS);
   const [db, urgentDb] = [general, open(URGENT_CONNECTIONS)].map(queryBuilderOn);
   return {

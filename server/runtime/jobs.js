@@ -1,33 +1,51 @@
 const TICK_MS = 5000;
+const RETRY_WITHIN_MS = 60_000;
 
 /**
- * Timed work. Every node runs every job, so a job claims its rows in the statement that finds
- * them, and picks them by their state, never by the time since its last run. A job that is slow
- * holds up no other, and never runs beside itself on one node.
+ * Timed work, scheduled by the monotonic clock. Every node runs every job, so a job claims its rows
+ * in the statement that finds them, and picks them by their state, never by the time since its last
+ * run. A job that is slow holds up no other, and never runs beside itself on one node.
+ *
+ * Jobs reject, send and erase by the time of day, so they wait while the clock is in doubt. Only
+ * those added with `addUpkeep`, which look after the node itself, go on.
  */
 export function createJobs({ clock, log }) {
   const jobs = [];
   let timer;
+  let isStopping = false;
 
   function run(job) {
     // Half a tick early, or a timer's jitter would make it miss every other one.
-    job.dueAt = clock.now() + job.everyMs - TICK_MS / 2;
+    job.dueAt = performance.now() + job.everyMs - TICK_MS / 2;
     const outcome = (async () => job.task())();
-    const markIdle = () => (job.running = null);
-    job.running = outcome.then(markIdle, markIdle);
+    job.running = outcome
+      .then(
+        () => (job.succeededAt = clock.now()),
+        () => (job.dueAt = Math.min(job.dueAt, performance.now() + RETRY_WITHIN_MS))
+      )
+      .finally(() => (job.running = null));
     return outcome;
   }
 
+  const mayGoOn = () => !isStopping && !clock.isInDoubt?.();
+
   function tick() {
-    for (const job of jobs.filter(({ running, dueAt }) => !running && dueAt <= clock.now())) {
+    for (const job of jobs) {
+      if (job.running || job.dueAt > performance.now() || !(job.isUpkeep || mayGoOn())) continue;
       run(job).catch((err) => log.error({ err, job: job.name }, 'timed work failed'));
     }
   }
 
   const allIdle = () => Promise.all(jobs.map(({ running }) => running));
+  const adding = (isUpkeep) => (name, everyMs, task) =>
+    jobs.push({ name, everyMs, task, isUpkeep, dueAt: 0, running: null, succeededAt: 0 });
 
   return {
-    add: (name, everyMs, task) => jobs.push({ name, everyMs, task, dueAt: 0, running: null }),
+    add: adding(false),
+    addUpkeep: adding(true),
+    /** A job with a long backlog asks between its batches. */
+    mayGoOn,
+    lastSuccesses: () => jobs.map(({ name, succeededAt }) => [name, succeededAt]),
     start() {
       timer = setInterval(tick, TICK_MS);
       tick();
@@ -40,8 +58,10 @@ export function createJobs({ clock, log }) {
       }
     },
     async stop() {
+      isStopping = true;
       clearInterval(timer);
       await allIdle();
+      isStopping = false;
     },
   };
 }

@@ -64,6 +64,8 @@ const SETTINGS = {
       .optional(),
   ],
   operatorContact: ['OPERATOR_CONTACT', 'text', z.string().optional()],
+  privacyOfficer: ['PRIVACY_OFFICER', 'text', z.string().optional()],
+  smsProvider: ['SMS_PROVIDER', 'text', z.string().optional()],
   publicUrl: ['PUBLIC_URL', 'an http(s) URL', url(/^https?$/)],
   policyFile: ['POLICY_FILE', 'a text file', z.string().optional()],
   englishPolicyFile: ['POLICY_FILE_EN', 'a text file', z.string().optional()],

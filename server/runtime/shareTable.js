@@ -62,5 +62,5 @@ export const SHARES = {
   codesPerNumberHourly: { size: 5, perMs: HOUR_MS },
   codesPerNumberDaily: { size: 20, perMs: DAY_MS },
   codeRequestsPerAddress: { size: 100, perMs: 10 * MINUTE_MS },
-  newcomerCodesPerAddress: { size: 300, perMs: DAY_MS },
+  codesPerAddress: { size: 300, perMs: DAY_MS },
 };

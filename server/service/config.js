@@ -10,10 +10,11 @@ export const configSchema = z.object({
   mapTileUrl: z.string().nullable(),
   mapAttribution: z.string().nullable(),
   publicUrl: z.string().nullable(),
+  epoch: z.string().describe('Changes after a restore: drop whatever was cached before it'),
   now: timestamp,
 });
 
-export async function readConfig({ db, settings, clock }) {
+export async function readConfig({ db, settings, clock, epoch }) {
   const edition = await readEdition(db);
   return {
     demo: settings.demo,
@@ -23,6 +24,7 @@ export async function readConfig({ db, settings, clock }) {
     mapTileUrl: settings.mapTileUrl ?? null,
     mapAttribution: settings.mapAttribution ?? null,
     publicUrl: settings.publicUrl ?? null,
+    epoch: epoch.id,
     now: new Date(clock.now()),
   };
 }

@@ -8,6 +8,7 @@ export const BEONGAE = fileURLToPath(new URL('../cli/beongae.js', import.meta.ur
 
 // No test reaches the internet: a download that nobody pointed elsewhere fails at once.
 const OFFLINE = { BOUNDARIES_URL: 'http://127.0.0.1:1/' };
+export const OPERATOR_CONTACT = 'help@example.com';
 
 export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -56,7 +57,9 @@ export async function runBeongae(args, env) {
 export async function launchServer(args, env) {
   const PORT = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
-  const child = launch(process.execPath, args, { env: { ...OFFLINE, ...env, PORT } });
+  const child = launch(process.execPath, args, {
+    env: { ...OFFLINE, OPERATOR_CONTACT, ...env, PORT },
+  });
   const isHealthy = () =>
     fetch(`${url}/api/health`).then(
       ({ ok }) => ok,

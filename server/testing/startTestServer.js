@@ -6,7 +6,7 @@ import { readSettings } from '../runtime/settings.js';
 import { startServer } from '../wiring/startServer.js';
 import { createCaller } from './caller.js';
 import { addPerson } from './people.js';
-import { openTestDatabase } from './testDatabase.js';
+import { backUp, openTestDatabase } from './testDatabase.js';
 
 /** A clock that runs, and that a test can move. */
 function createTestClock() {
@@ -46,16 +46,25 @@ export async function startTestServer(options = {}) {
       if (JSON.parse(line).level >= 50) process.stderr.write(line);
     },
   });
-  const db = options.db ?? (await openWithMap(settings, log));
+  let db = options.db ?? (await openWithMap(settings, log));
   await prepare?.(db);
 
   let node = await startServer({ settings, db, clock, log });
   const { url } = node;
   settings.port = Number(new URL(url).port);
 
+  /** A new node on the same port and database. `whileDown` runs in between. */
+  async function restart(whileDown) {
+    await node.close();
+    await whileDown?.();
+    node = await startServer({ settings, db, clock, log });
+  }
+
   return {
     url,
-    db,
+    get db() {
+      return db;
+    },
     clock,
     logLines,
     get services() {
@@ -67,11 +76,16 @@ export async function startTestServer(options = {}) {
     caller: (token) => createCaller(url, token),
     person: (options) => addPerson({ url, ...node.services }, options),
     runJobs: () => node.services.jobs.runAll(),
-    /** A new node on the same port and database. `whileDown` runs in between. */
-    async restart(whileDown) {
-      await node.close();
-      await whileDown?.();
-      node = await startServer({ settings, db, clock, log });
+    restart,
+    /** A snapshot of the in-memory database, as a physical backup would hold it. */
+    backUp: () => backUp(db),
+    /** Restarts the node on what `backUp()` gave. */
+    async restore(backup) {
+      const restored = await openTestDatabase(backup);
+      await restart(async () => {
+        await db.destroy();
+        db = restored;
+      });
     },
     async close() {
       await node.close();

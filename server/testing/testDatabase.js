@@ -30,7 +30,17 @@ export async function prepareDatabaseCopy() {
   return file;
 }
 
-export async function openTestDatabase() {
-  const copy = await readFile(await prepareDatabaseCopy());
-  return migratedDatabase(await openMemoryPool(new Blob([copy])));
+const pools = new WeakMap();
+
+/** An empty database, or what `backUp` gave. */
+export async function openTestDatabase(backup) {
+  const pool = await openMemoryPool(
+    backup ?? new Blob([await readFile(await prepareDatabaseCopy())])
+  );
+  const db = await migratedDatabase(pool);
+  pools.set(db, pool);
+  return db;
 }
+
+/** Holding the only connection keeps it from catching a transaction halfway. */
+export const backUp = (db) => db.connection().execute(() => pools.get(db).dump());

@@ -16,8 +16,16 @@ import { createShares } from '../runtime/shares.js';
 /**
  * What features depend on. They find it as `api.services`, and in a transaction as `tx`.
  * `pools` are those of `openServingPools`; without them, everything shares `db`.
+ * `identity` is that of `db/identity.js`, which only a node that serves needs.
  */
-export async function createServices({ settings, db, pools = sharing(db), clock, log }) {
+export async function createServices({
+  settings,
+  db,
+  pools = sharing(db),
+  identity = {},
+  clock,
+  log,
+}) {
   const secret =
     settings.secret ??
     (await keepFirstInstallationValue(db, 'secret', randomBytes(32).toString('hex')));
@@ -25,7 +33,9 @@ export async function createServices({ settings, db, pools = sharing(db), clock,
   const [redis, subscriber] = settings.redisUrl ? connectRedis(settings.redisUrl, log) : [];
 
   const services = { settings, ...pools, clock, log, secret, functions, redis };
-  services.redisPrefix = 'beongae';
+  services.service = identity.service;
+  services.epoch = { id: identity.epochId };
+  services.redisPrefix = `beongae:${identity.service?.id}`;
   // A feature adds `name: async () => ({ spent, size })` for what all accounts share, for the metrics.
   services.budgets = {};
   services.shares = createShares(services);

@@ -1,7 +1,11 @@
+import { claimDatabase, serviceAfter } from '../db/identity.js';
 import { openServingPools } from '../db/servingPools.js';
 import { createHttpServer } from './httpServer.js';
 import { coalesceWrites } from '../realtime/writeCoalescing.js';
 import { closeStaleSockets } from '../realtime/staleSockets.js';
+import { createSteadyClock } from '../runtime/clock.js';
+import { compareClocks } from './compareClocks.js';
+import { followEpoch } from './followEpoch.js';
 import { holdNodeLock } from './nodeLock.js';
 import { createServices } from './services.js';
 
@@ -30,8 +34,11 @@ function joinServers(http, { realtime: { io }, jobs, noteConnection }) {
   };
 }
 
+// The embedded database has no clock of its own to compare with.
+const clockFor = ({ databaseUrl }) => (databaseUrl ? createSteadyClock() : Date);
+
 /** Starts one node on an open database. `close()` drains it, and leaves the database open. */
-export async function startServer({ settings, db, log, clock = Date }) {
+export async function startServer({ settings, db, log, clock = clockFor(settings) }) {
   const closers = [];
   async function close() {
     while (closers.length > 0) await closers.pop()();
@@ -44,11 +51,14 @@ export async function startServer({ settings, db, log, clock = Date }) {
       settings,
       db,
       pools: serving?.pools,
+      identity: await claimDatabase(db, (original) => serviceAfter(original, clock.now())),
       clock,
       log,
     });
     closers.push(disconnect, closeStaleSockets(services));
     if (serving) closers.push(await holdNodeLock(services));
+    if (clock.compare) await compareClocks(services);
+    followEpoch(services);
     const http = await createHttpServer(services);
     closers.push(joinServers(http, services));
     await http.listen({ port: settings.port, host: settings.host, backlog: BACKLOG });
