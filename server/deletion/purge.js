@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/time.js';
 import { erasePhotosOf } from '../chat/erasure.js';
-import { anonymiseMessages } from '../messageStore/anonymising.js';
+import { isInBatch } from '../db/batches.js';
+import { FIRST_ROOM } from '../messageStore/anonymising.js';
 import { isInForce } from '../users/sanctions.js';
-import { announceAccountChange } from '../users/users.js';
+import { announceAccountChange, updateUser } from '../users/users.js';
+import { continueDeletion } from './deletion.js';
 
 // Long enough to rule on open reports, and far enough inside the promised 30 days for an outage.
 export const PURGE_DELAY_MS = 7 * DAY_MS;
-const PURGE_BATCH = 20;
+const LONGEST_WAIT_FOR_CASE_MS = 28 * DAY_MS;
 
 const BLANK_PROFILE = {
   phone: null,
@@ -23,66 +25,89 @@ const BLANK_PROFILE = {
   lastUsedAt: null,
 };
 
-/** Until now, blocks and reports still had to find these people behind their messages. */
-async function unlinkMessages(tx, ids) {
-  const { db } = tx;
-  const blocks = await db
-    .deleteFrom('blocks')
-    .where('blockedId', 'in', ids)
-    .returningAll()
-    .execute();
-  announceAccountChange(tx, [...new Set(blocks.map(({ blockerId }) => blockerId))], {
-    changed: 'blocks',
-  });
-  const stillNamed = await db
-    .selectFrom('messages')
-    .select('senderId')
-    .distinct()
-    .where('senderId', 'in', ids)
-    .execute();
-  await anonymiseMessages(
-    tx,
-    stillNamed.map(({ senderId }) => senderId)
-  );
-  await db
-    .updateTable('messages')
-    .set({ formerSenderId: null })
-    .where('formerSenderId', 'in', ids)
-    .execute();
-}
+// The tables whose rows go with the account, and the column that names it.
+const OWN_ROWS = [
+  ['neighborhoods', 'userId'],
+  ['photos', 'userId'],
+  ['notifications', 'userId'],
+];
 
-/** Purges some of the accounts that are due, and returns how many. */
-export async function purgeDeletedAccounts(tx) {
-  const { db, now } = tx;
-  const due = db
+// What a report's snapshot keeps of the person.
+const SNAPSHOT_FIELDS = ['nickname', 'bio', 'requestNote'];
+
+const hasOpenCase = sql`exists (
+  select from reports where subject_id = users.id and reports.status = 'open')`;
+
+export const selectDueForPurge = (db, now) =>
+  db
     .selectFrom('users')
     .select('id')
     .where(sql`status = 'deleted' and purged_at is null`)
     .where('deletedAt', '<=', new Date(now - PURGE_DELAY_MS))
-    .limit(PURGE_BATCH)
-    .forNoKeyUpdate()
-    .skipLocked();
-  const purged = await db
-    .updateTable('users')
-    .set({ ...BLANK_PROFILE, purgedAt: new Date(now) })
-    .where(sql`id = any(array(${due}))`)
-    .returning('id')
-    .execute();
-  const ids = purged.map(({ id }) => id);
-  if (ids.length === 0) return 0;
-  await erasePhotosOf(tx, ids);
-  for (const table of ['neighborhoods', 'photos', 'notifications']) {
-    await db.deleteFrom(table).where('userId', 'in', ids).execute();
-  }
-  await unlinkMessages(tx, ids);
-  // A reporter's note often names the person.
-  await db
-    .updateTable('reports')
-    .set({ note: '', snapshot: sql`snapshot - 'nickname' - 'bio' - 'requestNote'` })
-    .where('subjectId', 'in', ids)
-    .execute();
-  return ids.length;
+    .where(sql`(deleted_at <= ${new Date(now - LONGEST_WAIT_FOR_CASE_MS)} or not ${hasOpenCase})`);
+
+const wroteAny = async (db, statement) => (await statement.execute(db)).numAffectedRows > 0;
+
+async function blankProfile({ db }, userId) {
+  await updateUser(db, userId, BLANK_PROFILE);
 }
+
+const deleteOwnRows =
+  ([table, column]) =>
+  ({ db }, userId) => {
+    const isTheirs = isInBatch(table, sql`${sql.ref(column)} = ${userId}`);
+    return wroteAny(db, sql`delete from ${sql.table(table)} where ${isTheirs}`);
+  };
+
+async function endBlocks(tx, userId) {
+  const blocks = await tx.db
+    .deleteFrom('blocks')
+    .where(isInBatch('blocks', sql`blocked_id = ${userId}`))
+    .returning('blockerId')
+    .execute();
+  const blockerIds = blocks.map(({ blockerId }) => blockerId);
+  announceAccountChange(tx, blockerIds, { changed: 'blocks' });
+  return blocks.length > 0;
+}
+
+/** Those blocks kept the author on some messages, so the rooms are gone through once more. */
+async function reopenDeletion({ db }, userId) {
+  await sql`update users set deletion_cursor = ${FIRST_ROOM}
+    where id = ${userId} and exists (select from messages where sender_id = ${userId})`.execute(db);
+}
+
+/** Until now, reports had to find the person behind their messages. */
+function unlinkMessages({ db }, userId) {
+  const isTheirs = isInBatch('messages', sql`former_sender_id = ${userId}`);
+  return wroteAny(db, sql`update messages set former_sender_id = null where ${isTheirs}`);
+}
+
+/** A reporter's note often names the person. */
+function blankReports({ db }, userId) {
+  const namesThem = sql`subject_id = ${userId} and (note <> '' or snapshot ?| ${SNAPSHOT_FIELDS})`;
+  return wroteAny(
+    db,
+    sql`update reports set note = '', snapshot = snapshot - ${SNAPSHOT_FIELDS}::text[]
+      where ${isInBatch('reports', namesThem)}`
+  );
+}
+
+async function markPurged({ db, now }, userId) {
+  await updateUser(db, userId, { purgedAt: new Date(now) });
+}
+
+/** Each takes `(tx, userId)`, returns whether it has more to do, and is safe to repeat. */
+export const PURGE_STEPS = [
+  blankProfile,
+  ...OWN_ROWS.map(deleteOwnRows),
+  (tx, userId) => erasePhotosOf(tx, [userId]),
+  blankReports,
+  endBlocks,
+  reopenDeletion,
+  continueDeletion,
+  unlinkMessages,
+  markPurged,
+];
 
 /** A purged account keeps its number's hash only while a sanction holds or could still follow. */
 export const forgetPhoneHashes = (db, now) =>
@@ -91,22 +116,15 @@ export const forgetPhoneHashes = (db, now) =>
     .set({ phoneHash: null })
     .where('purgedAt', 'is not', null)
     .where('phoneHash', 'is not', null)
-    .where(({ not, exists, selectFrom, or }) =>
+    .where(sql`not ${hasOpenCase}`)
+    .where(({ not, exists, selectFrom }) =>
       not(
-        or([
-          exists(
-            selectFrom('moderationActions')
-              .select('id')
-              .whereRef('userId', '=', 'users.id')
-              .where(isInForce(now))
-          ),
-          exists(
-            selectFrom('reports')
-              .select('id')
-              .whereRef('subjectId', '=', 'users.id')
-              .where('reports.status', '=', 'open')
-          ),
-        ])
+        exists(
+          selectFrom('moderationActions')
+            .select('id')
+            .whereRef('userId', '=', 'users.id')
+            .where(isInForce(now))
+        )
       )
     )
     .execute();
