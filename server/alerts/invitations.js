@@ -24,5 +24,15 @@ export async function inviteFormerMembers(tx, meetup, repeatOf) {
     .where('id', 'in', past.memberIds)
     .where(isUnderDailyLimit('users.id', fromThisHost, now))
     .execute();
-  await notifyThoseWho(tx, meetup, members, canJoin, { kind: 'invited', actorId: hostId });
+  // A cancelled meetup's guests were told that it is off, and had kept that time free.
+  const isStranded = ({ userId }) =>
+    Boolean(past.cancelledAt) && past.endAt > now && userId !== past.hostId;
+  for (const urgent of [true, false]) {
+    const invited = members.filter((member) => isStranded(member) === urgent);
+    await notifyThoseWho(tx, meetup, invited, canJoin, {
+      kind: 'invited',
+      actorId: hostId,
+      urgent,
+    });
+  }
 }

@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import { couldTakeFreedSeat } from '../../rules/participation.js';
 import { compiledOnce } from '../db/compiledOnce.js';
+import { blockedEitherWay } from '../users/blockedEitherWay.js';
+import { announceAccountChange } from '../users/users.js';
 import { notifyThoseWho } from './audience.js';
 
 export const addSeatAlert = (db, meetupId, userId) =>
@@ -13,15 +16,30 @@ export const dropSeatAlert = compiledOnce((db, meetupId, userId) =>
   db.deleteFrom('seatAlerts').where('meetupId', '=', meetupId).where('userId', '=', userId)
 );
 
-/** Everyone who asked hears at once. Their alerts stay, since only one of them gets the seat. */
-export async function tellOfFreedSeat(tx, before, after) {
-  if (before.status === 'open' || after.status !== 'open') return;
-  const alerts = await tx.db
-    .selectFrom('seatAlerts')
-    .select('userId')
-    .where('meetupId', '=', after.id)
-    .execute();
-  await notifyThoseWho(tx, after, alerts, couldTakeFreedSeat, { kind: 'seat_opened' });
+/** Those who still wait for a seat, and can still see the meetup. */
+export async function readSeatWaiters({ db, now }, meetup) {
+  const { rows } = await sql`
+    select user_id from seat_alerts join meetups on meetups.id = meetup_id
+    where meetup_id = ${meetup.id} and start_at > ${new Date(now)}
+      and user_id <> all(${blockedEitherWay('meetups.hostId')})`.execute(db);
+  return rows.map(({ userId }) => userId);
+}
+
+const hasSeatToTake = ({ status, requestsPaused }) => status === 'open' && !requestsPaused;
+
+/**
+ * Everyone who asked hears of a freed seat at once. Their alerts stay, since only one of them gets
+ * it. Once it is gone, their open apps fetch Updates again, which no longer offers it.
+ */
+export async function tellSeatWaiters(tx, before, after) {
+  if (hasSeatToTake(before) === hasSeatToTake(after)) return;
+  const userIds = await readSeatWaiters(tx, after);
+  if (hasSeatToTake(after)) {
+    const rows = userIds.map((userId) => ({ userId }));
+    await notifyThoseWho(tx, after, rows, couldTakeFreedSeat, { kind: 'seat_opened' });
+  } else {
+    announceAccountChange(tx, userIds, { changed: 'meetups', meetupId: after.id });
+  }
 }
 
 export const dropLapsedSeatAlerts = (db, now) =>

@@ -19,6 +19,10 @@ export function announceTouched(tx, { id, memberIds, pendingIds = [] }, version)
   tx.afterCommit(() => tx.realtime.io.to(rooms).emit('meetup:touched', { meetupId: id, version }));
 }
 
+/** The same, for a change that is no outsider's business. */
+export const announceToMembers = (tx, { id, memberIds }) =>
+  tx.afterCommit(() => tx.realtime.emitTo(memberIds, 'meetup:touched', { meetupId: id }));
+
 /** Those whose account lists the meetup: as joined, as requested, or as closed to them. */
 async function readListersOf(db, meetupId) {
   const rows = await db
@@ -57,7 +61,7 @@ export const updateMeetup = (tx, meetup, columns) =>
     tx,
     tx.db
       .updateTable('meetups')
-      .set({ ...columns, version: sql`version + 1`, changedAt: sql`clock_timestamp()` })
+      .set({ ...columns, version: sql`version + 1` })
       .where('id', '=', meetup.id),
     meetup
   );

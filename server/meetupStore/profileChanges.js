@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { blockedEitherWay } from '../users/blockedEitherWay.js';
-import { announceTouched, pendingIdsOfMeetup } from './changes.js';
+import { announceToMembers, announceTouched, pendingIdsOfMeetup } from './changes.js';
 import { userRoom } from '../realtime/realtime.js';
 import { announceAccountChange } from '../users/users.js';
 
@@ -12,7 +12,7 @@ export async function announceProfileChange(tx, userId) {
   const meetups = await tx.db
     .selectFrom('participations')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
-    .select(['meetups.id', 'memberIds', pendingIdsOfMeetup])
+    .select(['meetups.id', 'hostId', 'memberIds', pendingIdsOfMeetup])
     .where('userId', '=', userId)
     .where('state', 'in', ['joined', 'pending'])
     .where('endAt', '>', new Date(tx.now - CHAT_OPEN_AFTER_END_MS))
@@ -34,6 +34,9 @@ export async function announceProfileChange(tx, userId) {
 
   announceAccountChange(tx, [userId], { changed: 'profile' });
   announceAccountChange(tx, blockerIds, { changed: 'blocks' });
-  meetups.forEach((meetup) => announceTouched(tx, meetup));
+  for (const meetup of meetups) {
+    // An outsider who watches both a profile and a meetup must not hear them change together.
+    (meetup.hostId === userId ? announceTouched : announceToMembers)(tx, meetup);
+  }
   tx.afterCommit(() => tx.realtime.io.to(rooms).emit('user:changed', { userId }));
 }

@@ -4,6 +4,7 @@ import { MEETUP_STATUSES, statusOf } from '../../rules/meetupStatus.js';
 import { PARTICIPATION_STATES } from '../../rules/participation.js';
 import { id } from '../../rules/schemas/fields.js';
 import { personSchema } from '../users/publicProfile.js';
+import { trackRecordShape } from '../users/trackRecord.js';
 import { timestamp } from '../http/schemas.js';
 
 /** The same for every viewer, so that one cached page serves a whole dong. */
@@ -24,24 +25,34 @@ export const meetupItemSchema = z.object({
   maxAge: z.int().nullable(),
   genderLimit: z.enum(GENDER_LIMITS),
   approvalRequired: z.boolean(),
-  requestsPaused: z.boolean().describe('The host cannot answer requests, so none are taken'),
+  requestsPaused: z.boolean().describe('It takes nobody for now, and is in no nearby list'),
   createdAt: timestamp,
   version: z.int().describe('Grows with each change: of two copies, the higher one is newer'),
   participantCount: z.int(),
   status: z.enum(MEETUP_STATUSES),
 });
 
+const unnamedGuestSchema = personSchema.pick({ photoUrl: true });
+
 export const meetupDetailSchema = meetupItemSchema.extend({
   description: z.string(),
   placeAddress: z.string(),
   note: z.string().describe('How to find the group. Empty for anyone but members'),
-  host: personSchema.extend({ neighborhoodName: z.string().nullable() }),
-  participants: z.array(personSchema),
+  host: personSchema.extend({ ...trackRecordShape, neighborhoodName: z.string().nullable() }),
+  cancelReason: z.string().describe('Empty for anyone who was not told of the cancellation'),
+  participants: z
+    .array(z.union([personSchema, unnamedGuestSchema]))
+    .describe('An entry for every seat. Only members are told who the guests are'),
+  removalRequestedIds: z.array(id).describe('For the host: whom a guest has asked them to remove'),
   pendingCount: z.int().describe('0 for anyone but the host'),
   viewer: z.object({
     state: z.enum(PARTICIPATION_STATES).nullable(),
     joinRefusal: z.string().nullable(),
-    blockedMemberIds: z.array(id),
+    blockedMemberIds: z.array(id).describe('Empty for anyone but members'),
+    askedForRemoval: z.boolean().describe('The host was asked about every guest whom they block'),
+    formerMembers: z
+      .array(personSchema)
+      .describe('For 7 days after losing a seat: the others who were there at that moment'),
     seatAlert: z.boolean().describe('Whether the caller is told when a seat opens'),
     requestNote: z.string().describe('What a pending request says to the host'),
     repeat: z

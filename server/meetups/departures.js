@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
 import { notify } from '../notifications/notify.js';
 import { cancelLockedMeetup } from './closing.js';
 import { lockMeetups } from '../meetupStore/locks.js';
 import { tellOfLeaving, tellOfLostSeat } from './news.js';
 import { endParticipation } from './seats.js';
+
+const WITHDRAWAL_BATCH = 50;
 
 const participationsInForce = (db) =>
   db
@@ -23,6 +26,7 @@ async function lockMeetupsOf(tx, participations) {
 /**
  * For a ban or a deletion: leaves every chat that is still open, and cancels each hosted meetup
  * whose `cancelUntil` (`startAt` or `endAt`) is still ahead. The caller locked the user.
+ * One call handles a batch, in which the live seats come first, and returns how many that was.
  */
 export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } = {}) {
   const meetups = await lockMeetupsOf(
@@ -30,6 +34,8 @@ export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } =
     participationsInForce(tx.db)
       .where('userId', '=', userId)
       .where('endAt', '>', new Date(tx.now - CHAT_OPEN_AFTER_END_MS))
+      .orderBy(sql`cancelled_at is not null, state = 'pending', end_at desc`)
+      .limit(WITHDRAWAL_BATCH)
   );
   for (const meetup of meetups) {
     // Hidden ones too, or undoing the hide would bring back a meetup with no host.
@@ -39,6 +45,7 @@ export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } =
     await endParticipation(tx, current, userId, 'left');
     await tellOfLeaving(tx, current, userId);
   }
+  return meetups.length;
 }
 
 /**
@@ -57,12 +64,13 @@ export async function separate(tx, userId, otherId) {
       .where('cancelledAt', 'is', null)
   );
   for (const meetup of meetups) {
-    const guestId = meetup.hostId === userId ? otherId : userId;
-    await endParticipation(tx, meetup, guestId, 'left');
-    await tellOfLostSeat(tx, meetup, guestId);
-    if (guestId === userId) await tellOfLeaving(tx, meetup, guestId);
-    else if (!meetup.memberIds.includes(guestId)) {
-      await notify(tx, [guestId], { kind: 'request_rejected', meetupId: meetup.id });
+    if (meetup.hostId === otherId) {
+      await endParticipation(tx, meetup, userId, 'left', { byChoice: true });
+      await tellOfLeaving(tx, meetup, userId);
+      continue;
     }
+    await endParticipation(tx, meetup, otherId, 'left');
+    if (meetup.memberIds.includes(otherId)) await tellOfLostSeat(tx, meetup, otherId);
+    else await notify(tx, [otherId], { kind: 'request_rejected', meetupId: meetup.id });
   }
 }

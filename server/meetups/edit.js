@@ -1,7 +1,8 @@
 import { areAgesInOrder } from '../../rules/age.js';
 import { conditionRefusal } from '../../rules/joining.js';
 import { changesIn, editRefusal } from '../../rules/planning.js';
-import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
+import { queueAnnouncement } from '../alerts/nearbyAlerts.js';
+import { tellSeatWaiters } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../messageStore/systemLines.js';
 import { updateMeetup } from '../meetupStore/changes.js';
 import { neighborhoodColumns, timeColumns } from './derivedColumns.js';
@@ -9,7 +10,10 @@ import { ageAndGender, readNeighborhoods } from '../meetupStore/eligibility.js';
 import { lockHostedMeetup } from '../meetupStore/locks.js';
 import { tellOfPlanChange } from './news.js';
 import { enforce, refuse } from '../meetupStore/refusals.js';
-import { lockRequesters, settleRequests } from './requests.js';
+import { closeExcludedRequests, lockRequesters, settleRequests } from './requests.js';
+
+const CONDITIONS = ['minAge', 'maxAge', 'genderLimit'];
+const POINT = ['placeLat', 'placeLng'];
 
 async function requireConditionsFitMembers({ db, now }, edited) {
   if (!areAgesInOrder(edited)) throw refuse('ages_reversed');
@@ -24,15 +28,8 @@ async function requireConditionsFitMembers({ db, now }, edited) {
 }
 
 /** The note is a line in the chat too, which is how it can be reported and hidden. */
-async function postNote(tx, { id, hostId, note }) {
-  const line = await postSystemLine(
-    tx,
-    id,
-    { event: 'note_changed' },
-    { senderId: hostId, text: note }
-  );
-  await tx.db.updateTable('meetups').set({ noteMessageId: line.id }).where('id', '=', id).execute();
-}
+const postNote = (tx, { id, hostId, note }) =>
+  postSystemLine(tx, id, { event: 'note_changed' }, { senderId: hostId, text: note });
 
 /** `edit` has passed `meetupEditSchema`. */
 export async function editMeetup(tx, meetupId, hostId, edit) {
@@ -45,21 +42,23 @@ export async function editMeetup(tx, meetupId, hostId, edit) {
   const neighborhoods = await readNeighborhoods(tx.db, hostId);
   enforce(editRefusal(meetup, changes, neighborhoods, tx.now));
   const edited = { ...meetup, ...changes };
-  if (changed('minAge', 'maxAge', 'genderLimit')) await requireConditionsFitMembers(tx, edited);
+  if (changed(...CONDITIONS)) await requireConditionsFitMembers(tx, edited);
 
   const saved = await updateMeetup(tx, meetup, {
     ...changes,
     ...(changed('startAt', 'durationMin') && timeColumns(edited)),
     ...(changed('startAt') && { remindedFor: null }),
-    ...(changed('placeLat', 'placeLng') && {
+    ...(changed(...POINT) && {
       ...neighborhoodColumns(tx, edited, neighborhoods),
       // The old address would lead people to the old place.
       placeAddress: edit.placeAddress ?? '',
     }),
   });
+  if (changed(...CONDITIONS, ...POINT)) await closeExcludedRequests(tx, saved);
   await tellOfPlanChange(tx, meetup, saved);
   if (changed('note')) await postNote(tx, saved);
+  if (changed(...POINT)) await queueAnnouncement(tx, saved, meetup);
   const settled = changes.approvalRequired === false ? await settleRequests(tx, saved) : saved;
-  await tellOfFreedSeat(tx, meetup, settled);
+  await tellSeatWaiters(tx, meetup, settled);
   return settled;
 }

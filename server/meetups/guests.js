@@ -12,11 +12,11 @@ import { findMeetup, requireVisible } from '../meetupStore/visibility.js';
 
 // What a host does about guests. Each action is harmless when repeated.
 
-export async function listRequests(db, meetupId, hostId) {
+export async function listRequests(db, meetupId, hostId, now) {
   const meetup = await findMeetup(db, meetupId);
   await requireVisible(db, meetup, hostId);
   requireHost(meetup, hostId);
-  return readRequests(db, meetupId);
+  return readRequests(db, meetupId, now);
 }
 
 export async function approveRequest(tx, meetupId, hostId, guestId) {

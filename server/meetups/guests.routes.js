@@ -1,10 +1,15 @@
 import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { personSchema } from '../users/publicProfile.js';
+import { trackRecordShape } from '../users/trackRecord.js';
 import { done, idParams, listOf, timestamp } from '../http/schemas.js';
+import { refusePhoto } from '../photos/refusals.js';
+import { readGuestPhoto } from './guestPhotos.js';
 import { approveRequest, listRequests, rejectRequest, removeParticipant } from './guests.js';
+import { askForRemoval } from './removalRequests.js';
 
 const requestSchema = personSchema.extend({
+  ...trackRecordShape,
   bio: z.string(),
   note: z.string(),
   requestedAt: timestamp,
@@ -18,7 +23,7 @@ const ACTIONS = [
 ];
 
 export default async function guestRoutes(api) {
-  const { db, inTransaction } = api.services;
+  const { db, clock, inTransaction } = api.services;
 
   api.get(
     '/api/meetups/:id/requests',
@@ -30,9 +35,41 @@ export default async function guestRoutes(api) {
       },
     },
     async ({ viewer, params }) => ({
-      items: await listRequests(db, params.id, viewer.id),
+      items: await listRequests(db, params.id, viewer.id, clock.now()),
       next: null,
     })
+  );
+
+  // A browser sends no token for an image, so knowing the address is the permission.
+  api.get(
+    '/api/meetups/:id/guest-photos/:key',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "An unnamed guest's photo, as JPEG",
+        params: idParams.extend({ key: z.string() }),
+      },
+    },
+    async ({ params }, reply) => {
+      const jpeg = await readGuestPhoto(api.services, params.id, params.key);
+      if (!jpeg) throw refusePhoto('not_found');
+      return reply.type('image/jpeg').send(jpeg);
+    }
+  );
+
+  api.post(
+    '/api/meetups/:id/removal-requests',
+    {
+      schema: {
+        summary: 'Ask the host to remove the guests whom you block. The host is not told who asked',
+        params: idParams,
+        response: { 200: done },
+      },
+    },
+    async ({ viewer, params }) => {
+      await inTransaction((tx) => askForRemoval(tx, params.id, viewer.id));
+      return {};
+    }
   );
 
   for (const [method, path, access, summary, act] of ACTIONS) {

@@ -1,6 +1,6 @@
 import { limitRefusal } from '../../rules/joining.js';
 import { isLive } from '../../rules/meetupStatus.js';
-import { tellOfFreedSeat } from '../alerts/seatAlerts.js';
+import { tellSeatWaiters } from '../alerts/seatAlerts.js';
 import { setPlanWordsHidden } from '../messageStore/withholding.js';
 import { updateMeetup } from '../meetupStore/changes.js';
 import { cancelLockedMeetup } from './closing.js';
@@ -33,7 +33,7 @@ async function showAgain(tx, hidden) {
     meetup = await lockMeetup(tx, meetup.id);
   }
   await tellOfRestoring(tx, meetup);
-  await tellOfFreedSeat(tx, hidden, meetup);
+  await tellSeatWaiters(tx, hidden, meetup);
 }
 
 /** A moderator's action, and its undoing. The caller locked the meetup's members. */

@@ -89,7 +89,7 @@ test('with approval turned off, those waiting are seated in order while seats la
     [[host.id, first.id, second.id], 0]
   );
   assert.deepEqual(await notified(second), ['request_approved']);
-  for (const person of [busy, late]) assert.deepEqual(await notified(person), ['request_rejected']);
+  for (const person of [busy, late]) assert.deepEqual(await notified(person), ['request_closed']);
   await first.post(pathOf(meetup, '/leave'));
   assert.equal((await late.join(meetup)).viewer.state, 'joined');
 });

@@ -10,6 +10,7 @@ import { createOrCatchUp } from './create.js';
 import { createDetailReader } from './detail.js';
 import { editMeetup } from './edit.js';
 import { joinMeetup, leaveMeetup } from './join.js';
+import { enforce } from '../meetupStore/refusals.js';
 import { meetupDetailSchema } from '../meetupStore/shapes.js';
 
 const response = { 200: meetupDetailSchema };
@@ -24,9 +25,7 @@ const ACTIONS = [
 ];
 
 export default async function meetupRoutes(api) {
-  const { inTransaction, defineLimit } = api.services;
-  const spendCreate = defineLimit('meetup-create', { count: 30, perSeconds: 3600 });
-  const spendAction = defineLimit('meetup-action', { count: 100, perSeconds: 600 });
+  const { inTransaction, shares } = api.services;
   const readDetail = createDetailReader(api.services);
 
   api.post(
@@ -36,7 +35,7 @@ export default async function meetupRoutes(api) {
       schema: { summary: 'Host a meetup', body: newMeetupSchema, response },
     },
     async ({ viewer, body }) => {
-      await spendCreate(viewer.id);
+      await shares.spend('meetupsCreated', viewer.id);
       const { id } = await createOrCatchUp(api.services, viewer.id, body);
       return readDetail(id, viewer);
     }
@@ -71,8 +70,10 @@ export default async function meetupRoutes(api) {
       config: { access },
       schema: { summary, params: idParams, ...(bodySchema && { body: bodySchema }), response },
       async handler({ viewer, params, body }) {
-        await spendAction(viewer.id);
-        await inTransaction((tx) => act(tx, params.id, viewer.id, body));
+        // Cancelling, like leaving, has an allowance that nothing else spends.
+        if (act !== cancelMeetup) await shares.spend('meetupActions', viewer.id);
+        const outcome = await inTransaction((tx) => act(tx, params.id, viewer.id, body));
+        enforce(outcome?.refusal);
         return readDetail(params.id, viewer);
       },
     });

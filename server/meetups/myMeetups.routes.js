@@ -6,6 +6,7 @@ import { toPage } from '../http/paging.js';
 import { listOf } from '../http/schemas.js';
 import { meetupCursor } from '../meetupStore/paging.js';
 import { meetupItemSchema, toMeetupItem } from '../meetupStore/shapes.js';
+import { planWordsFor } from '../messageStore/copiedWords.js';
 
 // One number to sort and page by. Counting the past down from far ahead puts it last, latest first.
 const rankAt = (now) => sql`floor(1000 * case
@@ -18,6 +19,11 @@ async function readMyMeetups(db, userId, { role, clientId, cursor }, now) {
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .selectAll('meetups')
     .select(['state', rankAt(now).as('rank')])
+    .select(
+      sql`exists(select from blocks where blocker_id = user_id and blocked_id = host_id)`.as(
+        'blocksHost'
+      )
+    )
     .where('userId', '=', userId)
     .where('state', 'in', ['joined', 'pending'])
     .where('hiddenAt', 'is', null)
@@ -31,7 +37,11 @@ async function readMyMeetups(db, userId, { role, clientId, cursor }, now) {
     .limit(PAGE_SIZE + 1)
     .execute();
   const { rows, next } = toPage(found, PAGE_SIZE, (row) => [row.rank, row.id]);
-  const toItem = (row) => ({ ...toMeetupItem(row, now), pending: row.state === 'pending' });
+  const toItem = (row) => ({
+    ...toMeetupItem(row, now),
+    placeName: planWordsFor(row, row.blocksHost).placeName,
+    pending: row.state === 'pending',
+  });
   return { items: rows.map(toItem), next };
 }
 

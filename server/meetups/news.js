@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { planChangeOf } from '../../rules/planChange.js';
+import { readSeatWaiters } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../messageStore/systemLines.js';
 import { notify } from '../notifications/notify.js';
 
@@ -10,7 +11,7 @@ async function readAudience(db, { id, hostId }, alsoToldOf = null) {
   const { rows } = await sql`
     select user_id from participations where meetup_id = ${id} and state in ('joined', 'pending')
     union select user_id from notifications
-    where meetup_id = ${id} and kind = ${alsoToldOf}`.execute(db);
+    where meetup_id = ${id} and kind = ${alsoToldOf} and data ->> 'urgent' is null`.execute(db);
   return rows.map(({ userId }) => userId).filter((userId) => userId !== hostId);
 }
 
@@ -33,11 +34,10 @@ export async function tellOfCancellation(tx, meetup, reason) {
   const written = reason === undefined ? {} : { senderId: meetup.hostId, text: reason };
   const line = await postSystemLine(tx, meetup.id, { event: 'cancelled' }, written);
   const audience = await readAudience(tx.db, meetup);
-  await notify(tx, reason === undefined ? [meetup.hostId, ...audience] : audience, {
-    kind: 'meetup_cancelled',
-    meetupId: meetup.id,
-    data: { lineId: line.id },
-  });
+  const event = { kind: 'meetup_cancelled', meetupId: meetup.id, data: { lineId: line.id } };
+  await notify(tx, reason === undefined ? [meetup.hostId, ...audience] : audience, event);
+  const waiters = await readSeatWaiters(tx, meetup);
+  await notify(tx, waiters, { ...event, urgent: false });
 }
 
 /** Hiding withholds the news of an earlier cancellation, so whoever had that gets this. */

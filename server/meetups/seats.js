@@ -1,8 +1,11 @@
 import { announceAccountChange } from '../users/users.js';
-import { dropSeatAlert, tellOfFreedSeat } from '../alerts/seatAlerts.js';
+import { dropSeatAlert, tellSeatWaiters } from '../alerts/seatAlerts.js';
 import { postSystemLine } from '../messageStore/systemLines.js';
 import { compiledOnce } from '../db/compiledOnce.js';
+import { isAnyOf } from '../db/queryBuilder.js';
 import { announceTouched, updateMeetup } from '../meetupStore/changes.js';
+import { recordDeparture } from './departureLog.js';
+import { dropRemovalRequestsAbout } from './removalRequests.js';
 
 // These keep `participations` and `meetups.member_ids` in step. The meetup is locked.
 
@@ -58,32 +61,40 @@ export async function takeSeat(tx, meetup, userId) {
   const seated = await updateMeetup(tx, meetup, { memberIds: [...meetup.memberIds, userId] });
   await admitToChat(tx, meetup.id, userId, 'joined');
   await dropSeatAlert(tx.db, meetup.id, userId);
+  await tellSeatWaiters(tx, meetup, seated);
   return seated;
 }
 
-/** Ends a seat or a request. In the chat, a removal reads as leaving. */
-export async function endParticipation(tx, meetup, userId, state) {
+/**
+ * Ends a seat or a request. In the chat, a removal reads as leaving. Only what the person does
+ * `byChoice` counts toward the limit on leaving.
+ */
+export async function endParticipation(tx, meetup, userId, state, { byChoice = false } = {}) {
   if (!meetup.memberIds.includes(userId)) {
     // A rejection or removal stands, also one that came while the caller waited for the lock.
-    const isPending = (await readState(tx.db, meetup.id, userId)) === 'pending';
-    if (isPending) await setRequestState(tx, meetup, userId, state);
+    if ((await readState(tx.db, meetup.id, userId)) !== 'pending') return;
+    await setRequestState(tx, meetup, userId, state);
+    if (byChoice) await recordDeparture(tx, meetup, userId, { byChoice });
     return;
   }
   const memberIds = meetup.memberIds.filter((id) => id !== userId);
   const vacated = await updateMeetup(tx, meetup, { memberIds });
   await writeParticipation(tx, meetup.id, userId, { state });
+  await recordDeparture(tx, meetup, userId, { byChoice });
+  await dropRemovalRequestsAbout(tx.db, meetup.id, userId);
   await postSystemLine(tx, meetup.id, { event: 'left', userId });
-  await tellOfFreedSeat(tx, meetup, vacated);
+  await tellSeatWaiters(tx, meetup, vacated);
   tx.afterCommit(() => tx.realtime.emitTo([userId], 'room:left', { meetupId: meetup.id }));
 }
 
-/** Ends whatever is still pending, and returns who had asked. */
-export async function endPendingRequests(tx, meetup, state) {
+/** Ends whatever is still pending, or only the requests of `onlyIds`, and returns who had asked. */
+export async function endPendingRequests(tx, meetup, state, onlyIds) {
   const requests = await tx.db
     .updateTable('participations')
     .set({ state, requestNote: '', updatedAt: new Date(tx.now) })
     .where('meetupId', '=', meetup.id)
     .where('state', '=', 'pending')
+    .$if(Boolean(onlyIds), (all) => all.where(isAnyOf('userId', onlyIds)))
     .returning('userId')
     .execute();
   const userIds = requests.map(({ userId }) => userId);

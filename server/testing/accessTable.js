@@ -21,10 +21,15 @@ export const CALLERS = [
 const files = await glob('access/*.rows.js', { cwd: import.meta.dirname });
 const features = await Promise.all(files.sort().map((file) => import(`./${file}`)));
 
+const isEvent = ([row]) => row.startsWith('socket');
+
 /**
- * The rows of every `access/*.rows.js`.
- * A row is `[outcomes, input]`. The input has `params`, `query` and `body`; `:id` is the meetup's
- * unless it says otherwise. A socket event's payload is its `body`.
+ * The rows of every `access/*.rows.js`. Socket events come first, since some routes close sockets.
+ * A row is `[outcomes, input, learns]`. The input has `params`, `query` and `body`; `:id` is the
+ * meetup's unless it says otherwise. A socket event's payload is its `body`. `learns` says what the
+ * reply tells each viewer of a guest (see `meetups/whoSeesWhom.test.js`); without it, nothing.
  */
-export const accessTable = (scene) =>
-  Object.assign({}, ...features.map(({ default: rows }) => rows(scene)));
+export function accessTable(scene) {
+  const rows = features.flatMap(({ default: rowsOf }) => Object.entries(rowsOf(scene)));
+  return Object.fromEntries(rows.sort((a, b) => isEvent(b) - isEvent(a)));
+}

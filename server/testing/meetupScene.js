@@ -5,8 +5,8 @@ import { startTestServer } from './startTestServer.js';
 export const pathOf = (meetup, suffix = '') => `/api/meetups/${meetup.id}${suffix}`;
 
 /** Starts a server for a test file, and returns it with what tests of meetups ask of it. */
-export async function meetupScene() {
-  const server = await startTestServer();
+export async function meetupScene(options) {
+  const server = await startTestServer(options);
   after(() => server.close());
 
   async function column(table, name, where) {
@@ -27,6 +27,7 @@ export async function meetupScene() {
     createRefusal: (person, overrides) =>
       person.refusalOf('POST', '/api/meetups', meetupInput(server.clock.now(), overrides)),
     notified: (person) => column('notifications', 'kind', { userId: person.id }),
+    inbox: async (person) => (await person.get('/api/notifications')).items,
     chatEvents: async (meetup) =>
       (await column('messages', 'data', { meetupId: meetup.id })).map(({ event }) => event).sort(),
   };

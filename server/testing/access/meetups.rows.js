@@ -1,7 +1,26 @@
 import { meetupInput } from '../people.js';
-import { accounts, active, hostOnly, ok, seated, unblocked } from './outcomes.js';
+import {
+  accounts,
+  active,
+  anyone,
+  hostOnly,
+  ok,
+  seated,
+  toMembers,
+  unblocked,
+} from './outcomes.js';
 
-export default function rows({ now, meetupId, bystanderId, pendingId, memberId }) {
+const detail = {
+  ...toMembers,
+  leftAfterHer: 'name',
+  leftBeforeHer: 'photo',
+  outsider: 'photo',
+  pending: 'photo',
+  atLimit: 'photo',
+  blocksHer: 'photo',
+};
+
+export default function rows({ now, meetupId, bystanderId, pendingId, memberId, guestPhotoKey }) {
   const room = { meetupId };
   const request = { params: { userId: pendingId } };
   const bystander = { params: { id: bystanderId, userId: bystanderId } };
@@ -9,9 +28,27 @@ export default function rows({ now, meetupId, bystanderId, pendingId, memberId }
     'socket watch_meetup': [unblocked, { body: room }],
     'GET /api/me/meetups': [accounts],
     'POST /api/meetups': [active(accounts), { body: meetupInput(now) }],
-    'GET /api/meetups/:id': [unblocked],
-    'PATCH /api/meetups/:id': [active(hostOnly), { body: { title: '새로운 제목' } }],
-    'POST /api/meetups/:id/join': [active(unblocked)],
+    'GET /api/meetups/:id': [unblocked, {}, detail],
+    'GET /api/meetups/:id/guest-photos/:key': [anyone, { params: { key: guestPhotoKey } }],
+    'POST /api/meetups/:id/removal-requests': [
+      {
+        ...unblocked,
+        host: 'no_blocked_guest',
+        member: 'no_blocked_guest',
+        suspended: 'no_blocked_guest',
+        others: 'not_participant',
+      },
+    ],
+    'PATCH /api/meetups/:id': [
+      active(hostOnly),
+      { body: { title: '새로운 제목' } },
+      { host: 'name' },
+    ],
+    'POST /api/meetups/:id/join': [
+      active(unblocked),
+      {},
+      { ...detail, atLimit: 'nothing', blocksHer: 'nothing' },
+    ],
     'POST /api/meetups/:id/leave': [
       {
         ...seated,
@@ -29,8 +66,8 @@ export default function rows({ now, meetupId, bystanderId, pendingId, memberId }
         others: 'seat_free',
       }),
     ],
-    'DELETE /api/meetups/:id/seat-alert': [unblocked],
-    'POST /api/meetups/:id/cancel': [hostOnly],
+    'DELETE /api/meetups/:id/seat-alert': [unblocked, {}, detail],
+    'POST /api/meetups/:id/cancel': [hostOnly, {}, { host: 'name' }],
     'GET /api/meetups/:id/requests': [hostOnly],
     'POST /api/meetups/:id/requests/:userId/approve': [active(hostOnly), request],
     'POST /api/meetups/:id/requests/:userId/reject': [hostOnly, request],

@@ -12,3 +12,5 @@ export const unblocked = { ...accounts, blocked: 'meetup_unavailable' };
 export const seated = { ...accounts, member: ok, host: ok, suspended: ok, others: 'not_member' };
 export const hostOnly = { ...unblocked, host: ok, others: 'host_only' };
 export const moderators = active({ ...accounts, moderator: ok, others: 'moderators_only' });
+
+export const toMembers = { host: 'name', fellowGuest: 'name' };
