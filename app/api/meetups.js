@@ -16,7 +16,7 @@ export async function fetchCreatedWith(clientId) {
   return item ? fetchMeetup(item.id) : null;
 }
 
-/** `request` may hold a `note` for the host. */
+/** `request` may hold a `note` for the host, and `anyway` after a `blocked_member` refusal. */
 export const joinMeetup = async (meetupId, request) =>
   (await client.post(`${pathOf(meetupId)}/join`, request)).data;
 
@@ -38,3 +38,5 @@ export const answerJoinRequest = (meetupId, userId, answer) =>
 
 export const removeParticipant = (meetupId, userId) =>
   client.delete(`${pathOf(meetupId)}/participants/${userId}`);
+
+export const askForRemoval = (meetupId) => client.post(`${pathOf(meetupId)}/removal-requests`);

@@ -15,17 +15,21 @@ import OfflineBanner from '../common/OfflineBanner';
 import OpenInAppButton from '../common/OpenInAppButton';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import SafetyButton from '../safety/SafetyButton';
 import MeetupPlaceholder from './common/MeetupPlaceholder';
 import RepeatNotice from './common/RepeatNotice';
+import { BlockedMemberNotice, RemovalRequests } from './detail/BlockNotices';
 import WhenAndWhereCard from './detail/WhenAndWhereCard';
 import Headline from './detail/Headline';
+import InviteCard from './detail/InviteCard';
 import MainAction from './detail/MainAction';
 import MeetupMenu from './detail/MeetupMenu';
 import PeopleCard from './detail/PeopleCard';
 import RequestsLink from './detail/RequestsLink';
+import FirstMeetingAdvice from './FirstMeetingAdvice';
 
 function withDistinctPeople(meetup) {
-  if (!meetup.participants) return meetup;
+  if (!meetup.participants?.every(({ id }) => id)) return meetup;
   const participants = tellApart(meetup.participants);
   const seatedHost = participants.find(({ id }) => id === meetup.hostId);
   return { ...meetup, participants, host: { ...meetup.host, ...seatedHost } };
@@ -44,16 +48,25 @@ export default function MeetupDetailScreen({ route }) {
     return <MeetupPlaceholder header={<ScreenHeader title={title} />} query={query} />;
   }
 
-  const answersRequests =
-    meetup.hostId === me.id &&
-    isUpcoming(meetup, now) &&
-    (meetup.approvalRequired || meetup.pendingCount > 0);
+  const hostsUpcoming = meetup.hostId === me.id && isUpcoming(meetup, now);
+  const answersRequests = hostsUpcoming && (meetup.approvalRequired || meetup.pendingCount > 0);
+  const awaitsFirstGuest = hostsUpcoming && meetup.participantCount === 1 && !meetup.requestsPaused;
 
   return (
     <Screen
       // A notification can swap the meetup, and a dialog that is open must not carry over.
       key={meetup.id}
-      header={<ScreenHeader title={title} right={<MeetupMenu meetup={meetup} now={now} />} />}
+      header={
+        <ScreenHeader
+          title={title}
+          right={
+            <>
+              <SafetyButton meetupId={meetup.id} host={meetup.host} />
+              <MeetupMenu meetup={meetup} now={now} />
+            </>
+          }
+        />
+      }
       footer={<MainAction meetup={meetup} now={now} />}>
       <OfflineBanner />
       <ScrollView contentContainerStyle={styles.content}>
@@ -72,14 +85,22 @@ export default function MeetupDetailScreen({ route }) {
           />
         ) : null}
         <Headline meetup={meetup} now={now} />
+        {meetup.cancelReason ? (
+          <Notice
+            tone="danger"
+            icon="calendar-remove-outline"
+            text={t('meetup.detail.cancelReason', { reason: meetup.cancelReason })}
+          />
+        ) : null}
         <RepeatNotice past={meetup} />
-        {meetup.viewer?.blockedMemberIds.length > 0 && (
-          <Notice tone="warning" icon="alert-outline" text={t('meetup.detail.blockedMember')} />
-        )}
+        <BlockedMemberNotice meetup={meetup} />
+        <RemovalRequests meetup={meetup} now={now} />
+        <FirstMeetingAdvice meetup={meetup} />
         {meetup.note ? (
           <Notice icon="pin-outline" text={t('meetup.detail.note', { note: meetup.note })} />
         ) : null}
         {answersRequests && <RequestsLink meetup={meetup} />}
+        {awaitsFirstGuest && <InviteCard meetup={meetup} />}
         <WhenAndWhereCard meetup={meetup} now={now} />
         <PeopleCard meetup={meetup} now={now} />
         <OpenInAppButton meetupId={meetup.id} />

@@ -1,33 +1,54 @@
 import { useMutation } from '@tanstack/react-query';
+import { changesIn } from '../../../rules/planning.js';
+import { recoverLostAnswer } from '../../api/lostAnswer';
 import * as meetupsApi from '../../api/meetups';
-import { MEETUP_LISTS } from '../live/sync/refreshTable.js';
-import { heldMeetup, refreshMeetup, rememberMeetup } from './meetupDetail';
+import { MEETUP_LISTS } from '../live/sync/staleQueries.js';
+import { refreshMeetup, rememberMeetup } from './meetupDetail';
 import { editMe, refreshMe, useSession } from '../session/session';
-import { hideToast, showError } from '../toast';
+import { showError } from '../toast';
+
+/** These refusals get a question or a notice on the screen, and no toast. */
+const isShownInPlace = ({ code, reason }) =>
+  ['blocked_member', 'blocked_word'].includes(code) || reason === 'left_often';
+
+async function refetched(meetupId) {
+  const meetup = await meetupsApi.fetchMeetup(meetupId);
+  rememberMeetup(meetup);
+  return meetup;
+}
+
+function saveMeetup(meetupId, input) {
+  const { clientId, repeatOf, ...fields } = input;
+  const write = meetupId ? meetupsApi.editMeetup(meetupId, input) : meetupsApi.createMeetup(input);
+  return recoverLostAnswer(write, async () => {
+    const saved = await (meetupId ? refetched(meetupId) : meetupsApi.fetchCreatedWith(clientId));
+    return saved && Object.keys(changesIn(fields, saved)).length === 0 && saved;
+  });
+}
 
 /** A mutation that creates a meetup from its input, or with a `meetupId` applies an edit. */
 export const useSaveMeetup = (meetupId) =>
   useMutation({
-    mutationFn: (input) =>
-      meetupId ? meetupsApi.editMeetup(meetupId, input) : meetupsApi.createMeetup(input),
+    mutationFn: (input) => saveMeetup(meetupId, input),
     onSuccess: rememberMeetup,
     onSettled: () => void refreshMe(),
   });
 
 /**
  * A refusal usually means that the phone's copy was old, so both outcomes bring it up to date. If
- * only the answer was lost, the fresh copy passes `isDone(meetup, input)`, and the error goes again.
+ * only the answer was lost, a fresh copy passes `isDone(meetup, input)`, and the action succeeds.
  */
-const useAction = (meetupId, mutationFn, { isDone, ...options } = {}) =>
+const useAction = (meetupId, write, { isDone, ...options }) =>
   useMutation({
-    mutationFn,
+    mutationFn: (input) =>
+      recoverLostAnswer(write(input), async () => {
+        const meetup = await refetched(meetupId);
+        return (await isDone(meetup, input)) && meetup;
+      }),
     onSuccess: (reply) => (reply.viewer ? rememberMeetup(reply) : refreshMeetup(meetupId)),
-    onError: (error, input) => {
-      showError(error);
-      refreshMeetup(meetupId).then(() => {
-        const meetup = heldMeetup(meetupId);
-        if (!error.status && meetup && isDone?.(meetup, input)) hideToast();
-      });
+    onError: (error) => {
+      if (!isShownInPlace(error)) showError(error);
+      refreshMeetup(meetupId);
     },
     onSettled: () => void refreshMe(),
     ...options,
@@ -81,8 +102,19 @@ export const useRemoveMember = (meetupId) =>
     isDone: (meetup, userId) => !isSeated(meetup, userId),
   });
 
+/** Asks the host to remove the guests whom the member blocks. */
+export const useAskForRemoval = (meetupId) =>
+  useAction(meetupId, () => meetupsApi.askForRemoval(meetupId), {
+    isDone: ({ viewer }) => viewer.askedForRemoval,
+  });
+
 /** Takes `approve` or `reject`. */
 export const useAnswerRequest = (meetupId, userId) =>
   useAction(meetupId, (answer) => meetupsApi.answerJoinRequest(meetupId, userId, answer), {
-    isDone: (meetup, answer) => answer === 'approve' && isSeated(meetup, userId),
+    async isDone(meetup, answer) {
+      if (answer === 'approve') return isSeated(meetup, userId);
+      const requests = await meetupsApi.fetchJoinRequests(meetupId);
+      return !isSeated(meetup, userId) && !requests.some(({ id }) => id === userId);
+    },
+    onSuccess: () => refreshMeetup(meetupId),
   });

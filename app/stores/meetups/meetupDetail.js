@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchJoinRequests, fetchMeetup } from '../../api/meetups';
+import { newer } from '../../utils/lateReplies.js';
 import { useChats } from '../chat/chat';
 import { useWatch } from '../live/watched';
 import { queryClient, refresh } from '../queryClient';
@@ -12,14 +13,11 @@ const queryKeyOf = (meetupId) => ['meetup', meetupId];
 /** Fetches a meetup and its requests again. */
 export const refreshMeetup = (meetupId) => refresh(queryKeyOf(meetupId));
 
-/** The detail as it was last fetched. */
-export const heldMeetup = (meetupId) => queryClient.getQueryData(queryKeyOf(meetupId));
-
 /** Keeps the server's reply to an action, unless a newer copy overtook it. */
 export function rememberMeetup(meetup) {
   const queryKey = queryKeyOf(meetup.id);
   meetupCopies.keep([meetup]);
-  if (queryClient.getQueryData(queryKey)?.version > meetup.version) return;
+  if (newer(meetup, queryClient.getQueryData(queryKey)) !== meetup) return;
   const wasFetching = queryClient.isFetching({ queryKey, exact: true }) > 0;
   queryClient.setQueryData(queryKey, meetup);
   // That fetch may have been answered before the action.

@@ -1,8 +1,16 @@
 import i18next from 'i18next';
+import { movedKm } from '../../../rules/planChange.js';
 import { seoulDate } from '../../../rules/seoulTime.js';
 import { formatDayAndTime, formatMinutes, formatTime } from '../../utils/time';
 
-const word = (key, values) => i18next.t(`news.plan.${key}`, { replace: values });
+const word = (key, values) => i18next.t(`meetup.plan.${key}`, { replace: values });
+
+/** "300 m", "1.2 km" or "same spot". Venues are public, so this is finer than a person's distance. */
+export function formatVenueDistance(km) {
+  if (km === 0) return word('sameSpot');
+  const metres = Math.max(10, Math.round(km * 100) * 10);
+  return metres < 1000 ? word('metres', { metres }) : word('kilometres', { km: km.toFixed(1) });
+}
 
 function times({ from, to }, now) {
   const isSameDay = seoulDate(from.startAt) === seoulDate(to.startAt);
@@ -10,13 +18,13 @@ function times({ from, to }, now) {
   return [formatDayAndTime(from.startAt, now), later];
 }
 
-function places({ from, to }) {
-  const isSameName = from.placeName === to.placeName;
-  return [from.placeName, isSameName ? word('pinMoved') : to.placeName];
+// A name that is withheld is empty.
+function places(change) {
+  const [from, to] = [change.from.placeName, change.to.placeName];
+  const km = movedKm(change);
+  const unnamed = km > 0 ? word('away', { distance: formatVenueDistance(km) }) : word('nextDoor');
+  return [from || word('earlierPlace'), to && to !== from ? to : unnamed];
 }
-
-const isRenaming = ({ from, to }) =>
-  'placeLat' in to && from.placeLat === to.placeLat && from.placeLng === to.placeLng;
 
 const durations = ({ from, to }) => [from.durationMin, to.durationMin].map(formatMinutes);
 
@@ -30,14 +38,12 @@ const PARTS = [
 export const planChangeRows = (change, now) =>
   PARTS.filter(([, key]) => key in change.to).map(([field, , describe]) => {
     const [from, to] = describe(change, now);
-    const label = word(field === 'place' && isRenaming(change) ? 'renamed' : field);
-    return { field, label, from, to };
+    return { field, label: word(field), from, to };
   });
 
-/** What the `later` changes have left of `change`, or null. A new name moves nobody. */
+/** What the `later` changes have left of `change`, or null. */
 export function leftOf(change, later) {
-  const isOvertaken = (key) =>
-    later.some((one) => key in one.to && !(key === 'placeName' && isRenaming(one)));
+  const isOvertaken = (key) => later.some((one) => key in one.to);
   const to = Object.fromEntries(Object.entries(change.to).filter(([key]) => !isOvertaken(key)));
   return PARTS.some(([, key]) => key in to) ? { ...change, to } : null;
 }

@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 
 const STEP_MS = 5 * MINUTE_MS;
 const EVENING_MS = 19 * HOUR_MS;
+const SAVING_MARGIN_MS = 20_000;
 const HALF_DAY_MS = DAY_MS / 2;
 
 const stepUp = (at) => Math.ceil(at / STEP_MS) * STEP_MS;
@@ -22,6 +23,10 @@ export function startPresets(now) {
     ...(startRefusal(evening, now) ? { tomorrowEvening: evening + DAY_MS } : { evening }),
   };
 }
+
+/** The first whole minute that is still allowed by the time that a save arrives. */
+export const earliestStart = (now) =>
+  Math.ceil((now + START_LEAD_MS.min + SAVING_MARGIN_MS) / MINUTE_MS) * MINUTE_MS;
 
 /** The allowed start on the five-minute grid that is nearest to `at`. */
 export function nearestStart(at, now) {

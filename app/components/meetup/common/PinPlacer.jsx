@@ -16,22 +16,22 @@ import AreaMap from '../../map/AreaMap';
 const SPAN_KM = NEARBY_KM * 2.2;
 
 /**
- * `pin` is `{ point, name, isPublic }`. Until it is moved, the point is `start`: the present venue
- * or a centre, and never the user's own position, which is often their home.
+ * `pin` is `{ point, name, isPublic }`, and has no point until the map is tapped. The map opens on
+ * `start`: the present venue or a centre, and never the user's own position, which is often a home.
  */
 export default function PinPlacer(props) {
   const { start, area, areaSwitch, allowed, pin, onChange, refusalAt, onPick } = props;
   const { t } = useTranslation();
   const [tried, setTried] = useState(false);
-  const { lat, lng, address = '' } = pin.point ?? start;
-  const pins = useMemo(() => [{ id: 'venue', lat, lng }], [lat, lng]);
-  const refusal = refusalAt({ lat, lng });
+  const { point } = pin;
+  const pins = useMemo(() => (point ? [{ id: 'venue', ...point }] : []), [point]);
+  const refusal = point && refusalAt(point);
   const name = venueFields.placeName.safeParse(pin.name);
 
   function confirm() {
     setTried(true);
-    if (!name.success || !pin.isPublic) return;
-    onPick({ placeName: name.data, placeAddress: address, placeLat: lat, placeLng: lng });
+    if (!point || !name.success || !pin.isPublic) return;
+    onPick({ placeName: name.data, placeAddress: '', placeLat: point.lat, placeLng: point.lng });
   }
 
   return (
@@ -39,7 +39,7 @@ export default function PinPlacer(props) {
       <Field
         aside={areaSwitch}
         label={t(allowed.length > 0 ? 'meetup.venue.pinHintRanged' : 'meetup.venue.pinHint')}
-        error={refusal && errorText(refusal)}
+        error={point ? refusal && errorText(refusal) : tried && t('meetup.venue.pinRequired')}
         style={styles.mapField}>
         <AreaMap
           interactive
@@ -51,7 +51,9 @@ export default function PinPlacer(props) {
           circles={allowed.map((one) => ({ ...centerOf(one), radiusKm: NEARBY_KM }))}
           pins={pins}
           // What was confirmed as public is the point, so another point is asked about again.
-          onPress={(point) => onChange({ ...pin, point, isPublic: false })}
+          onPress={(tapped) =>
+            onChange({ ...pin, point: tapped, isPublic: pin.isPublic && !point })
+          }
           style={styles.map}
         />
       </Field>

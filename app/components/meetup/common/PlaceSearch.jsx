@@ -28,7 +28,7 @@ function PlaceRow({ place, icon = iconOfPlace(place), area, refusalAt, onPick })
     <ListRow
       icon={icon}
       title={name}
-      subtitle={address}
+      subtitle={place.exitAsTyped ? t('meetup.venue.exitAsTyped') : address}
       right={outOfRange ? <Badge tone="warning" label={outOfRange} /> : distance}
       onPress={() =>
         onPick({ placeName: name, placeAddress: address, placeLat: lat, placeLng: lng })

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { centerOf, venueOf } from '../../../../rules/distance.js';
-import { isExpired, neighborhoodCovering } from '../../../../rules/neighborhood.js';
-import { serverNow } from '../../../stores/clock';
-import { useLocation } from '../../../stores/nearby/location';
+import { useHostingAreas } from '../../../stores/meetups/hostingArea';
 import { dongName } from '../../../stores/nearby/nearbyLabels';
 import { useMe } from '../../../stores/session/session';
 import Button from '../../common/Button';
@@ -31,20 +29,15 @@ export default function VenueSheet({ present, asGuestOf, refusalAt, onPick, ...s
   const { t } = useTranslation();
   const { neighborhoods } = useMe();
   const [way, setWay] = useState('search');
-  const [hereCode] = useState(() => useLocation.getState().dong?.code);
   const [switchedTo, setSwitchedTo] = useState(null);
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState(NEW_PIN);
 
-  const allowed = asGuestOf ? [] : neighborhoods.filter((one) => !isExpired(one, serverNow()));
-  const withCode = (code) => allowed.find((one) => one.code === code);
+  const own = useHostingAreas(present && venueOf(present));
+  const allowed = asGuestOf ? [] : own.allowed;
   const area = asGuestOf
     ? areaOfVenue(asGuestOf)
-    : (withCode(switchedTo) ??
-      (present && neighborhoodCovering(allowed, venueOf(present), serverNow())) ??
-      withCode(hereCode) ??
-      allowed[0] ??
-      neighborhoods[0]);
+    : (allowed.find(({ code }) => code === switchedTo) ?? own.likeliest ?? neighborhoods[0]);
   const frame = { ...sheet, tall: true, scroll: false, title: t('meetup.venue.choose') };
 
   if (!area) {
@@ -78,8 +71,7 @@ export default function VenueSheet({ present, asGuestOf, refusalAt, onPick, ...s
     onPick(venue);
   }
   const shared = { area, areaSwitch, refusalAt, onPick: pick };
-  const { placeLat: lat, placeLng: lng, placeAddress: address } = present ?? {};
-  const start = present && !switchedTo ? { lat, lng, address } : centerOf(area);
+  const start = present && !switchedTo ? venueOf(present) : centerOf(area);
 
   return (
     <Sheet {...frame}>

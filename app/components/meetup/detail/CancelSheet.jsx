@@ -4,18 +4,19 @@ import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { cleanText, textFault } from '../../../../rules/text.js';
 import { useCancel } from '../../../stores/meetups/meetupActions';
 import { showToast } from '../../../stores/toast';
-import { errorText } from '../../../utils/errors';
+import { errorText, fieldFaultsOf } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
 import TextField from '../../common/TextField';
 
 /** Asks before cancelling. A host who `canExplain` may give the others a reason. */
-export default function CancelSheet({ meetupId, canExplain, onClose }) {
+export default function CancelSheet({ meetupId, isOver, canExplain, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const cancel = useCancel(meetupId);
-  const fault = textFault(cleanText(reason), TEXT_LENGTH.cancelReason);
+  const refused = cancel.variables?.reason === reason && fieldFaultsOf(cancel.error).reason;
+  const fault = refused || textFault(cleanText(reason), TEXT_LENGTH.cancelReason);
 
   // A refusal shows by itself, and leaves the sheet open with what was typed.
   const run = () =>
@@ -41,7 +42,7 @@ export default function CancelSheet({ meetupId, canExplain, onClose }) {
   );
   return (
     <Sheet
-      visible
+      visible={!isOver || cancel.isPending}
       unsaved={reason.trim() !== ''}
       title={t('meetup.confirm.cancel.title')}
       footer={footer}

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { centerOf, isNearby, venueOf } from '../../../../rules/distance.js';
+import { isOutOfRange } from '../../../../rules/neighborhood.js';
 import { useLocation } from '../../../stores/nearby/location';
+import { outOfRangeText } from '../../../stores/nearby/nearbyLabels';
 import { useMe } from '../../../stores/session/session';
 import { errorText } from '../../../utils/errors';
 import { remedyFor } from '../../../stores/meetups/meetupViewer';
@@ -9,7 +11,7 @@ import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 
 /**
- * `reason` is a key of `meetup.detail`, set where this screen knows more than the refusal says.
+ * `text`, or `reason` as a key of `meetup.detail`, is set where this screen knows more than the refusal.
  * `route` is the screen with the way out, and `offer` words the button that leads there.
  */
 function advise(refusal, meetup, me, dong) {
@@ -23,6 +25,10 @@ function advise(refusal, meetup, me, dong) {
     return { reason: 'verifyHere', route, offer: 'verifyNamed' };
   }
   // Verifying from a dong that is known to be too far would spend a neighborhood for nothing.
+  if (isOutOfRange(refusal, venueOf(meetup), dong)) {
+    const areas = me.neighborhoods.length > 0 ? me.neighborhoods : [dong];
+    return { text: outOfRangeText(venueOf(meetup), areas), route: !dong && route };
+  }
   return { reason: refusal === 'neighborhood_expired' ? null : 'tooFar', route: !dong && route };
 }
 
@@ -31,7 +37,7 @@ export default function JoinRefusal({ meetup, refusal, label }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dong = useLocation((location) => location.dong);
-  const { reason, route, offer = route } = advise(refusal, meetup, useMe(), dong);
+  const { reason, text, route, offer = route } = advise(refusal, meetup, useMe(), dong);
   const here = { name: dong?.name };
 
   return (
@@ -40,7 +46,7 @@ export default function JoinRefusal({ meetup, refusal, label }) {
         role="status"
         tone="neutral"
         icon="information-outline"
-        text={reason ? t(`meetup.detail.${reason}`, here) : errorText(refusal)}
+        text={text ?? (reason ? t(`meetup.detail.${reason}`, here) : errorText(refusal))}
       />
       {route ? (
         <Button

@@ -5,8 +5,8 @@ import { isLive } from '../../../../rules/meetupStatus.js';
 import { participationIn, removalRefusal } from '../../../../rules/participation.js';
 import { useOnline } from '../../../stores/live/connection';
 import { useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
-import { shareMeetup } from '../../../stores/meetups/meetupSharing';
-import { openReport } from '../../../stores/safety/reports';
+import { shareMeetup, tellFriend } from '../../../stores/meetups/meetupSharing';
+import { openSafety } from '../../../stores/safety/safetySheet';
 import { useMe } from '../../../stores/session/session';
 import { editingRefusal, leaveWarningOf } from '../../../stores/meetups/meetupViewer';
 import ActionSheet from '../../common/ActionSheet';
@@ -28,6 +28,8 @@ export default function MeetupMenu({ meetup, now }) {
   const close = () => setShown(null);
 
   const hosting = meetup.hostId === me.id;
+  const { role } = participationIn(meetup, me, now);
+  const canRemove = hosting && !removalRefusal(meetup, now);
   const guests = meetup.participants?.filter(({ id }) => id !== meetup.hostId) ?? [];
   const opening = (what, icon, label, danger) => ({
     icon,
@@ -42,26 +44,30 @@ export default function MeetupMenu({ meetup, now }) {
       label: t('meetup.detail.share'),
       onPress: () => shareMeetup(meetup),
     },
+    ['host', 'guest'].includes(role) &&
+      isLive(meetup, now) && {
+        icon: 'account-heart-outline',
+        label: t('meetup.detail.tellFriend'),
+        onPress: () => tellFriend(meetup),
+      },
     !editingRefusal(meetup, me, now) && {
       icon: 'pencil-outline',
       label: t('meetup.detail.edit'),
       onPress: () => navigation.navigate('MeetupForm', { meetupId: meetup.id }),
     },
-    hosting &&
+    canRemove &&
       guests.length > 0 &&
-      !removalRefusal(meetup, now) &&
       opening('guests', 'account-remove-outline', 'meetup.detail.removeMember'),
     !hosting && {
       icon: 'flag-outline',
       label: t('meetup.detail.report'),
       disabled: !online,
-      onPress: () => openReport({ targetType: 'meetup', targetId: meetup.id }),
+      onPress: () => openSafety({ meetupId: meetup.id, host: meetup.host, aboutMeetup: true }),
     },
     hosting &&
       isLive(meetup, now) &&
       opening('cancel', 'calendar-remove-outline', 'meetup.confirm.cancel.action', true),
-    participationIn(meetup, me, now).role === 'guest' &&
-      opening('leave', 'exit-to-app', 'meetup.confirm.leave.action', true),
+    role === 'guest' && opening('leave', 'exit-to-app', 'meetup.confirm.leave.action', true),
   ];
 
   function askToRemove(guest) {
@@ -78,9 +84,16 @@ export default function MeetupMenu({ meetup, now }) {
         actions={actions}
         onClose={close}
       />
-      {shown === 'guests' && <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />}
+      {shown === 'guests' && canRemove && (
+        <GuestsSheet guests={guests} onRemove={askToRemove} onClose={close} />
+      )}
       {shown === 'cancel' && (
-        <CancelSheet meetupId={meetup.id} canExplain={me.status === 'active'} onClose={close} />
+        <CancelSheet
+          meetupId={meetup.id}
+          isOver={!isLive(meetup, now)}
+          canExplain={me.status === 'active'}
+          onClose={close}
+        />
       )}
       {shown === 'leave' && (
         <ConfirmAction
@@ -90,7 +103,7 @@ export default function MeetupMenu({ meetup, now }) {
           onClose={close}
         />
       )}
-      {unwanted && (
+      {unwanted && canRemove && (
         <ConfirmAction
           kind="remove"
           name={unwanted.nickname}

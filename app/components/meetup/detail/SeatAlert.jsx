@@ -13,6 +13,9 @@ export default function SeatAlert({ meetup, label }) {
   const online = useOnline();
   const save = useSeatAlert(meetup.id);
   const isOn = Boolean(meetup.viewer?.seatAlert);
+  const promise = meetup.approvalRequired
+    ? 'meetup.seatAlert.onWithApproval'
+    : 'meetup.seatAlert.on';
 
   return (
     <>
@@ -20,7 +23,7 @@ export default function SeatAlert({ meetup, label }) {
         role="status"
         tone={isOn ? 'primary' : 'neutral'}
         icon={isOn ? 'bell-ring-outline' : 'information-outline'}
-        text={isOn ? t('meetup.seatAlert.on') : errorText('meetup_full')}
+        text={isOn ? t(promise) : errorText('meetup_full')}
       />
       {isOn && <AlertsOffNotice kind="seat_opened" />}
       <Button disabled label={label} />

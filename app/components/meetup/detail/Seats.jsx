@@ -10,10 +10,14 @@ const SEAT_SIZE = 36;
 
 function Seat({ person, taken }) {
   const navigation = useNavigation();
-  if (!person || person.deleted) {
+  if (!person?.id || person.deleted) {
     return (
       <View style={styles.seat}>
-        {taken ? <Avatar size={SEAT_SIZE} /> : <View style={styles.free} />}
+        {taken ? (
+          <Avatar user={{ photoUrl: person?.photoUrl }} size={SEAT_SIZE} />
+        ) : (
+          <View style={styles.free} />
+        )}
       </View>
     );
   }
@@ -28,7 +32,7 @@ function Seat({ person, taken }) {
   );
 }
 
-/** One circle a seat. A list item knows only how many are taken; the faces come with the detail. */
+/** One circle a seat. A list item knows only how many are taken; only members get guests' names. */
 export default function Seats({ meetup, joinable }) {
   const { t } = useTranslation();
   const { participants, participantCount, maxParticipants } = meetup;

@@ -19,7 +19,7 @@ import Screen from '../../common/Screen';
 import ConditionFields from './ConditionFields';
 import { FormOrigin, FormRefusal } from './FormNotices';
 import { StartField, VenueField } from './PlanFields';
-import SizeFields from './SizeFields';
+import SizeFields, { DurationField } from './SizeFields';
 import TopicFields from './TopicFields';
 import { ScrollToField } from './useFormField';
 import { useMeetupForm } from './useMeetupForm';
@@ -49,13 +49,14 @@ function Fields({ meetup, clashIds }) {
       <>
         <Notice icon="information-outline" text={t('meetup.form.startedNotice')} />
         <VenueField />
+        <DurationField />
         {note}
       </>
     );
   }
   return (
     <>
-      <TopicFields />
+      <TopicFields isNew={!meetup} />
       <StartField meetup={meetup} clashIds={clashIds} />
       <VenueField />
       <SizeFields members={meetup?.participantCount} />
@@ -70,7 +71,8 @@ function Form({ header, onStartOver, ...source }) {
   const { meetup, drafts } = source;
   const { t } = useTranslation();
   const online = useOnline();
-  const { form, submit, refusal, contested, saving, clashIds, unsaved } = useMeetupForm(source);
+  const { form, submit, refusal, contested, tooLate, saving, clashIds, unsaved } =
+    useMeetupForm(source);
 
   const scroller = useRef(null);
   const fields = useRef(null);
@@ -82,6 +84,7 @@ function Form({ header, onStartOver, ...source }) {
       <OfflineBanner detail={t('meetup.form.offline')} style={styles.banner} />
       {refusal && online ? <FormRefusal refusal={refusal} /> : null}
       {contested && <Notice role="status" tone="warning" text={t('meetup.form.contested')} />}
+      {tooLate && <Notice role="status" tone="warning" text={t('meetup.form.tooLate')} />}
       <Button
         label={t(meetup ? 'common.save' : 'meetup.form.create')}
         disabled={!online}

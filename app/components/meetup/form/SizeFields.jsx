@@ -8,14 +8,11 @@ import { useFormField } from './useFormField';
 
 const DURATION_STEP_MIN = 30;
 
-/** How long, and for how many. The seats cannot go below the `members` who already have one. */
-export default function SizeFields({ members = 1 }) {
+export function DurationField({ style }) {
   const { t } = useTranslation();
-  const [, duration] = useFormField('durationMin');
-  const [anchor, people] = useFormField('maxParticipants');
-
+  const [anchor, duration] = useFormField('durationMin');
   return (
-    <View ref={anchor} collapsable={false} style={styles.row}>
+    <View ref={anchor} collapsable={false} style={style}>
       <Stepper
         {...duration}
         {...DURATION_MIN}
@@ -24,8 +21,19 @@ export default function SizeFields({ members = 1 }) {
         text={formatMinutes(duration.value)}
         less={t('meetup.form.shorter')}
         more={t('meetup.form.longer')}
-        style={styles.half}
       />
+    </View>
+  );
+}
+
+/** How long, and for how many. The seats cannot go below the `members` who already have one. */
+export default function SizeFields({ members = 1 }) {
+  const { t } = useTranslation();
+  const [anchor, people] = useFormField('maxParticipants');
+
+  return (
+    <View ref={anchor} collapsable={false} style={styles.row}>
+      <DurationField style={styles.half} />
       <Stepper
         {...people}
         min={Math.max(PARTICIPANTS.min, members)}

@@ -4,11 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { STATUS_REFUSALS } from '../../../../rules/joining.js';
-import { serverNow } from '../../../stores/clock';
+import { statusOf } from '../../../../rules/meetupStatus.js';
+import { serverNow, useClock } from '../../../stores/clock';
 import { useSaveMeetup } from '../../../stores/meetups/meetupActions';
 import {
   checkEdit,
   checkNewMeetup,
+  closesAtStart,
   faultsOfRefusal,
   newMeetupValues,
   valuesOfMeetup,
@@ -24,6 +26,8 @@ function baseValues({ meetup, past }) {
   return past ? valuesToRepeat(past, serverNow()) : newMeetupValues(serverNow());
 }
 
+const needsEarlySave = (typed = {}) => Object.keys(typed).some(closesAtStart);
+
 /** Opens the saved meetup, after the render that lifts the discard guard. */
 function useLeaveOnceSaved(savedId, editing) {
   const { t } = useTranslation();
@@ -37,12 +41,14 @@ function useLeaveOnceSaved(savedId, editing) {
 
 /**
  * The form for `meetup`, or for a new one. `refusal` is an error code that belongs to no field, and
- * `contested` says that the meetup changed in a field that the host had typed in.
+ * `contested` says that the meetup changed in a field that the host had typed in. `tooLate` says
+ * that it started while the form held a change that can no longer be made.
  */
 export function useMeetupForm({ meetup, past, draft, drafts }) {
   const navigation = useNavigation();
   const me = useMe();
   const save = useSaveMeetup(meetup?.id);
+  const saving = save.isPending || save.isSuccess;
   const [base] = useState(() => baseValues({ meetup, past }));
   const [dirtyFields] = useState(() => trackDirtyFields(base, draft?.unanswered));
   const [clientId, setClientId] = useState(() => (meetup ? null : (draft?.clientId ?? uuid.v4())));
@@ -50,6 +56,8 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   const [contested, setContested] = useState(false);
   const [idsBeforeSaving, setIdsBeforeSaving] = useState(null);
   const [hasTyped, setHasTyped] = useState(Boolean(draft));
+  const [hasEarlyChange, setHasEarlyChange] = useState(() => needsEarlySave(draft?.typed));
+  const hasStarted = useClock((now) => Boolean(meetup) && statusOf(meetup, now) === 'ongoing');
 
   function resolver(values) {
     const { input, faults } = meetup
@@ -65,6 +73,7 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
     const typed = dirtyFields.dirtyIn(form.getValues());
     const isWorthKeeping = Object.keys(typed).length > 0;
     setHasTyped(isWorthKeeping);
+    setHasEarlyChange(needsEarlySave(typed));
     if (isWorthKeeping) drafts.write({ typed, unanswered: dirtyFields.unanswered(), clientId });
     else drafts.drop();
   }
@@ -93,15 +102,17 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   const follow = useEffectEvent(() => {
     const { updates, contested: fields } = dirtyFields.follow(
       form.getValues(),
-      valuesOfMeetup(meetup)
+      baseValues({ meetup, past })
     );
     if (Object.keys(updates).length > 0) form.setValues(updates);
-    if (fields.length > 0) setContested(true);
+    if (meetup && fields.length > 0) setContested(true);
   });
+  // The earliest allowed start moves with the clock, and a start that was left alone moves with it.
+  const repeatStart = useClock((now) => past && !saving && valuesToRepeat(past, now).startAt);
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- only the form's store knows what was typed
-    if (meetup) follow();
-  }, [meetup]);
+    if (meetup || repeatStart) follow();
+  }, [meetup, repeatStart]);
 
   function showRefusal(error) {
     const { root, ...fields } = faultsOfRefusal(error);
@@ -130,12 +141,12 @@ export function useMeetupForm({ meetup, past, draft, drafts }) {
   });
   useLeaveOnceSaved(save.data?.id, Boolean(meetup));
 
-  const saving = save.isPending || save.isSuccess;
   return {
     form,
     submit,
     refusal,
     contested: contested && !saving,
+    tooLate: hasStarted && hasEarlyChange,
     saving,
     // A save may arrive without its answer, and that meetup does not overlap itself.
     clashIds: meetup ? null : idsBeforeSaving,

@@ -10,6 +10,7 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Notice from '../../common/Notice';
 import UserText from '../../common/UserText';
+import TrackRecord from '../../safety/TrackRecord';
 import ConfirmAction from '../ConfirmAction';
 import PersonRow from '../common/PersonRow';
 
@@ -29,6 +30,7 @@ export default function RequestCard({ meetupId, request, canApprove, now }) {
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <PersonRow person={request} subtitle={formatAgo(request.requestedAt, now)} />
+      <TrackRecord person={request} />
       {request.note ? <Notice icon="message-text-outline" text={request.note} /> : null}
       {request.bio ? (
         <UserText variant="small" color="textSoft" foldAfter={3} text={request.bio} />

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { removalRefusal } from '../../../../rules/participation.js';
+import { useOnline } from '../../../stores/live/connection';
+import { useRemoveMember } from '../../../stores/meetups/meetupActions';
+import Button from '../../common/Button';
+import Notice from '../../common/Notice';
+import BlockedPersonActions from '../BlockedPersonActions';
+import ConfirmAction from '../ConfirmAction';
+
+/** For a member who shares the meetup with someone they blocked. */
+export function BlockedMemberNotice({ meetup: { id, hostId, viewer } }) {
+  const { t } = useTranslation();
+  if (!viewer?.blockedMemberIds.length) return null;
+  return (
+    <>
+      <Notice tone="warning" icon="alert-outline" text={t('meetup.detail.blockedMember')} />
+      <BlockedPersonActions
+        meetupId={id}
+        canAsk={viewer.blockedMemberIds.some((memberId) => memberId !== hostId)}
+        asked={viewer.askedForRemoval}
+      />
+    </>
+  );
+}
+
+/** For the host: each guest whom another has asked them to remove. */
+export function RemovalRequests({ meetup, now }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const remove = useRemoveMember(meetup.id);
+  const [unwanted, setUnwanted] = useState(null);
+  if (!meetup.removalRequestedIds || removalRefusal(meetup, now)) return null;
+
+  const guests = meetup.participants.filter(({ id }) => meetup.removalRequestedIds.includes(id));
+  return (
+    <>
+      {guests.map((guest) => (
+        <Notice
+          key={guest.id}
+          tone="warning"
+          text={t('meetup.blocked.removalRequested', { name: guest.nickname })}
+          right={
+            <Button
+              small
+              variant="text"
+              label={t('meetup.detail.remove')}
+              accessibilityLabel={t('meetup.detail.removeNamed', { name: guest.nickname })}
+              disabled={!online}
+              onPress={() => setUnwanted(guest)}
+            />
+          }
+        />
+      ))}
+      {unwanted && (
+        <ConfirmAction
+          kind="remove"
+          name={unwanted.nickname}
+          mutation={remove}
+          argument={unwanted.id}
+          onClose={() => setUnwanted(null)}
+        />
+      )}
+    </>
+  );
+}
