@@ -23,15 +23,8 @@ begin
     from json_to_recordset(batch) as send(
       position integer, id uuid, "meetupId" uuid, "senderId" uuid, "sessionId" text,
       "clientId" text, text text, "replyToId" uuid)
-    cross join lateral (
-      select member_ids, head_seq from meetups
-      where id = send."meetupId" and send."senderId" = any(member_ids)
-        and cancelled_at is null and hidden_at is null and end_at > ended_by
-      limit 1) room
+    cross join open_room(send."meetupId", send."senderId", send."sessionId", sent, ended_by) room
     where send."meetupId" = any(won)
-      and (select (status = 'active' or (status = 'suspended' and suspended_until <= sent))
-          and not session_ended(users, send."sessionId")
-        from users where id = send."senderId")
       and (select 1 from messages
         where sender_id = send."senderId" and client_id = send."clientId") is null
       and (send."replyToId" is null
