@@ -19,7 +19,7 @@ export const isArrivalOpen = (meetup, now) =>
 
 export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '👌'];
 
-export const PHOTO_LIMITS = { sidePx: 1600, waiting: 10, perMember: 50 };
+export const PHOTO_LIMITS = { waiting: 10, perMember: 50 };
 
 /** Every field of a message, with its value in one that does not set it. */
 export const BLANK_MESSAGE = Object.freeze({

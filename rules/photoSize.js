@@ -4,6 +4,8 @@ const READABLE_SIDE_PX = 720;
 const MAX_PIXELS = 6_000_000;
 /** The longest side that the server decodes, and that every browser's canvas holds. */
 export const MAX_SIDE_PX = 16_384;
+/** The most that a stored photo takes. */
+export const MAX_PHOTO_BYTES = 600_000;
 
 /** The size at which a chat photo is sent and kept. A picture of that size is left as it is. */
 export function fitPhoto({ width, height }) {

@@ -2,19 +2,13 @@ import { createMeReader, meSchema } from './me.js';
 import { lockOwnAccount } from '../users/users.js';
 import { idParams } from '../http/schemas.js';
 import { readPhoto, setPhoto } from '../photos/photos.js';
-import { readPicture, squareOf } from '../photos/pictures.js';
+import { createPhotoIntake } from '../photos/intake.js';
 import { refusePhoto } from '../photos/refusals.js';
-import { acceptUploads } from '../photos/uploads.js';
-
-const UPLOADS_PER_USER = { count: 20, perSeconds: 3600 };
-const PORTRAIT = squareOf(512);
 
 export default async function photoRoutes(api) {
   const { services } = api;
   const readMe = createMeReader(services);
-  const spendUpload = services.defineLimit('photo', UPLOADS_PER_USER);
-
-  acceptUploads(api);
+  const takePhoto = createPhotoIntake(api, 'portrait');
 
   async function changePhoto(userId, jpeg) {
     await services.inTransaction(async (tx) => {
@@ -34,9 +28,8 @@ export default async function photoRoutes(api) {
       },
     },
     async (request) => {
-      await spendUpload(request.viewer.id);
-      const { jpeg } = await readPicture(request, PORTRAIT);
-      return changePhoto(request.viewer.id, jpeg);
+      await services.shares.spend('profilePhotos', request.viewer.id);
+      return takePhoto(request, ({ jpeg }) => changePhoto(request.viewer.id, jpeg));
     }
   );
 

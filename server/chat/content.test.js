@@ -160,7 +160,7 @@ describe('photos', () => {
       .toBuffer();
     const [message, twin] = await Promise.all([1, 2].map(() => host.sendPhoto(turned, 'once')));
     assert.deepEqual([twin, await host.sendPhoto(turned, 'once')], [message, message]);
-    assert.deepEqual([message.kind, message.data], ['photo', { width: 800, height: 1600 }]);
+    assert.deepEqual([message.kind, message.data], ['photo', { width: 979, height: 1959 }]);
     assert.deepEqual(await guests[0].socket.hears('message:new'), message);
     assert.equal((await guests[0].chat()).unreadCount, 1);
     const { width, exif } = await sharp(

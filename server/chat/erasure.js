@@ -12,7 +12,7 @@ const hasNoOpenReport = (messageId, authorId) => sql`not exists (
 
 /** The messages stay, and say that their photo is gone. */
 async function erasePhotos(tx, photos) {
-  if (photos.length === 0) return;
+  if (photos.length === 0) return 0;
   const ids = photos.map(({ messageId }) => messageId);
   const meetupIds = [...new Set(photos.map(({ meetupId }) => meetupId))];
   await lockRows(tx.db, 'meetups', meetupIds);
@@ -23,13 +23,17 @@ async function erasePhotos(tx, photos) {
   await changeMessages(tx, meetupIds, sql`id = any(${ids})`, {
     data: sql`data || '{"erased": true}'`,
   });
+  return photos.length;
 }
 
 const photosIn = (db) => db.selectFrom('messagePhotos').select(['messageId', 'meetupId']);
 
-/** For the purge of deleted accounts, which waits for no report. */
+/** Erases some photos of accounts that are being purged, and returns how many. */
 export const erasePhotosOf = async (tx, authorIds) =>
-  erasePhotos(tx, await photosIn(tx.db).where('authorId', 'in', authorIds).execute());
+  erasePhotos(
+    tx,
+    await photosIn(tx.db).where('authorId', 'in', authorIds).limit(ERASURE_BATCH).execute()
+  );
 
 /** Erases some of the photos of chats that closed long enough ago, and returns how many. */
 export async function erasePhotosOfClosedChats(tx) {
@@ -43,8 +47,7 @@ export async function erasePhotosOfClosedChats(tx) {
     .where(hasNoOpenReport(sql`message_id`, sql`author_id`))
     .limit(ERASURE_BATCH)
     .execute();
-  await erasePhotos(tx, due);
-  return due.length;
+  return erasePhotos(tx, due);
 }
 
 /**

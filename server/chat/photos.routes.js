@@ -1,20 +1,14 @@
-import { PHOTO_LIMITS } from '../../rules/chat.js';
 import { photoSendSchema } from '../../rules/schemas/chat.js';
 import { standingOf } from '../../rules/standing.js';
 import { idParams } from '../http/schemas.js';
-import { readPicture, within } from '../photos/pictures.js';
-import { acceptUploads } from '../photos/uploads.js';
+import { createPhotoIntake } from '../photos/intake.js';
 import { requireSeat } from '../messageStore/membership.js';
 import { checkPhoto, readMessagePhoto, requirePhotoAccess, storePhoto } from './photos.js';
 import { messageParams, messageSchema } from '../messageStore/shapes.js';
 
-const UPLOAD_LIMIT = { count: 30, perSeconds: 60 };
-
 export default async function chatPhotoRoutes(api) {
-  const { db, clock, inTransaction, defineLimit } = api.services;
-  const spendUpload = defineLimit('chat photo', UPLOAD_LIMIT);
-
-  acceptUploads(api);
+  const { db, clock, inTransaction, shares } = api.services;
+  const takePhoto = createPhotoIntake(api, 'chat');
 
   api.post('/api/meetups/:id/photos', {
     config: { access: 'active' },
@@ -26,14 +20,13 @@ export default async function chatPhotoRoutes(api) {
     },
     async handler(request) {
       const { viewer, params, query } = request;
-      await spendUpload(viewer.id);
+      await shares.spend('chatPhotos', viewer.id);
       const send = { ...query, meetupId: params.id, senderId: viewer.id };
       // Nothing is decoded for a repeat or a refusal. The checks run again under the lock.
       const seat = await requireSeat(db, params.id, viewer.id);
       const earlier = await checkPhoto({ db, now: clock.now() }, seat, send);
       if (earlier) return earlier;
-      const picture = await readPicture(request, within(PHOTO_LIMITS.sidePx));
-      return inTransaction((tx) => storePhoto(tx, send, picture));
+      return takePhoto(request, (picture) => inTransaction((tx) => storePhoto(tx, send, picture)));
     },
   });
 

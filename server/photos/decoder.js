@@ -32,7 +32,7 @@ function retire(decoder) {
 }
 
 /** Resolves to `{ picture }` or `{ refusal }`. Call it for one picture at a time. */
-export async function decode(file, size) {
+export async function decode(bytes, shape) {
   const isReused = running !== null;
   const decoder = (running ??= start());
   clearTimeout(decoder.idleTimer);
@@ -43,13 +43,13 @@ export async function decode(file, size) {
   const outcome = await new Promise((resolve) => {
     decoder.onOutcome = resolve;
     // A send fails only if the process has gone, which is an outcome too.
-    decoder.child.send?.({ file, size }, () => {});
+    decoder.child.send?.({ bytes, shape }, () => {});
   });
   if (outcome.isBloated) await retire(decoder);
   else decoder.idleTimer = setTimeout(() => retire(decoder), MAX_IDLE_MS).unref();
   clearTimeout(deadline);
   // It may have died before this picture came.
-  if (outcome.hasDied && isReused && !decoder.child.killed) return decode(file, size);
+  if (outcome.hasDied && isReused && !decoder.child.killed) return decode(bytes, shape);
   if ('exitCode' in outcome) throw new Error(`The picture decoder ended with ${outcome.exitCode}.`);
   return outcome;
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { serverBusy } from '../runtime/busy.js';
 import { decode } from './decoder.js';
 import { refusePhoto } from './refusals.js';
-import { withUploadedFile } from './uploads.js';
+import { withUpload } from './uploads.js';
 
 const MAX_WAITING = 64;
 
@@ -10,20 +10,18 @@ const MAX_WAITING = 64;
 const turn = new Mutex();
 let waitingCount = 0;
 
-export const squareOf = (side) => ({ width: side, height: side });
-export const within = (side) => ({ ...squareOf(side), fit: 'inside', withoutEnlargement: true });
-
 /**
- * Reads a request's body as a picture, and resolves to `{ jpeg, width, height }`: upright, and
- * sized by `squareOf` or `within`. sharp writes no metadata, so EXIF and its GPS position are gone.
- * The route's plugin calls `acceptUploads` first.
+ * Reads a request's body as a picture, and resolves to `{ jpeg, width, height }`, upright. `shape`
+ * is `portrait` or `chat`. sharp writes no metadata, so EXIF and its GPS position are gone.
  */
-export const readPicture = (request, size) =>
-  withUploadedFile(request, async (file) => {
+export const readPicture = (request, shape) =>
+  withUpload(request, async (readBytes) => {
     if (waitingCount >= MAX_WAITING) throw serverBusy();
     waitingCount += 1;
     try {
-      const { picture, refusal } = await turn.runExclusive(() => decode(file, size));
+      const { picture, refusal } = await turn.runExclusive(async () =>
+        decode(await readBytes(), shape)
+      );
       if (refusal) throw refusePhoto(refusal);
       return picture;
     } finally {

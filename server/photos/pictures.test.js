@@ -7,18 +7,20 @@ import { Readable } from 'node:stream';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
-import { readPicture, within } from './pictures.js';
+import { readPicture } from './pictures.js';
 
 const folder = await mkdtemp(path.join(tmpdir(), 'beongae-pictures-'));
 after(() => rm(folder, { recursive: true }));
 
 const blank = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
-const read = (chunks) => readPicture({ raw: Readable.from(chunks), headers: {} }, within(1600));
+const read = (chunks) => readPicture({ raw: Readable.from(chunks), headers: {} }, 'chat');
 
 test('a picture is fitted and never enlarged; a body of unstated length is cut off', async () => {
   for (const [given, expected] of [
-    [blank(3200, 800), [1600, 400]],
+    [blank(4032, 3024), [1600, 1200]],
+    [blank(1080, 9000), [720, 6000]],
+    [blank(1080, 9000).withMetadata({ orientation: 6 }), [6000, 720]],
     [blank(300, 200).withMetadata({ orientation: 6 }), [200, 300]],
   ]) {
     const { width, height } = await read([await given.jpeg().toBuffer()]);
@@ -31,10 +33,10 @@ test('a picture is fitted and never enlarged; a body of unstated length is cut o
 const REPORT_PEAK = `process.on('exit',()=>console.log(JSON.stringify([!!process.send,process.resourceUsage().maxRSS/1e3])))`;
 const UPLOAD_ALL = `
   import { createReadStream } from 'node:fs';
-  import { readPicture, within } from '${new URL('./pictures.js', import.meta.url)}';
+  import { readPicture } from '${new URL('./pictures.js', import.meta.url)}';
   console.log(process.memoryUsage.rss() / 1e6);
   const outcomes = await Promise.all(process.argv.slice(1).map((file) =>
-    readPicture({ raw: createReadStream(file), headers: {} }, within(1600))
+    readPicture({ raw: createReadStream(file), headers: {} }, 'chat')
       .then(() => 'stored', ({ code }) => code)));
   console.log(JSON.stringify(outcomes));`;
 

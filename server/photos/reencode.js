@@ -1,9 +1,9 @@
-// The program that decoder.js runs. It answers each `{ file, size }` with a `picture` or a `refusal`.
+// The program that decoder.js runs. It answers each `{ bytes, shape }` with a `picture` or a `refusal`.
 import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
+import { fitPhoto, MAX_PHOTO_BYTES, MAX_SIDE_PX } from '../../rules/photoSize.js';
 
 const MAX_PIXELS = 64 * 2 ** 20;
-const MAX_SIDE_PX = 16_384;
 const MAX_DECODER_BYTES = 100 * 2 ** 20;
 
 // What it may keep between pictures. Node and sharp alone take about 70 MB.
@@ -26,8 +26,32 @@ const DECODER_BYTES = {
   heif: (header) => header.width * header.height * (header.depth === 'uchar' ? 24 : 40),
 };
 
-async function reencode(file, size) {
-  const picture = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+const SIZES = {
+  portrait: () => ({ width: 512, height: 512 }),
+  chat: fitPhoto,
+};
+
+async function encode(picture, quality) {
+  const { data, info } = await picture.jpeg({ quality }).toBuffer({ resolveWithObject: true });
+  return { jpeg: data, width: info.width, height: info.height };
+}
+
+/** Quality gives way before size, since small text survives that better. */
+async function withinBound(original) {
+  let picture = original;
+  let scale = 1;
+  while (picture.jpeg.length > MAX_PHOTO_BYTES) {
+    const [width, height] = [original.width, original.height].map((side) =>
+      Math.ceil(side * scale)
+    );
+    picture = await encode(sharp(original.jpeg).resize(width, height), 50);
+    scale *= 0.95 * Math.sqrt(MAX_PHOTO_BYTES / picture.jpeg.length);
+  }
+  return picture;
+}
+
+async function reencode(bytes, shape) {
+  const picture = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const header = await picture.metadata();
   const { format, width, height } = header;
   if (!DECODER_BYTES[format]) return { refusal: 'not_an_image' };
@@ -38,20 +62,16 @@ async function reencode(file, size) {
   ) {
     return { refusal: 'photo_too_large' };
   }
-  const { data, info } = await picture
-    .resize(size)
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer({ resolveWithObject: true });
-  return { picture: { jpeg: data, width: info.width, height: info.height } };
+  picture.resize(SIZES[shape](header.autoOrient)).flatten({ background: 'white' });
+  return { picture: await withinBound(await encode(picture, 80)) };
 }
 
 // Texts come first when the cores are busy.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 sharp.concurrency(1);
-process.on('message', async ({ file, size }) => {
-  const outcome = await reencode(file, size).catch(() => ({ refusal: 'not_an_image' }));
+process.on('message', async ({ bytes, shape }) => {
+  const outcome = await reencode(bytes, shape).catch(() => ({ refusal: 'not_an_image' }));
   // It fails only if the parent has gone.
   process.send({ ...outcome, isBloated: process.memoryUsage.rss() > MAX_KEPT_BYTES }, () => {});
 });

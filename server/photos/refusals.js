@@ -6,5 +6,6 @@ export const refusePhoto = defineRefusals({
     413,
     'A picture may have at most 10 MB, and 64 megapixels as a plain JPEG; fewer in other forms.',
   ],
+  photo_storage_full: [429, 'The service has no room for more photos now.'],
   not_found: [404, 'There is no such photo.'],
 });

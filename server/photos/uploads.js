@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { open, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { serverBusy } from '../runtime/busy.js';
@@ -7,6 +7,7 @@ import { refusePhoto } from './refusals.js';
 
 const MAX_UPLOAD_BYTES = 10 * 2 ** 20;
 const MAX_SPOOLED_BYTES = 50 * MAX_UPLOAD_BYTES;
+const PREFIX = 'beongae-upload-';
 
 let spooledBytes = 0;
 
@@ -16,10 +17,28 @@ export function acceptUploads(api) {
   api.addContentTypeParser('*', (request, body, next) => next(null));
 }
 
-/** Runs `task` with the body in a temporary file, so that slow and waiting uploads take no memory. */
-export async function withUploadedFile({ raw, headers }, task) {
+/** Removes what a killed node left behind. A file of another system user is not ours to remove. */
+export async function sweepUploads() {
+  const names = await readdir(tmpdir()).catch(() => []);
+  const left = names.filter((name) => name.startsWith(PREFIX));
+  await Promise.allSettled(left.map((name) => rm(path.join(tmpdir(), name))));
+}
+
+/** The file loses its name at once, so the system frees it even if this process is killed. */
+async function openSpoolFile() {
+  const name = path.join(tmpdir(), PREFIX + randomUUID());
+  const file = await open(name, 'wx+', 0o600);
+  await rm(name, { force: true });
+  return file;
+}
+
+/**
+ * Spools the body to disk, so that slow and waiting uploads take no memory. Then it runs
+ * `task(readBytes)`.
+ */
+export async function withUpload({ raw, headers }, task) {
   if (headers['content-length'] > MAX_UPLOAD_BYTES) throw refusePhoto('photo_too_large');
-  const file = path.join(tmpdir(), `beongae-upload-${randomUUID()}`);
+  const file = await openSpoolFile();
   let size = 0;
 
   async function* counted() {
@@ -34,13 +53,13 @@ export async function withUploadedFile({ raw, headers }, task) {
   }
 
   try {
-    await writeFile(file, counted(), { flag: 'wx', mode: 0o600 }).catch((error) => {
+    await file.writeFile(counted()).catch((error) => {
       throw raw.readableAborted ? refusePhoto('not_an_image') : error;
     });
-    return await task(file);
+    return await task(async () => (await file.read(Buffer.alloc(size), 0, size, 0)).buffer);
   } finally {
     raw.resume();
     spooledBytes -= size;
-    await rm(file, { force: true });
+    await file.close();
   }
 }
