@@ -1,4 +1,9 @@
+import { pipeline } from 'node:stream/promises';
+import { isAdult } from '../../rules/age.js';
+import { parseBirthDate } from '../../rules/birthDate.js';
+import { profileSchema } from '../../rules/schemas/profile.js';
 import { deleteAccount } from '../deletion/deletion.js';
+import { exportPersonalData } from '../exporting/personalData.js';
 import { findByPhone, updateUser } from '../users/users.js';
 import { REVIEW_PHONE } from '../users/reviewAccount.js';
 import { OperatorError } from '../runtime/OperatorError.js';
@@ -35,3 +40,26 @@ export const erase = (phone) =>
     await services.inTransaction((tx) => deleteAccount(tx, user.id));
     console.log('The account is deleted, and will be purged. The ban still holds.');
   });
+
+export const exportData = (phone) =>
+  withAccount(phone, (user, { db }) =>
+    pipeline(exportPersonalData(db, user.id, Date.now()), process.stdout, { end: false })
+  );
+
+export async function correctBirthDate(phone, typed) {
+  const birthDate = parseBirthDate(typed, new Date().getFullYear());
+  if (!profileSchema.shape.birthDate.safeParse(birthDate).success) {
+    throw new OperatorError(`${typed} is not a date with the year first, such as 1995-03-02.`);
+  }
+  if (!isAdult(birthDate, Date.now())) {
+    throw new OperatorError(
+      `Someone born on ${birthDate} is under 18, and cannot have an account.`
+    );
+  }
+  await withAccount(phone, async (user, { db }) => {
+    await updateUser(db, user.id, { birthDate, birthDateMisses: 0 });
+    console.log(
+      `The birth date of ${user.nickname} is now ${birthDate}. It was ${user.birthDate}.`
+    );
+  });
+}

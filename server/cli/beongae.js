@@ -36,6 +36,22 @@ program
   .action(run('./accounts.js', 'erase'));
 
 program
+  .command('export <phone>')
+  .description("print all that is held of this number's account, as JSON")
+  .action(run('./accounts.js', 'exportData'));
+
+program
+  .command('birth-date <phone> <date>')
+  .description("correct the birth date of this number's account")
+  .action(run('./accounts.js', 'correctBirthDate'));
+
+program
+  .command('stats')
+  .description('print counts by week, and how many reports are open')
+  .option('--weeks <N>', 'how many weeks', '8')
+  .action(run('./stats.js', 'statsCommand'));
+
+program
   .command('sign-out-everyone')
   .description('end every session, as after a restore; sanctions stay linked')
   .action(run('./signOut.js', 'signOutEveryoneCommand'));
