@@ -21,7 +21,7 @@ const privateParts = features
   }));
 
 const awayFromSocket = readdirSync(new URL('app/stores', import.meta.url))
-  .filter((name) => name !== 'live' && name !== 'chat')
+  .filter((name) => name !== 'live')
   .map((name) => `./app/stores/${name}`);
 
 // Bottom first. A server folder imports only those before it, so no two import each other.
@@ -85,6 +85,11 @@ const iteratorHelper = {
   message: `${HERMES_LACKS_IT} Spread the iterator into an array first.`,
 };
 
+const socketListener = {
+  selector: 'CallExpression[callee.object.name="socket"][callee.property.name=/^(on|once|onAny)$/]',
+  message: 'Add a row to stores/live/sync/events.js.',
+};
+
 export default defineConfig([
   globalIgnores(['app/{dist,generated,ios,android}', '**/.expo', '.data', 'test-results']),
   expo,
@@ -115,8 +120,12 @@ export default defineConfig([
     ignores: ['**/*.{test,web}.*'],
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
-      'no-restricted-syntax': ['error', iteratorHelper],
+      'no-restricted-syntax': ['error', iteratorHelper, socketListener],
     },
+  },
+  {
+    files: ['app/stores/live/sync/events.js'],
+    rules: { 'no-restricted-syntax': ['error', iteratorHelper] },
   },
   {
     files: ['app/{components,navigation}/**'],
@@ -128,6 +137,20 @@ export default defineConfig([
           name: 'react-native',
           importNames: ['Pressable', 'TouchableOpacity'],
           message: 'Use Tappable, which guards against a second tap.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/stores/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(expo|react-native$|@react-native)', message: 'Go through device/.' },
+          ],
         },
       ],
     },

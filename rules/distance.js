@@ -36,8 +36,6 @@ export const isNearby = (from, to) => distanceKm(from, to) <= NEARBY_KM;
 export const roundedKm = (km) => Math.max(0.5, Math.ceil(km * 2) / 2);
 
 /** A box that holds every point within 3 km of any point in `bounds`. */
-export const reachOf = (bounds) => nearbyBoxOf(bounds);
-
 export function nearbyBoxOf({ minLat, minLng, maxLat, maxLng }) {
   const latMargin = latDegrees(NEARBY_KM);
   // A degree of longitude is shortest at the northern edge.

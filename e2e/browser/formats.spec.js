@@ -53,8 +53,10 @@ for (const format of FORMATS) {
       await expect(shown(page, '지난 칼국수 모임')).toBeVisible();
       await shown(page, '보내지 못한 말').click();
       await expect(composerOf(page)).toHaveValue('쓰다 만 글');
-      await expect(messageOf(page, '어서 오세요')).toBeAttached();
       await expect(messageOf(page, '보내지 못한 말')).toBeAttached();
+      await page.getByTestId('timeline').hover();
+      await page.mouse.wheel(0, -3000);
+      await expect(messageOf(page, '어서 오세요')).toBeAttached();
       await expect(page.getByText('차단된 사람의 말')).toHaveCount(0);
       await expect(page.getByRole('alertdialog')).toHaveCount(0);
 
@@ -73,6 +75,7 @@ const test = testOn(FORMAT_2);
 const { people, meetups } = FORMAT_2;
 
 test('a photo that format 2 left unsent can still be sent', async ({ server, openApp }) => {
+  server.clock.advance(60_000);
   const page = await openApp({ ...storedPhone(FORMAT_2, {}), path: `/m/${meetups.live}/chat` });
   await expect(button(page, 'Retry')).toHaveCount(2);
   await button(page, 'Retry').first().click();

@@ -38,6 +38,7 @@ test('in the far corner of a large dong, one verifies, hosts there and sees the 
   await field(page, 'Title').fill(TITLE);
   await tap(page, 'Choose a place');
   await page.getByRole('radio', { name: 'Map pin' }).click();
+  await page.getByRole('dialog').getByTestId('map').click();
   await field(page, 'Place name').fill('마을회관');
   await page.getByRole('checkbox', { name: 'public place' }).click();
   await tap(page, 'Use this place');

@@ -6,20 +6,32 @@ import { MANGWON } from '../../server/testing/people.js';
 import { restoreDatabase, serveRestored } from './restore.js';
 import { testSinceFormat2 } from './sinceFormat2.js';
 
-/**
- * The stored rows that no row of today's table holds whole, with the same values. Only a room's
- * sequence may have moved on, which is how a migration makes phones catch up.
- */
+// A migration raises these to make phones catch up.
+const COUNTERS = ['head_seq', 'change_seq', 'version'];
+
+/** A stored row with its values where the migrations put them on purpose. */
+function migrated(table, row, { users }) {
+  const isBanned = (id) => users.some((user) => user.id === id && user.status === 'banned');
+  // When a meetup last changed was only bookkeeping for the lists.
+  const { changed_at, ...kept } = row;
+  if (table !== 'users' || !isBanned(row.id)) return kept;
+  const { nickname, ...account } = kept;
+  return { ...account, hidden_nickname: nickname };
+}
+
+/** The stored rows that no row of today's table holds whole, with the same values. */
 async function lostRows(db, tables) {
   const lost = [];
   await sql`set time zone 'UTC'`.execute(db);
-  for (const [name, stored] of Object.entries(tables)) {
+  for (const name of Object.keys(tables)) {
+    const stored = tables[name].map((row) => migrated(name, row, tables));
     const { rows } = await sql`
       select old from jsonb_array_elements(${JSON.stringify(stored)}::text::jsonb) as old
       where not exists (
         select from ${sql.table(name)} as entry, to_jsonb(entry) as today
-        where today @> (old - 'head_seq')
-          and coalesce(today -> 'head_seq' >= old -> 'head_seq', true))`.execute(db);
+        where today @> (old - ${COUNTERS}::text[]) and not exists (
+          select from unnest(${COUNTERS}::text[]) as counter
+          where today -> counter < old -> counter))`.execute(db);
     lost.push(...rows.map(({ old }) => [name, old]));
   }
   return lost;

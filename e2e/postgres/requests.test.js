@@ -15,7 +15,11 @@ after(() => server.close().finally(() => Promise.all([postgres.stop(), gateway.c
 
 const manual = await readFile(new URL('../../docs/requests.md', import.meta.url), 'utf8');
 /** The arguments of the manual's own example of a command. */
-const documented = (name) => manual.match(new RegExp(`^npx beongae (${name}[^>\\n]*)`, 'm'))[1].trim().split(' ');
+const documented = (name) =>
+  manual
+    .match(new RegExp(`^npx beongae (${name}[^>\\n]*)`, 'm'))[1]
+    .trim()
+    .split(' ');
 
 const member = await server.person({ phone: '+821012345678' });
 const guest = await server.person();
@@ -28,7 +32,10 @@ test('export prints what the person can download themselves', async () => {
   assert.equal(code, 0, output);
   const printed = JSON.parse(output);
   assert.equal(printed.messages[0].text, '어서 오세요');
-  assert.deepEqual(printed, { ...(await member.get('/api/me/export')), exportedAt: printed.exportedAt });
+  assert.deepEqual(printed, {
+    ...(await member.get('/api/me/export')),
+    exportedAt: printed.exportedAt,
+  });
   assert.match((await runBeongae(['export', '010-0000-1111'], env)).output, /No account/);
 });
 
@@ -48,7 +55,10 @@ test('stats prints counts, and nothing of a person', async () => {
   await member.host({ title: '아무도 안 온 모임' });
   await server.caller().post('/api/auth/code', { phone: guest.phone });
   await reportOn(guest, 'user', member);
-  await server.db.updateTable('reports').set({ createdAt: new Date(Date.now() - DAY_MS) }).execute();
+  await server.db
+    .updateTable('reports')
+    .set({ createdAt: new Date(Date.now() - DAY_MS) })
+    .execute();
   const { code, output } = await runBeongae(documented('stats'), env);
   assert.equal(code, 0, output);
   const weeks = output.match(/^\d{4}-.*/gm).map((line) => line.split(/ +/).slice(1).map(Number));

@@ -136,3 +136,10 @@ test('without an https:// server address, prebuild stops and names the setting',
     assert.match(stderr, /Set API_URL/);
   }
 });
+
+test('BUILD_NUMBER numbers both builds, and must be a whole number', () => {
+  assert.equal(prebuild({ ...SETTINGS, BUILD_NUMBER: '42' }).status, 0);
+  assert.match(read('android/app/build.gradle'), /versionCode 42\b/);
+  assert.match(infoPlist(), /CFBundleVersion<\/key>\s*<string>42</);
+  assert.match(prebuild({ ...SETTINGS, BUILD_NUMBER: '1.2' }).stderr, /BUILD_NUMBER must be/);
+});

@@ -12,6 +12,7 @@ const ICON_PACKAGE = path.join(
 const NAMING_ICONS = [
   'app/{components,navigation,stores,utils}/**/*.{js,jsx}',
   'app/palette.js',
+  'rules/*Kinds.js',
   'node_modules/react-native-paper/src/components/**/*.tsx',
 ];
 

@@ -11,9 +11,8 @@ function indexDongs(edition, rows) {
   const byTile = new Map();
   const outlines = new Map();
   for (const { bounds, tiles, geometry, importNumber, ...properties } of rows) {
-    const box = nearbyBoxOf(bounds);
     // With the spread first, each would get a shape of its own, and be slow to read.
-    const dong = { box, reach: box, retired: geometry === null, ...properties };
+    const dong = { box: nearbyBoxOf(bounds), retired: geometry === null, ...properties };
     byCode.set(dong.code, dong);
     if (dong.retired) continue;
     const outline = { dong, properties, bounds, geometry };
@@ -81,7 +80,6 @@ export async function createBoundaryIndex({ db, jobs }) {
           boxContains(bounds, point) && geometryContains(JSON.parse(geometry), point)
       )?.dong,
     dongsListing: (point) => index.dongs.filter(({ box }) => boxContains(box, point)),
-    dongsReaching: (point) => index.dongs.filter(({ reach }) => boxContains(reach, point)),
     tileJson(tile) {
       const features = (index.byTile.get(tile) ?? []).map(featureJson);
       return `{"type":"FeatureCollection","features":[${features.join(',')}]}`;

@@ -52,7 +52,7 @@ export async function webPages(pages) {
     const invitation = success && (await readInvitation(services, meetupId));
     // The programs that draw a link's preview often name no language.
     const language = /^en/i.test(headers['accept-language']) ? 'en' : 'ko';
-    const origin = settings.publicUrl ?? `${protocol}://${host}`;
+    const origin = settings.publicUrl?.replace(/\/$/, '') ?? `${protocol}://${host}`;
     const path = `/m/${meetupId}`;
     const tags = invitation ? invitationTags(invitation, { language, origin, path }) : [];
     return sendPage(reply, await appPage(settings, tags));

@@ -12,7 +12,10 @@ test("a week's counts stay after the rows behind them have gone", async () => {
   const [host, guest] = [await server.person(), await server.person()];
   const meetup = await host.host();
   await guest.join(meetup);
-  await server.db.insertInto('codeSms').values({ sentAt: new Date(server.clock.now()) }).execute();
+  await server.db
+    .insertInto('codeSms')
+    .values({ sentAt: new Date(server.clock.now()) })
+    .execute();
   server.clock.advance(3 * HOUR_MS);
   await host.put(`/api/meetups/${meetup.id}/attendance`, { absentIds: [] });
   await server.runJobs();

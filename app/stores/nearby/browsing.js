@@ -65,10 +65,10 @@ function useScope() {
   }, [waits, isCutOff, choice, fix, dong, lastDong, neighborhoods]);
 }
 
-/** What stands for the list of a dong that has none: every other list that reaches the fix. */
+/** What stands for the list of a dong that has none: every other list that covers the fix. */
 function listAround(fix, others) {
-  const reaching = others.filter(({ reach }) => reach && boxContains(reach, fix));
-  const loadedAt = Math.max(0, ...reaching.map((list) => list.loadedAt));
+  const covering = others.filter(({ box }) => box && boxContains(box, fix));
+  const loadedAt = Math.max(0, ...covering.map((list) => list.loadedAt));
   return { knownUntil: Infinity, loadedAt, error: { code: 'network' } };
 }
 

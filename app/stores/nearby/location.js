@@ -33,13 +33,18 @@ export const isCurrent = (fix) => isFresh(fix, [Date.now(), serverNow()]);
 
 let search = null;
 
-async function findPlace(mine) {
+function abortSearch() {
+  search?.controller.abort();
+  search = null;
+}
+
+async function findPlace(ask, signal) {
   const { demoSpot: spot } = getState();
   const { fix, failure } = spot
     ? { fix: { lat: spot.lat, lng: spot.lng, accuracyM: DEMO_ACCURACY_M, takenAt: Date.now() } }
-    : await readFix({ ask: mine.ask }).catch(() => ({ failure: 'timeout' }));
+    : await readFix({ ask }).catch(() => ({ failure: 'timeout' }));
   // A search that sign-out ended must fetch and store no tile.
-  if (!fix || search !== mine) return { failure };
+  if (!fix || signal.aborted) return { failure };
 
   const stale = !isCurrent(fix);
   try {
@@ -58,15 +63,16 @@ async function findPlace(mine) {
 export function locate({ ask = false } = {}) {
   // Answering the prompt resumes the app, which must not start a second search over the first.
   if (search && (search.ask || !ask)) return search.done;
-  const mine = { ask };
-  search = mine;
-  setState({ locating: true });
-  mine.done = findPlace(mine).then((place) => {
-    if (search !== mine) return search?.done;
+  abortSearch();
+  const controller = new AbortController();
+  const done = findPlace(ask, controller.signal).then((place) => {
+    if (controller.signal.aborted) return search?.done;
     search = null;
     setState({ ...nowhere, ...place, locating: false });
   });
-  return mine.done;
+  search = { ask, controller, done };
+  setState({ locating: true });
+  return done;
 }
 
 const mayStandAtSpots = () =>
@@ -74,7 +80,7 @@ const mayStandAtSpots = () =>
 
 /** For the demo or a reviewer: stands the user at `{ name, lat, lng }`, or with null goes back to the device. */
 export function standAt(demoSpot) {
-  search = null;
+  abortSearch();
   setState({ demoSpot });
   return locate({ ask: true });
 }
@@ -107,7 +113,7 @@ export function startLocation(accountId) {
   return () => {
     running = false;
     stops.forEach((stop) => stop());
-    search = null;
+    abortSearch();
     setState(initial);
   };
 }

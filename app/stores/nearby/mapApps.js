@@ -1,10 +1,10 @@
-import { Linking } from 'react-native';
 import { mapLinks } from '../../device/mapApps';
+import { openUrl } from '../../device/openUrl';
 import { showError } from '../toast';
 
 function openFirst([link, ...others]) {
   if (!link) return showError('no_maps_app');
-  return Linking.openURL(link).catch(() => openFirst(others));
+  return openUrl(link).catch(() => openFirst(others));
 }
 
 /** The maps apps to offer, each `{ id, open }`. They are handed the venue, and nothing else. */
