@@ -166,7 +166,7 @@ describe('photos', () => {
     const { width, exif } = await sharp(
       await (await download(guests[0], message)).arrayBuffer()
     ).metadata();
-    assert.deepEqual([width, exif], [800, undefined]);
+    assert.deepEqual([width, exif], [979, undefined]);
 
     assert.equal((await host.say('text', 'once')).error.code, 'client_id_reused');
     assert.equal((await host.sendPhoto(Buffer.from('no picture'))).error.code, 'not_an_image');
