@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
+import { seoulDate } from '../../rules/seoulTime.js';
 import { HOUR_MS } from '../../rules/time.js';
 import { reportOn, ruleOn } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
@@ -38,7 +39,7 @@ describe('profiles', () => {
 
   test('others get an allow-list of fields, and a count of finished meetups', async () => {
     const [viewer, other] = [await server.person(), await server.person({ bio: '안녕' })];
-    await other.host();
+    await viewer.join(await other.host());
     await other.post(`/api/meetups/${(await other.host({ durationMin: 30 })).id}/cancel`);
     server.clock.advance(2 * HOUR_MS);
     await other.host();
@@ -50,6 +51,8 @@ describe('profiles', () => {
       mannerScore: 50,
       neighborhoodName: MANGWON.name,
       meetupCount: 1,
+      hostedCount: 1,
+      joinedMonth: seoulDate(other.createdAt).slice(0, 7),
       blocked: false,
       deleted: false,
       isSample: false,

@@ -22,6 +22,7 @@ export async function editProfile(tx, userId, edit) {
     nickname,
     bio,
     hiddenBio,
+    hiddenNickname: nickname === user.nickname ? user.hiddenNickname : null,
     gender,
     language,
     notificationSettings,

@@ -1,56 +1,65 @@
 import { announceProfileChange } from '../meetupStore/profileChanges.js';
-import { announceAccountChange, updateUser } from '../users/users.js';
-import { setMessageHidden } from '../messageStore/withholding.js';
-import { setMeetupHidden } from '../meetups/hiding.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
+import { setHostSuspended } from '../meetups/suspension.js';
 import { forgetDevices } from '../notifications/devices.js';
-import { tellAuthor } from './hiddenContent.js';
-import { hideProfile, restoreProfile } from './hiddenProfile.js';
-import { setRequestsPaused } from './pausedRequests.js';
 import { sanctionedStanding } from '../users/sanctions.js';
+import { announceAccountChange, updateUser } from '../users/users.js';
+import { applyHides, tellAuthor, withdrawNotice } from './hiddenContent.js';
+import { syncHiddenPosts } from './hiddenPosts.js';
+import { hideProfile, PROFILE_PARTS, restoreProfile } from './hiddenProfile.js';
 
-/** Content stays hidden for as long as any case's hide stands. */
-async function applyHides(tx, report, account, { undone }) {
-  const { lastHiddenAt } = await tx.db
-    .selectFrom('moderationActions as action')
-    .innerJoin('reports', 'reports.id', 'action.reportId')
-    .select(({ fn }) => fn.max('action.createdAt').as('lastHiddenAt'))
-    .where('targetId', '=', report.targetId)
-    .where('type', '=', 'hide')
-    .where('undoneAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  const hidden = lastHiddenAt !== null;
-  if (report.targetType === 'meetup') {
-    await setMeetupHidden(tx, report.targetId, hidden, report.reason);
-    return;
-  }
-  if (report.targetType === 'message') await setMessageHidden(tx, report.targetId, hidden);
-  else if (account?.id !== report.targetId) return;
-  else if (undone) await restoreProfile(tx, account, lastHiddenAt);
-  else await hideProfile(tx, account);
-  if (account?.id === report.subjectId) await tellAuthor(tx, report, account, hidden);
-}
+// These bring content and standing in line with the record. `report` is the case's first, and
+// `account` is the subject's present account, locked, if they have one.
 
-async function applySanctions(tx, account) {
+const keepsOut = ({ type }) => type === 'suspend' || type === 'ban';
+
+async function applySanctions(tx, account, { clear = false } = {}) {
   const standing = await sanctionedStanding(tx.db, account, tx.now);
+  const isBanned = standing.status === 'banned';
   await updateUser(tx.db, account.id, standing);
-  if (standing.status !== 'banned') {
-    await setRequestsPaused(tx, account.id, standing.status === 'suspended');
+  // First, so that the news of their leaving does not carry the nickname.
+  if (isBanned) await hideProfile(tx, account, PROFILE_PARTS);
+  if (isBanned || clear) await withdrawEverywhere(tx, account.id);
+  if (!isBanned) {
+    await setHostSuspended(tx, account.id, standing.status === 'suspended');
     return;
   }
-  await withdrawEverywhere(tx, account.id);
   await forgetDevices(tx.db, account.id);
   tx.afterCommit(() => tx.realtime.endSessions(account.id, 'banned'));
 }
 
-/**
- * Brings content and standing in line with the record, after actions of `types` were taken or
- * undone. `account` is the subject's present account, locked, if they have one.
- */
-export async function applyRecord(tx, report, account, { types, undone }) {
-  if (types.includes('hide')) await applyHides(tx, report, account, { undone });
-  if (!account || types.includes('dismiss')) return;
-  if (types.includes('suspend') || types.includes('ban')) await applySanctions(tx, account);
+/** Call it while they still have their seats, so that it reaches those rooms. */
+async function announceStanding(tx, account) {
   announceAccountChange(tx, [account.id], { changed: 'standing' });
   await announceProfileChange(tx, account.id);
+}
+
+async function hide(tx, report, account, { reason, hiddenParts }) {
+  const isHidden =
+    report.targetType === 'user'
+      ? hiddenParts.length > 0 && (await hideProfile(tx, account, hiddenParts))
+      : await applyHides(tx, report, reason);
+  // A meetup's host is told along with its guests.
+  if (isHidden && report.targetType !== 'meetup') await tellAuthor(tx, report, reason);
+}
+
+export async function applyAction(tx, { report, account }, action, { clear }) {
+  if (account && action.type !== 'dismiss') await announceStanding(tx, account);
+  if (action.type === 'hide') await hide(tx, report, account, action);
+  if (account && keepsOut(action)) await applySanctions(tx, account, { clear });
+  if (action.hidesPosts) await syncHiddenPosts(tx, action);
+}
+
+export async function applyUndo(tx, { report, account, actions }) {
+  if (actions.some(({ type }) => type === 'hide')) {
+    const isStillHidden = report.targetType !== 'user' && (await applyHides(tx, report));
+    if (!isStillHidden) await withdrawNotice(tx, report);
+  }
+  if (account && report.status === 'actioned') {
+    await announceStanding(tx, account);
+    if (actions.some(keepsOut)) await applySanctions(tx, account);
+    await restoreProfile(tx, account.id);
+  }
+  const ban = actions.find(({ hidesPosts }) => hidesPosts);
+  if (ban) await syncHiddenPosts(tx, ban);
 }

@@ -5,6 +5,7 @@ import { readPhoto, setPhoto } from '../photos/photos.js';
 import { reportOn, ruleOn } from '../testing/accounts.js';
 import { addModerator } from '../testing/moderation.js';
 import { startTestServer } from '../testing/startTestServer.js';
+import { PROFILE_PARTS } from './hiddenProfile.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -15,64 +16,82 @@ const reporter = await server.person();
 async function owner() {
   const person = await server.person({ neighborhoods: [] });
   const write = {
+    nickname: (nickname) => person.patch('/api/me', { nickname }),
     bio: (bio) => person.patch('/api/me', { bio }),
     photo: (bytes) =>
       server.services.inTransaction((tx) => setPhoto(tx, person.id, Buffer.from(bytes))),
   };
   async function shown() {
-    const { bio, photoUrl } = await reporter.get(`/api/users/${person.id}`);
+    const { nickname, bio, photoUrl } = await reporter.get(`/api/users/${person.id}`);
     const photo = photoUrl && (await readPhoto(server.db, photoUrl.split('/').at(-1)));
-    return { bio, photo: String(photo ?? '') };
+    return {
+      nickname: nickname === `이웃${person.id.slice(0, 4)}` ? '' : nickname,
+      bio,
+      photo: String(photo ?? ''),
+    };
   }
-  return { ...person, write, shown };
+  async function writeAll(value) {
+    for (const part of PROFILE_PARTS) await write[part](value);
+  }
+  return { ...person, write, writeAll, shown };
 }
 
-test('an undo brings back what the hide took, not what was reported', async () => {
+const eachPart = (valueOf) =>
+  Object.fromEntries(PROFILE_PARTS.map((part) => [part, valueOf(part)]));
+
+test('a hide takes only what the case showed, and each one that takes something is announced', async () => {
   const person = await owner();
-  for (const part of ['bio', 'photo']) await person.write[part]('abuse');
-  const report = await reportOn(reporter, 'user', person);
-  for (const part of ['bio', 'photo']) await person.write[part]('clean');
+  const noticeCount = async () => (await person.get('/api/notifications')).items.length;
+  await person.writeAll('rude');
+  const first = await reportOn(reporter, 'user', person);
+  await person.write.bio('newer');
+  assert.equal((await moderator.caseOf(first)).profileChanged, true);
   const { photoUrl } = await person.get('/api/me');
-  await ruleOn(moderator, report, 'hide');
-  assert.deepEqual(await person.shown(), { bio: '', photo: '' });
+  await ruleOn(moderator, first, 'hide');
+  assert.deepEqual(await person.shown(), { nickname: '', bio: 'newer', photo: '' });
   assert.equal((await server.http.inject(photoUrl)).statusCode, 404);
-  await moderator.undo(report);
-  assert.deepEqual(await person.shown(), { bio: 'clean', photo: 'clean' });
+
+  await ruleOn(moderator, await reportOn(reporter, 'user', person), 'hide');
+  assert.equal(await noticeCount(), 2);
+  await moderator.undo(first);
+  assert.deepEqual(await person.shown(), { nickname: 'rude', bio: '', photo: 'rude' });
+  assert.equal(await noticeCount(), 1);
 });
 
-test('in any order, the newest bio and photo show unless a hide since then stands', async () => {
-  const step = fc.oneof(fc.constantFrom('bio', 'photo'), fc.nat(2));
-  const steps = fc.array(step, { minLength: 8, maxLength: 12 });
+test('in any order, a part shows unless a ban stands, or a hide whose case showed it', async () => {
+  const ruling = fc.record({ at: fc.nat(2), type: fc.constantFrom('hide', 'hide', 'ban', 'undo') });
+  const step = fc.oneof(fc.constantFrom(...PROFILE_PARTS), ruling, ruling, ruling);
   await fc.assert(
-    fc.asyncProperty(steps, async (plan) => {
+    fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 14 }), async (plan) => {
       const person = await owner();
-      const reports = [];
-      for (const bio of ['a', 'b', 'c']) {
-        await person.write.bio(bio);
-        reports.push(await reportOn(reporter, 'user', person));
+      await person.writeAll('first');
+      const written = eachPart(() => 'first');
+      const write = (part, value) => person.write[part]((written[part] = value));
+      const cases = [];
+      for (const part of PROFILE_PARTS) {
+        await write(part, 'second');
+        const report = await reportOn(reporter, 'user', person);
+        cases.push({ report, showed: { ...written }, standing: new Set() });
       }
-      const model = {
-        bio: { value: 'c', hides: new Set() },
-        photo: { value: '', hides: new Set() },
-      };
-      const standing = new Set();
-      for (const [turn, move] of plan.entries()) {
-        if (move in model) {
-          model[move] = { value: `v${turn}`, hides: new Set() };
-          await person.write[move](`v${turn}`);
-        } else if (standing.delete(move)) {
-          for (const part of Object.values(model)) part.hides.delete(move);
-          await moderator.undo(reports[move]);
-        } else {
-          standing.add(move);
-          for (const part of Object.values(model)) part.hides.add(move);
-          await ruleOn(moderator, reports[move], 'hide');
+      const isBanned = () => cases.some(({ standing }) => standing.has('ban'));
+      const isHidden = (part) =>
+        cases.some(
+          ({ standing, showed }) => standing.has('hide') && showed[part] === written[part]
+        );
+      const undoAll = cases.map((_, at) => ({ at, type: 'undo' }));
+
+      for (const [turn, move] of [...plan, ...undoAll].entries()) {
+        if (move.type === 'undo') {
+          cases[move.at].standing.clear();
+          await moderator.undo(cases[move.at].report);
+        } else if (move.type) {
+          cases[move.at].standing.add(move.type);
+          await ruleOn(moderator, cases[move.at].report, move.type);
+        } else if (!isBanned()) {
+          await write(move, `v${turn}`);
         }
-        const expected = ({ value, hides }) => (hides.size > 0 ? '' : value);
-        assert.deepEqual(await person.shown(), {
-          bio: expected(model.bio),
-          photo: expected(model.photo),
-        });
+        const expected = eachPart((part) => (isBanned() || isHidden(part) ? '' : written[part]));
+        assert.deepEqual(await person.shown(), expected);
       }
     }),
     { seed: 1, numRuns: 8 }

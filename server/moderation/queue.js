@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { id } from '../../rules/schemas/fields.js';
 import { cursorOf, cursorTime, toPage } from '../http/paging.js';
+import { accountIdsOf } from '../users/sanctions.js';
 import { toCases } from './cases.js';
 
 export const queueQuery = z.object({
@@ -31,15 +32,24 @@ const VIEWS = {
 };
 
 /** Reports about the moderator are left out, so that they never learn who filed one. */
+export const isAboutOthers = (moderatorId) =>
+  sql`(subject_id is null or subject_id <> all(${accountIdsOf(moderatorId)}))`;
+
+export const countOpenCases = (db, moderatorId) =>
+  db
+    .selectFrom('reports')
+    .select(({ fn }) => fn.countAll().as('openCount'))
+    .where(VIEWS.open.filter)
+    .where(isAboutOthers(moderatorId))
+    .executeTakeFirstOrThrow();
+
 export async function readQueue(db, moderatorId, { status, cursor }) {
   const view = VIEWS[status];
-  const ownAccounts = sql`array(select id from users where id = ${moderatorId}
-    or phone_hash = (select phone_hash from users where id = ${moderatorId}))`;
   const found = await db
     .selectFrom('reports')
     .selectAll()
     .where(view.filter)
-    .where(sql`(subject_id is null or subject_id <> all(${ownAccounts}))`)
+    .where(isAboutOthers(moderatorId))
     .$if(Boolean(cursor), (query) => query.where(view.after(cursor)))
     .orderBy(view.order)
     .limit(PAGE_SIZE + 1)

@@ -1,12 +1,16 @@
 import { clampScore, MANNER_POINTS } from '../../rules/manner.js';
-import { SUSPENSION_MS } from '../../rules/moderation.js';
+import { gravestReasonOf, SUSPENSION_MS } from '../../rules/moderation.js';
 import { findUser, updateUser } from '../users/users.js';
 import { lockRows } from '../db/transactions.js';
 import { findMeetup } from '../meetupStore/visibility.js';
+import { announceQueueChange, tellReporters } from '../reports/news.js';
+import { fileReport } from '../reports/reports.js';
 import { lockTarget, reportsOfSameThing } from '../reports/sameThing.js';
 import { defineRefusals } from '../runtime/Refusal.js';
-import { actionsOpenOn, findCase, readActions } from './cases.js';
-import { applyRecord } from './effects.js';
+import { actionsOpenOn, findCase, readActions, readReports } from './cases.js';
+import { applyAction, applyUndo } from './effects.js';
+import { partsMatching } from './hiddenProfile.js';
+import { isAboutOthers } from './queue.js';
 import { isAccountOf, lockPhoneHash } from '../users/sanctions.js';
 
 const refuseRuling = defineRefusals({
@@ -71,34 +75,69 @@ async function settlePoints(db, report, subject) {
   }
 }
 
-async function setStatus({ db, now }, { report, subject }, status) {
-  await db
+async function setStatus(tx, { report, subject }, status, moderatorId) {
+  await tx.db
     .updateTable('reports')
-    .set({ status, decidedAt: status === 'open' ? null : new Date(now) })
+    .set({ status, decidedAt: status === 'open' ? null : new Date(tx.now) })
     .where('caseId', '=', report.id)
     .execute();
-  if (subject) await settlePoints(db, report, subject);
+  if (subject) await settlePoints(tx.db, report, subject);
+  if (status !== report.status) await tellReporters(tx, report.id, status, moderatorId);
+  await announceQueueChange(tx, report);
 }
 
-/** Repeating an action that stands changes nothing. */
-export async function takeAction(tx, moderatorId, reportId, type) {
+/** For acting on something that nobody has reported. Resolves to the id of its case. */
+export async function openCase(tx, moderatorId, input) {
+  const { caseId } = await fileReport(tx, moderatorId, { ...input, asModerator: true });
+  // It may be about an earlier account of the moderator's own.
+  const allowed = await tx.db
+    .selectFrom('reports')
+    .select('id')
+    .where('id', '=', caseId)
+    .where(isAboutOthers(moderatorId))
+    .executeTakeFirst();
+  if (!allowed) throw refuseRuling('own_report');
+  return caseId;
+}
+
+/** Repeating an action that stands changes nothing, unless it adds `clear` or `hideAll`. */
+export async function takeAction(tx, moderatorId, reportId, { type, reason, ...options }) {
+  const { db, now } = tx;
+  const clear = type === 'suspend' && options.clear;
+  const hidesPosts = type === 'ban' && options.hideAll;
   const locked = await lockCase(tx, moderatorId, reportId);
   const { report, actions, account } = locked;
-  if (actions.some((action) => action.type === type)) return;
+  const standing = actions.find((action) => action.type === type);
+  if (standing) {
+    if (hidesPosts) {
+      await db.updateTable('moderationActions').set({ hidesPosts }).where('id', '=', standing.id).execute();
+    }
+    const addsMore = hidesPosts || (clear && standing.until > now);
+    if (addsMore) await applyAction(tx, locked, { ...standing, hidesPosts }, { clear });
+    return;
+  }
   if (!actionsOpenOn(report, actions).includes(type)) throw refuseRuling('action_unavailable');
-  await tx.db
+
+  const shown = await readReports(db, [report.id]);
+  const hidesProfile = type === 'hide' && account?.id === report.targetId;
+  const snapshots = shown.map(({ snapshot }) => snapshot);
+  const action = await db
     .insertInto('moderationActions')
     .values({
       reportId: report.id,
       userId: report.subjectId,
       moderatorId,
       type,
-      until: type === 'suspend' ? new Date(tx.now + SUSPENSION_MS) : null,
-      createdAt: new Date(tx.now),
+      reason: reason ?? gravestReasonOf(shown),
+      hiddenParts: hidesProfile ? await partsMatching(db, account, snapshots) : [],
+      hidesPosts,
+      until: type === 'suspend' ? new Date(now + SUSPENSION_MS) : null,
+      createdAt: new Date(now),
     })
-    .execute();
-  await setStatus(tx, locked, type === 'dismiss' ? 'dismissed' : 'actioned');
-  await applyRecord(tx, report, account, { types: [type], undone: false });
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await setStatus(tx, locked, type === 'dismiss' ? 'dismissed' : 'actioned', moderatorId);
+  await applyAction(tx, locked, action, { clear });
 }
 
 /** Reopens the case. Its actions stay on record, and meetups that a ban cancelled stay so. */
@@ -110,7 +149,6 @@ export async function undoActions(tx, moderatorId, reportId) {
     .where('reportId', '=', locked.report.id)
     .where('undoneAt', 'is', null)
     .execute();
-  await setStatus(tx, locked, 'open');
-  const types = locked.actions.map(({ type }) => type);
-  await applyRecord(tx, locked.report, locked.account, { types, undone: true });
+  await setStatus(tx, locked, 'open', moderatorId);
+  await applyUndo(tx, locked);
 }

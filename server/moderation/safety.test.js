@@ -40,7 +40,7 @@ describe('blocks', () => {
       const { items } = await guest.get('/api/notifications');
       assert.deepEqual(
         items.map(({ kind, actor }) => [kind, actor]),
-        [['seat_lost', null]]
+        blocker === guest ? [] : [['seat_lost', null]]
       );
       assert.equal((await blocked.get(`/api/users/${blocker.id}`)).blocked, false);
       assert.equal((await blocker.get(`/api/users/${blocked.id}`)).blocked, true);
@@ -187,16 +187,52 @@ describe('rulings', () => {
     assert.equal(await host.refusalOf('POST', `${path}/join`), 'meetup_cancelled');
   });
 
-  test("a suspended host's meetup takes no requests, until an undo", async () => {
+  test("a suspended host's meetups leave the list and take nobody, until an undo", async () => {
     const [host, guest] = [await server.person(), await server.person()];
-    const [asking, open] = [await host.host({ approvalRequired: true }), await host.host()];
-    const report = await ruleOn(moderator, await reportOn(guest, 'user', host), 'suspend');
-    await assert.rejects(guest.join(asking), /requests_paused/);
-    const { items } = await guest.get(`/api/meetups?area=${asking.neighborhoodCode}`);
-    assert.equal(items.find(({ id }) => id === asking.id).requestsPaused, true);
-    await guest.join(open);
+    const meetups = [await host.host({ approvalRequired: true }), await host.host()];
+    await guest.join(meetups[0]);
+    async function countListed() {
+      const { items } = await guest.get(`/api/meetups?area=${meetups[0].neighborhoodCode}`);
+      return items.filter(({ hostId }) => hostId === host.id).length;
+    }
+    const report = await ruleOn(moderator, await reportOn(moderator, 'user', host), 'suspend');
+    for (const meetup of meetups) await assert.rejects(guest.join(meetup), /requests_paused/);
+    assert.equal(await countListed(), 0);
+    assert.equal((await guest.get('/api/notifications')).items[0].kind, 'request_closed');
     await undo(report);
-    assert.equal((await guest.join(asking)).viewer.state, 'pending');
+    assert.equal(await countListed(), 2);
+    assert.equal((await guest.join(meetups[0])).viewer.state, 'pending');
+  });
+
+  test('with `clear`, also added later, a suspension frees seats and cancels meetups', async () => {
+    const { host, guest, path } = await hostAndGuest();
+    const own = `/api/meetups/${(await guest.host()).id}`;
+    const report = await reportOn(host, 'user', guest, { reason: 'harassment' });
+    for (const [clear, refusal, status] of [
+      [undefined, undefined, 'open'],
+      [true, 'not_member', 'cancelled'],
+    ]) {
+      await ruleOn(moderator, report, 'suspend', { clear });
+      assert.equal(await guest.refusalOf('GET', `${path}/messages`), refusal);
+      assert.equal((await guest.get(own)).status, status);
+    }
+  });
+
+  test("the person is told the moderator's reason, or else the gravest reported", async () => {
+    const [reporter, subject] = [await server.person(), await server.person()];
+    const report = await reportOn(reporter, 'user', subject, { reason: 'no-show' });
+    await reportOn(reporter, 'user', subject, { reason: 'harassment' });
+    await ruleOn(moderator, report, 'warn');
+    await ruleOn(moderator, report, 'suspend', { reason: 'inappropriate' });
+    await ruleOn(moderator, report, 'hide', { reason: 'other' });
+    const told = [
+      ...(await subject.get('/api/notifications')).items,
+      ...(await subject.get('/api/me')).sanctions,
+    ];
+    assert.deepEqual(
+      told.map(({ reason }) => reason),
+      ['other', 'inappropriate', 'harassment']
+    );
   });
 
   test('a suspension says why and until when, holds on an open socket, and ends', async (t) => {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { isOpenProposal, REPORTABLE_FOR_MS } from '../../rules/chat.js';
+import { REPORTABLE_FOR_MS } from '../../rules/chat.js';
+import { mayRead } from '../messageStore/messages.js';
 
 const LINES_EACH_SIDE = 5;
 
@@ -22,42 +23,40 @@ export async function readStays({ db, now }, meetup, userId) {
 
 /** The stay in which `message` was on their screen: in the chat, or on the plan card. */
 export const stayShowing = (stays, meetup, message) =>
-  stays.find(({ from, to }) => {
-    const wasOnPlanCard =
-      meetup.noteMessageId === message.id ||
-      isOpenProposal(message) ||
-      (message.kind === 'proposal' && message.changeSeq > from);
-    return message.seq <= to && (message.seq >= from || wasOnPlanCard);
-  });
+  stays.find(
+    ({ from, to }) => message.seq <= to && mayRead({ ...meetup, joinedSeq: from }, message)
+  );
 
-/** What people wrote during a stay. */
-const linesIn = (db, meetupId, { from, to }) =>
+const isWithin = ({ from, to }) => sql`seq between ${from} and ${to}`;
+
+const writtenLines = (db, meetupId) =>
   db
     .selectFrom('messages')
-    .select(['id', 'seq'])
+    .selectAll()
     .where('meetupId', '=', meetupId)
-    .where('seq', '>=', from)
-    .where('seq', '<=', to)
     .where((eb) => eb.or([eb('kind', '<>', 'system'), eb('text', '<>', '')]));
+
+/**
+ * A query, latest first, for what people wrote during `stays` or what may have been on the plan
+ * card then. `stayShowing` has the last word on each row.
+ */
+export const linesOfStays = (db, meetup, stays) =>
+  writtenLines(db, meetup.id)
+    .where('seq', '<=', stays.at(-1).to)
+    .where((eb) =>
+      eb.or([...stays.map(isWithin), sql`kind = 'proposal'`, sql`id = ${meetup.noteMessageId}`])
+    )
+    .orderBy('seq', 'desc');
 
 /** The ids of the message and of its neighbors within the stay. */
 export async function lineIdsAround(db, meetupId, stay, { id, seq }) {
   const side = (operator, direction) =>
-    linesIn(db, meetupId, stay)
+    writtenLines(db, meetupId)
+      .where(isWithin(stay))
       .where('seq', operator, seq)
       .orderBy('seq', direction)
       .limit(LINES_EACH_SIDE)
       .execute();
   const lines = [...(await side('<', 'desc')), { id }, ...(await side('>', 'asc'))];
   return lines.map((line) => line.id);
-}
-
-/** The same, around the last thing that `authorId` wrote during the stay. */
-export async function lineIdsAroundLastOf(db, meetupId, stay, authorId) {
-  const last = await linesIn(db, meetupId, stay)
-    .where(sql`coalesce(sender_id, former_sender_id)`, '=', authorId)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return last ? lineIdsAround(db, meetupId, stay, last) : [];
 }

@@ -2,11 +2,8 @@ import { reportSchema } from '../../rules/schemas/report.js';
 import { fileReport } from './reports.js';
 import { filedReportSchema } from './shapes.js';
 
-const REPORTS_PER_USER = { count: 30, perSeconds: 3600 };
-
 export default async function reportRoutes(api) {
-  const { inTransaction, defineLimit } = api.services;
-  const spendReport = defineLimit('report', REPORTS_PER_USER);
+  const { inTransaction, shares } = api.services;
 
   api.post(
     '/api/reports',
@@ -18,7 +15,7 @@ export default async function reportRoutes(api) {
       },
     },
     async ({ viewer, body }) => {
-      await spendReport(viewer.id);
+      await shares.spend('reports', viewer.id);
       return inTransaction((tx) => fileReport(tx, viewer.id, body));
     }
   );

@@ -177,6 +177,7 @@ describe('what the moderator sees', () => {
       cases.map(({ snapshot }) => snapshot.requestNote),
       ['요청에 적은 욕설', undefined]
     );
+    for (const report of reports) await ruleOn(moderator, report, 'dismiss');
     await asker.delete('/api/me');
     server.clock.advance(PURGE_DELAY_MS);
     await server.runJobs();
@@ -204,6 +205,7 @@ describe('what the moderator sees', () => {
     assert.deepEqual([found.subject.id, found.subject.deleted], [guest.id, true]);
     assert.ok(found.availableActions.includes('ban'));
 
+    await ruleOn(moderator, found, 'dismiss');
     server.clock.advance(PURGE_DELAY_MS);
     await server.runJobs();
     const ruled = await ruleOn(moderator, await reportOn(host, 'message', second), 'hide');

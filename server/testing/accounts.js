@@ -18,8 +18,8 @@ export async function signInByCode(server, phone) {
 export const reportOn = (reporter, targetType, { id }, more) =>
   reporter.post('/api/reports', { targetType, targetId: id, reason: 'spam', ...more });
 
-export const ruleOn = (moderator, report, type) =>
-  moderator.post(`/api/moderation/reports/${report.id}/actions`, { type });
+export const ruleOn = (moderator, report, type, more) =>
+  moderator.post(`/api/moderation/reports/${report.id}/actions`, { type, ...more });
 
 /** Sends one message on a socket of its own, and resolves to the acknowledgement. */
 export async function sendAs(sender, meetup, text) {

@@ -36,6 +36,10 @@ export const isAccountOf = (people) => (eb) =>
     )(eb),
   ]);
 
+/** SQL for the ids of every account that one user's number has had. */
+export const accountIdsOf = (userId) => sql`array(select id from users where id = ${userId}
+  or phone_hash = (select phone_hash from users where id = ${userId}))`;
+
 /** Picks the rows of `moderationActions` that keep someone out at `now`. */
 export const isInForce = (now) => (eb) =>
   eb.and([
@@ -48,7 +52,6 @@ export async function readSanctionsOfEach(db, people, now) {
   const rows = await db
     .selectFrom('moderationActions as action')
     .innerJoin('users', 'users.id', 'action.userId')
-    .innerJoin('reports', 'reports.id', 'action.reportId')
     .select(['action.id', 'type', 'reason', 'until', 'action.createdAt'])
     .select(['action.userId', 'phoneHash'])
     .where(isAccountOf(people))
