@@ -14,5 +14,7 @@ export const routePaths = {
   NotificationSettings: 'me/notifications',
   Updates: 'updates',
   Moderation: 'moderation',
+  PersonRecord: 'moderation/u/:userId',
+  LeftMeetup: 'm/:meetupId/left',
   Policy: 'policy',
 };

@@ -21,5 +21,7 @@ export const stackScreens = {
   NotificationSettings: () => require('../components/account/NotificationSettingsScreen').default,
   Updates: () => require('../components/notifications/UpdatesScreen').default,
   Moderation: () => require('../components/safety/ModerationScreen').default,
+  PersonRecord: () => require('../components/safety/PersonRecordScreen').default,
+  LeftMeetup: () => require('../components/safety/LeftMeetupScreen').default,
   Policy: () => require('../components/auth/PolicyScreen').default,
 };

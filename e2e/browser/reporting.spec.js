@@ -69,10 +69,11 @@ test('a case shows its reports, a photo taken back, a proposal and earlier sanct
   await expect.poll(width).toBe(90);
   await expectAccessible(page);
   await button(card, 'Warn').click();
+  await button(page.getByRole('dialog'), 'Warn').click();
   await expect(card).toContainText('Manner 40');
 });
 
-test('a suspended host cannot approve, and their meetup takes no requests', async ({
+test('a suspension closes the requests, and the meetup takes no more', async ({
   server,
   openApp,
 }) => {
@@ -87,5 +88,5 @@ test('a suspended host cannot approve, and their meetup takes no requests', asyn
 
   const hosting = await openApp({ as: host, path: `${detailPath(meetup)}/requests` });
   await button(hosting.getByRole('alertdialog'), 'Close').click();
-  await expect(button(hosting, 'Approve')).toBeDisabled();
+  await expect(button(hosting, 'Approve')).toHaveCount(0);
 });

@@ -8,8 +8,10 @@ import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
+import ModerationRow from '../safety/ModerationRow';
 import SanctionNotice from '../safety/SanctionNotice';
 import ExitRows from './common/ExitRows';
+import MyDataRow from './common/MyDataRow';
 import ProfileSummary from './common/ProfileSummary';
 import RowGroup from './common/RowGroup';
 import ScrollPage from '../common/ScrollPage';
@@ -37,7 +39,7 @@ export default function MyPageScreen({ navigation }) {
       <OfflineBanner />
       <ScrollPage>
         <SanctionNotice />
-        <ProfileSummary user={me}>
+        <ProfileSummary isOwn user={me}>
           <Button
             small
             variant="secondary"
@@ -56,11 +58,12 @@ export default function MyPageScreen({ navigation }) {
             icon="calendar-check-outline"
             subtitle={activeCount > 0 && t('account.meetups.active', { count: activeCount })}
           />
-          {isModerator && <ListRow {...leadsTo('Moderation')} icon="shield-account-outline" />}
+          {isModerator && <ModerationRow {...leadsTo('Moderation')} />}
         </RowGroup>
         <RowGroup>
           <ListRow {...leadsTo('NotificationSettings')} icon="bell-outline" />
           <ListRow {...leadsTo('BlockedUsers')} icon="account-cancel-outline" />
+          <MyDataRow />
           <ListRow {...leadsTo('Policy')} icon="file-document-outline" />
         </RowGroup>
         <ExitRows />

@@ -32,15 +32,11 @@ function Profile({ userId }) {
       {blocked && (
         <Notice tone="neutral" icon="account-cancel-outline" text={t('safety.block.done')} />
       )}
-      <ProfileSummary user={user} />
+      <ProfileSummary user={user} isOwn={isMe} />
       <RowGroup>
         <ListRow
           icon="map-marker-outline"
           title={user.neighborhoodName ?? t('account.noNeighborhood')}
-        />
-        <ListRow
-          icon="calendar-check-outline"
-          title={t('account.meetups.joinedCount', { count: user.meetupCount })}
         />
       </RowGroup>
       {!isMe && (

@@ -116,10 +116,12 @@ test('the blocked list unblocks', async () => {
 
 test('a setting that cannot be saved goes back to what it was', async () => {
   const { requests } = await renderScreen(NotificationSettingsScreen);
-  await press(/Reminders/, 'switch');
+  await press(/^Chat/, 'switch');
   await screen.findByText(/Cannot reach the server/);
-  expect(bodiesOf(requests, 'PATCH /me')).toEqual([{ notificationSettings: { reminders: false } }]);
-  await waitFor(() => expect(screen.getByRole('switch', { name: /Reminders/ })).toBeChecked());
+  expect(bodiesOf(requests, 'PATCH /me')).toEqual([
+    { notificationSettings: { messages: false, lateness: false } },
+  ]);
+  await waitFor(() => expect(screen.getByRole('switch', { name: /^Chat/ })).toBeChecked());
 });
 
 test('a report needs a reason and a note that fits, and outlives a failure', async () => {
@@ -152,7 +154,16 @@ test('a moderator sees the content, and is asked before a ban', async () => {
     createdAt: '2030-01-01T00:00:00Z',
     reporter: sampleMe,
     subject: latte,
-    reports: [{ id: 'r1', reporter: sampleMe, reason: 'spam', createdAt: '2030-01-01T00:00:00Z' }],
+    sharedMeetups: [],
+    reports: [
+      {
+        id: 'r1',
+        targetType: 'message',
+        reporter: sampleMe,
+        reason: 'spam',
+        createdAt: '2030-01-01T00:00:00Z',
+      },
+    ],
     lines: [
       { id: 'm1', kind: 'text', sender: latte, text: '코인 방', sentAt: '2030-01-01T00:00Z' },
     ],
@@ -174,7 +185,7 @@ test('a moderator sees the content, and is asked before a ban', async () => {
   expect(bodiesOf(requests, route)).toEqual([]);
   await press('Ban');
   await screen.findByText('Undo');
-  expect(bodiesOf(requests, route)).toEqual([{ type: 'ban' }]);
+  expect(bodiesOf(requests, route)).toEqual([{ type: 'ban', reason: 'spam', hideAll: true }]);
 });
 
 test('a suspension says why and until when, in Seoul time', async () => {

@@ -8,41 +8,42 @@ import QueryList from '../common/QueryList';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import PeopleSearch from './common/PeopleSearch';
 import ReportCard from './common/ReportCard';
 
-const QUEUES = ['open', 'decided'];
+const TABS = ['open', 'decided', 'people'];
 
-function Queues() {
+function Queue({ status }) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState(QUEUES[0]);
-  const reports = useReportQueue(status);
-
+  const queue = useReportQueue(status);
   return (
-    <>
-      <ListTabs
-        label={t('account.screens.Moderation')}
-        tabs={QUEUES}
-        wording="account.moderation"
-        value={status}
-        onChange={setStatus}
-      />
-      <QueryList
-        key={status}
-        query={reports}
-        renderItem={(report) => <ReportCard report={report} />}
-        empty={{ icon: 'shield-check-outline', title: t(`safety.moderation.${status}.empty`) }}
-      />
-    </>
+    <QueryList
+      query={queue}
+      renderItem={(report) => <ReportCard report={report} keep={queue.keep} />}
+      empty={{ icon: 'shield-check-outline', title: t(`safety.moderation.${status}.empty`) }}
+    />
   );
 }
 
 export default function ModerationScreen() {
   const { t } = useTranslation();
   const isModerator = useIsModerator();
+  const [tab, setTab] = useState(TABS[0]);
+  const title = t('account.screens.Moderation');
+
   return (
-    <Screen header={<ScreenHeader title={t('account.screens.Moderation')} />}>
+    <Screen header={<ScreenHeader title={title} />}>
       {isModerator ? (
-        <Queues />
+        <>
+          <ListTabs
+            label={title}
+            tabs={TABS}
+            wording="safety.moderation"
+            value={tab}
+            onChange={setTab}
+          />
+          {tab === 'people' ? <PeopleSearch /> : <Queue key={tab} status={tab} />}
+        </>
       ) : (
         <EmptyState icon="shield-lock-outline" title={errorText('moderators_only')} />
       )}

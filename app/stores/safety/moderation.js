@@ -1,45 +1,75 @@
-import { useMutation } from '@tanstack/react-query';
-import { actOnReport, fetchReports, undoReport } from '../../api/moderation';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import * as moderationApi from '../../api/moderation';
 import { usePagedQuery } from '../pagedQuery';
-import { queryClient } from '../queryClient';
+import { refresh } from '../queryClient';
 import { showError } from '../toast';
 
 export { photoSourceOf } from '../../api/photoSource';
 
-const QUEUES = ['moderation'];
+const MODERATION = 'moderation';
+// Apart from the live queue, since each fetch is recorded as a look-up.
+const RECORD = 'personRecord';
+const refreshAll = () => refresh([MODERATION], [RECORD]);
 
-/** `status` is open or decided. */
-export const useReportQueue = (status) =>
-  usePagedQuery([...QUEUES, status], (cursor) => fetchReports(status, cursor));
-
-// The report keeps its place until the next fetch, so that more actions, or an undo, can follow.
-function replaceInPlace(report) {
-  const { subject } = report;
-  const update = (one) => {
-    if (one.id === report.id) return report;
-    return subject && one.subject?.id === subject.id ? { ...one, subject } : one;
-  };
-  queryClient.setQueriesData(
-    { queryKey: QUEUES },
-    (queue) =>
-      queue && {
-        ...queue,
-        pages: queue.pages.map((page) => ({
-          ...page,
-          items: page.items.map(update),
-        })),
-      }
+/**
+ * The live queue of `status`, open or decided. A case given to `keep` holds its place when it leaves
+ * that queue, so that more actions, or an undo, can follow.
+ */
+export function useReportQueue(status) {
+  const query = usePagedQuery([MODERATION, status], (cursor) =>
+    moderationApi.fetchReports(status, cursor)
   );
+  const [kept, setKept] = useState([]);
+  const data = query.data && [...query.data];
+  for (const { report, index } of data ? kept : []) {
+    if (!data.some(({ id }) => id === report.id)) data.splice(index, 0, report);
+  }
+
+  function keep(report) {
+    const entry = { report, index: data.findIndex(({ id }) => id === report.id) };
+    setKept((all) =>
+      [...all.filter((one) => one.report.id !== report.id), entry].sort((a, b) => a.index - b.index)
+    );
+  }
+  return { ...query, data, keep };
 }
 
-/** A mutation that takes one of the report's `availableActions`, or `undo`. */
-export const useRuling = (reportId) =>
+export const useOpenCaseCount = () =>
+  useQuery({ queryKey: [MODERATION, 'summary'], queryFn: moderationApi.fetchSummary }).data
+    ?.openCount ?? 0;
+
+export const usePeopleFound = (q) =>
+  useQuery({ queryKey: ['peopleFound', q], queryFn: () => moderationApi.findPeople(q) });
+
+export const usePersonRecord = (userId) =>
+  useQuery({
+    queryKey: [RECORD, userId],
+    queryFn: () => moderationApi.fetchRecord(userId),
+  });
+
+/** A mutation that takes `{ targetType, targetId, reason }`. */
+export const useOpenCase = () =>
+  useMutation({ mutationFn: moderationApi.openCase, onSuccess: refreshAll, onError: showError });
+
+/**
+ * A mutation that takes `{ type, … }`, where `type` is one of the case's `availableActions` or
+ * `undo`. `keep` gets the case before and after.
+ */
+export const useRuling = (report, keep) =>
   useMutation({
-    mutationFn: (type) => (type === 'undo' ? undoReport(reportId) : actOnReport(reportId, type)),
-    onSuccess: replaceInPlace,
+    mutationFn: (ruling) =>
+      ruling.type === 'undo'
+        ? moderationApi.undoReport(report.id)
+        : moderationApi.actOnReport(report.id, ruling),
+    onMutate: () => keep?.(report),
+    onSuccess(ruled) {
+      keep?.(ruled);
+      return refreshAll();
+    },
     onError(error) {
       showError(error);
-      // Another moderator got there first.
-      if (error.status === 409) queryClient.invalidateQueries({ queryKey: QUEUES });
+      // Another moderator may have got there first.
+      refreshAll();
     },
   });

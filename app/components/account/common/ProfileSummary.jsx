@@ -6,9 +6,11 @@ import Badge from '../../common/Badge';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
 import UserText from '../../common/UserText';
+import MannerBadge from '../../safety/MannerBadge';
+import TrackRecord from '../../safety/TrackRecord';
 
-/** A person's photo, name, manner score and bio, then `children`. */
-export default function ProfileSummary({ user, children }) {
+/** A person's photo, name, standing and bio, then `children`. One's own score is explained. */
+export default function ProfileSummary({ user, isOwn, children }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -17,15 +19,18 @@ export default function ProfileSummary({ user, children }) {
         <View style={styles.names}>
           <Text variant="title">{user.nickname}</Text>
           <View style={styles.badges}>
-            <Badge tone="primary" label={t('safety.manner', { score: user.mannerScore })} />
+            <MannerBadge person={user} />
             {user.isSample ? <Badge label={t('account.sample')} /> : null}
           </View>
         </View>
       </View>
-      <Text variant="caption" color="muted">
-        {t('safety.mannerMeaning')}
-      </Text>
+      <TrackRecord person={user} />
       {user.bio ? <UserText color="textSoft" foldAfter={5} text={user.bio} /> : null}
+      {isOwn && (
+        <Text variant="caption" color="muted">
+          {t('safety.mannerMeaning')}
+        </Text>
+      )}
       {children}
     </Card>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import { useNow } from '../../../stores/clock';
 import { spacing } from '../../../theme';
-import { formatAgo, formatDateAndTime, formatFullDate } from '../../../utils/time';
+import { formatAgo, formatDateAndTime } from '../../../utils/time';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
 import Card from '../../common/Card';
@@ -12,6 +12,7 @@ import ListRow from '../../common/ListRow';
 import Notice from '../../common/Notice';
 import Text from '../../common/Text';
 import UserText from '../../common/UserText';
+import EarlierSanctions from './EarlierSanctions';
 import { Conversation, Snapshot } from './Evidence';
 import Rulings from './Rulings';
 
@@ -24,28 +25,6 @@ const distinctSnapshots = (reports) => [
     ])
   ),
 ];
-
-function EarlierSanctions({ sanctions }) {
-  const { t } = useTranslation();
-  const list = sanctions.map(({ type, reason, createdAt }) =>
-    t('safety.moderation.earlier.one', {
-      action: t(`safety.moderation.actions.${type}`),
-      reason: t(`safety.reasons.${reason}`),
-      date: formatFullDate(createdAt),
-    })
-  );
-  return list.length > 0 ? (
-    <Notice
-      tone="danger"
-      icon="history"
-      text={t('safety.moderation.earlier.some', { list: list.join(', ') })}
-    />
-  ) : (
-    <Text variant="caption" color="muted">
-      {t('safety.moderation.earlier.none')}
-    </Text>
-  );
-}
 
 function Filing({ report: { reporter, reason, note, createdAt }, now }) {
   const { t } = useTranslation();
@@ -60,14 +39,15 @@ function Filing({ report: { reporter, reason, note, createdAt }, now }) {
   );
 }
 
-/** A case: every report about one thing, which get one ruling. */
-export default function ReportCard({ report }) {
+/** A case: every report about one thing, which get one ruling. It leads to the person's record. */
+export default function ReportCard({ report, keep, inRecord, onCaseOpened }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(60_000);
-  const { targetType, targetId, subject, meetup, lines, reports, reportCount } = report;
+  const { targetType, subject, meetup, sharedMeetups, lines, reports, reportCount } = report;
   const hasProfile = isPresent(subject);
-  const openProfile = () => navigation.navigate('UserProfile', { userId: subject.id });
+  const meetups = sharedMeetups.length > 0 ? sharedMeetups : [meetup].filter(Boolean);
+  const openRecord = () => navigation.navigate('PersonRecord', { userId: subject.id });
   const reasons = [...new Set(reports.map(({ reason }) => reason))];
 
   return (
@@ -89,30 +69,37 @@ export default function ReportCard({ report }) {
         left={<Avatar user={hasProfile ? subject : null} size={40} />}
         title={nameOf(subject)}
         subtitle={hasProfile && t('safety.manner', { score: subject.mannerScore })}
-        onPress={hasProfile ? openProfile : undefined}
+        onPress={subject && !inRecord ? openRecord : undefined}
         style={styles.row}
       />
       {subject && <EarlierSanctions sanctions={report.earlierSanctions} />}
-      {targetType !== 'message' &&
-        distinctSnapshots(reports).map(([key, snapshot]) => (
+      {distinctSnapshots(reports.filter((one) => one.targetType !== 'message')).map(
+        ([key, snapshot]) => (
           <Snapshot key={key} snapshot={snapshot} />
-        ))}
-      {meetup && (
+        )
+      )}
+      {report.profileChanged && report.status === 'open' && (
+        <Notice tone="warning" text={t('safety.moderation.profileChanged')} />
+      )}
+      {meetups.map(({ id, title, startAt, placeName }) => (
         <ListRow
+          key={id}
           icon="calendar-outline"
-          title={meetup.title}
-          subtitle={`${formatDateAndTime(meetup.startAt)} · ${meetup.placeName}`}
+          title={title}
+          subtitle={`${formatDateAndTime(startAt)} · ${placeName}`}
           style={styles.row}
         />
-      )}
+      ))}
       {!meetup && reasons.includes('no-show') && (
         <Notice tone="neutral" text={t('safety.moderation.noSharedMeetup')} />
       )}
-      {lines.length > 0 && <Conversation lines={lines} reportedId={targetId} />}
+      {lines.length > 0 && (
+        <Conversation report={report} onCaseOpened={onCaseOpened ?? openRecord} />
+      )}
       {reports.map((one) => (
         <Filing key={one.id} report={one} now={now} />
       ))}
-      <Rulings report={report} />
+      <Rulings report={report} keep={keep} />
     </Card>
   );
 }

@@ -6,16 +6,19 @@ import { spacing } from '../../../theme';
 import { nameOf } from '../../../stores/chat/chatWording';
 import { formatDateAndTime } from '../../../utils/time';
 import Button from '../../common/Button';
-import ConfirmDialog from '../../common/ConfirmDialog';
 import Notice from '../../common/Notice';
+import RulingSheet from './RulingSheet';
 
-// These reach the person at once, and an undo does not bring back what a ban cancelled.
-const ASKED_FIRST = ['suspend', 'ban'];
+// The person hears nothing new from these, so they need no reason.
+const AT_ONCE = ['dismiss', 'undo'];
 
-function Record({ action: { type, until, moderator, createdAt, undoneAt, undoneBy } }) {
+function Record({ action }) {
+  const { type, reason, hidesPosts, until, moderator, createdAt, undoneAt, undoneBy } = action;
   const { t } = useTranslation();
   const parts = [
     t(`safety.moderation.taken.${type}`, { until: until && formatDateAndTime(until) }),
+    hidesPosts && t('safety.moderation.taken.hidesPosts'),
+    type !== 'dismiss' && t(`safety.reasons.${reason}`),
     nameOf(moderator),
     undoneAt
       ? t('safety.moderation.undoneBy', { name: nameOf(undoneBy) })
@@ -25,18 +28,18 @@ function Record({ action: { type, until, moderator, createdAt, undoneAt, undoneB
     <Notice
       tone={undoneAt ? 'neutral' : 'success'}
       icon={undoneAt ? 'undo' : 'check'}
-      text={parts.join(' · ')}
+      text={parts.filter(Boolean).join(' · ')}
     />
   );
 }
 
 /** What was done about a report, and the buttons for what still can be. */
-export default function Rulings({ report }) {
+export default function Rulings({ report, keep }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(null);
-  const ruling = useRuling(report.id);
+  const ruling = useRuling(report, keep);
   const choices = [...report.availableActions, ...(report.status === 'open' ? [] : ['undo'])];
-  const rule = (type) => ruling.mutate(type, { onSettled: () => setAsking(null) });
+  const rule = (input) => ruling.mutate(input, { onSuccess: () => setAsking(null) });
 
   return (
     <>
@@ -48,23 +51,20 @@ export default function Rulings({ report }) {
           <Button
             key={type}
             small
-            variant={type === 'dismiss' || type === 'undo' ? 'outline' : 'secondary'}
+            variant={AT_ONCE.includes(type) ? 'outline' : 'secondary'}
             label={t(`safety.moderation.actions.${type}`)}
             disabled={ruling.isPending}
-            onPress={() => (ASKED_FIRST.includes(type) ? setAsking(type) : rule(type))}
+            onPress={() => (AT_ONCE.includes(type) ? rule({ type }) : setAsking(type))}
             style={styles.choice}
           />
         ))}
       </View>
       {asking && (
-        <ConfirmDialog
-          danger
-          visible
-          title={t(`safety.moderation.ask.${asking}.title`, { name: nameOf(report.subject) })}
-          message={t(`safety.moderation.ask.${asking}.message`)}
-          confirmLabel={t(`safety.moderation.ask.${asking}.confirm`)}
+        <RulingSheet
+          type={asking}
+          report={report}
           loading={ruling.isPending}
-          onConfirm={() => rule(asking)}
+          onConfirm={rule}
           onClose={() => setAsking(null)}
         />
       )}

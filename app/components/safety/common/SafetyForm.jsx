@@ -7,10 +7,11 @@ import { cleanText, textFault } from '../../../../rules/text.js';
 import { useChats } from '../../../stores/chat/chat';
 import { isPresent, titleOf } from '../../../stores/chat/chatWording';
 import { serverNow } from '../../../stores/clock';
+import { openRoute } from '../../../stores/navigation';
 import { useBlocks } from '../../../stores/safety/blocks';
 import { exitOf, seatEndedByBlock, subjectsOf } from '../../../stores/safety/safetyChoices';
 import { callPolice, setSafetyUnsaved, useSafetyActions } from '../../../stores/safety/safetySheet';
-import { useMe } from '../../../stores/session/session';
+import { useIsModerator, useMe } from '../../../stores/session/session';
 import { showToast } from '../../../stores/toast';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
@@ -85,6 +86,13 @@ export default function SafetyForm({ opened, onClose }) {
   useEffect(() => setSafetyUnsaved(unsaved), [unsaved]);
   useEffect(() => void Keyboard.dismiss(), []);
 
+  const isModerator = useIsModerator();
+  const answerable = person ?? opened.host;
+  function openRecord() {
+    onClose();
+    openRoute({ name: 'PersonRecord', params: { userId: answerable.id } });
+  }
+
   const doneText = (done) => done.map((step) => t(`safety.sheet.done.${step}`)).join(' · ');
   function onSuccess({ done, error }) {
     if (error) return;
@@ -147,6 +155,13 @@ export default function SafetyForm({ opened, onClose }) {
           {...{ person, exit, now }}
           endedSeat={person && seatEndedByBlock(person, chats, myId, now)}
         />
+        {isModerator && answerable && !unsaved && (
+          <ListRow
+            icon="shield-account-outline"
+            title={t('safety.moderation.record.open')}
+            onPress={openRecord}
+          />
+        )}
       </Sheet>
       <DiscardDialog visible={closing} onConfirm={onClose} onClose={() => setClosing(false)} />
     </>
