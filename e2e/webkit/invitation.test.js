@@ -26,7 +26,7 @@ test("in Safari's engine, an invited person signs up, verifies, joins and chats"
   await type('Nickname', 'Haneul');
   await type('Birth date', '19950302');
   await tap('I am 18');
-  await tap('I agree');
+  await tap('I accept');
   await tap('Continue');
 
   await shown('Accurate to 20 m');
