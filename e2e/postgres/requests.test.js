@@ -24,6 +24,7 @@ const documented = (name) =>
 const member = await server.person({ phone: '+821012345678' });
 const guest = await server.person();
 const meetup = await member.host();
+await guest.get('/api/me');
 await guest.join(meetup);
 await sendAs(member, meetup, '어서 오세요');
 

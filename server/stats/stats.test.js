@@ -8,8 +8,11 @@ import { readStats } from './stats.js';
 const server = await startTestServer({ now: '2027-01-03T15:30:00Z' });
 after(() => server.close());
 
+const openApp = (person) => person.get('/api/me');
+
 test("a week's counts stay after the rows behind them have gone", async () => {
   const [host, guest] = [await server.person(), await server.person()];
+  await Promise.all([host, guest].map(openApp));
   const meetup = await host.host();
   await guest.join(meetup);
   await server.db
@@ -22,7 +25,7 @@ test("a week's counts stay after the rows behind them have gone", async () => {
   server.clock.advance(DAY_MS);
   await server.runJobs();
   server.clock.advance(8 * DAY_MS);
-  await guest.get('/api/me');
+  await openApp(guest);
   await server.runJobs();
 
   const { weeks } = await readStats(server.db, server.clock.now(), 3);
