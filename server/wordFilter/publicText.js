@@ -58,11 +58,11 @@ export async function filterPublicText(api) {
       throw invalidInput([{ path: ['nickname'], message: 'name_reserved' }]);
     }
     const venue = await findImportedVenue(api.services, { ...stored, ...body });
+    const wordsIn = (text) => blockedWordsIn(venue ? text.replaceAll(venue.name, ' ') : text);
     for (const field of suspect.filter((one) => body[one] !== venue?.address)) {
-      const typed = venue ? body[field].replaceAll(venue.name, ' ') : body[field];
       // What a field holds already may stay while the rest of it is edited.
-      const kept = blockedWordsIn(stored?.[field] ?? '');
-      const word = blockedWordsIn(typed).find((one) => !kept.includes(one));
+      const kept = wordsIn(stored?.[field] ?? '');
+      const word = wordsIn(body[field]).find((one) => !kept.includes(one));
       if (word) {
         throw new Refusal(400, 'blocked_word', `${field} may not hold "${word}".`, { field, word });
       }

@@ -1,9 +1,9 @@
 import { centerOf } from '../../../rules/distance.js';
-import { reportOn, ruleOn } from '../../../server/testing/accounts.js';
 import { sampleDongs } from '../../../server/testing/sampleDongs.js';
 import { setFix } from '../support/browser.js';
 import { weakLine } from '../support/chatRoom.js';
 import { HOME } from '../support/nearby.js';
+import { SAFETY_TOURS } from './safetyTours.js';
 import { LONGEST, shareInChat } from './town.js';
 
 /** Together they stop at every screen and sheet. Each gets `open`, which makes a visitor, and the town. */
@@ -19,7 +19,7 @@ export const TOURS = {
     await check('profile-errors', 'errors.adult_confirmation_required');
     await type('auth.profile.nickname', LONGEST.host);
     await type('auth.profile.birthDate', '19950302');
-    await page.getByRole('checkbox').check();
+    for (const box of await page.getByRole('checkbox').all()) await box.check();
     await tap('auth.profile.continue');
     await check('verify-denied', 'nearby.verify.openSettings');
     await tap('nearby.verify.openSettings');
@@ -65,7 +65,7 @@ export const TOURS = {
     await tap(full.title);
     await check('detail-full', 'errors.meetup_full');
     await tap('common.more');
-    await peek('report', 'meetup.detail.report', 'safety.report.send');
+    await peek('report', 'meetup.detail.report', 'safety.sheet.call');
   },
 
   async hosting(open, { host, meetup }) {
@@ -146,7 +146,7 @@ export const TOURS = {
       ProfileForm: 'auth.profile.nickname',
       Neighborhoods: 'nearby.neighborhoods.intro',
       MyMeetups: LONGEST.title,
-      NotificationSettings: 'news.settings.reminders.title',
+      NotificationSettings: 'news.settings.meetups.title',
       BlockedUsers: 'safety.block.unblock',
       Policy: 'vuski/admdongkor',
     };
@@ -157,7 +157,7 @@ export const TOURS = {
     }
     await page.goto(`/u/${host.id}`);
     await check('profile', 'safety.block.action');
-    await peek('profile-block', 'safety.block.action', 'safety.block.title');
+    await peek('profile-block', 'safety.block.action', 'safety.sheet.call');
   },
 
   async 'dead ends'(open, { applicant, guest, meetup }) {
@@ -206,15 +206,5 @@ export const TOURS = {
     await check('updates', 'news.reportHost');
   },
 
-  async moderating(open, { moderator, guest, applicant }) {
-    await ruleOn(moderator, await reportOn(guest, 'user', applicant), 'suspend');
-    const { tap, check } = await open({ as: moderator, path: '/me' });
-    await tap('account.screens.Moderation');
-    await check('moderation', 'safety.moderation.actions.ban');
-    await tap('safety.moderation.decided.tab', 'radio');
-    await check('moderation-decided', 'safety.moderation.actions.undo');
-
-    const suspended = await open({ as: applicant });
-    await suspended.check('suspended', 'safety.sanctions.suspend.title');
-  },
+  ...SAFETY_TOURS,
 };

@@ -70,7 +70,7 @@ export async function buildTown(server) {
   await moderator.join(full);
   await host.host({ ...wordy, category: 'hobby', startAt: inMs(6 * DAY_MS) });
   // At the same place as the first, so that the map counts them in one mark.
-  await moderator.host({ title: '같은 곳에서 운동', category: 'exercise' });
+  const exercise = await moderator.host({ title: '같은 곳에서 운동', category: 'exercise' });
 
   const spam = await sendAs(host, meetup, '숨겨질 메시지');
   await ruleOn(moderator, await reportOn(guest, 'message', spam), 'hide');
@@ -83,7 +83,8 @@ export async function buildTown(server) {
   await guest.put(`/api/chats/${meetup.id}/arrival`, { arrival: 'late' });
   await reportOn(guest, 'meetup', meetup, { reason: 'inappropriate', note: PROSE.repeat(3) });
 
-  return { host, guest, applicant, moderator, dormant, meetup, full, cancelled };
+  const people = { host, guest, applicant, blocked, moderator, dormant };
+  return { ...people, meetup, full, cancelled, exercise, clock: server.clock };
 }
 
 /** Ends the town's main chat with a changed plan, a photo, reactions and a reply. */
