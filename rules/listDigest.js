@@ -66,6 +66,6 @@ export const sortsAfter = ([start, id], [otherStart, otherId]) =>
   start > otherStart || (start === otherStart && id > otherId);
 
 /** Whether a list that covers `box`, up to the place `last` if any, would hold `listing`. */
-export const isInRange = ({ reach, box = reach, last }, listing) =>
+export const isInRange = ({ box, last }, listing) =>
   boxContains(box, listing) &&
   (!last || listing.start < last[0] || !sortsAfter([listing.start, listing.id], last));

@@ -2,7 +2,7 @@ export default [
   // The transaction that last changed what a list shows of the meetup. See changed_meetups.sql.
   `alter table meetups add column change_xid xid8`,
   `alter table meetups alter column change_xid set default pg_current_xact_id()`,
-  `drop index meetups_by_change`,
+  `alter table meetups drop column changed_at`,
   `create index meetups_by_change on meetups (change_xid) where change_xid is not null`,
 
   // A trigger, so that lists also follow a meetup that an operator hides by hand.
