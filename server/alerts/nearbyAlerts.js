@@ -23,20 +23,28 @@ export async function setNearbyAlert(tx, userId, code, categories) {
   announceAccountChange(tx, [userId], { changed: 'neighborhoods' });
 }
 
-/** Creating only queues the meetup, so it takes no longer among thousands of alerts. */
-export const queueAnnouncement = ({ db }, meetup) =>
+/**
+ * Queues a new meetup, or one that moved from where it was `before`. The alerts go out later, so
+ * saving takes no longer among thousands of them.
+ */
+export const queueAnnouncement = ({ db }, meetup, before) =>
   sql`insert into unannounced_meetups
-    select ${meetup.id} where exists (select from ${alertsAround(venueOf(meetup))})`.execute(db);
+    select ${meetup.id}, ${before ? venueOf(before) : null}::jsonb
+    where exists (select from ${alertsAround(venueOf(meetup))})
+    on conflict do nothing`.execute(db);
 
-async function readSubscribers(tx, meetup) {
+async function readSubscribers(tx, meetup, movedFrom) {
   const { rows } = await sql`
     select user_id, center_lat, center_lng from ${alertsAround(venueOf(meetup))}
-      and alert_since <= ${meetup.createdAt} and ${isOpenToAlert(tx, meetup)}
+      and alert_since <= ${movedFrom ? new Date(tx.now) : meetup.createdAt}
+      and ${isOpenToAlert(tx, meetup)}
       and not exists (
         select from notifications
-        where user_id = neighborhoods.user_id and meetup_id = ${meetup.id} and kind = 'invited')
+        where user_id = neighborhoods.user_id and meetup_id = ${meetup.id}
+          and kind in ('invited', 'meetup_nearby'))
     `.execute(tx.db);
-  return rows.filter((row) => isNearby(centerOf(row), venueOf(meetup)));
+  const isInRangeOf = (point, row) => Boolean(point) && isNearby(centerOf(row), point);
+  return rows.filter((row) => isInRangeOf(venueOf(meetup), row) && !isInRangeOf(movedFrom, row));
 }
 
 /** Announces the oldest meetup in the queue, and returns whether there was one. */
@@ -50,6 +58,7 @@ export async function announceNextMeetup(tx) {
     .selectFrom('unannouncedMeetups')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .selectAll('meetups')
+    .select('movedFrom')
     .orderBy('createdAt')
     .limit(1)
     .executeTakeFirst();
@@ -57,7 +66,7 @@ export async function announceNextMeetup(tx) {
 
   const meetup = toMeetup(row, now);
   await db.deleteFrom('unannouncedMeetups').where('meetupId', '=', meetup.id).execute();
-  const subscribers = await readSubscribers(tx, meetup);
+  const subscribers = await readSubscribers(tx, meetup, row.movedFrom);
   await notifyThoseWho(tx, meetup, subscribers, canJoin, { kind: 'meetup_nearby' });
   return true;
 }

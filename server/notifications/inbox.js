@@ -7,28 +7,21 @@ import { sharedQuery } from '../db/batchLoader.js';
 import { toPage } from '../http/paging.js';
 import { toNotification } from './shapes.js';
 import { selectTrueNotifications } from './truth.js';
+import { unreadSeats } from './unreadChats.js';
 
 export const NOTIFICATION_LIFETIME_MS = 7 * DAY_MS;
 
 const storedEvents = (userId) => sql`
-  select id, user_id, kind, meetup_id, actor_id, seen, read, created_at, data, null as text
+  select id, user_id, kind, meetup_id, actor_id, seen, read, created_at, data, null as text,
+    known_title, known_start_at
   from notifications where user_id = ${userId}`;
 
 // Sending stores nothing for its recipients: each unread room stands for its latest message.
-const unreadRooms = (userId, since) => sql`
+const unreadRooms = (functions, userId, since) => sql`
   select latest.id, user_id, 'chat_message', meetups.id, latest.sender_id,
-    latest.seq <= notified_seq, false, latest.sent_at::timestamptz(3), null, latest.text
-  from participations join meetups on meetups.id = meetup_id
-  cross join lateral (
-    select id, seq, sender_id, sent_at, text from messages
-    where meetup_id = meetups.id and seq > read_seq 
-      and (kind <> 'system' or (data ->> 'event' = 'note_changed' and text <> ''))
-      and not hidden and taken_back_at is null
-      and sender_id <> all(array(
-        select blocked_id from blocks where blocker_id = ${userId}) || ${userId}::uuid)
-    order by seq desc limit 1) latest
-  where user_id = ${userId} and ${isSeated} and not muted
-    and head_seq > read_seq and end_at > ${since}`;
+    latest.seq <= notified_seq, false, latest.sent_at::timestamptz(3), null, latest.text,
+    title, start_at
+  from ${unreadSeats(functions)} and user_id = ${userId} and end_at > ${since}`;
 
 const AGENDA_VALUES = { userId: 'uuid', now: 'timestamptz' };
 
@@ -51,8 +44,8 @@ const PAGE_VALUES = {
   beforeId: 'uuid',
 };
 
-function selectPage({ userId, now, since, wantsChat, unseenOnly, beforeTime, beforeId }) {
-  const events = sql`(${storedEvents(userId)} union all ${unreadRooms(userId, since)} and ${wantsChat})`;
+function selectPage(functions, { userId, now, since, wantsChat, unseenOnly, beforeTime, beforeId }) {
+  const events = sql`(${storedEvents(userId)} union all ${unreadRooms(functions, userId, since)} and ${wantsChat})`;
   return sql`
     select * from (${selectTrueNotifications(events, now)}) as event
     where not (${unseenOnly} and seen) and not (${unseenOnly} and settled)
@@ -61,8 +54,8 @@ function selectPage({ userId, now, since, wantsChat, unseenOnly, beforeTime, bef
 }
 
 /** `listNotifications({ id, notificationSettings }, { cursor, unseen })`, newest first. */
-export function createInboxReader({ db, clock }) {
-  const readPage = sharedQuery(db, PAGE_VALUES, selectPage);
+export function createInboxReader({ db, clock, functions }) {
+  const readPage = sharedQuery(db, PAGE_VALUES, (values) => selectPage(functions, values));
   const readAgenda = sharedQuery(db, AGENDA_VALUES, selectAgenda);
   return async (user, { cursor, unseen = false }) => {
     const now = new Date(clock.now());

@@ -9,5 +9,6 @@ export default async function notificationJobs(api) {
     const oldest = new Date(clock.now() - NOTIFICATION_LIFETIME_MS);
     await deleteOlder(db, 'notifications', 'createdAt', oldest);
     await deleteOlder(db, 'noticeTexts', 'sentAt', oldest);
+    await deleteOlder(db, 'noticeTexts', 'refusedAt', oldest);
   });
 }

@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { withoutWords } from '../../rules/chat.js';
 import { REPORT_REASONS } from '../../rules/limits.js';
+import { nameAmong } from '../../rules/namesakes.js';
 import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
 import { OUTCOMES } from '../../rules/notifications.js';
 import { id, instant } from '../../rules/schemas/fields.js';
 import { personSchema, toPerson } from '../users/publicProfile.js';
+import { jsonToMessage } from '../messageStore/shapes.js';
 import { timestamp } from '../http/schemas.js';
 
 const planSchema = z
@@ -34,7 +37,7 @@ export const notificationSchema = z.object({
   change: z
     .object({ from: planSchema, to: planSchema })
     .nullable()
-    .describe('What was edited, unless a moderator hid its line in the chat'),
+    .describe("What was edited, unless its line is hidden. A blocked host's place names are empty"),
   reason: z
     .enum(REPORT_REASONS)
     .nullable()
@@ -57,6 +60,19 @@ export const agendaSchema = z
 
 export const isUrgent = ({ kind, data }) => data?.urgent ?? NOTIFICATION_KINDS[kind].urgent;
 
+function actorOf({ actor, members }) {
+  const person = toPerson(actor);
+  return { ...person, nickname: nameAmong(person, members ?? []) };
+}
+
+/** Typed words come from the notification's line in the chat, so they are withheld along with it. */
+function wordsOf({ text = null, line, isLineCollapsed }) {
+  if (!line) return { text, change: null };
+  const message = isLineCollapsed ? withoutWords(jsonToMessage(line)) : jsonToMessage(line);
+  const { from, to } = message.data ?? {};
+  return to ? { text: null, change: { from, to } } : { text: message.text || null, change: null };
+}
+
 /** `row` comes from `selectTrueNotifications`. */
 export const toNotification = (row) => ({
   id: row.id,
@@ -67,10 +83,9 @@ export const toNotification = (row) => ({
   hostId: row.hostId,
   startAt: row.startAt,
   approvalRequired: row.approvalRequired,
-  actor: row.actor && toPerson(row.actor),
+  actor: row.actor && actorOf(row),
   outcome: row.data?.outcome ?? null,
-  text: row.text ?? row.lineText,
-  change: row.isLineHidden ? null : (row.data?.change ?? null),
+  ...wordsOf(row),
   reason: row.data?.reason ?? null,
   seen: row.seen || row.settled,
   read: row.read || row.settled,

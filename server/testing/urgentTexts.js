@@ -1,4 +1,4 @@
-import { sendDueTexts } from '../notifications/texts.js';
+import { sendDueSms } from '../notifications/smsSender.js';
 import { startSmsGateway } from './smsGateway.js';
 import { startTestServer } from './startTestServer.js';
 
@@ -20,7 +20,7 @@ export async function startTextingServer(env) {
     /** Moves the clock on, and resolves once every text that is due has had its try. */
     async pass(ms) {
       server.clock.advance(ms);
-      await sendDueTexts(server.services);
+      await sendDueSms(server.services);
     },
     close: () => server.close().finally(gateway.close),
   };

@@ -12,7 +12,7 @@ import { eventually } from '../testing/caller.js';
 import { addModerator } from '../testing/moderation.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
-import { textFor } from './textWording.js';
+import { smsFor } from './smsWording.js';
 
 const service = await startTextingServer();
 const { server, gateway, pass, textsTo } = service;
@@ -245,7 +245,7 @@ test('every text fits the 90 bytes of a Korean SMS, and holds no place name', ()
           isNews: true,
           data: kind === 'plan_changed' ? data : null,
         }));
-        const text = textFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
+        const text = smsFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
         const bytes = iconv.encode(text, 'euc-kr');
         assert.equal(iconv.decode(bytes, 'euc-kr'), text);
         assert.ok(bytes.length <= 90 && !/TYPED|undefined/.test(text), text);
