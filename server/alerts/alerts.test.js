@@ -71,6 +71,27 @@ describe('an alert for a neighborhood', () => {
     assert.deepEqual(await announced(hosts[0]), [person.id]);
   });
 
+  test('tells of a meetup that is moved into range, and never twice', async () => {
+    const host = await server.person();
+    const [near, far] = [
+      await subscriber(),
+      await subscriber({ neighborhoods: [dongAt(4, 90, '1100000001')] }),
+    ];
+    const venueAt = (km) => {
+      const { lat, lng } = pointAt(centerOf(MANGWON), km, 90);
+      return { placeLat: lat, placeLng: lng };
+    };
+    const meetup = await host.host(venueAt(0));
+    await server.runJobs();
+    assert.deepEqual(await toldOf(meetup, 'meetup_nearby'), [near.id]);
+    await subscriber();
+    for (const km of [2, 0, 2]) {
+      await host.patch(pathOf(meetup), venueAt(km));
+      await server.runJobs();
+      assert.deepEqual(await toldOf(meetup, 'meetup_nearby'), idsOf(near, far));
+    }
+  });
+
   test('shows on the neighborhood, outlasts a renewal and needs the neighborhood', async () => {
     const person = await server.person();
     const categories = async () => (await person.get('/api/me')).neighborhoods[0].alertCategories;
@@ -150,6 +171,16 @@ describe('an alert for a seat', () => {
     assert.deepEqual(await newlyTold(), [slow.id]);
     await quick.post(pathOf(meetup, '/leave'));
     assert.deepEqual(await newlyTold(), []);
+  });
+
+  test('is withdrawn once the seat is gone', async () => {
+    const { meetup, guest, others } = await fullMeetup(2);
+    const kindsOf = async (person) =>
+      (await person.get('/api/notifications')).items.map(({ kind }) => kind);
+    await guest.post(pathOf(meetup, '/leave'));
+    assert.deepEqual(await kindsOf(others[1]), ['seat_opened']);
+    await others[0].join(meetup);
+    assert.deepEqual(await kindsOf(others[1]), []);
   });
 
   test('ends with an approval too', async () => {

@@ -44,7 +44,10 @@ const PAGE_VALUES = {
   beforeId: 'uuid',
 };
 
-function selectPage(functions, { userId, now, since, wantsChat, unseenOnly, beforeTime, beforeId }) {
+function selectPage(
+  functions,
+  { userId, now, since, wantsChat, unseenOnly, beforeTime, beforeId }
+) {
   const events = sql`(${storedEvents(userId)} union all ${unreadRooms(functions, userId, since)} and ${wantsChat})`;
   return sql`
     select * from (${selectTrueNotifications(events, now)}) as event

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { LANGUAGES, URGENT_KINDS } from '../../rules/notifications.js';
+import { kindsWhere, LANGUAGES } from '../../rules/notifications.js';
 import { planChangeOf } from '../../rules/planChange.js';
 import { nextSeoulMidnight } from '../../rules/seoulTime.js';
 import { fromSeoulWallClock } from '../../rules/testing/seoulWallClock.js';
@@ -143,6 +143,39 @@ test('a lost seat is told under the start that it had, whatever the meetup does 
   }
 });
 
+test('the next shop at the same point is a new place, also when the time changes too', async () => {
+  const [moved, movedAndPutOff] = [await seatGuest(), await seatGuest()];
+  await moved.edit({ placeName: '6번 출구' });
+  await movedAndPutOff.edit({ placeName: '옆 가게', startAt: at(20) });
+  await pass(UNSEEN_MS);
+  assert.deepEqual(
+    [moved, movedAndPutOff].flatMap(({ guest }) => textsTo(guest)),
+    [
+      '[번개] 오늘 19:15 모임 장소가 바뀌었어요. 앱에서 확인하세요',
+      '[번개] 오늘 19:15 모임 시간과 장소가 바뀌었어요: 오늘 20:00, 장소는 앱에서 확인',
+    ]
+  );
+});
+
+test('an undone hide is sent to those who heard of the hide, and to nobody else', async () => {
+  const moderator = await addModerator(server);
+  const HIDDEN = '[번개] 오늘 19:15 모임이 운영 정책에 따라 중단됐어요';
+  const BACK_ON = '[번개] 중단됐던 오늘 19:15 모임이 다시 열려요. 앱에서 확인하세요';
+  for (const [meanwhile, expected] of [
+    [() => pass(UNSEEN_MS), [HIDDEN, BACK_ON]],
+    [seeAll, [BACK_ON]],
+    [() => pass(20_000), []],
+  ]) {
+    const { guest, meetup } = await seatGuest();
+    const report = await ruleOn(moderator, await reportOn(guest, 'meetup', meetup), 'hide');
+    await meanwhile(guest);
+    await moderator.undo(report);
+    await pass(45_000);
+    await pass(UNSEEN_MS);
+    assert.deepEqual(textsTo(guest), expected);
+  }
+});
+
 test('3 a meetup and 6 a day, and a cancellation gets through both', async () => {
   const first = await seatGuest();
   const { guest } = first;
@@ -231,19 +264,21 @@ test('every text fits the 90 bytes of a Korean SMS, and holds no place name', ()
     placeName: fc.constantFrom('TYPED 1', 'TYPED 2'),
     placeLat: fc.constantFrom(37.555, 37.556),
   });
-  const kinds = fc.subarray(URGENT_KINDS, { minLength: 1, maxLength: 2 });
+  const sentBySms = [...kindsWhere(({ urgent, sms }) => urgent || sms !== 'urgent'), 'invited'];
+  const kinds = fc.subarray(sentBySms, { minLength: 1, maxLength: 2 });
   fc.assert(
     fc.property(
       plan,
       plan,
       kinds,
       fc.constantFrom(...LANGUAGES),
-      (before, after, told, language) => {
+      fc.constantFrom('joined', 'warned'),
+      (before, after, told, language, outcome) => {
         const data = { change: planChangeOf(before, after) };
         const news = told.map((kind) => ({
           kind,
           isNews: true,
-          data: kind === 'plan_changed' ? data : null,
+          data: kind === 'plan_changed' ? data : { outcome },
         }));
         const text = smsFor(news, { ...after, endAt: after.startAt, language }, now) ?? '';
         const bytes = iconv.encode(text, 'euc-kr');

@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 import { toMs } from '../../rules/time.js';
 import { GATEWAY_TIMEOUT_MS } from '../sms/gateway.js';
-import { countSmsSentToday, fitsBudget, fitsShares, readSentSms, SMS_CLASSES } from './smsShares.js';
+import {
+  countSmsSentToday,
+  fitsBudget,
+  fitsShares,
+  readSentSms,
+  SMS_CLASSES,
+} from './smsShares.js';
 import { smsFor } from './smsWording.js';
 import { selectTrueNotifications } from './truth.js';
 import { readUnseenChats } from './unreadChats.js';
@@ -53,7 +59,10 @@ function draftSms({ queued, ...group }, unseen, now) {
     const row = queued.find(({ id }) => id === one.id);
     return row ? [{ ...one, ...row }] : [];
   });
-  const [lead] = missed.filter(({ isNews }) => isNews).reverse().sort(byImportance);
+  const [lead] = missed
+    .filter(({ isNews }) => isNews)
+    .reverse()
+    .sort(byImportance);
   if (!group.isWanted || !lead || !missed.some(({ isDue }) => isDue)) return null;
   const meetup = { ...group, ...lead.data?.lastTimes };
   const isOver = meetup.endAt && toMs(meetup.endAt) <= now;
@@ -87,7 +96,8 @@ export async function claimSms(tx) {
     if (fitsBudget(tx, sms, sent, spent + claimed.length)) {
       claimed.push(sms);
       sent.push({ ...sms, sentAt: now });
-    } else log.warn({ class: sms.class }, 'NOTICE_TEXTS_PER_DAY is running out: an SMS was not sent');
+    } else
+      log.warn({ class: sms.class }, 'NOTICE_TEXTS_PER_DAY is running out: an SMS was not sent');
   }
 
   const claimedIds = claimed.flatMap(({ ids }) => ids);

@@ -3,7 +3,10 @@ import { DAY_MS } from '../../rules/time.js';
 
 // An SMS here is `{ userId, meetupId, topic, class, causeId }`, with `sentAt` once it has gone.
 
-const OF_RECIPIENT = { smsPerRecipient: ['userId'], smsPerRecipientAndMeetup: ['userId', 'meetupId'] };
+const OF_RECIPIENT = {
+  smsPerRecipient: ['userId'],
+  smsPerRecipientAndMeetup: ['userId', 'meetupId'],
+};
 const OF_CAUSE = { smsCaused: ['causeId'], smsCausedPerRecipient: ['causeId', 'userId'] };
 
 /**

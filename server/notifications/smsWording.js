@@ -20,7 +20,8 @@ const WORDS = {
     invited: (when) => `취소된 모임이 ${when}에 다시 열려요. 앱에서 참여하세요`,
     blocked_person_near: (when) => `차단한 사람이 ${when} 모임을 알 수도 있어요. 앱에서 확인하세요`,
     blockedPersonJoined: (when) => `차단한 사람이 ${when} 모임에 참여했어요. 앱에서 확인하세요`,
-    removal_requested: (when) => `${when} 모임에 참여자를 내보내 달라는 요청이 왔어요. 앱에서 확인하세요`,
+    removal_requested: (when) =>
+      `${when} 모임에 참여자를 내보내 달라는 요청이 왔어요. 앱에서 확인하세요`,
     join_requested: (when) => `${when} 모임에 참여 신청이 왔어요. 앱에서 답해 주세요`,
     participant_joined: (when) => `${when} 모임에 첫 참여자가 생겼어요`,
     chat_message: (when) => `${when} 모임 채팅에 안 읽은 메시지가 있어요`,
@@ -40,7 +41,8 @@ const WORDS = {
     duration: (when, to, end) => `Your meetup (${when}) now ends ${end}`,
     meetup_restored: (when) => `Your meetup (${when}) is back on. See the app`,
     invited: (when) => `Your cancelled meetup is hosted again (${when}). Join it in the app`,
-    blocked_person_near: (when) => `Someone you blocked may know of your meetup (${when}). See the app`,
+    blocked_person_near: (when) =>
+      `Someone you blocked may know of your meetup (${when}). See the app`,
     blockedPersonJoined: (when) => `Someone you blocked joined your meetup (${when}). See the app`,
     removal_requested: (when) => `A guest asks you to remove someone from your meetup (${when})`,
     join_requested: (when) => `Someone asks to join your meetup (${when}). Answer in the app`,
