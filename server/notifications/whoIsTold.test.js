@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
+import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { reportOn, ruleOn, sendAs } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
@@ -45,6 +46,8 @@ const arrive =
 const rule =
   (targetType, target, ...types) =>
   async (scene) => {
+    // What a reporter hears of the report has a row of its own.
+    await scene.other.patch('/api/me', { notificationSettings: { moderation: false } });
     scene.report = await reportOn(scene.other, targetType, scene[target]);
     for (const type of types) await ruleOn(moderator, scene.report, type);
   };
@@ -146,9 +149,35 @@ const TABLE = {
   'a guest leaves a cancelled meetup': [leave('guest'), {}, { before: cancel }],
   'the host removes a guest': [remove, { guest: 'seat_lost' }],
   'the host blocks a guest': [block('host', 'guest'), { guest: 'seat_lost' }],
-  'a guest blocks the host': [
-    block('guest', 'host'),
-    { guest: 'seat_lost', host: 'participant_left' },
+  'a guest blocks the host': [block('guest', 'host'), { host: 'participant_left' }],
+  'the host approves someone whom a guest blocks': [
+    ({ answer }) => answer('requester', 'approve'),
+    { requester: 'request_approved', guest: 'blocked_person_near', other: 'participant_joined' },
+    { before: block('guest', 'requester') },
+  ],
+  'a guest asks the host to remove someone she blocks': [
+    ({ guest, path }) => guest.post(`${path}/removal-request`),
+    { host: 'removal_requested' },
+    { before: block('guest', 'other') },
+  ],
+  'the host turns approval off with no seat left': [
+    edit(() => ({ approvalRequired: false, maxParticipants: 3 })),
+    { requester: 'request_closed' },
+  ],
+  'the host cancels while someone waits for a seat': [
+    cancel,
+    { ...CANCELLED, outsider: 'meetup_cancelled' },
+    { before: fillAndWait },
+  ],
+  'a guest reports harassment': [
+    ({ guest, other }) => reportOn(guest, 'user', other, { reason: 'harassment' }),
+    { outsider: 'report_waiting' },
+    { before: ({ outsider }) => server.db.updateTable('users').set({ role: 'moderator' }).where('id', '=', outsider.id).execute() },
+  ],
+  "a guest's report is dismissed": [
+    ({ report }) => ruleOn(moderator, report, 'dismiss'),
+    { guest: 'report_decided' },
+    { before: async (scene) => (scene.report = await reportOn(scene.guest, 'user', scene.other)) },
   ],
   'a guest is late': [arrive('late'), { host: 'participant_late', other: 'participant_late' }],
   'a guest is on the way': [arrive('on_my_way'), {}],
@@ -192,7 +221,10 @@ async function play([act, , { before, gone } = {}], prepare) {
 }
 
 const listOf = (kind) => (kind ? [kind] : []);
-const isUrgent = (kind) => Boolean(NOTIFICATION_KINDS[kind]?.urgent);
+// The outsider has no seat to lose. The one invitation here follows a cancellation.
+const isSentBySms = ([role, kind]) =>
+  (role !== 'outsider' && NOTIFICATION_KINDS[kind]?.urgent) ||
+  ['join_requested', 'invited', 'report_waiting'].includes(kind);
 const kindsOf = (notifications) => notifications.map(({ kind }) => kind);
 
 for (const [name, row] of Object.entries(TABLE)) {
@@ -213,11 +245,11 @@ for (const [name, row] of Object.entries(TABLE)) {
       });
       assert.deepEqual(heard, listOf(told[role]), role);
       assert.deepEqual(kindsOf(await unseenBy(person)), heard, role);
-      assert.equal(textsTo(person).length, isUrgent(told[role]) ? 1 : 0, role);
+      assert.equal(textsTo(person).length, isSentBySms([role, told[role]]) ? 1 : 0, role);
     }
   });
 
-  if (!Object.values(told).some(isUrgent)) continue;
+  if (!Object.entries(told).some(isSentBySms)) continue;
   test(`${name}: whoever saw it in an open app gets no text`, async () => {
     const people = (await play(row)).map(([, person]) => person);
     await Promise.all(people.map(seeAll));
@@ -227,14 +259,16 @@ for (const [name, row] of Object.entries(TABLE)) {
 }
 
 for (const [kind, { setting }] of Object.entries(NOTIFICATION_KINDS)) {
-  test(`${kind} has a row in the table, and is silent with ${setting} off`, async () => {
+  test(`${kind} has a row in the table, and is silenced by ${setting ?? 'no setting'}`, async () => {
     const row = Object.values(TABLE).find(([, told]) => Object.values(told).includes(kind));
     assert.ok(row, 'Say in TABLE who is told this kind, and when.');
+    const off = (setting ? [setting] : NOTIFICATION_SETTINGS).map((name) => [name, false]);
     const people = await play(row, (person) =>
-      person.patch('/api/me', { notificationSettings: { [setting]: false } })
+      person.patch('/api/me', { notificationSettings: Object.fromEntries(off) })
     );
     for (const [role, person] of people) {
-      assert.ok(!kindsOf(await unseenBy(person)).includes(kind), role);
+      const isTold = kindsOf(await unseenBy(person)).includes(kind);
+      assert.equal(isTold, !setting && row[1][role] === kind, role);
     }
   });
 }
