@@ -249,4 +249,3 @@ test('the demo sends none, and logs the text without the number', async (t) => {
   assert.ok(!demo.logLines.join().includes(guest.phone));
   assert.deepEqual(textsTo(guest), []);
 });
-

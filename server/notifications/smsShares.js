@@ -49,11 +49,15 @@ const alike = (sms, fields) => (other) => fields.every((field) => other[field] =
 export function fitsShares({ shares, now }, sms, sent) {
   if (sms.class === 'nudge' && sent.some(alike(sms, ['userId', 'meetupId', 'topic']))) return false;
   const { shares: own, yieldsTo = [] } = SMS_CLASSES[sms.class];
-  const counted = sent.filter((one) => one.class === sms.class || yieldsTo.includes(one.class));
-  return Object.entries({ ...own, ...(sms.causeId && OF_CAUSE) }).every(([name, fields]) => {
-    const recent = counted.filter(({ sentAt }) => sentAt > shares.windowStart(name, now));
-    return recent.filter(alike(sms, fields)).length < shares.sizeOf(name);
-  });
+  const haveRoom = (rows, classes) =>
+    Object.entries(rows).every(([name, fields]) => {
+      const since = shares.windowStart(name, now);
+      const counted = sent.filter((one) => one.sentAt > since && classes.includes(one.class));
+      return counted.filter(alike(sms, fields)).length < shares.sizeOf(name);
+    });
+  return (
+    haveRoom(own, [sms.class, ...yieldsTo]) && (!sms.causeId || haveRoom(OF_CAUSE, [sms.class]))
+  );
 }
 
 /** Whether the service can afford `sms`, having sent `spent` in the last day. */

@@ -172,7 +172,14 @@ const TABLE = {
   'a guest reports harassment': [
     ({ guest, other }) => reportOn(guest, 'user', other, { reason: 'harassment' }),
     { outsider: 'report_waiting' },
-    { before: ({ outsider }) => server.db.updateTable('users').set({ role: 'moderator' }).where('id', '=', outsider.id).execute() },
+    {
+      before: ({ outsider }) =>
+        server.db
+          .updateTable('users')
+          .set({ role: 'moderator' })
+          .where('id', '=', outsider.id)
+          .execute(),
+    },
   ],
   "a guest's report is dismissed": [
     ({ report }) => ruleOn(moderator, report, 'dismiss'),
