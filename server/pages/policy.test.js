@@ -37,7 +37,7 @@ const NAMED_AS = [
   ['look-up', '조회 기록', 'moderationLookups'],
   ['a moderator hid', '숨긴 내용', 'hiddenBio bioHiddenAt photoHiddenAt'],
   ['a moderator hid', '숨긴 내용', 'hiddenNickname nicknameHiddenAt'],
-  ['Deleting your account', '계정 삭제', 'deletedAt purgedAt deletionCursor'],
+  ['Delete your account', '계정을 삭제', 'deletedAt purgedAt deletionCursor'],
 ];
 const SAYS_NOTHING_OF_THE_PERSON = ['id', 'role', 'isSample'];
 
