@@ -39,7 +39,10 @@ export async function openWebKit(context) {
         if (await element.isDisplayed().catch(() => false)) return element;
       }
       return null;
-    }, xpath);
+    }, xpath).catch(async (error) => {
+      const text = await driver.findElement(By.css('body')).getText();
+      throw new Error(`${error.message}. The page says:\n${text}`);
+    });
   const field = (label) => find(`//*[self::input or self::textarea][@aria-label="${label}"]`);
   const control = (name) =>
     find(

@@ -33,7 +33,7 @@ export const SECTIONS = {
       neighborhoodName placeName placeAddress placeLat placeLng maxParticipants minAge maxAge
       genderLimit approvalRequired note repeatOf createdAt cancelledAt hiddenAt`),
     omitted: columns(`memberIds endAt noteMessageId placeMessageId headSeq version remindedFor
-      changedAt changeXid requestsPaused clientId`),
+      changeXid requestsPaused clientId`),
   },
   participations: {
     table: 'participations',
