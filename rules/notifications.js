@@ -18,8 +18,6 @@ export const NOTIFICATION_SETTINGS = Object.values(SETTING_GROUPS).flat();
 export const wantsNotification = (settings, kind) =>
   settings[NOTIFICATION_KINDS[kind].setting] !== false;
 
-export const URGENT_KINDS = kindsWhere(({ urgent }) => urgent);
-
 /** Why a request closed, what came of a report, and how near a blocked person came. */
 export const OUTCOMES = [
   'full',

@@ -31,3 +31,10 @@ export const isUnderDailyLimit = (column, which, now) => sql`(
   select count(*) from notifications
   where notifications.user_id = ${sql.ref(column)} and ${which}
     and notifications.created_at > ${new Date(now - DAY_MS)}) < ${ALERTS_PER_DAY}`;
+
+/** SQL: the user in `users` has room for another invitation from this host. */
+export const isOpenToInvitation = ({ shares, now }, hostId) => sql`(
+  select count(*) from notifications
+  where user_id = users.id and kind = 'invited' and actor_id = ${hostId}
+    and notifications.created_at > ${shares.windowStart('invitationsPerRecipientFromHost', now)})
+  < ${shares.sizeOf('invitationsPerRecipientFromHost')}`;

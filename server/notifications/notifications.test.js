@@ -153,7 +153,7 @@ test('an edit is one notification and one line, old and new', async () => {
   const [, ...lines] = (await reader.get(`${path}/messages`)).items;
   assert.deepEqual(
     lines.map(({ data }) => data),
-    [{ event: 'plan_changed', ...change }]
+    [{ event: 'plan_changed', ...change, placeAddress: '' }]
   );
   await hide(reader, 'message', lines[0]);
   assert.deepEqual(

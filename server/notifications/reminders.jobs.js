@@ -25,6 +25,6 @@ async function remindMembers(tx) {
 export default async function reminderJobs(api) {
   const { jobs, inTransaction } = api.services;
   jobs.add('remind members', EVERY_MS, async () => {
-    while ((await inTransaction(remindMembers)) === BATCH);
+    while ((await inTransaction(remindMembers)) === BATCH && jobs.mayGoOn());
   });
 }

@@ -12,10 +12,10 @@ async function send({ db, clock, settings, log }, sms) {
   return postponeSms(db, sms, clock.now());
 }
 
-/** No connection or lock is held while the gateway answers. `mayGoOn()` is asked between batches. */
-export async function sendDueSms(services, mayGoOn = () => true) {
+/** No connection or lock is held while the gateway answers. */
+export async function sendDueSms(services) {
   await queueUnreadChats(services);
-  while (mayGoOn()) {
+  while (services.jobs.mayGoOn()) {
     const claimed = await services.inTransaction(claimSms);
     if (!claimed) return;
     await Promise.all(claimed.map((sms) => send(services, sms)));

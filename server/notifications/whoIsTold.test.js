@@ -156,7 +156,7 @@ const TABLE = {
     { before: block('guest', 'requester') },
   ],
   'a guest asks the host to remove someone she blocks': [
-    ({ guest, path }) => guest.post(`${path}/removal-request`),
+    ({ guest, path }) => guest.post(`${path}/removal-requests`),
     { host: 'removal_requested' },
     { before: block('guest', 'other') },
   ],
@@ -228,10 +228,11 @@ async function play([act, , { before, gone } = {}], prepare) {
 }
 
 const listOf = (kind) => (kind ? [kind] : []);
-// The outsider has no seat to lose. The one invitation here follows a cancellation.
+// The outsider has no seat to lose. The one invitation here follows the host's cancellation.
 const isSentBySms = ([role, kind]) =>
   (role !== 'outsider' && NOTIFICATION_KINDS[kind]?.urgent) ||
-  ['join_requested', 'invited', 'report_waiting'].includes(kind);
+  (role !== 'host' && kind === 'invited') ||
+  ['join_requested', 'report_waiting'].includes(kind);
 const kindsOf = (notifications) => notifications.map(({ kind }) => kind);
 
 for (const [name, row] of Object.entries(TABLE)) {

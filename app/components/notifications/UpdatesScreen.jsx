@@ -9,15 +9,13 @@ import {
   useInbox,
   useInboxQuery,
 } from '../../stores/notifications/inbox';
-import { toNotice, toWaitingNotice } from '../../stores/notifications/notices';
+import { toWaitingNotice } from '../../stores/notifications/notices';
 import { markRead } from '../../stores/notifications/reading';
-import { openReport } from '../../stores/safety/reports';
-import { formatAgo } from '../../utils/time';
-import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import QueryList from '../common/QueryList';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import Update from './common/Update';
 import UpdateCard from './common/UpdateCard';
 
 /** Reads what is listed. Returns the ids that were unread, which stay marked until the screen closes. */
@@ -47,23 +45,12 @@ export default function UpdatesScreen({ navigation }) {
     .map(toWaitingNotice);
   const rows = [...waiting, ...items.filter(isUpdate)];
 
-  function renderRow(row) {
-    if (waiting.includes(row)) return <UpdateCard notice={row} />;
-    const report = () =>
-      openReport({ targetType: 'user', targetId: row.hostId, meetupId: row.meetupId });
-    return (
-      <UpdateCard
-        notice={toNotice(row, now)}
-        stamp={formatAgo(row.createdAt, now)}
-        isNew={newIds.includes(row.id)}
-        action={
-          row.kind === 'seat_lost' && (
-            <Button small variant="text" label={t('news.reportHost')} onPress={report} />
-          )
-        }
-      />
+  const renderRow = (row) =>
+    waiting.includes(row) ? (
+      <UpdateCard notice={row} />
+    ) : (
+      <Update notification={row} isNew={newIds.includes(row.id)} now={now} />
     );
-  }
 
   const settings = (
     <IconButton

@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit/function';
 import i18next from 'i18next';
 import { useBanner } from '../toast';
 import { UPDATES_ROUTE } from './notices';
@@ -46,7 +47,7 @@ export function createBannerQueue(onOpen) {
   let waiting = [];
   let showing = [];
   let timers = [];
-  let gathering;
+  const makeWaySoon = throttle(makeWay, GATHER_MS, { edges: ['trailing'] });
 
   function settle(entries, wasSeen) {
     for (const entry of entries) {
@@ -86,7 +87,6 @@ export function createBannerQueue(onOpen) {
   }
 
   function makeWay() {
-    gathering = undefined;
     if (waiting.length === 0) return;
     // Chats keeps the messages, so the newest simply takes the place of the one before.
     if (topRank(showing) === MESSAGE) dismiss();
@@ -109,7 +109,7 @@ export function createBannerQueue(onOpen) {
     show: (notice, isStillNews) =>
       new Promise((resolve) => {
         waiting.push({ notice, isStillNews, resolve });
-        gathering ??= setTimeout(makeWay, GATHER_MS);
+        makeWaySoon();
       }),
 
     /** Takes down whatever is no longer news. */

@@ -36,7 +36,7 @@ function variantOf({ outcome, meetupId, approvalRequired }) {
 
 function linesOf(notification, now) {
   const { kind, startAt, actor, text, change, reason, preview } = notification;
-  if (change) return planChangeRows(change, now).map((row) => word('plan.row', withShortPast(row)));
+  if (change) return planChangeRows(change, now).map((row) => word('change', withShortPast(row)));
   const name = nameOf(actor);
   if (kind === 'chat_message') {
     return [preview ?? word('kinds.chat_message', { name, text: text || word('newMessage') })];

@@ -11,8 +11,6 @@ import { createPresenter, notificationSettings } from './presenting';
 import { openNotice, readWhatIsReached } from './reading';
 import { clearTray, hasRung, planReminders, tidyTray } from './tray';
 
-export { unregisterDevice } from './device';
-
 // What fails in the background is done again at the next change, connection or launch.
 const laterAgain = () => {};
 

@@ -1,4 +1,5 @@
 import { isAppActive, untilInFront } from '../../device/appState';
+import { singleFlight } from '../../utils/singleFlight';
 import { serverNow } from '../clock';
 import { leftOf } from '../meetups/planChange';
 import { refresh } from '../queryClient';
@@ -41,13 +42,8 @@ function isNews(id) {
  * else as a banner. It resolves once the notification needs no more showing.
  */
 export function createPresenter(banners) {
-  let returning = null;
-
   // What waited for the member may have been overtaken while the app was asleep.
-  const untilBack = () =>
-    (returning ??= untilInFront()
-      .then(() => refresh(INBOX_KEY))
-      .finally(() => (returning = null)));
+  const untilBack = singleFlight(() => untilInFront().then(() => refresh(INBOX_KEY)));
 
   return async (notification) => {
     const { id } = notification;

@@ -1,5 +1,5 @@
 import { MANGWON } from '../people.js';
-import { accounts } from './outcomes.js';
+import { accounts, toMembers } from './outcomes.js';
 
 export default function rows({ proposalId }) {
   return {
@@ -8,7 +8,7 @@ export default function rows({ proposalId }) {
     'PUT /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
     'DELETE /api/me/neighborhoods/:code/alert': [accounts, { params: { code: MANGWON.code } }],
     'GET /api/me/neighborhoods/:code/waiting': [accounts, { params: { code: MANGWON.code } }],
-    'GET /api/notifications': [accounts],
+    'GET /api/notifications': [accounts, {}, toMembers],
     'POST /api/notifications/seen': [accounts, { body: { ids: [proposalId] } }],
   };
 }
