@@ -1,8 +1,9 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { pickPhoto } from '../../stores/session/photo';
 import { useSession } from '../../stores/session/session';
 import { refusal } from '../../testing/fakeApi';
+import { pressTopmost as press } from '../../testing/press';
 import { renderScreen, sampleMe } from '../../testing/renderScreen';
 import ModerationScreen from '../safety/ModerationScreen';
 import SanctionDialog from '../safety/SanctionDialog';
@@ -29,8 +30,6 @@ const latte = { id: 'u2', nickname: '라떼', mannerScore: 50, bio: '커피', me
 const listOf = (...items) => ({ items, next: null });
 const bodiesOf = (requests, route) =>
   requests.filter((request) => request.route === route).map(({ body }) => body);
-const press = async (name, role = 'button') =>
-  fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1));
 
 test('My page marks an expired neighborhood, and offers a member no Moderation', async () => {
   const neighborhoods = [{ name: '망원1동', expiresAt: '2020-01-01T00:00:00Z' }];
@@ -145,7 +144,7 @@ test('a report needs a reason and a note that fits, and outlives a failure', asy
   ]);
 });
 
-test('a moderator sees the content, and is asked before a ban', async () => {
+test('a moderator is asked before a ban, and the case then keeps its place', async () => {
   const report = {
     id: 'r1',
     reason: 'spam',
@@ -171,12 +170,13 @@ test('a moderator sees the content, and is asked before a ban', async () => {
     actions: [],
     availableActions: ['ban'],
   };
+  const queue = [report];
   const route = 'POST /moderation/reports/r1/actions';
   const { requests } = await renderScreen(ModerationScreen, {
     me: { role: 'moderator' },
     api: {
-      'GET /moderation/reports': listOf(report),
-      [route]: { ...report, status: 'actioned', availableActions: [] },
+      'GET /moderation/reports': () => listOf(...queue),
+      [route]: () => ({ ...queue.pop(), status: 'actioned', availableActions: [] }),
     },
   });
   await screen.findByText('코인 방');
