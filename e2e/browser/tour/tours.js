@@ -203,7 +203,7 @@ export const TOURS = {
     await check('banner', 'news.count_other');
     await host.delete(`${path}/participants/${guest.id}`);
     await page.goto('/updates');
-    await check('updates', 'news.reportHost');
+    await check('updates', 'safety.left.open');
   },
 
   ...SAFETY_TOURS,
