@@ -25,7 +25,7 @@ test('a list is the earliest meetups of its box, as they move across cells, time
   t.after(() => server.close());
   const plan = fc.record({ at: point, inMinutes: fc.nat(9) });
   const meetups = await plantMeetups(server, fc.sample(plan, { seed: 1, numRuns: 300 }));
-  const findListings = createListingIndex(server.services, () => {});
+  const { findListings } = createListingIndex(server.services, () => {});
   const changes = fc.array(fc.tuple(fc.nat(29), change), { maxLength: 4 });
 
   await fc.assert(

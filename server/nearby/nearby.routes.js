@@ -45,10 +45,12 @@ export default async function nearbyRoutes(api) {
   const { services } = api;
   const { boundaryIndex, clock } = services;
   const itemJson = createItemJson(services);
-  const findListings = createListingIndex(services, itemJson.remember);
+  const { refresh, findListings } = createListingIndex(services, itemJson.remember);
   const compressPage = createPageCompressor(itemJson);
   addCatchUpRoute(api, createListComparer(services, findListings, itemJson));
   keepListsLive(services);
+  // Before the node takes requests: under a crowd of returning phones it would take much longer.
+  await refresh();
 
   api.get('/api/meetups', { schema }, async ({ viewer, query, headers }, reply) => {
     const { box } = requireDong(boundaryIndex, query.area);

@@ -1,4 +1,8 @@
 export default [
+  // Nodes keep the listed meetups in memory, by cell.
+  `drop index meetups_by_cell`,
+  `drop function cell_of`,
+
   // The transaction that last changed what a list shows of the meetup. See changed_meetups.sql.
   `alter table meetups add column change_xid xid8`,
   `alter table meetups alter column change_xid set default pg_current_xact_id()`,
