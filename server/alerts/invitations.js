@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import { canJoin, repeatRefusal } from '../../rules/participation.js';
 import { announceTouched } from '../meetupStore/changes.js';
 import { enforce, refuse } from '../meetupStore/refusals.js';
 import { toMeetup } from '../meetupStore/shapes.js';
 import { findMeetup } from '../meetupStore/visibility.js';
-import { notifyThoseWho, isUnderDailyLimit } from './audience.js';
+import { isOpenToInvitation, notifyThoseWho } from './audience.js';
 
 /** Invites to `meetup` those who were with its host in the past meetup `repeatOf`. */
 export async function inviteFormerMembers(tx, meetup, repeatOf) {
@@ -17,12 +16,11 @@ export async function inviteFormerMembers(tx, meetup, repeatOf) {
   await db.updateTable('meetups').set({ repeatOf }).where('id', '=', meetup.id).execute();
   announceTouched(tx, past);
 
-  const fromThisHost = sql`kind = 'invited' and actor_id = ${hostId}`;
   const members = await db
     .selectFrom('users')
     .select('id as userId')
     .where('id', 'in', past.memberIds)
-    .where(isUnderDailyLimit('users.id', fromThisHost, now))
+    .where(isOpenToInvitation(tx, hostId))
     .execute();
   // A cancelled meetup's guests were told that it is off, and had kept that time free.
   const isStranded = ({ userId }) =>

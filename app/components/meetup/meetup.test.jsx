@@ -42,7 +42,8 @@ const detail = (fields, viewer) => ({
   host,
   participants: [host],
   pendingCount: 0,
-  viewer: { state: null, joinRefusal: null, blockedMemberIds: [], ...viewer },
+  removalRequestedIds: [],
+  viewer: { state: null, joinRefusal: null, blockedMemberIds: [], formerMembers: [], ...viewer },
   ...fields,
 });
 

@@ -30,7 +30,7 @@ export function RemovalRequests({ meetup, now }) {
   const online = useOnline();
   const remove = useRemoveMember(meetup.id);
   const [unwanted, setUnwanted] = useState(null);
-  if (!meetup.removalRequestedIds || removalRefusal(meetup, now)) return null;
+  if (!meetup.viewer || removalRefusal(meetup, now)) return null;
 
   const guests = meetup.participants.filter(({ id }) => meetup.removalRequestedIds.includes(id));
   return (
