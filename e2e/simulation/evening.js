@@ -6,10 +6,14 @@ import { samplePicture } from '../../server/testing/chatRoom.js';
 import { auditPhones } from './audit.js';
 import { startPhone } from './phone.js';
 import { seededRandom } from './random.js';
+import { backUp } from './restoring.js';
 
 const PEOPLE = 5;
 const MESSAGES = 2000;
 const MAX_SENDING = 6;
+// A restore takes seconds, so only some evenings have one.
+const RESTORED_EVERY = 3;
+const LOST_BY_RESTORE = 100;
 
 /**
  * Loses one packet in 100 and holds back one in 20, which reorders them. Some it holds for so long
@@ -146,6 +150,9 @@ export async function simulateEvening(server, seed) {
     phone.state().chats[meetupId] &&
     phone.waiting().filter(({ delivery }) => delivery === 'sending').length < MAX_SENDING;
 
+  const backUpAt = seed % RESTORED_EVERY === 0 ? 1 + random.below(MESSAGES - LOST_BY_RESTORE) : NaN;
+  let restore;
+
   try {
     for (let sent = 0; sent < MESSAGES; await sleep(1)) {
       const [phone, { id }] = [random.pick(phones), random.pick(meetups)];
@@ -154,6 +161,8 @@ export async function simulateEvening(server, seed) {
       if (!canSend(phone, id) || !phone.send(id, `메시지 ${sent}`, options)) continue;
       sent += 1;
       await new Promise(setImmediate);
+      if (sent === backUpAt) restore = await backUp(server, phones);
+      if (sent === backUpAt + LOST_BY_RESTORE) await restore();
       for (const [odds, happen] of possible) {
         if (random.chance(odds)) await happen(random.pick(phones), random.pick(meetups).id);
       }

@@ -115,12 +115,17 @@ for (let seed = Number(FIRST_SEED); seed < Number(FIRST_SEED) + Number(SEEDS); s
     const calm = [...actionsOf(random, people, meetups), ...browsingOf(random, viewers, meetups)];
     const stormy = [...calm, ...faultsOf(random, viewers), ...faultsOf(random, viewers)];
 
+    // A restore takes seconds, so only some seeds have one.
+    const restoredRound = seed % 3 === 0 && random.below(ROUNDS);
+
     // In a calm round nothing catches up, so events alone must keep the screens right.
     for (let round = 0; round < ROUNDS; round += 1) {
       isStormy = round % 2 === 1;
+      const backup = round === restoredRound && (await server.backUp());
       for (let step = 0; step < STEPS_PER_ROUND; step += 1) {
         await random.pick(isStormy ? stormy : calm)();
       }
+      if (backup) await server.restore(backup);
       if (round === ROUNDS - 3) await server.restart();
       isStormy = false;
       viewers.forEach((viewer) => viewer.comeBack());
