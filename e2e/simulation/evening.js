@@ -51,7 +51,7 @@ function mishaps(server, random, meetups) {
     if (meetups.some(({ hostId }) => hostId === person.id)) return;
     const { items } = await person.get('/api/chats');
     const isIn = items.some((chat) => chat.meetupId === meetupId);
-    await person.post(`/api/meetups/${meetupId}/${isIn ? 'leave' : 'join'}`);
+    await person.post(`/api/meetups/${meetupId}/${isIn ? 'leave' : 'join'}`, isIn ? undefined : { anyway: true });
   }
 
   function answerProposal(phone, meetupId) {

@@ -40,7 +40,7 @@ function actionsOf({ pick, chance, below }, people, meetups) {
     const { body } = await host.request('POST', '/api/meetups', meetupInput(0, input));
     if (body.id) meetups.push({ id: body.id, host, path: `/api/meetups/${body.id}` });
   }
-  const join = on(({ path }) => pick(people).request('POST', `${path}/join`));
+  const join = on(({ path }) => pick(people).request('POST', `${path}/join`, { anyway: chance(0.5) }));
 
   return [
     create,

@@ -1,1 +1,0 @@
-export { MEETUP_LISTS } from './staleQueries.js';
