@@ -1,13 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { listingOf } from '../../../../rules/listDigest.js';
+import { itemOf } from '../../../../rules/meetupItem.js';
 import { endOf } from '../../../../rules/meetupStatus.js';
+import { changesPlace, planChangeOf } from '../../../../rules/planChange.js';
 import { createEventLog, newer } from '../../../utils/lateReplies.js';
-
-// What a detail or My meetups adds to a list's item depends on who asks, and stays in its query.
-const itemOf = ({ viewer, host, participants, description, placeAddress, note, ...rest }) => {
-  const { pending, pendingCount, ...item } = rest;
-  return item;
-};
 
 // Read once, since every comparison and save goes through all the records.
 const outlineOf = (meetup) => ({
@@ -21,9 +17,9 @@ const UNKNOWN = { meetup: undefined, ...outlineOf({ id: '' }), listed: undefined
 /** `held`, with the fields of `copy` if that is newer. Either may be missing. */
 export function withNewer(held, copy) {
   if (!held || newer(held, copy) === held) return held ?? copy;
-  const hasMoved = copy.placeLat !== held.placeLat || copy.placeLng !== held.placeLng;
+  const change = held.placeAddress && planChangeOf(held, { ...held, ...copy });
   // A list's item has no address, and the old one would lead people to the old place.
-  return { ...held, ...(hasMoved && held.placeAddress && { placeAddress: '' }), ...copy };
+  return { ...held, ...(change && changesPlace(change) && { placeAddress: '' }), ...copy };
 }
 
 /**
