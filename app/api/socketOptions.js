@@ -3,5 +3,5 @@ export const SOCKET_OPTIONS = {
   // Without long polling, several nodes need no sticky sessions.
   transports: ['websocket'],
   reconnectionDelay: 500,
-  reconnectionDelayMax: 5000,
+  reconnectionDelayMax: 2500,
 };

@@ -220,7 +220,9 @@ export function createOutbox(context, { save, onStored }) {
       const entry = find({ meetupId, clientId });
       if (entry?.delivery !== 'failed') return;
       if (isPhoto(entry)) uploads.rewind(clientId);
-      queue(entry, without(entry));
+      // A restore can lose the message that it answers, and it then goes without the quote.
+      const replyToId = entry.errorCode === 'message_not_found' ? undefined : entry.replyToId;
+      queue({ ...entry, replyToId }, without(entry));
     },
 
     discard(meetupId, clientId) {

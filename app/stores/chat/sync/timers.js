@@ -21,9 +21,6 @@ export function createTimers() {
   return {
     set,
     clear,
-    has: (name) => handles.has(name),
-    /** Leaves a running timer of that name as it is. */
-    setOnce: (name, ms, callback) => handles.has(name) || set(name, ms, callback),
     stop() {
       isStopped = true;
       [...handles.keys()].forEach(clear);
