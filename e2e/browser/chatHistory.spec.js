@@ -1,5 +1,13 @@
 import { setVisibility } from './support/account.js';
-import { fillHistory, messageOf, say, seatTwo, write } from './support/chatRoom.js';
+import {
+  dividerOf,
+  fillHistory,
+  lineOf,
+  messageOf,
+  say,
+  seatTwo,
+  write,
+} from './support/chatRoom.js';
 import { button, tap } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -7,9 +15,6 @@ const OLDER_PAGE = /messages\?.*latest=true.*cursor=/;
 const NEWER_PAGE = /messages\?cursor=/;
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
-const lineOf = (page, number) =>
-  page.getByTestId('timeline').getByText(new RegExp(`^line ${number}\\b`));
-const dividerOf = (page) => page.getByText('Unread messages');
 const unreadOf = async (person) => (await person.get('/api/chats')).items[0].unreadCount;
 
 async function scrollTo(page, locator, step) {

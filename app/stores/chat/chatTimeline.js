@@ -1,16 +1,8 @@
-import {
-  countsAsUnread,
-  isKnownMessage,
-  isWithheld,
-  proposalRefusal,
-  yetToRead,
-} from '../../../rules/chat.js';
+import { isKnownMessage, isWithheld, proposalRefusal, yetToRead } from '../../../rules/chat.js';
 import { nextSeoulMidnight } from '../../../rules/seoulTime.js';
 import { MINUTE_MS, toMs } from '../../../rules/time.js';
 import { personIn } from './people.js';
 import { messageKey } from './sync/selectors.js';
-
-export const UNREAD_DIVIDER = 'unread';
 
 const RUN_GAP_MS = 5 * MINUTE_MS;
 // Unsent messages have no number yet, and come after all that do.
@@ -28,7 +20,9 @@ function rowFor(message, { members, people }, { myId, blockedIds }) {
     blocked: blockedIds.has(message.senderId),
   };
   if (message.kind === 'system') {
-    return { ...row, type: 'system', person: personIn(people, message.data?.userId) };
+    const { event, userId } = message.data ?? {};
+    const aboutBlocked = ['joined', 'left'].includes(event) && blockedIds.has(userId);
+    return { ...row, type: 'system', person: personIn(people, userId), aboutBlocked };
   }
   return {
     ...row,
@@ -49,22 +43,18 @@ const continuesRun = (previous, row) =>
   row.at - previous.at < RUN_GAP_MS;
 
 /**
- * The `rows` of a history's window, newest first, of type `earlier`, `day`, `unread`, `system` or
+ * The rows of a history's window, newest first, of type `earlier`, `day`, `unread`, `system` or
  * `message`. Their fields are primitives or the sync's own objects, so a row that did not change is
- * not drawn again. `backlog` changes whenever more turns up of what was unread before the visit.
+ * not drawn again.
  */
-export function buildTimeline({ messages, fromSeq, hasOlder, hasNewer }, room, viewer) {
-  const { unsent = [], proposals, joinedSeq, hostId, isLoaded } = room;
-  const { myId, blockedIds, visit } = viewer;
+export function rowsOf({ messages, fromSeq, hasOlder, hasNewer }, room, viewer) {
+  const { unsent = [], proposals, joinedSeq, isLoaded } = room;
+  const { counts, missed } = viewer;
   const isWhole = isLoaded && !hasOlder;
-  const isUnread = (message) =>
-    message.seq > visit.readSeq &&
-    countsAsUnread(message, myId, (id) => blockedIds.has(id), hostId);
-  const predatesVisit = ({ seq, sentAt }) => seq <= visit.headSeq || toMs(sentAt) < visit.at;
-
-  const missed = messages.filter((message) => isUnread(message) && predatesVisit(message));
+  const isMissed = (message) =>
+    message.seq > missed.afterSeq && message.seq <= missed.toSeq && counts(message);
   // Unless the window reaches back to the read position, the first unread message is unknown.
-  const firstUnread = hasOlder && fromSeq > visit.readSeq + 1 ? undefined : missed[0];
+  const firstUnread = hasOlder && fromSeq > missed.afterSeq + 1 ? null : messages.find(isMissed);
   const shown = [
     ...(isWhole ? proposals.filter(({ seq }) => seq < joinedSeq) : []),
     ...messages,
@@ -80,12 +70,12 @@ export function buildTimeline({ messages, fromSeq, hasOlder, hasNewer }, room, v
   for (const message of shown) {
     const order = message.seq ?? FIRST_UNSENT_ORDER + unsentCount++;
     const row = { ...rowFor(message, room, viewer), order };
-    row.isNews = isUnread(message) && !predatesVisit(message);
+    row.isNews = message.seq > missed.toSeq && counts(message);
     if (row.at >= dayEndsAt) {
       dayEndsAt = nextSeoulMidnight(row.at);
       rows.push({ type: 'day', key: `day:${dayEndsAt}`, at: dayEndsAt - 1, order });
     }
-    if (message === firstUnread) rows.push({ type: 'unread', key: UNREAD_DIVIDER, order });
+    if (message === firstUnread) rows.push({ type: 'unread', key: `unread:${order}`, order });
 
     const previous = rows.at(-1);
     if (continuesRun(previous, row)) {
@@ -95,8 +85,7 @@ export function buildTimeline({ messages, fromSeq, hasOlder, hasNewer }, room, v
     }
     rows.push(row);
   }
-  const backlog = [firstUnread?.seq, missed.at(-1)?.seq, hasNewer].join();
-  return { rows: rows.reverse(), backlog };
+  return rows.reverse();
 }
 
 /** The open proposals that can still be confirmed, less those of blocked people. */

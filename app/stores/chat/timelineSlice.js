@@ -1,6 +1,6 @@
 // The list draws a slice of a room's rows, all of it at once. So it can open at any row, and knows
 // every height without guessing. A slice is kept as a `range` of the rows' `order`, so that it stays
-// put as rows come and go. With no range, it is the newest rows.
+// put as rows come and go.
 
 const FIRST_ROWS = 16;
 const ROWS_AROUND = { newer: 20, older: 6 };
@@ -8,9 +8,7 @@ const STEP = 25;
 const MOST_ROWS = 150;
 
 export const sliceOf = (rows, range) =>
-  range
-    ? rows.filter(({ order }) => order >= range.from && order <= range.to)
-    : rows.slice(0, FIRST_ROWS);
+  range ? rows.filter(({ order }) => order >= range.from && order <= range.to) : [];
 
 /** By index, newest first. A range that reaches the latest message takes in those that follow. */
 const rangeOf = ({ rows, hasNewer }, newest, oldest) => ({
@@ -18,8 +16,10 @@ const rangeOf = ({ rows, hasNewer }, newest, oldest) => ({
   to: newest <= 0 && !hasNewer ? Infinity : rows[Math.max(newest, 0)].order,
 });
 
+export const firstRange = (timeline) => rangeOf(timeline, 0, FIRST_ROWS - 1);
+
 export const rangeAround = (timeline, index) =>
-  rangeOf(timeline, index - ROWS_AROUND.newer, index + ROWS_AROUND.older);
+  rangeOf(timeline, index - ROWS_AROUND.newer, Math.max(index + ROWS_AROUND.older, FIRST_ROWS - 1));
 
 function endsOf({ rows }, slice) {
   const newest = rows.indexOf(slice[0]);

@@ -1,38 +1,29 @@
-import { UNREAD_DIVIDER } from './chatTimeline.js';
-import { narrowed, rangeAround, sliceOf, widened } from './timelineSlice.js';
+import { firstRange, narrowed, rangeAround, sliceOf, widened } from './timelineSlice.js';
 
 // Where the reader is in a room, as plain data:
-// - `visit` is how far they had read on arriving, which places the divider.
-// - `goal` is where the list should go: 'unread', 'latest', a message's number, or null.
-// - `turn` counts the jumps. Each draws the list anew, at the row `targetKey`.
+// - `missed` is the span of numbers that came while they were not looking. It places the divider.
+// - `goal` is where the list has yet to go: 'unread', 'latest', a message's number, or null.
+// - `target` is a new object for each jump, with the `key` of its row, or null for the latest.
+// - `turn` counts the jumps that are too far for a scroll, and draw the list anew.
+// - `range` is the slice of rows that is drawn.
 // - `atEnd` says whether the list rests at the latest message. It is null until a jump has landed.
-// - `latestTaps` counts the returns to the latest message that need only a scroll.
 // - `awaitsOlder` is set while the reader waits at the top for a page.
-// - `backlog` is the timeline's, as last seen.
 
-export const arriving = ({ readSeq, headSeq }, now, turn = 0) => ({
-  visit: { readSeq, headSeq, at: now },
+const atLatest = (turn) => ({ turn, target: { key: null }, range: null, atEnd: true });
+
+/** Sends the reader to the first message that they have not read. */
+export const goingToUnread = (view, { readSeq, headSeq }, syncedSeq = 0) => ({
+  ...view,
   goal: 'unread',
-  turn,
-  targetKey: null,
-  range: null,
-  atEnd: true,
-  backlog: null,
-  latestTaps: 0,
+  missed: { afterSeq: readSeq, toSeq: Math.max(headSeq, syncedSeq) },
 });
+
+export const arriving = (chat, turn = 0) => goingToUnread(atLatest(turn), chat);
 
 export const goingToLatest = (view, { following }) =>
   following
-    ? { ...view, goal: 'latest', latestTaps: view.latestTaps + 1 }
-    : {
-        ...view,
-        goal: 'latest',
-        turn: view.turn + 1,
-        targetKey: null,
-        range: null,
-        atEnd: true,
-        latestTaps: 0,
-      };
+    ? { ...view, goal: 'latest', target: { key: null } }
+    : { ...view, goal: 'latest', ...atLatest(view.turn + 1) };
 
 export const holds = ({ fromSeq, toSeq, hasOlder }, seq) =>
   (!hasOlder || fromSeq <= seq) && seq <= toSeq;
@@ -43,40 +34,34 @@ export const reachesLatest = ({ hasNewer }, { range }) =>
 export const isFollowing = (timeline, view) => reachesLatest(timeline, view) && view.atEnd === true;
 
 function jumpedTo(view, timeline, index) {
-  const { key } = timeline.rows.at(index);
-  const range = rangeAround(timeline, index < 0 ? timeline.rows.length - 1 : index);
-  return {
-    ...view,
-    turn: view.turn + 1,
-    targetKey: key,
-    range,
-    awaitsOlder: false,
-    atEnd: null,
-    latestTaps: 0,
-  };
+  const row = timeline.rows.at(index);
+  const range = rangeAround(timeline, timeline.rows.indexOf(row));
+  const jumped = { ...view, goal: null, target: { key: row.key }, awaitsOlder: false, atEnd: null };
+  const isDrawn = view.range?.from <= range.from && range.to <= view.range.to;
+  const isLong = isDrawn && narrowed(timeline, sliceOf(timeline.rows, view.range), {});
+  return isDrawn && !isLong ? jumped : { ...jumped, range, turn: view.turn + 1 };
 }
 
 const indexOfSeq = ({ rows }, seq) => rows.findIndex(({ order }) => order <= seq);
 
 function towardUnread(view, timeline) {
-  const { rows, backlog, hasNewer } = timeline;
-  if (backlog === view.backlog) return view;
-  const noted = { ...view, backlog };
-  // What was missed can turn up in parts. It moves only a reader who would be carried past it.
-  if (view.atEnd === false || (view.range && view.range.to !== Infinity)) return noted;
-  const divider = rows.findIndex(({ key }) => key === UNREAD_DIVIDER);
-  if (divider >= 0) return jumpedTo(noted, timeline, divider);
-  return hasNewer ? jumpedTo(noted, timeline, indexOfSeq(timeline, view.visit.readSeq)) : noted;
+  const divider = timeline.rows.findIndex(({ type }) => type === 'unread');
+  if (divider < 0 && !timeline.hasNewer) return view;
+  // A reader who has scrolled meanwhile is not pulled away.
+  if (view.atEnd === false) return { ...view, goal: null };
+  const index = divider >= 0 ? divider : indexOfSeq(timeline, view.missed.afterSeq);
+  return jumpedTo(view, timeline, index);
 }
 
 /** The view after the `timeline` changed: the same object if it still fits, or null if it is lost. */
 export function adjusted(view, timeline) {
   if (timeline.rows.length === 0) return view;
   if (typeof view.goal === 'number' && holds(timeline, view.goal)) {
-    return jumpedTo({ ...view, goal: null }, timeline, indexOfSeq(timeline, view.goal));
+    return jumpedTo(view, timeline, indexOfSeq(timeline, view.goal));
   }
   const moved = view.goal === 'unread' ? towardUnread(view, timeline) : view;
-  if (moved !== view || !view.range) return moved;
+  if (moved !== view) return moved;
+  if (!view.range) return { ...view, range: firstRange(timeline) };
 
   const slice = sliceOf(timeline.rows, view.range);
   if (slice.length === 0 || (timeline.hasOlder && view.range.from < timeline.fromSeq)) return null;

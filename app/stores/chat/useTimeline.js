@@ -1,30 +1,30 @@
-import { useCallback, useEffect, useInsertionEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { serverNow } from '../clock';
-import { useIsInView } from '../inView';
+import { countsAsUnread } from '../../../rules/chat.js';
 import { failureCode } from '../live/connection';
 import { useBlockedIds } from '../safety/blocks';
 import { useMe } from '../session/session';
 import { showError } from '../toast';
 import { useChats, useChatSync } from './chat';
-import { buildTimeline } from './chatTimeline';
-import { emptyHistory, windowOf, withoutExcerpt } from './sync/historyUpdates';
-import { messageKey } from './sync/selectors';
+import { rowsOf } from './chatTimeline';
+import { createReader, hasUnread, skipsUnread } from './reading';
+import { emptyHistory, windowOf } from './sync/historyUpdates';
 import { sliceOf, widened } from './timelineSlice';
 import {
   adjusted,
   arriving,
   goingToLatest,
+  goingToUnread,
   holds,
   isFollowing,
   reachesLatest,
 } from './timelineView';
-import { useReading } from './useReading';
+import { useSteadyHandler } from './useSteadyHandler';
 
 const NOT_LOADED = emptyHistory(Infinity);
 
-/** The history's window with its `rows`, newest first. */
-function useRows(chat, history, unsent, { visit, goal }) {
+/** The history's window with its `rows`, newest first. `counts(message)` says if it can be unread. */
+function useRows(chat, history, missed) {
   const { meetupId, people, proposals, joinedSeq } = chat;
   const { hostId } = chat.meetup;
   const myId = useMe()?.id;
@@ -33,91 +33,66 @@ function useRows(chat, history, unsent, { visit, goal }) {
   const members = useChats(
     useShallow((state) => state.chats[meetupId]?.members.filter(({ id }) => id !== myId) ?? [])
   );
-  const leavesExcerpt = goal === 'latest' && Boolean(history.excerpt);
+  const unsent = useChats((state) => state.outbox[meetupId]);
 
   return useMemo(() => {
-    const stretch = windowOf(leavesExcerpt ? withoutExcerpt(history) : history);
+    const stretch = windowOf(history);
     const isLoaded = history.status === 'ready';
-    const room = { unsent, members, people, proposals, joinedSeq, hostId, isLoaded };
-    return { ...stretch, ...buildTimeline(stretch, room, { myId, blockedIds, visit }) };
-  }, [
-    history,
-    leavesExcerpt,
-    unsent,
-    members,
-    people,
-    proposals,
-    joinedSeq,
-    hostId,
-    myId,
-    blockedIds,
-    visit,
-  ]);
+    const room = { unsent, members, people, proposals, joinedSeq, isLoaded };
+    const counts = (message) => countsAsUnread(message, myId, (id) => blockedIds.has(id), hostId);
+    const rows = rowsOf(stretch, room, { myId, blockedIds, counts, missed });
+    return { ...stretch, syncedSeq: history.syncedSeq, rows, counts };
+  }, [history, unsent, members, people, proposals, joinedSeq, hostId, myId, blockedIds, missed]);
 }
 
-/** A function that never changes and calls the newest `handler`, even from a child's layout effect. */
-function useSteadyHandler(handler) {
-  const newest = useRef(handler);
-  useInsertionEffect(() => {
-    newest.current = handler;
-  });
-  return useCallback((input) => newest.current(input), []);
-}
-
-/** Whether `value` differs from the last draw's. */
-function useHasChanged(value) {
+/** What `value` was in the last draw. */
+function usePrevious(value) {
   const [previous, setPrevious] = useState(value);
   if (value !== previous) setPrevious(value);
-  return value !== previous;
+  return previous;
 }
 
 /**
- * What the room's list draws, and where. It opens at the first unread message, returns there after
- * an absence, goes to the latest message on a send, and otherwise keeps the reader's place.
+ * What the room's list draws, and where. It opens at the first unread message, follows those that
+ * come while the reader `isWatching` its end, goes back to any that they missed there, and otherwise
+ * keeps their place.
  */
-export function useTimeline(chat) {
+export function useTimeline(chat, isWatching) {
   const { meetupId } = chat;
   const sync = useChatSync();
-  const myId = useMe()?.id;
-  const inView = useIsInView();
   const history = useChats((state) => state.histories[meetupId]) ?? NOT_LOADED;
-  const unsent = useChats((state) => state.outbox[meetupId]);
-  const [view, setView] = useState(() => arriving(chat, serverNow()));
-  const timeline = useRows(chat, history, unsent, view);
+  const [view, setView] = useState(() => arriving(chat));
+  const timeline = useRows(chat, history, view.missed);
   const following = isFollowing(timeline, view);
 
-  const newest = unsent?.at(-1) ?? chat.lastMessage;
-  const hasNewest = useHasChanged(newest && messageKey(newest));
-  const justSent = hasNewest && newest?.senderId === myId && newest.kind !== 'system';
-  const cameBack = useHasChanged(inView) && inView;
-
-  function nextView() {
-    const afresh = () => arriving(chat, serverNow(), view.turn + (following ? 0 : 1));
-    if (cameBack && following) return afresh();
-    if (justSent && inView) return goingToLatest(view, { following });
-    return adjusted(view, timeline) ?? afresh();
-  }
-  const next = nextView();
+  const cameBack = !usePrevious(isWatching) && isWatching;
+  // Live messages come one number at a time. More at once were fetched, after a cut or a lost event.
+  const caughtUp = history.syncedSeq > usePrevious(history.syncedSeq) + 1;
+  const hasMissed = (cameBack || caughtUp) && view.goal !== 'latest' && hasUnread(timeline, chat);
+  const next =
+    hasMissed && following
+      ? goingToUnread(view, chat, history.syncedSeq)
+      : (adjusted(view, timeline) ?? arriving(chat, view.turn + 1));
   if (next !== view) setView(next);
 
-  const isReady = history.status === 'ready';
-  const skipsUnread =
-    chat.unreadCount > 0 && timeline.hasOlder && timeline.fromSeq > chat.readSeq + 1;
-  const seeksUnread = skipsUnread && view.goal === 'unread' && view.atEnd === true;
-  const unreadSeq = isReady && inView && seeksUnread ? chat.readSeq + 1 : null;
+  const lacksUnread = view.goal === 'unread' && skipsUnread(timeline, chat);
+  const seeksUnread = lacksUnread && view.atEnd === true;
+  const unreadSeq = history.status === 'ready' && seeksUnread ? chat.readSeq + 1 : null;
   useEffect(() => {
     if (unreadSeq) sync.showAround(meetupId, unreadSeq);
   }, [sync, meetupId, unreadSeq]);
 
   // A reader who has moved on is not pulled away by a jump that was still on its way.
-  const staysAtLatest =
-    view.goal === 'latest' || (skipsUnread && view.goal === 'unread' && !seeksUnread);
+  const hasMovedOn = lacksUnread && !seeksUnread;
   useEffect(() => {
-    if (staysAtLatest) sync.showLatest(meetupId);
-  }, [sync, meetupId, staysAtLatest]);
+    if (hasMovedOn) sync.showLatest(meetupId);
+  }, [sync, meetupId, hasMovedOn]);
 
-  const mayRead = inView && (!skipsUnread || view.goal === 'latest');
-  const noteSeen = useReading(meetupId, { mayRead, following });
+  const reader = useMemo(
+    () => createReader((seq) => sync.markRead(meetupId, seq)),
+    [sync, meetupId]
+  );
+  useEffect(() => reader.flush, [reader, isWatching]);
 
   const rows = useMemo(() => sliceOf(timeline.rows, view.range), [timeline, view.range]);
   const ends = {
@@ -143,11 +118,12 @@ export function useTimeline(chat) {
     return Boolean(range);
   }
 
-  /** The list says where it is: at its lower end or not, the lowest row seen, and the ends near. */
-  const onMove = useSteadyHandler(({ lowestSeen, nearEnds, ...place }) => {
+  /** The list says what it shows, whether it is at its lower end, and which ends are near. */
+  const onMove = useSteadyHandler(({ visibleRows, nearEnds, ...place }) => {
     const atEnd = place.atEnd && !ends.newer;
     if (atEnd !== view.atEnd) amend({ atEnd });
-    if (lowestSeen) noteSeen(lowestSeen.order);
+    if (view.goal === 'latest' && isWatching) amend({ goal: null });
+    reader.see(visibleRows, { timeline, view, chat, isWatching });
     nearEnds.filter((side) => ends[side]).some(extend);
   });
   const retry = useSteadyHandler(load);
@@ -164,14 +140,18 @@ export function useTimeline(chat) {
     [sync, meetupId]
   );
 
+  const showLatest = useSteadyHandler(() => {
+    if (!following || lacksUnread) sync.showLatest(meetupId);
+    setView((current) => goingToLatest(current, { following }));
+  });
+
   const stateOf = (side) => (ends[side] ? (history.paging?.[side] ?? 'loading') : null);
-  const awaitsUnread = seeksUnread && history.paging?.around !== 'failed' && !view.range;
+  const awaitsUnread = seeksUnread && history.paging?.around !== 'failed';
   return {
     rows: awaitsUnread ? [] : rows,
     status: awaitsUnread ? 'loading' : history.status,
     turn: view.turn,
-    latestTaps: view.latestTaps,
-    targetKey: view.targetKey,
+    target: view.target,
     following,
     isAway: !following && view.atEnd !== null,
     /** Each null at the room's own end, or else 'loading' or 'failed'. */
@@ -179,8 +159,7 @@ export function useTimeline(chat) {
     newer: stateOf('newer'),
     retry,
     jumpTo,
-    showLatest: () => setView((current) => goingToLatest(current, { following })),
-
+    showLatest,
     onMove,
   };
 }

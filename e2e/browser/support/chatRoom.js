@@ -52,6 +52,11 @@ export const sendButtonOf = (page) => page.getByRole('button', { name: 'Send', e
 export const messageOf = (page, text) =>
   page.getByTestId('message').filter({ has: page.getByText(text, { exact: true }) });
 
+/** The text of one of `fillHistory`'s lines. */
+export const lineOf = (page, number) =>
+  page.getByTestId('timeline').getByText(new RegExp(`^line ${number}\\b`));
+export const dividerOf = (page) => page.getByText('Unread messages');
+
 export async function write(page, text) {
   await composerOf(page).fill(text);
   await sendButtonOf(page).click();

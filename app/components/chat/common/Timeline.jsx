@@ -1,11 +1,14 @@
-import { memo, useCallback, useEffect, useImperativeHandle } from 'react';
+import { memo, useCallback, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useTimeline } from '../../../stores/chat/useTimeline';
+import { useIsInView } from '../../../stores/inView';
 import { spacing } from '../../../theme';
 import Button from '../../common/Button';
 import LoadingState from '../../common/LoadingState';
+import { useHasOverlay } from '../../common/overlayStack';
 import Text from '../../common/Text';
+import FirstMeetingAdvice from '../../meetup/FirstMeetingAdvice';
 import LatestButton from './LatestButton';
 import LoadFailure from './LoadFailure';
 import TimelineRow from './TimelineRow';
@@ -36,15 +39,11 @@ function ListEnd({ side, state, onRetry }) {
 }
 
 /** Inverted, so that it rests at the latest message when the keyboard or the composer grows. */
-const RowList = memo(function RowList({ announcing, ...timeline }) {
+const RowList = memo(function RowList({ meetup, announcing, ...timeline }) {
   const { t } = useTranslation();
-  const { rows, targetKey, following, latestTaps, retry } = timeline;
+  const { rows, target, following, retry } = timeline;
   const place = useListPlace(timeline);
-  const list = place.ref;
-
-  useEffect(() => {
-    if (latestTaps) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [list, latestTaps]);
+  const targetKey = target.key;
 
   const renderRow = useCallback(
     ({ item: { key, order, ...row } }) => <TimelineRow {...row} isTarget={key === targetKey} />,
@@ -65,7 +64,13 @@ const RowList = memo(function RowList({ announcing, ...timeline }) {
       initialNumToRender={EVERY_ROW}
       removeClippedSubviews={false}
       ListHeaderComponent={<ListEnd side="newer" state={timeline.newer} onRetry={retry} />}
-      ListFooterComponent={<ListEnd side="older" state={timeline.older} onRetry={retry} />}
+      ListFooterComponent={
+        timeline.older ? (
+          <ListEnd side="older" state={timeline.older} onRetry={retry} />
+        ) : (
+          <FirstMeetingAdvice meetup={meetup} style={styles.advice} />
+        )
+      }
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}
@@ -74,12 +79,15 @@ const RowList = memo(function RowList({ announcing, ...timeline }) {
   );
 });
 
-/** The room's messages. Its ref has `jumpTo(seq)`. */
+/** The room's messages. Its ref has `jumpTo(seq)` and `showLatest()`. */
 export default function Timeline({ ref, chat }) {
   const { meetupId, people, unreadCount } = chat;
-  const { status, turn, isAway, jumpTo, showLatest, ...list } = useTimeline(chat);
+  const isCovered = useHasOverlay();
+  const isWatching = useIsInView() && !isCovered;
+  const timeline = useTimeline(chat, isWatching);
+  const { status, turn, isAway, jumpTo, showLatest, ...list } = timeline;
   const announcing = useAnnouncements(chat);
-  useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo]);
+  useImperativeHandle(ref, () => ({ jumpTo, showLatest }), [jumpTo, showLatest]);
 
   if (list.rows.length === 0 && status === 'loading') return <LoadingState />;
   if (list.rows.length === 0 && status === 'error') {
@@ -87,7 +95,13 @@ export default function Timeline({ ref, chat }) {
   }
   return (
     <View style={styles.fill}>
-      <RowList key={turn} announcing={announcing} {...list} />
+      <RowList
+        key={turn}
+        meetup={chat.meetup}
+        announcing={announcing}
+        isWatching={isWatching}
+        {...list}
+      />
       {isAway && <LatestButton newCount={unreadCount} onPress={showLatest} />}
       <TypingLine meetupId={meetupId} people={people} />
     </View>
@@ -103,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
   },
+  advice: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
   more: { flexGrow: 0, padding: spacing.md },
   failed: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-/** What any part of a room can ask of its screen: `openSheet({ name, … })` and `jumpTo(seq)`. */
+/** What a room's parts ask of its screen: `openSheet({ name, … })`, `jumpTo(seq)` and `showLatest()`. */
 export const RoomActions = createContext(null);
 
 export const useRoomActions = () => use(RoomActions);

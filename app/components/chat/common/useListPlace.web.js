@@ -1,55 +1,54 @@
-import { useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { ABOVE_TARGET_PX, AT_END_PX, placeOf } from './listPlace';
+import { useLayoutEffect, useRef } from 'react';
+import { useSteadyHandler } from '../../../stores/chat/useSteadyHandler';
+import { AT_END_PX, offsetAt, placeOf } from './listPlace';
 
 // A browser's own scroll anchoring is off at the list's very end, just where newer pages arrive.
 const OWN_ANCHORING = { overflowAnchor: 'none' };
 
 /** As on a phone, but from the page's own layout, so that each move is made before it is painted. */
-export function useListPlace({ rows, targetKey, following, onMove }) {
+export function useListPlace({ rows, target, following, isWatching, onMove }) {
   const list = useRef(null);
-  const anchor = useRef(null);
+  const last = useRef({});
 
-  const settle = useEffectEvent(() => {
+  const settle = useSteadyHandler(() => {
     const scroller = list.current?.getScrollableNode();
     // Under another screen it has no size.
-    const frame = scroller?.clientHeight;
-    if (!frame) return;
+    if (!scroller?.clientHeight) return;
+    const sizes = { frame: scroller.clientHeight, content: scroller.scrollHeight };
     const cells = [...scroller.firstElementChild.children].slice(1, -1);
-    const endOf = (cell) => cell.offsetTop + cell.offsetHeight;
+    const boxes = cells.map((cell) => ({ y: cell.offsetTop, height: cell.offsetHeight }));
 
-    if (!anchor.current) {
-      const target = cells[rows.findIndex(({ key }) => key === targetKey)];
-      if (target) scroller.scrollTop = endOf(target) + ABOVE_TARGET_PX - frame;
-    } else if (anchor.current.cell?.isConnected) {
-      const { cell, top, offset } = anchor.current;
-      const shift = cell.offsetTop - top;
+    const { landedOn, anchor, anchorY, offset: lastOffset } = last.current;
+    const shift = anchor?.isConnected ? anchor.offsetTop - anchorY : 0;
+    if (landedOn !== target) {
+      scroller.scrollTop = offsetAt(boxes[rows.findIndex(({ key }) => key === target.key)], sizes);
+    } else if (shift) {
       // At its far end, a list that shrank has had its offset pulled in already.
-      const from =
-        scroller.scrollTop + frame >= scroller.scrollHeight - 1 ? offset : scroller.scrollTop;
-      if (shift) scroller.scrollTop = following && from <= AT_END_PX ? 0 : from + shift;
+      const isAtTop = scroller.scrollTop + sizes.frame >= sizes.content - 1;
+      const from = isAtTop ? lastOffset : scroller.scrollTop;
+      scroller.scrollTop = following && from <= AT_END_PX ? 0 : from + shift;
     }
 
-    const { scrollTop: offset, scrollHeight: content } = scroller;
-    const lowest = cells.findIndex((cell) => endOf(cell) > offset);
-    anchor.current = { cell: cells[lowest], top: cells[lowest]?.offsetTop, offset };
-    onMove({ ...placeOf({ offset, content, frame }), lowestSeen: rows[lowest] });
+    const offset = scroller.scrollTop;
+    const lowest = boxes.findIndex(({ y, height }) => y + height > offset);
+    last.current = { landedOn: target, anchor: cells[lowest], anchorY: boxes[lowest]?.y, offset };
+    const place = placeOf({ offset, ...sizes }, rows, boxes);
+    // Rows beyond the screen would delay the first paint. The observer's first call asks for them.
+    onMove(landedOn ? place : { ...place, nearEnds: [] });
   });
 
-  useLayoutEffect(() => {
-    settle();
-  }, [rows]);
+  useLayoutEffect(() => settle(), [settle, rows, target, isWatching]);
 
   useLayoutEffect(() => {
     const scroller = list.current.getScrollableNode();
-    const resizing = new ResizeObserver(() => settle());
-    const onScroll = () => settle();
+    const resizing = new ResizeObserver(settle);
     [scroller, scroller.firstElementChild].forEach((node) => resizing.observe(node));
-    scroller.addEventListener('scroll', onScroll, { passive: true });
+    scroller.addEventListener('scroll', settle, { passive: true });
     return () => {
       resizing.disconnect();
-      scroller.removeEventListener('scroll', onScroll);
+      scroller.removeEventListener('scroll', settle);
     };
-  }, []);
+  }, [settle]);
 
   return { ref: list, style: OWN_ANCHORING };
 }
