@@ -1,12 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { PHOTO_LIMITS } from '../../../rules/chat.js';
 import { eraseAccountStorage } from '../../caching/storage';
 import { openPhotoFiles } from '../../device/photoFiles';
-import { addRoom, happen, openRoom, server } from '../../testing/chatScreen';
+import { startPhotoRecovery } from '../../stores/chat/photoSending';
+import { addRoom, happen, openRoom, post, server } from '../../testing/chatScreen';
 import { press } from '../../testing/press';
 
 jest.useFakeTimers();
@@ -33,6 +33,12 @@ async function choose(source) {
   await happen(() => press(source));
 }
 
+function openViewer(name) {
+  press(name);
+  const layout = { width: 400, height: 800 };
+  fireEvent(screen.getByTestId('zoom-frame'), 'layout', { nativeEvent: { layout } });
+}
+
 beforeEach(async () => {
   jest.clearAllMocks();
   ImageManipulator.manipulate.mockReturnValue({
@@ -57,13 +63,13 @@ test.each([
   expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(prompts);
   expect(screen.getByTestId('chat-photo')).toHaveProp('source', [{ uri: PICKED.uri }]);
   expect(screen.getByRole('progressbar', { name: 'Uploading the photo' })).toBeVisible();
-  await waitFor(() => expect(resize).toHaveBeenCalledWith({ height: PHOTO_LIMITS.sidePx }));
+  await waitFor(() => expect(resize).toHaveBeenCalledWith({ width: 1200 }));
 
   await happen(() => server.setConnected(true));
   await screen.findByLabelText('1 yet to read');
   expect(photosStored()).toHaveLength(1);
   expect(upload.mock.calls[0][1].byteLength).toBe('small'.length);
-  press('Photo from Me');
+  openViewer('Photo from Me');
   expect(screen.getAllByTestId('chat-photo')).toHaveLength(2);
 });
 
@@ -98,4 +104,32 @@ test('a refused camera leads to the settings', async () => {
   await happen(() => press('Open settings'));
   expect(openSettings).toHaveBeenCalled();
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('a photo taken while Android had ended the app goes to its room, once', async () => {
+  ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await choose('Take a photo');
+
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [PICKED] });
+  await happen(() => startPhotoRecovery('me'));
+  await screen.findByLabelText('1 yet to read');
+  await happen(() => startPhotoRecovery('me'));
+  expect(ImagePicker.getPendingResultAsync).toHaveBeenCalledTimes(1);
+  expect(photosStored()).toHaveLength(1);
+});
+
+test('a photo that failed loads on a tap, and a pinch zooms it in the viewer', async () => {
+  await happen(() => post({ kind: 'photo', data: { width: 400, height: 800 } }));
+  fireEvent(screen.getByTestId('chat-photo'), 'error', { nativeEvent: { error: 'Timed out' } });
+  press(/Tap to try again/);
+  openViewer('Photo from 라떼');
+
+  const apart = (px) => ({
+    nativeEvent: { touches: [-px, px].map((pageX) => ({ pageX, pageY: 0 })) },
+  });
+  fireEvent(screen.getByTestId('zoom'), 'responderGrant', apart(20));
+  fireEvent(screen.getByTestId('zoom'), 'responderMove', apart(60));
+  expect(screen.getByTestId('zoom').children[0].props.style.at(-1).transform).toContainEqual({
+    scale: 3,
+  });
 });

@@ -18,6 +18,9 @@ export function cameraPicture({ width, height }) {
     );
 }
 
+export const widthOfPicture = (within) =>
+  within.locator('img').evaluate((picture) => picture.naturalWidth);
+
 /** Opens the photo library, and resolves to the function that picks a JPEG from it. */
 export async function openLibrary(page) {
   await tap(page, 'Send a photo');

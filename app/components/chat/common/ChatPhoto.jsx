@@ -1,9 +1,6 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhoto } from '../../../stores/chat/messageParts';
-import { useOnline } from '../../../stores/live/connection';
 import { colors, radius, spacing } from '../../../theme';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
@@ -25,15 +22,14 @@ function Progress({ share }) {
   );
 }
 
-function Picture({ message, contentFit }) {
+/** Fills its parent with a `photo` of `usePhoto`. The parent retries it on a tap. */
+export default function ChatPhoto({ photo: { source, hasFailed, progress, fail }, ...image }) {
   const { t } = useTranslation();
-  const { source, progress } = usePhoto(message);
-  const [failed, setFailed] = useState(false);
 
-  if (failed) {
+  if (hasFailed) {
     return (
       <View style={styles.failed}>
-        <Icon name="image-broken-variant" color="textSoft" />
+        <Icon name="reload" color="textSoft" />
         <Text variant="tiny" color="textSoft" align="center" maxFontSizeMultiplier={1.3}>
           {t('chat.photo.failed')}
         </Text>
@@ -47,18 +43,13 @@ function Picture({ message, contentFit }) {
         source={source}
         accessibilityLabel={t('chat.photo.label')}
         cachePolicy="memory"
-        contentFit={contentFit}
-        onError={() => setFailed(true)}
+        onError={fail}
         style={StyleSheet.absoluteFill}
+        {...image}
       />
-      {message.delivery === 'sending' && <Progress share={progress ?? 0} />}
+      {progress !== null && <Progress share={progress} />}
     </>
   );
-}
-
-/** Fills its parent with a message's photo. One that did not load is tried again once online. */
-export default function ChatPhoto(props) {
-  return <Picture key={useOnline()} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,9 +5,9 @@ import ConfirmDialog from '../../common/ConfirmDialog';
 
 const SOURCES = { camera: 'camera-outline', library: 'image-outline' };
 
-export default function PhotoSheet({ meetupId, replyToId, onSent, ...sheet }) {
+export default function PhotoSheet({ meetupId, onSent, ...sheet }) {
   const { t } = useTranslation();
-  const photos = usePhotoSending(meetupId, { replyToId, onSent });
+  const photos = usePhotoSending(meetupId, onSent);
   const actions = Object.entries(SOURCES).map(([source, icon]) => ({
     icon,
     label: t(`chat.photo.${source}`),

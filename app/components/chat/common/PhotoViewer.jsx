@@ -1,21 +1,25 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nameOf } from '../../../stores/chat/chatWording';
+import { usePhoto } from '../../../stores/chat/messageParts';
 import { colors, sizes, spacing } from '../../../theme';
 import IconButton from '../../common/IconButton';
 import Overlay from '../../common/Overlay';
 import Pinned from '../../common/Pinned';
+import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import { useDialogKeys } from '../../common/useDialogKeys';
 import ChatPhoto from './ChatPhoto';
+import ZoomView from './ZoomView';
 
 /** A photo on the whole screen. */
-export default function PhotoViewer({ message, sender, onMenu, onClose }) {
+export default function PhotoViewer({ message, localUri, sender, onMenu, onClose }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const dialog = useDialogKeys(onClose);
+  const photo = usePhoto(message, localUri);
   const name = nameOf(sender);
 
   return (
@@ -51,9 +55,15 @@ export default function PhotoViewer({ message, sender, onMenu, onClose }) {
             />
           </View>
         </Pinned>
-        <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
-          <ChatPhoto message={message} contentFit="contain" />
-        </ScrollView>
+        {photo.hasFailed ? (
+          <Tappable role="button" onPress={photo.retry} style={styles.fill}>
+            <ChatPhoto photo={photo} />
+          </Tappable>
+        ) : (
+          <ZoomView size={message.data} label={t('chat.photo.label')}>
+            <ChatPhoto photo={photo} contentFit="contain" allowDownscaling={false} />
+          </ZoomView>
+        )}
       </View>
     </Overlay>
   );
