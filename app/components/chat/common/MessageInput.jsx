@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../../theme';
@@ -35,6 +35,13 @@ export default function MessageInput({ ref, value, onChangeText, onSubmit }) {
     },
   }));
 
+  // Safari and Firefox have long lacked `field-sizing`, by which the box grows with its text.
+  useLayoutEffect(() => {
+    if (!IN_BROWSER || CSS.supports('field-sizing', 'content')) return;
+    box.current.style.height = 'auto';
+    if (value) box.current.style.height = `${box.current.scrollHeight}px`;
+  }, [value]);
+
   function change(text) {
     // As it lets go, the keyboard may report the sent text once more.
     const isEcho = text === justSent.current;
@@ -53,6 +60,7 @@ export default function MessageInput({ ref, value, onChangeText, onSubmit }) {
       <TextInput
         ref={box}
         multiline
+        rows={IN_BROWSER ? 1 : undefined}
         aria-label={t('chat.message')}
         placeholder={t('chat.message')}
         placeholderTextColor={colors.placeholderOnFill}
