@@ -19,7 +19,10 @@ export function createChatApi(http) {
 
     setMuted: (meetupId, muted) => call('patch', `/chats/${meetupId}`, { muted }),
     setArrival: (meetupId, arrival) => call('put', `/chats/${meetupId}/arrival`, { arrival }),
-    setNote: (meetupId, note) => call('patch', `/meetups/${meetupId}`, { note }),
+    setNote: (meetupId, note, sourceId) =>
+      sourceId
+        ? call('put', `${messagePath(meetupId, sourceId)}/note`, { note })
+        : call('patch', `/meetups/${meetupId}`, { note }),
 
     /** `options` are axios's `signal` and `onUploadProgress`. */
     sendPhoto: ({ meetupId, clientId, replyToId }, bytes, options) =>

@@ -1,11 +1,8 @@
 import { reportOn, ruleOn } from '../../server/testing/accounts.js';
-import { actOn, cameraPicture, openLibrary } from './support/chatMessages.js';
+import { actOn, cameraPicture, openLibrary, widthOfPicture } from './support/chatMessages.js';
 import { fillHistory, messageOf, say, seatTwo, write } from './support/chatRoom.js';
 import { banner, button, confirm, field, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-
-const widthOfPicture = (within) =>
-  within.locator('img').evaluate((picture) => picture.naturalWidth);
 
 test('a photo shows at once, reaches the other phone small, and is taken back', async ({
   server,
@@ -127,4 +124,56 @@ test('Back and a banner ask before a half-typed note is dropped', async ({ serve
   await banner(page, '비 와요').click();
   await confirm(page, 'Discard');
   await expect(page.getByRole('heading', { name: walk.title })).toBeVisible();
+});
+
+test("a reply's draft keeps what it answers", async ({ server, openApp }) => {
+  const { host, guest, meetup, path } = await seatTwo(server);
+  const asked = await say(host, meetup, '몇 번 출구예요?');
+  const page = await openApp({ as: guest, path });
+  await actOn(page, asked.text, 'Reply');
+  await field(page, 'Message').fill('2번이요');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('2번이요');
+
+  await page.reload();
+  await expect(page.getByTestId('replying')).toContainText(asked.text);
+  await tap(page, 'Send');
+  await expect(messageOf(page, '2번이요')).toContainText(asked.text);
+  await expect(page.getByTestId('replying')).toBeHidden();
+});
+
+test('a banner leaves the pinned plan in view', async ({ server, openApp }) => {
+  const { host, guest, meetup, path } = await seatTwo(server);
+  await host.patch(`/api/meetups/${meetup.id}`, { note: '빨간 모자' });
+  const walk = await host.host({ title: '한강 저녁 산책', category: 'walk' });
+  await guest.join(walk);
+  const page = await openApp({ as: guest, path });
+  await write(page, '안녕하세요');
+  await page.getByLabel('1 yet to read').waitFor();
+
+  await say(host, walk, '우산 챙기세요');
+  const shown = await banner(page, '우산 챙기세요').boundingBox();
+  const plan = await page.getByTestId('plan').boundingBox();
+  expect(shown.y).toBeGreaterThanOrEqual(plan.y + plan.height);
+});
+
+test('the composer is one line high and grows, also without field-sizing', async ({
+  server,
+  openApp,
+}) => {
+  const { host, path } = await seatTwo(server);
+  const beforeLoad = (page) =>
+    page.addInitScript(() => {
+      const supports = CSS.supports;
+      CSS.supports = (...query) => query[0] !== 'field-sizing' && supports(...query);
+    });
+  const page = await openApp({ as: host, path, beforeLoad });
+  const box = field(page, 'Message');
+  await box.evaluate((node) => (node.style.fieldSizing = 'fixed'));
+  const heightWith = async (text) => {
+    await box.fill(text);
+    return (await box.boundingBox()).height;
+  };
+  expect(await heightWith('하나')).toBe(44);
+  expect(await heightWith('하나\n둘\n셋')).toBeGreaterThan(80);
+  expect(await heightWith('')).toBe(44);
 });

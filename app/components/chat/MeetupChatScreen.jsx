@@ -8,6 +8,7 @@ import { useOnline } from '../../stores/live/connection';
 import { switchMeetupScreen, openTab } from '../../stores/navigation';
 import { useMe } from '../../stores/session/session';
 import { titleOf } from '../../stores/chat/chatWording';
+import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
 import KeyboardSafe from '../common/KeyboardSafe';
@@ -15,6 +16,7 @@ import LoadingState from '../common/LoadingState';
 import OfflineBanner from '../common/OfflineBanner';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import SafetyButton from '../safety/SafetyButton';
 import LoadFailure from './common/LoadFailure';
 import PlanCard from './common/PlanCard';
 import { RoomActions } from './common/roomActions';
@@ -23,8 +25,14 @@ import RoomSheets from './common/RoomSheets';
 import Timeline from './common/Timeline';
 
 /** The open sheet, or null. Undefined until the first, so that the room opens without them. */
-function useSheet() {
+function useSheet({ status }) {
   const [sheet, setSheet] = useState();
+  // What a sheet offers is void once the meetup is cancelled or hidden, and it would cover the news.
+  const [lastStatus, setLastStatus] = useState(status);
+  if (status !== lastStatus) {
+    setLastStatus(status);
+    if (sheet && ['cancelled', 'hidden'].includes(status)) setSheet(null);
+  }
   // A menu that led to another screen is not waiting on the way back.
   useFocusEffect(useCallback(() => () => setSheet((open) => open && null), []));
   const showSheet = useCallback((next) => {
@@ -39,12 +47,15 @@ function Room({ chat, navigation }) {
   const { meetupId, meetup, members } = chat;
   const myId = useMe()?.id;
   const myArrival = members.find(({ id }) => id === myId)?.arrival;
-  const [sheet, setSheet] = useSheet();
-  const [replyToId, setReplyToId] = useState(null);
-  const replyTo = useCallback((message) => setReplyToId(message?.id ?? null), []);
+  const [sheet, setSheet] = useSheet(meetup);
   const timeline = useRef(null);
   const actions = useMemo(
-    () => ({ openSheet: setSheet, jumpTo: (seq) => timeline.current.jumpTo(seq) }),
+    () => ({
+      openSheet: setSheet,
+      jumpTo: (seq) => timeline.current.jumpTo(seq),
+      // A photo or a proposal can be sent after the room was closed.
+      showLatest: () => timeline.current?.showLatest(),
+    }),
     [setSheet]
   );
 
@@ -54,11 +65,14 @@ function Room({ chat, navigation }) {
       subtitle={t('chat.people', { count: members.length })}
       onTitlePress={() => switchMeetupScreen(navigation, 'MeetupDetail', meetupId)}
       right={
-        <IconButton
-          icon="dots-vertical"
-          label={t('chat.members.open')}
-          onPress={() => setSheet({ name: 'members' })}
-        />
+        <>
+          <SafetyButton meetupId={meetupId} />
+          <IconButton
+            icon="dots-vertical"
+            label={t('chat.members.open')}
+            onPress={() => setSheet({ name: 'members' })}
+          />
+        </>
       }
     />
   );
@@ -70,22 +84,15 @@ function Room({ chat, navigation }) {
           <PlanCard chat={chat} onPress={() => setSheet({ name: 'plan' })} />
           <OfflineBanner />
           <Timeline ref={timeline} chat={chat} />
-          <RoomFooter
-            meetup={meetup}
-            myArrival={myArrival}
-            replyToId={replyToId}
-            onReply={replyTo}
-          />
+          <RoomFooter meetup={meetup} myArrival={myArrival} />
         </Screen>
-        {sheet !== undefined && (
-          <RoomSheets chat={chat} sheet={sheet} replyToId={replyToId} onReply={replyTo} />
-        )}
+        {sheet !== undefined && <RoomSheets chat={chat} sheet={sheet} />}
       </KeyboardSafe>
     </RoomActions>
   );
 }
 
-function NoRoom({ meetupId }) {
+function NoRoom({ meetupId, navigation }) {
   const { t } = useTranslation();
   const online = useOnline();
   const gone = useChats((state) => state.gone[meetupId]);
@@ -97,8 +104,13 @@ function NoRoom({ meetupId }) {
         icon="chat-remove-outline"
         title={t('chat.gone.title')}
         message={t('chat.gone.message')}
-        action={{ label: t('chat.gone.back'), onPress: () => openTab('Chats') }}
-      />
+        action={{ label: t('chat.gone.back'), onPress: () => openTab('Chats') }}>
+        <Button
+          variant="text"
+          label={t('safety.left.open')}
+          onPress={() => navigation.navigate('LeftMeetup', { meetupId })}
+        />
+      </EmptyState>
     );
   }
   if (failed || !online) return <LoadFailure />;
@@ -114,7 +126,7 @@ export default function MeetupChatScreen({ route, navigation }) {
   if (chat) return <Room key={meetupId} chat={chat} navigation={navigation} />;
   return (
     <Screen header={<ScreenHeader title={t('chat.title')} />}>
-      <NoRoom meetupId={meetupId} />
+      <NoRoom meetupId={meetupId} navigation={navigation} />
     </Screen>
   );
 }

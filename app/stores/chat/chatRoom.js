@@ -5,6 +5,8 @@ import { readOnlyReason } from '../../../rules/meetupStatus.js';
 import { standingOf } from '../../../rules/standing.js';
 import { useChats, useChatSync } from './chat';
 import { useClock } from '../clock';
+import { personIn } from './people';
+import { openSafety } from '../safety/safetySheet';
 import { useMe } from '../session/session';
 import { findHeld } from './sync/selectors';
 import { showError } from '../toast';
@@ -32,6 +34,12 @@ export function useReadOnlyReason(meetup) {
       (meetup && readOnlyReason(meetup, now)) ??
       (me && standingOf(me, now) === 'suspended' ? 'suspended' : null)
   );
+}
+
+/** Opens the sheet that reports a message, blocks its sender and leaves. */
+export function reportMessage({ id, meetupId, senderId }) {
+  const person = personIn(useChats.getState().chats[meetupId].people, senderId);
+  openSafety({ meetupId, messageId: id, person });
 }
 
 /** A mutation around `act(sync, input)`. A refusal is shown, unless `options` handles it. */

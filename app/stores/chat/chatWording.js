@@ -1,9 +1,17 @@
 import i18next from 'i18next';
-import { ARRIVALS, isKnownMessage, isWithheld } from '../../../rules/chat.js';
+import {
+  ARRIVALS,
+  isKnownMessage,
+  isWithheld,
+  oneLine,
+  withoutWords,
+} from '../../../rules/chat.js';
+import { traitsOf } from '../../../rules/messageKinds.js';
+import { movedKm } from '../../../rules/planChange.js';
 import { seoulDate } from '../../../rules/seoulTime.js';
 import { formatDay, formatDayAndTime, formatShortDay, formatTime } from '../../utils/time';
 import { serverNow } from '../clock';
-import { planChangeText } from '../meetups/planChange';
+import { formatVenueDistance, planChangeText } from '../meetups/planChange';
 import { personIn } from './people';
 
 const word = (key, values) => i18next.t(`chat.${key}`, values);
@@ -15,8 +23,6 @@ export function nameOf(person) {
   if (person === undefined) return word('someone');
   return isPresent(person) ? person.nickname : i18next.t('common.deletedUser');
 }
-
-export const oneLine = (text) => text.replace(/[\s\u0085]+/g, ' ');
 
 /** The server withholds a hidden meetup's title. */
 export const titleOf = (meetup) => meetup.title || word('unavailableMeetup');
@@ -33,13 +39,6 @@ export const datedTime = (at) =>
 export const stampOf = (at, now) =>
   seoulDate(at) === seoulDate(now) ? formatTime(at) : formatDay(at, now);
 
-// Lines stored before `plan_changed` have the two after it.
-const PLAN_EVENTS = ['cancelled', 'plan_changed', 'time_changed', 'place_changed'];
-
-/** Whether a message changes when, where or whether people meet. */
-export const isPlanNews = ({ kind, data }) =>
-  kind === 'system' && PLAN_EVENTS.includes(data?.event);
-
 /** `person` is the one whom the line is about. */
 export function systemLineOf(message, person) {
   const { data, text } = message;
@@ -49,7 +48,7 @@ export function systemLineOf(message, person) {
   return word(`system.${data.event}`, {
     name: nameOf(person),
     time: data.startAt && datedTime(data.startAt),
-    place: data.placeName,
+    place: data.placeName || word('system.unnamedPlace'),
     note: text,
   });
 }
@@ -60,19 +59,32 @@ export function subjectOf(plan) {
   return plan.startAt ? 'time' : 'place';
 }
 
+/** How far a proposed place is from the meetup's present one. */
+export function howFarText(plan, meetup) {
+  const km = movedKm({ from: meetup, to: plan });
+  return km > 0
+    ? word('proposal.distance', { distance: formatVenueDistance(km) })
+    : word('proposal.samePoint');
+}
+
+// For the kinds of message that have no text.
+const SUMMARIES = {
+  photo: () => word('photo.label'),
+  proposal: ({ plan }) => word(`proposal.heading.${subjectOf(plan)}`),
+};
+
 /** What a member's message holds, in one line. */
 export function contentOf(message) {
   if (isWithheld(message)) return word(message.hidden ? 'hidden' : 'takenBack');
-  if (message.kind === 'photo') return word('photo.label');
-  if (message.kind === 'proposal') return word(`proposal.heading.${subjectOf(message.data.plan)}`);
-  return oneLine(message.text);
+  return SUMMARIES[message.kind]?.(message.data) ?? oneLine(message.text);
 }
 
 /** One line that stands for a message, in the chat list and in a banner. */
 export function previewOf(message, people, { myId, blocked } = {}) {
   if (!isKnownMessage(message)) return '';
   if (isWithheld(message)) return contentOf(message);
-  if (blocked && !isPlanNews(message)) return word('blocked');
+  if (blocked)
+    return traitsOf(message).planNews ? systemLineOf(withoutWords(message)) : word('blocked');
   if (message.kind === 'system')
     return systemLineOf(message, personIn(people, message.data.userId));
   const content = contentOf(message);

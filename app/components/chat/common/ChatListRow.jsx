@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { traitsOf } from '../../../../rules/messageKinds.js';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useChats } from '../../../stores/chat/chat';
 import { useClock } from '../../../stores/clock';
 import { useNewest } from '../../../stores/meetups/meetupCopies';
 import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
-import {
-  contentOf,
-  isPlanNews,
-  previewOf,
-  stampOf,
-  titleOf,
-} from '../../../stores/chat/chatWording';
+import { contentOf, previewOf, stampOf, titleOf } from '../../../stores/chat/chatWording';
 import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import CategoryTile from '../../common/CategoryTile';
 import CountBadge from '../../common/CountBadge';
@@ -28,7 +23,7 @@ import WaitingBadge, { useWaitingLabel } from '../../notifications/WaitingBadge'
 const useUnreadPlanNews = ({ meetupId, lastMessage, readSeq }, myId) =>
   useChats(({ histories }) =>
     [...(histories[meetupId]?.messages ?? []), lastMessage].findLast(
-      (message) => message?.seq > readSeq && message.senderId !== myId && isPlanNews(message)
+      (message) => message?.seq > readSeq && message.senderId !== myId && traitsOf(message).planNews
     )
   );
 

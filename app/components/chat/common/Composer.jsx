@@ -16,20 +16,24 @@ import { useRoomActions } from './roomActions';
 const { max } = TEXT_LENGTH.message;
 const COUNT_FROM = max * 0.9;
 
-export default function Composer({ meetupId, canPlan, replyToId, onReply }) {
+export default function Composer({ meetupId, canPlan }) {
   const { t } = useTranslation();
-  const { openSheet } = useRoomActions();
+  const { openSheet, showLatest } = useRoomActions();
   const sync = useChatSync();
   const online = useOnline();
   const input = useRef(null);
   const text = useChats((state) => state.drafts[meetupId] ?? '');
+  const replyToId = useChats((state) => state.replies[meetupId]);
   const [refusal, setRefusal] = useState(null);
 
   const count = text.length >= COUNT_FROM ? countCharacters(text) : 0;
   const fault = count > max ? 'too_long' : refusal;
 
+  // A reply that was kept with the draft does not raise the keyboard as the room opens.
+  const shownReplyId = useRef(replyToId);
   useEffect(() => {
-    if (replyToId) input.current.focus();
+    if (replyToId && replyToId !== shownReplyId.current) input.current.focus();
+    shownReplyId.current = replyToId;
   }, [replyToId]);
 
   function change(typed) {
@@ -46,7 +50,8 @@ export default function Composer({ meetupId, canPlan, replyToId, onReply }) {
     setRefusal(refused);
     if (refused) return;
     input.current.startAfresh(draft);
-    onReply(null);
+    sync.setReply(meetupId, null);
+    showLatest();
   }
 
   return (
@@ -73,7 +78,7 @@ export default function Composer({ meetupId, canPlan, replyToId, onReply }) {
             size={20}
             color="muted"
             label={t('chat.reply.cancel')}
-            onPress={() => onReply(null)}
+            onPress={() => sync.setReply(meetupId, null)}
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { oneLine } from '../../../../rules/chat.js';
 import { useChats } from '../../../stores/chat/chat';
-import { oneLine } from '../../../stores/chat/chatWording';
 import { copyText } from '../../../stores/meetups/meetupSharing';
 import { spacing } from '../../../theme';
 import Button from '../../common/Button';

@@ -4,19 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { isLive } from '../../../../rules/meetupStatus.js';
 import { useChatAction } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
+import { tellFriend } from '../../../stores/meetups/meetupSharing';
 import { switchMeetupScreen } from '../../../stores/navigation';
+import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useMe } from '../../../stores/session/session';
 import { colors, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
 import { personIn } from '../../../stores/chat/people';
 import Avatar from '../../common/Avatar';
 import Badge from '../../common/Badge';
+import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Sheet from '../../common/Sheet';
 
 const ARRIVAL_TONES = { on_my_way: 'primary', late: 'warning', arrived: 'success' };
 
-function MemberRow({ person, roles, arrival, onPress }) {
+function MemberRow({ person, roles, arrival, blocked, onPress }) {
   const { t } = useTranslation();
   const present = isPresent(person);
   return (
@@ -25,9 +28,13 @@ function MemberRow({ person, roles, arrival, onPress }) {
       title={nameOf(person)}
       subtitle={roles.filter(Boolean).join(' · ')}
       right={
-        arrival ? (
-          <Badge label={t(`chat.arrival.${arrival}`)} tone={ARRIVAL_TONES[arrival]} />
-        ) : undefined
+        <View style={styles.badges}>
+          {blocked && <Badge tone="danger" icon="cancel" label={t('chat.members.blocked')} />}
+          {arrival ? (
+            <Badge label={t(`chat.arrival.${arrival}`)} tone={ARRIVAL_TONES[arrival]} />
+          ) : null}
+          {present && <Icon name="chevron-right" color="muted" />}
+        </View>
       }
       onPress={present ? onPress : undefined}
     />
@@ -38,6 +45,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const myId = useMe()?.id;
+  const blockedIds = useBlockedIds();
   const { meetupId, meetup, members, people } = chat;
   const mute = useChatAction((sync, next) => sync.setMuted(meetupId, next));
   const muted = mute.isPending ? mute.variables : chat.muted;
@@ -54,6 +62,7 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
               id === meetup.hostId && t('chat.members.host'),
               id === myId && t('chat.members.me'),
             ]}
+            blocked={blockedIds.has(id)}
             arrival={live && arrival}
             onPress={() => navigation.navigate('UserProfile', { userId: id })}
           />
@@ -65,6 +74,14 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
           title={t('chat.members.meetup')}
           onPress={() => switchMeetupScreen(navigation, 'MeetupDetail', meetupId)}
         />
+        {live && (
+          <ListRow
+            icon="account-heart-outline"
+            title={t('meetup.detail.tellFriend')}
+            right={null}
+            onPress={() => tellFriend(meetup)}
+          />
+        )}
         <ListRow
           icon={muted ? 'bell-outline' : 'bell-off-outline'}
           title={t(muted ? 'chat.members.unmute' : 'chat.members.mute')}
@@ -87,5 +104,13 @@ export default function MembersSheet({ chat, onLeave, ...sheet }) {
 }
 
 const styles = StyleSheet.create({
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   actions: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { isWithheld } from '../../../../rules/chat.js';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { isPresent, nameOf } from '../../../stores/chat/chatWording';
-import { openReport } from '../../../stores/safety/reports';
+import { reportMessage } from '../../../stores/chat/chatRoom';
 import Avatar from '../../common/Avatar';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
-import { PhotoBubble, TextBubble, WithheldBubble } from './Bubbles';
+import { WithheldBubble } from './Bubbles';
 import { DeliveryMark, FailedActions } from './Delivery';
-import ProposalCard from './ProposalCard';
+import { MESSAGE_VIEWS } from './messageViews';
 import { ReactionCounts } from './Reactions';
 import { useRoomActions } from './roomActions';
 
@@ -40,14 +40,14 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
   const [revealed, setRevealed] = useState(false);
   const collapsed = blocked && !revealed;
   const isShown = !isWithheld(message) && !collapsed;
-  const isCard = message.kind === 'proposal' && isShown;
+  const { Body, fillsRow } = MESSAGE_VIEWS[message.kind];
   const openMenu = () => openSheet({ name: 'message', message });
 
   function renderContent() {
     if (message.hidden) return <WithheldBubble icon="eye-off-outline" text={t('chat.hidden')} />;
     if (message.takenBack) {
       // Taking back what was said must not put it beyond a report.
-      const onPress = () => openReport({ targetType: 'message', targetId: message.id });
+      const onPress = () => reportMessage(message);
       const action = mine ? undefined : { label: t('chat.report'), color: 'muted', onPress };
       return <WithheldBubble icon="undo-variant" text={t('chat.takenBack')} action={action} />;
     }
@@ -55,15 +55,7 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
       const action = { label: t('chat.show'), onPress: () => setRevealed(true) };
       return <WithheldBubble icon="cancel" text={t('chat.blocked')} action={action} />;
     }
-    if (isCard) return <ProposalCard message={message} onMenu={openMenu} style={styles.card} />;
-    if (message.kind === 'text')
-      return <TextBubble message={message} mine={mine} onMenu={openMenu} />;
-    if (message.data.erased)
-      return <WithheldBubble icon="image-off-outline" text={t('chat.photo.erased')} />;
-    const open = () => openSheet({ name: 'photo', message });
-    return (
-      <PhotoBubble message={message} mine={mine} sender={person} onOpen={open} onMenu={openMenu} />
-    );
+    return <Body message={message} mine={mine} sender={person} onMenu={openMenu} />;
   }
 
   return (
@@ -77,7 +69,7 @@ export default function MessageRow({ message, person, mine, blocked, startsRun, 
         )}
         <View style={[styles.line, mine && styles.myLine]}>
           {renderContent()}
-          {!isCard && <DeliveryMark message={message} mine={mine} {...mark} />}
+          {!(fillsRow && isShown) && <DeliveryMark message={message} mine={mine} {...mark} />}
         </View>
         {isShown && hasReactions(message) && <ReactionCounts message={message} mine={mine} />}
         {message.delivery === 'failed' && <FailedActions message={message} />}
@@ -94,5 +86,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   myLine: { flexDirection: 'row-reverse', paddingLeft: spacing.xl },
-  card: { flex: 1, maxWidth: 280 },
 });

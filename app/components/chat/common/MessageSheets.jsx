@@ -1,45 +1,52 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canReact, canTakeBack, isWithheld } from '../../../../rules/chat.js';
+import { canReact, canTakeBack, isWithheld, oneLine } from '../../../../rules/chat.js';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { isLive } from '../../../../rules/meetupStatus.js';
+import { traitsOf } from '../../../../rules/messageKinds.js';
 import { textFault } from '../../../../rules/text.js';
-import { useChatAction, useHeldMessage, useReadOnlyReason } from '../../../stores/chat/chatRoom';
-import { oneLine } from '../../../stores/chat/chatWording';
+import { useChatSync } from '../../../stores/chat/chat';
+import {
+  reportMessage,
+  useChatAction,
+  useHeldMessage,
+  useReadOnlyReason,
+} from '../../../stores/chat/chatRoom';
 import { personIn } from '../../../stores/chat/people';
 import { serverNow } from '../../../stores/clock';
 import { copyText } from '../../../stores/meetups/meetupSharing';
-import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import Sheet from '../../common/Sheet';
 import PhotoViewer from './PhotoViewer';
+import ProposedPlaceSheet from './ProposedPlaceSheet';
 import { ReactionNames, ReactionPicker } from './Reactions';
 import { useRoomActions } from './roomActions';
 
-function MessageMenu({ message, chat: { meetup }, picker, onReply, onClose }) {
+function MessageMenu({ message, chat: { meetup }, picker, onClose }) {
   const { t } = useTranslation();
   const { openSheet } = useRoomActions();
+  const { setReply } = useChatSync();
   const myId = useMe()?.id;
   const readOnly = useReadOnlyReason(meetup);
-  const setNote = useChatAction((sync, note) => sync.setNote(meetup.id, note));
+  const setNote = useChatAction((sync, note) => sync.setNote(meetup.id, note, message.id));
   const isOpen = Boolean(message.id) && !readOnly;
   const isMine = message.senderId === myId;
-  const mayPin = isOpen && isMine && meetup.hostId === myId && message.kind === 'text';
+  const mayPin = isOpen && isMine && meetup.hostId === myId && traitsOf(message).pinnable;
 
   function makeNote() {
     const draft = oneLine(message.text);
-    if (textFault(draft, TEXT_LENGTH.hostNote)) openSheet({ name: 'note', draft });
+    if (textFault(draft, TEXT_LENGTH.hostNote)) openSheet({ name: 'note', message });
     else setNote.mutate(draft);
   }
 
   const actions = [
     isOpen &&
-      message.kind !== 'system' && {
+      canReact(message) && {
         icon: 'reply-outline',
         label: t('chat.reply.action'),
-        onPress: () => onReply(message),
+        onPress: () => setReply(meetup.id, message.id),
       },
     message.text && {
       icon: 'content-copy',
@@ -65,7 +72,9 @@ function MessageMenu({ message, chat: { meetup }, picker, onReply, onClose }) {
         icon: 'flag-outline',
         danger: true,
         label: t('chat.report'),
-        onPress: () => openReport({ targetType: 'message', targetId: message.id }),
+        subtitle: t('chat.reportHint'),
+        'aria-label': t('chat.report'),
+        onPress: () => reportMessage(message),
       },
   ];
   if (!actions.some(Boolean)) return null;
@@ -93,10 +102,10 @@ function TakeBackDialog({ message, onClose }) {
   );
 }
 
-export const MESSAGE_SHEETS = ['message', 'reactions', 'takeBack', 'photo'];
+export const MESSAGE_SHEETS = ['message', 'reactions', 'takeBack', 'photo', 'place'];
 
 /** What opens over one message. It follows the message, and closes once that is withheld. */
-export default function MessageSheets({ name, chat, onReply, onClose, ...opened }) {
+export default function MessageSheets({ name, chat, localUri, onClose, ...opened }) {
   const { t } = useTranslation();
   const { openSheet } = useRoomActions();
   const message = useHeldMessage(opened.message);
@@ -115,11 +124,15 @@ export default function MessageSheets({ name, chat, onReply, onClose, ...opened 
     return (
       <PhotoViewer
         message={message}
+        localUri={localUri}
         sender={personIn(chat.people, message.senderId)}
         onMenu={() => openSheet({ name: 'message', message })}
         onClose={onClose}
       />
     );
+  }
+  if (name === 'place') {
+    return <ProposedPlaceSheet plan={message.data.plan} meetup={chat.meetup} onClose={onClose} />;
   }
   if (name === 'reactions') {
     return (
@@ -129,5 +142,5 @@ export default function MessageSheets({ name, chat, onReply, onClose, ...opened 
       </Sheet>
     );
   }
-  return <MessageMenu {...{ message, chat, picker, onReply, onClose }} />;
+  return <MessageMenu {...{ message, chat, picker, onClose }} />;
 }

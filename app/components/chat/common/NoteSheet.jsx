@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { oneLine } from '../../../../rules/chat.js';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { meetupEditSchema } from '../../../../rules/schemas/meetup.js';
 import { useChatAction } from '../../../stores/chat/chatRoom';
@@ -8,15 +9,15 @@ import Button from '../../common/Button';
 import FormTextField from '../../common/FormTextField';
 import Sheet from '../../common/Sheet';
 
-/** The host's note for finding the group. It starts from `draft`, if there is one. */
-export default function NoteSheet({ meetup, draft, ...sheet }) {
+/** The host's note for finding the group. It starts from the message `source`, if given. */
+export default function NoteSheet({ meetup, source, ...sheet }) {
   const { t } = useTranslation();
-  const save = useChatAction((sync, { note }) => sync.setNote(meetup.id, note), {
+  const save = useChatAction((sync, { note }) => sync.setNote(meetup.id, note, source?.id), {
     onError: undefined,
   });
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(meetupEditSchema),
-    defaultValues: { note: draft ?? meetup.note ?? '' },
+    defaultValues: { note: source ? oneLine(source.text) : (meetup.note ?? '') },
   });
 
   const submit = handleSubmit((edit) =>

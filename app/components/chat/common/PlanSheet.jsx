@@ -4,7 +4,7 @@ import { endOf, isLive } from '../../../../rules/meetupStatus.js';
 import { useBlockedIds } from '../../../stores/safety/blocks';
 import { useReadOnlyReason } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
-import { copyAddress } from '../../../stores/meetups/meetupSharing';
+import { copyAddress, tellFriend } from '../../../stores/meetups/meetupSharing';
 import { useMe } from '../../../stores/session/session';
 import { colors, pair, spacing } from '../../../theme';
 import { answerableProposals } from '../../../stores/chat/chatTimeline';
@@ -38,7 +38,9 @@ function NoteRow({ meetup, onEdit, onReport }) {
       icon="flag-outline"
       color="muted"
       label={t('chat.note.report')}
-      onPress={() => onReport(meetup.noteMessageId)}
+      onPress={() =>
+        onReport({ id: meetup.noteMessageId, meetupId: meetup.id, senderId: meetup.hostId })
+      }
     />
   );
   return (
@@ -53,7 +55,7 @@ function NoteRow({ meetup, onEdit, onReport }) {
 }
 
 /** The plan in full, with the proposals that wait for an answer. It needs no connection. */
-export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
+export default function PlanSheet({ chat, onEditNote, onShowPlace, onReport, ...sheet }) {
   const { t } = useTranslation();
   const myId = useMe()?.id;
   const blockedIds = useBlockedIds();
@@ -72,7 +74,7 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
         <ListRow
           icon="map-marker-outline"
           title={meetup.placeName}
-          subtitle={meetup.placeAddress}
+          subtitle={meetup.placeWithheld ? t('chat.plan.placeCollapsed') : meetup.placeAddress}
         />
         <NoteRow meetup={meetup} onEdit={onEditNote} onReport={onReport} />
         {isLive(meetup, now) &&
@@ -95,6 +97,15 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
           style={pair.half}
         />
       </View>
+      {isLive(meetup, now) && (
+        <Button
+          small
+          variant="secondary"
+          icon="account-heart-outline"
+          label={t('meetup.detail.tellFriend')}
+          onPress={() => tellFriend(meetup)}
+        />
+      )}
       {answerableProposals(chat, blockedIds, now).map((proposal) => (
         <View key={proposal.id} style={styles.proposal}>
           <Text variant="caption" color="muted">
@@ -102,7 +113,8 @@ export default function PlanSheet({ chat, onEditNote, onReport, ...sheet }) {
           </Text>
           <ProposalCard
             message={proposal}
-            onMenu={() => proposal.senderId !== myId && onReport(proposal.id)}
+            onMenu={() => proposal.senderId !== myId && onReport(proposal)}
+            onShowPlace={() => onShowPlace(proposal)}
             style={styles.card}
           />
         </View>

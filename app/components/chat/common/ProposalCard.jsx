@@ -7,7 +7,7 @@ import { serverNow, useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
 import { useMe } from '../../../stores/session/session';
 import { colors, pair, radius, spacing } from '../../../theme';
-import { namesOf, subjectOf, timeBeside } from '../../../stores/chat/chatWording';
+import { howFarText, namesOf, subjectOf, timeBeside } from '../../../stores/chat/chatWording';
 import { errorText } from '../../../utils/errors';
 import { formatDayAndTime } from '../../../utils/time';
 import Badge from '../../common/Badge';
@@ -15,6 +15,7 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
 import MenuTarget from './MenuTarget';
+import { useRoomActions } from './roomActions';
 
 function ProposedPlan({ plan, meetup, open }) {
   const now = serverNow();
@@ -33,20 +34,25 @@ function ProposedPlan({ plan, meetup, open }) {
           {plan.placeAddress}
         </Text>
       ) : null}
+      {plan.placeName && open ? (
+        <Text variant="caption" color="textSoft">
+          {howFarText(plan, meetup)}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-function Tally({ tally: { yes, no }, chat: { members, people }, awaitsHost }) {
+function Tally({ tally: { yes, no, total }, people, awaitsHost }) {
   const { t } = useTranslation();
   const summary = [
-    t('chat.proposal.agree', { count: yes.length, total: members.length }),
+    t('chat.proposal.agree', { count: yes.length, total }),
     awaitsHost && t('chat.proposal.hostConfirms'),
   ];
   return (
     <>
       <View style={styles.track}>
-        <View style={[styles.agreed, { width: `${(100 * yes.length) / members.length}%` }]} />
+        <View style={[styles.agreed, { width: `${(100 * yes.length) / total}%` }]} />
       </View>
       <Text variant="tiny" color="muted">
         {summary.filter(Boolean).join(' · ')}
@@ -114,10 +120,10 @@ function Answers({ message: { meetupId, id }, myVote, isHost, isAuthor }) {
   );
 }
 
-function Proposal({ message, chat, onMenu, style }) {
+function Proposal({ message, chat, onMenu, onShowPlace, style }) {
   const { t } = useTranslation();
   const myId = useMe()?.id;
-  const { meetup, members } = chat;
+  const { meetup, members, people } = chat;
   const { plan, votes } = message.data;
   const state = useClock((now) => proposalStateOf(message, meetup, now));
   const readOnly = useReadOnlyReason(meetup);
@@ -131,8 +137,17 @@ function Proposal({ message, chat, onMenu, style }) {
           {t(`chat.proposal.heading.${subjectOf(plan)}`)}
         </Text>
         <ProposedPlan plan={plan} meetup={meetup} open={open} />
-        <Tally tally={tallyOf(message, members)} chat={chat} awaitsHost={open && !isHost} />
+        <Tally tally={tallyOf(message, members)} people={people} awaitsHost={open && !isHost} />
       </MenuTarget>
+      {plan.placeName ? (
+        <Button
+          small
+          variant="secondary"
+          icon="map-outline"
+          label={t('chat.proposal.onMap')}
+          onPress={onShowPlace}
+        />
+      ) : null}
       {state === 'confirmed' && (
         <Badge
           tone="success"
@@ -165,7 +180,14 @@ export default function ProposalCard(props) {
   return chat ? <Proposal chat={chat} {...props} /> : null;
 }
 
+export function ProposalBubble({ message, onMenu }) {
+  const { openSheet } = useRoomActions();
+  const onShowPlace = () => openSheet({ name: 'place', message });
+  return <ProposalCard {...{ message, onMenu, onShowPlace }} style={styles.bubble} />;
+}
+
 const styles = StyleSheet.create({
+  bubble: { flex: 1, maxWidth: 280 },
   card: { gap: spacing.sm, padding: 14 },
   summary: { gap: spacing.xs },
   track: {

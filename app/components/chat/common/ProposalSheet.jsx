@@ -7,7 +7,7 @@ import { MINUTE_MS, toMs } from '../../../../rules/time.js';
 import { useChatAction } from '../../../stores/chat/chatRoom';
 import { useClock } from '../../../stores/clock';
 import { useOnline } from '../../../stores/live/connection';
-import { errorText } from '../../../utils/errors';
+import { errorText, fieldFaultsOf } from '../../../utils/errors';
 import { formatMinutes } from '../../../utils/time';
 import Button from '../../common/Button';
 import Chip from '../../common/Chip';
@@ -40,7 +40,7 @@ function DelayChips({ from, value, onChange }) {
 }
 
 /** Proposes another time, place or both. */
-export default function ProposalSheet({ meetup, subject, onSubjectChange, ...sheet }) {
+export default function ProposalSheet({ meetup, subject, onSubjectChange, onSent, ...sheet }) {
   const { t } = useTranslation();
   const online = useOnline();
   const timeCanChange = useClock((now) => isUpcoming(meetup, now));
@@ -48,7 +48,10 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
 
   const propose = useChatAction((sync, plan) => sync.propose(meetup.id, plan), {
     onError: undefined,
-    onSuccess: sheet.onClose,
+    onSuccess() {
+      onSent();
+      sheet.onClose();
+    },
   });
   function pick(change) {
     propose.reset();
@@ -63,9 +66,14 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
   const complete = (!asksTime || startAt) && (!asksPlace || (venue && !nameFault));
   const plan = { ...(asksTime && { startAt }), ...(asksPlace && venue) };
 
+  const refused = fieldFaultsOf(propose.error);
+  const venueFault = asksPlace && (nameFault || refused.placeName || refused.placeAddress);
+
   const footer = (
     <>
-      {propose.error && <Notice role="alert" tone="danger" text={errorText(propose.error)} />}
+      {propose.error && !venueFault && (
+        <Notice role="alert" tone="danger" text={errorText(propose.error)} />
+      )}
       <OfflineBanner />
       <Button
         label={t('chat.proposal.send')}
@@ -100,7 +108,7 @@ export default function ProposalSheet({ meetup, subject, onSubjectChange, ...she
         <VenuePicker
           value={venue}
           meetup={meetup}
-          error={nameFault && errorText(nameFault, TEXT_LENGTH.placeName)}
+          error={venueFault && errorText(venueFault, TEXT_LENGTH.placeName)}
           onChange={(next) => pick({ venue: next })}
         />
       )}

@@ -13,6 +13,7 @@ import Chip from '../../common/Chip';
 import Notice from '../../common/Notice';
 import Pinned from '../../common/Pinned';
 import HostAgainButton from '../../meetup/HostAgainButton';
+import AttendanceQuestion from '../../safety/AttendanceQuestion';
 import Composer from './Composer';
 import KeptDraft from './KeptDraft';
 
@@ -43,7 +44,7 @@ function ArrivalChips({ meetupId, mine }) {
 }
 
 /** The composer with what belongs above it, or the reason why the member cannot write. */
-function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
+function RoomFooter({ meetup, myArrival }) {
   const { t } = useTranslation();
   const me = useMe();
   const readOnly = useReadOnlyReason(meetup);
@@ -70,6 +71,7 @@ function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
   return (
     <Pinned>
       {arrivalOpen && <ArrivalChips meetupId={meetup.id} mine={myArrival} />}
+      {!live && <AttendanceQuestion meetupId={meetup.id} style={styles.again} />}
       <HostAgainButton small meetup={meetup} style={[styles.again, styles.closing]} />
       {!live && (
         <Notice
@@ -79,7 +81,7 @@ function RoomFooter({ meetup, myArrival, replyToId, onReply }) {
           style={styles.closing}
         />
       )}
-      <Composer meetupId={meetup.id} canPlan={live} replyToId={replyToId} onReply={onReply} />
+      <Composer meetupId={meetup.id} canPlan={live} />
     </Pinned>
   );
 }

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUpcoming } from '../../../../rules/meetupStatus.js';
+import { reportMessage } from '../../../stores/chat/chatRoom';
 import { serverNow } from '../../../stores/clock';
-import { openReport } from '../../../stores/safety/reports';
 import { useMe } from '../../../stores/session/session';
 import ActionSheet from '../../common/ActionSheet';
 import LeaveDialog from './LeaveDialog';
@@ -14,19 +14,19 @@ import PlanSheet from './PlanSheet';
 import ProposalSheet from './ProposalSheet';
 import { useRoomActions } from './roomActions';
 
-/** Whatever opens over the room, one at a time. `sheet` is `{ name, …its subject }` or null. */
-export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
+/** Whatever opens over the room, one at a time. `sheet` is `{ name, backTo?, …its subject }` or null. */
+export default function RoomSheets({ chat, sheet }) {
   const { t } = useTranslation();
-  const { openSheet } = useRoomActions();
+  const { openSheet, showLatest } = useRoomActions();
   const myId = useMe()?.id;
   const { meetup } = chat;
-  const { name, message, subject, draft } = sheet ?? {};
+  const { name, message, subject, backTo = null } = sheet ?? {};
 
-  const onClose = useCallback(() => openSheet(null), [openSheet]);
+  const onClose = useCallback(() => openSheet(backTo), [openSheet, backTo]);
   const shownAs = (sheetName) => ({ visible: name === sheetName, onClose });
-  const report = (targetId) => {
+  const report = (reported) => {
     onClose();
-    openReport({ targetType: 'message', targetId });
+    reportMessage(reported);
   };
   const editNote = () => openSheet({ name: 'note' });
 
@@ -50,21 +50,20 @@ export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
 
   return (
     <>
-      {MESSAGE_SHEETS.includes(name) && (
-        <MessageSheets {...{ name, message, chat, onReply, onClose }} />
-      )}
-      <PhotoSheet
-        {...shownAs('photoSource')}
-        meetupId={meetup.id}
-        replyToId={replyToId}
-        onSent={() => onReply(null)}
-      />
+      {MESSAGE_SHEETS.includes(name) && <MessageSheets {...sheet} chat={chat} onClose={onClose} />}
+      <PhotoSheet {...shownAs('photoSource')} meetupId={meetup.id} onSent={showLatest} />
       <ActionSheet
         {...shownAs('planning')}
         title={t('chat.planning.open')}
         actions={planningActions}
       />
-      <PlanSheet {...shownAs('plan')} chat={chat} onEditNote={editNote} onReport={report} />
+      <PlanSheet
+        {...shownAs('plan')}
+        chat={chat}
+        onEditNote={editNote}
+        onShowPlace={(proposal) => openSheet({ name: 'place', message: proposal, backTo: sheet })}
+        onReport={report}
+      />
       <MembersSheet
         {...shownAs('members')}
         chat={chat}
@@ -75,10 +74,11 @@ export default function RoomSheets({ chat, sheet, replyToId, onReply }) {
           {...shownAs('proposal')}
           meetup={meetup}
           subject={subject}
+          onSent={showLatest}
           onSubjectChange={(next) => openSheet({ name: 'proposal', subject: next })}
         />
       )}
-      {name === 'note' && <NoteSheet {...shownAs('note')} meetup={meetup} draft={draft} />}
+      {name === 'note' && <NoteSheet {...shownAs('note')} meetup={meetup} source={message} />}
       <LeaveDialog {...shownAs('leave')} meetupId={meetup.id} />
     </>
   );

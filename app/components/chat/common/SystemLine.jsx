@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isPlanNews, systemLineOf } from '../../../stores/chat/chatWording';
+import { withoutWords } from '../../../../rules/chat.js';
+import { traitsOf } from '../../../../rules/messageKinds.js';
+import { useChats } from '../../../stores/chat/chat';
+import { systemLineOf } from '../../../stores/chat/chatWording';
 import { useNow } from '../../../stores/clock';
 import { planChangeRows } from '../../../stores/meetups/planChange';
 import { radius, spacing, tones } from '../../../theme';
@@ -8,7 +11,8 @@ import { formatTime } from '../../../utils/time';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 import UserText from '../../common/UserText';
-import MenuTarget from './MenuTarget';
+import BlockedPersonActions from '../../meetup/BlockedPersonActions';
+import MenuTarget, { useMenuAction } from './MenuTarget';
 import { useRoomActions } from './roomActions';
 
 export const QuietLine = ({ children }) => (
@@ -17,13 +21,14 @@ export const QuietLine = ({ children }) => (
   </Text>
 );
 
-function NewsCard({ tone, icon, title, at, children }) {
+function NewsCard({ tone, icon, title, at, onMenu, testID = 'plan-news', children }) {
+  const menuAction = useMenuAction(onMenu);
   const { color, tint } = tones[tone];
   return (
-    <View testID="plan-news" style={[styles.card, { borderColor: color, backgroundColor: tint }]}>
+    <View testID={testID} style={[styles.card, { borderColor: color, backgroundColor: tint }]}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} color={color} />
-        <Text variant="label" color={color} style={styles.title}>
+        <Text variant="label" color={color} style={styles.title} {...(onMenu && menuAction)}>
           {title}
         </Text>
         <Text variant="tiny" color="textSoft" maxFontSizeMultiplier={1.3}>
@@ -55,18 +60,35 @@ function ChangeRows({ change }) {
   ));
 }
 
-function Line({ message, person, blocked }) {
+/** A line about someone whom the reader blocked. While they hold that seat, it offers the ways out. */
+function BlockedPersonLine({ message, person }) {
+  const { t } = useTranslation();
+  const { meetupId, seq, data, sentAt } = message;
+  const isSeated = useChats(({ chats }) =>
+    chats[meetupId]?.members.some(({ id, joinedSeq }) => id === data.userId && joinedSeq === seq)
+  );
+  const line = systemLineOf(message, person);
+  if (!isSeated) return <QuietLine>{`${line} · ${t('chat.members.blocked')}`}</QuietLine>;
+  return (
+    <NewsCard testID="blocked-joined" tone="danger" icon="cancel" title={line} at={sentAt}>
+      <Text variant="small">{t('chat.system.blockedJoined')}</Text>
+      <BlockedPersonActions canAsk meetupId={meetupId} />
+    </NewsCard>
+  );
+}
+
+function PlanNews({ message, onMenu }) {
   const { t } = useTranslation();
   const { data, text, sentAt } = message;
-  if (!isPlanNews(message)) {
-    return (
-      <QuietLine>{blocked && text ? t('chat.blocked') : systemLineOf(message, person)}</QuietLine>
-    );
-  }
   if (data.event === 'cancelled') {
     return (
-      <NewsCard tone="danger" icon="calendar-remove" title={t('chat.system.cancelled')} at={sentAt}>
-        {text && !blocked ? (
+      <NewsCard
+        tone="danger"
+        icon="calendar-remove"
+        title={t('chat.system.cancelled')}
+        at={sentAt}
+        onMenu={onMenu}>
+        {text ? (
           <UserText
             variant="small"
             foldAfter={3}
@@ -77,7 +99,12 @@ function Line({ message, person, blocked }) {
     );
   }
   return (
-    <NewsCard tone="warning" icon="calendar-alert" title={t('chat.system.planChanged')} at={sentAt}>
+    <NewsCard
+      tone="warning"
+      icon="calendar-alert"
+      title={t('chat.system.planChanged')}
+      at={sentAt}
+      onMenu={onMenu}>
       {data.to ? (
         <ChangeRows change={data} />
       ) : (
@@ -88,14 +115,25 @@ function Line({ message, person, blocked }) {
 }
 
 /** Who came or left, in a quiet line. A changed or cancelled plan is a card that stands out. */
-export default function SystemLine(props) {
+export default function SystemLine({ message, person, blocked, aboutBlocked }) {
+  const { t } = useTranslation();
   const { openSheet } = useRoomActions();
-  const { message } = props;
+  if (aboutBlocked) return <BlockedPersonLine message={message} person={person} />;
+
+  const { planNews } = traitsOf(message);
   // A note, a place's name and a reason are the host's own words, so they can be reported.
-  if (!message.text) return <Line {...props} />;
+  const onMenu = message.text ? () => openSheet({ name: 'message', message }) : undefined;
+  const line = planNews ? (
+    <PlanNews message={blocked ? withoutWords(message) : message} onMenu={onMenu} />
+  ) : (
+    <QuietLine>
+      {blocked && message.text ? t('chat.blocked') : systemLineOf(message, person)}
+    </QuietLine>
+  );
+  if (!onMenu) return line;
   return (
-    <MenuTarget onMenu={() => openSheet({ name: 'message', message })}>
-      <Line {...props} />
+    <MenuTarget holdsControls={planNews} onMenu={onMenu}>
+      {line}
     </MenuTarget>
   );
 }
