@@ -16,11 +16,12 @@ export const insertPhoto = (db, photo) =>
 /** Replaces a locked user's photo, or with no `jpeg` removes it. The old address stops working. */
 export async function setPhoto(tx, userId, jpeg) {
   const { db } = tx;
-  await db
+  const { numDeletedRows } = await db
     .deleteFrom('photos')
     .where('userId', '=', userId)
     .where('reportId', 'is', null)
-    .execute();
+    .executeTakeFirst();
+  if (!jpeg && !numDeletedRows) return;
   const photo = jpeg && (await insertPhoto(db, { userId, jpeg }));
   await updateUser(db, userId, { photoId: photo?.id ?? null });
   await announceProfileChange(tx, userId);
