@@ -7,12 +7,23 @@ import { editProfile, signUp } from './profile.js';
 import { personSchema, toPerson } from '../users/publicProfile.js';
 import { findUser } from '../users/users.js';
 
+const PUBLIC_FIELDS = ['nickname', 'bio'];
+
 const response = { 200: meSchema };
 
 export default async function accountRoutes(api) {
   const { services } = api;
   const readMe = createMeReader(services);
-  const { inTransaction } = services;
+  const { db, inTransaction, shares } = services;
+
+  // Everyone who can see the person fetches a changed profile again. Settings concern nobody else.
+  async function edit(userId, changes) {
+    const user = await findUser(db, userId);
+    const isSeen = PUBLIC_FIELDS.some((field) => (changes[field] ?? user[field]) !== user[field]);
+    await shares.spendOn(isSeen ? [['profileEdits', userId]] : [], () =>
+      inTransaction((tx) => editProfile(tx, userId, changes))
+    );
+  }
 
   api.put(
     '/api/me/profile',
@@ -25,7 +36,7 @@ export default async function accountRoutes(api) {
       },
     },
     async ({ viewer, claims, body }) => {
-      if (viewer) await inTransaction((tx) => editProfile(tx, viewer.id, body));
+      if (viewer) await edit(viewer.id, body);
       else await signUp(services, claims, body);
       return readMe(claims.sub);
     }
@@ -54,7 +65,7 @@ export default async function accountRoutes(api) {
       },
     },
     async ({ viewer, body }) => {
-      await inTransaction((tx) => editProfile(tx, viewer.id, body));
+      await edit(viewer.id, body);
       return readMe(viewer.id);
     }
   );
@@ -69,7 +80,7 @@ export default async function accountRoutes(api) {
     },
     async ({ viewer }) => {
       await inTransaction((tx) => deleteAccount(tx, viewer.id));
-      return { ...toPerson(await findUser(services.db, viewer.id)), status: 'deleted' };
+      return { ...toPerson(await findUser(db, viewer.id)), status: 'deleted' };
     }
   );
 }

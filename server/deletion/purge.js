@@ -30,6 +30,11 @@ const OWN_ROWS = [
   ['neighborhoods', 'userId'],
   ['photos', 'userId'],
   ['notifications', 'userId'],
+  ['seatAlerts', 'userId'],
+  ['departures', 'userId'],
+  ['attendanceAnswers', 'userId'],
+  ['mannerRaises', 'userId'],
+  ['mannerRaises', 'byId'],
 ];
 
 // What a report's snapshot keeps of the person.

@@ -1,6 +1,6 @@
 // The ways to get away from someone. Others can make a phone use up its allowance of requests by
 // giving it news to fetch, so each of these has an allowance that nothing else spends.
-const EXITS = new Set([
+export const EXITS = new Set([
   'POST /api/meetups/:id/leave',
   'POST /api/meetups/:id/cancel',
   'DELETE /api/meetups/:id/participants/:userId',
@@ -14,5 +14,3 @@ const EXITS = new Set([
   'DELETE /api/auth/other-sessions',
   'DELETE /api/me',
 ]);
-
-export const isExit = (route) => EXITS.has(route);

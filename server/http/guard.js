@@ -1,5 +1,5 @@
 import { networkOf } from './addresses.js';
-import { isExit } from './exits.js';
+import { EXITS } from './exits.js';
 import { refusalSchema } from './schemas.js';
 
 /**
@@ -30,7 +30,7 @@ export function guardRoutes(api) {
     request.claims = tokens.read(request.headers.authorization?.replace(/^Bearer +/i, ''));
     const route = `${method} ${url}`;
     const { sub } = request.claims;
-    await (isExit(route)
+    await (EXITS.has(route)
       ? shares.spend('exits', `${route} ${sub}`)
       : shares.spend('requests', sub));
     request.viewer = await authorize(request.claims, access);
