@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { globSync } from 'tinyglobby';
 import { ROOT } from '../../scripts/lib/run.js';
 import { launchServer } from '../../server/testing/processes.js';
 import { launchBrowser, openPhone } from '../browser/support/browser.js';
 import { signUp } from '../browser/support/signUp.js';
 
-export const shell = (command, cwd) => execSync(command, { cwd, encoding: 'utf8', stdio: 'pipe' });
+export const shell = (command, cwd) =>
+  execSync(command, { cwd, encoding: 'utf8', stdio: 'pipe', maxBuffer: Infinity });
 
 export function emptyFolder(t) {
   const folder = mkdtempSync(path.join(tmpdir(), 'beongae-install-'));
@@ -16,9 +18,30 @@ export function emptyFolder(t) {
   return folder;
 }
 
+const readJson = (...parts) => JSON.parse(readFileSync(path.join(...parts), 'utf8'));
+
+/** Every library came with the package, at its place in the lock, but for sharp's pinned binaries. */
+function checkVersions(folder) {
+  const locked = readJson(ROOT, 'package-lock.json').packages;
+  const manifests = globSync(
+    ['**/node_modules/*/package.json', '**/node_modules/@*/*/package.json'],
+    { cwd: folder, ignore: ['node_modules/beongae/package.json', '**/{test,fixtures}/**'] }
+  );
+  assert.ok(manifests.length > Object.keys(locked[''].dependencies).length);
+  for (const manifest of manifests) {
+    assert.match(manifest, /^node_modules\/(beongae\/|@img\/sharp-)/);
+    const place = path.dirname(manifest).replace('node_modules/beongae/', '');
+    assert.equal(readJson(folder, manifest).version, locked[place]?.version, place);
+  }
+  for (const [name, pin] of Object.entries(locked[''].optionalDependencies)) {
+    assert.equal(pin, locked['node_modules/sharp'].version, name);
+  }
+}
+
 /** Installs `source` in `folder` as a user would, and signs up on the demo that it serves. */
 export async function checkInstalledDemo(source, folder) {
   shell(`npm install --prefix . --no-audit --no-fund "${source}"`, folder);
+  checkVersions(folder);
   assert.match(shell('npx --no -- beongae --help', folder), /demo/);
 
   // The program that npx runs, started directly so that a signal reaches it.

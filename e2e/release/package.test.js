@@ -8,7 +8,8 @@ test("npm pack's tarball holds no tests, and runs the whole app", async (t) => {
   const [{ filename, files }] = JSON.parse(
     shell(`npm pack --json --pack-destination "${folder}"`, ROOT)
   );
-  const strays = files.filter((file) => /\.test\.|testing\/|^\.data/.test(file.path));
+  const own = files.filter((file) => !file.path.startsWith('node_modules/'));
+  const strays = own.filter((file) => /\.test\.|testing\/|^\.data/.test(file.path));
   assert.deepEqual(strays, []);
   await checkInstalledDemo(`./${filename}`, folder);
 });

@@ -20,6 +20,7 @@ const BLANK_PROFILE = {
   notificationSettings: {},
   newNeighborhoodTimes: '[]',
   hiddenBio: null,
+  hiddenNickname: null,
   endedSessions: {},
   keptSessions: null,
   lastUsedAt: null,

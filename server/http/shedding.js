@@ -1,12 +1,8 @@
 const CHAT_ROUTE = /^\/api\/(chats|meetups\/:id\/(messages|photos|proposals|quotes))/;
 
-/**
- * Every request but the health check waits for its turn, or gets a 503 from a node past its capacity.
- * One that is only waiting for work that it shares with others calls `request.endTurn()`.
- */
+/** Every request but the health check waits for its turn, or gets a 503 from a node past its capacity. */
 export function shedLoad(http) {
   const { admit } = http.services;
-  http.decorateRequest('endTurn', null);
   http.addHook('onRequest', (request, reply, next) => {
     const { url } = request.routeOptions;
     if (url === '/api/health') return next();
@@ -16,7 +12,6 @@ export function shedLoad(http) {
         // Nobody is left to hear the answer.
         if (request.raw.socket.destroyed) return done();
         reply.raw.on('close', done);
-        request.endTurn = done;
         next();
       },
       next

@@ -9,7 +9,6 @@ import { createTransactionRunner } from '../db/transactions.js';
 import { createRealtime } from '../realtime/realtime.js';
 import { createAdmission } from '../runtime/admission.js';
 import { createJobs } from '../runtime/jobs.js';
-import { createLimitDefiner } from '../runtime/rateLimits.js';
 import { connectRedis } from '../runtime/redis.js';
 import { createShares } from '../runtime/shares.js';
 
@@ -43,7 +42,6 @@ export async function createServices({
   services.jobs = createJobs(services);
   services.tokens = createTokens(services);
   services.authorize = createAuthorizer(services);
-  services.defineLimit = createLimitDefiner(settings, redis);
   services.boundaryIndex = await createBoundaryIndex(services);
   services.inTransaction = createTransactionRunner(services);
   Object.assign(services, createRealtime(services, subscriber));
