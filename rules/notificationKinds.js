@@ -151,8 +151,7 @@ const ROWS = {
   report_waiting: {
     sms: 'report',
     oneForEach: 'reason',
-    trueWhile: ['readerModerates'],
-    newsWhile: ['reportOpen'],
+    trueWhile: ['readerModerates', 'reportOpen'],
     screen: 'Moderation',
     icon: 'flag-outline',
     tone: 'warning',

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { sendAs } from '../../server/testing/accounts.js';
 import { sendReport, setVisibility } from './support/account.js';
-import { banner, button, field, shown } from './support/controls.js';
+import { banner, button, field, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { detailPath } from './support/meetups.js';
 
@@ -134,8 +134,10 @@ test('an approval gives way to the lost seat, whose host can be reported', async
   expect(await page.getByRole('alert').textContent()).toContain('no longer have a seat');
 
   await page.getByRole('alert').click();
-  await button(page, 'Report the host').click();
+  await button(page, 'See who was there, or report').waitFor();
   await expect(shown(page, 'was approved')).toHaveCount(0);
+  await tap(page, 'See who was there, or report');
+  await tap(page, /Host · Block or report/);
   await sendReport(page, 'Harassment');
   const reports = await server.db.selectFrom('reports').select('subjectId').execute();
   expect(reports).toEqual([{ subjectId: host.id }]);
@@ -166,6 +168,7 @@ test('a banner asks before it drops a report being written', async ({ server, op
   const { host, me, meetup } = await guestOf(server);
   const page = await openApp({ as: me, path: `/u/${host.id}` });
   await button(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
   await field(page, 'Note').fill('쓰는 중');
   await host.post(`/api/meetups/${meetup.id}/cancel`);
   await banner(page, 'was cancelled').click();

@@ -21,7 +21,7 @@ export const conditionsAt = (now) => ({
   notCancelled,
   live: sql`${notCancelled} and meetups.end_at > ${now}`,
   hidden: sql`meetups.hidden_at is not null`,
-  offered: sql`${notCancelled} and not ${isBlockedWithHost}`,
+  offered: sql`${notCancelled} and not meetups.requests_paused and not ${isBlockedWithHost}`,
   seatFree: sql`meetups.start_at > ${now} and not ${isMember('event.user_id')}
     and cardinality(meetups.member_ids) < meetups.max_participants`,
   startUnmoved: sql`meetups.start_at - event.created_at

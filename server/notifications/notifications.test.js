@@ -158,7 +158,10 @@ test('an edit is one notification and one line, old and new', async () => {
   await hide(reader, 'message', lines[0]);
   assert.deepEqual(
     (await inboxOf(reader, '?unseen=true')).map((one) => [one.kind, one.change]),
-    [['plan_changed', null]],
+    [
+      ['report_decided', null],
+      ['plan_changed', null],
+    ],
     'the words go with the line, but the meetup has still moved'
   );
 });

@@ -60,7 +60,7 @@ export function toNotice(notification, now) {
     tone,
     urgent,
     topic: topicOf(notification),
-    title: meetupTitle || word('fromModerators'),
+    title: meetupTitle || i18next.t([`news.titles.${kind}`, 'news.fromModerators']),
     text: linesOf(notification, now).join('\n'),
     route: routeOf(notification),
   };
