@@ -2,8 +2,8 @@ import { requireUnexpired } from '../runtime/access.js';
 import { whenAdmitted } from '../runtime/admission.js';
 import { asRefusal, invalidInput, Refusal } from '../runtime/Refusal.js';
 
-// It has a queue and connections of its own, and goes ahead of all other work.
-const NEVER_QUEUED = 'message:send';
+// However many of these arrive together, they share one statement. Queueing would only split it.
+const NEVER_QUEUED = new Set(['message:send', 'room:read', 'typing']);
 
 /**
  * `on(event, { schema, access, share }, handler)` gives a socket event what a route has: a schema,
@@ -33,7 +33,7 @@ export function createEventRouter({ authorize, admit, shares, clock, log }) {
       ? shares.spend(route.share, sub)
       : shares.spend('socketEvents', `${event} ${sub}`));
     const task = () => handle(socket, route, payload);
-    return event === NEVER_QUEUED ? task() : whenAdmitted(admit, 'chat', task);
+    return NEVER_QUEUED.has(event) ? task() : whenAdmitted(admit, 'chat', task);
   }
 
   return {

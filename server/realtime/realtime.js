@@ -4,7 +4,6 @@ import { asRefusal } from '../runtime/Refusal.js';
 import { shareThroughRedis } from './acrossNodes.js';
 import { createBus } from './bus.js';
 import { createEventRouter } from './eventRouter.js';
-import { createUserEmitter } from './toUsers.js';
 
 const TIMING = {
   // Each side gives a silent line up after the sum of these two.
@@ -28,7 +27,6 @@ export function createRealtime(services, subscriber) {
     cors: settings.demo ? { origin: true } : undefined,
   });
   const bus = createBus(io, Boolean(redis));
-  const emitTo = createUserEmitter(io, bus);
   const router = createEventRouter(services);
   if (redis) shareThroughRedis(io, bus, services, subscriber);
 
@@ -51,6 +49,12 @@ export function createRealtime(services, subscriber) {
     socket.join(userRoom(socket.data.claims.sub));
     socket.onAny((event, ...args) => router.dispatch(socket, event, args));
   });
+
+  /** Reaches these users' sockets on every node. */
+  function emitTo(userIds, event, payload) {
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
+  }
 
   const realtime = {
     io,

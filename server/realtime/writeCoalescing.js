@@ -41,7 +41,7 @@ function flush() {
 }
 
 // One function for every connection, which arrives as `this`: a closure each would cost memory.
-function gather(text) {
+function coalesce(text) {
   if (this.frames) return void this.frames.push(frameOf(text));
   this.frames = [frameOf(text)];
   if (unflushed.push(this) === 1) process.nextTick(flush);
@@ -51,10 +51,11 @@ function gather(text) {
  * Replaces Engine.IO's `write` for a connection that began as a WebSocket. Its own costs as much
  * again as the system call, and makes one call a packet. This frames a broadcast once, and sends
  * what one piece of work has for a phone (a message and its acknowledgement) in one call.
- * Payloads are JSON, never binary.
+ * Payloads are JSON, never binary. Chat loses over a quarter of its rate without it, and
+ * writeCoalescing.test.js fails if the internals that it relies on change.
  */
 export function coalesceWrites(connection) {
   if (connection.transport.name !== 'websocket') return cutOffWhenBehind(connection);
   connection.frames = null;
-  connection.write = gather;
+  connection.write = coalesce;
 }
