@@ -2,6 +2,8 @@ import { blockedEitherWay } from '../users/blockedEitherWay.js';
 import { announceTouched } from '../meetupStore/changes.js';
 import { toMeetupItem } from '../meetupStore/shapes.js';
 
+const MAX_ANNOUNCED = 20;
+
 /**
  * After a block or an unblock, each one's meetups leave or return to the other's list. They leave by
  * the event that a hidden meetup leaves by, so that nobody is told of a block.
@@ -16,6 +18,9 @@ export async function announceListsOfPair(tx, userId, otherId) {
     .whereRef('hostId', '=', 'userId')
     .where('endAt', '>', new Date(tx.now))
     .where('hiddenAt', 'is', null)
+    // Those that are not cancelled come first, and a host has only a few of them.
+    .orderBy('cancelledAt', 'desc')
+    .limit(MAX_ANNOUNCED)
     .execute();
   for (const row of rows) {
     const viewerId = row.hostId === userId ? otherId : userId;

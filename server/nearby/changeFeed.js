@@ -12,17 +12,14 @@ export const readMeetups = compiledOnce((db, ids) =>
  * Each call of `readChanges()` resolves to the rows of the meetups that changed since the call
  * before it, whichever node changed them. Null means that too much changed to tell. Calls must not overlap.
  */
-export function createChangeFeed({ db, functions, bus }) {
+export function createChangeFeed({ db, functions }) {
   const askSince = compiledOnce(
     (_, snapshot) =>
       sql`select ${sql.raw(functions.changed_meetups)}(${snapshot}, ${MAX_CHANGES}) as changes`
   );
   let last = { snapshot: null };
-  let mayBeRestored = false;
-  bus.subscribe('resync', () => (mayBeRestored = true));
 
   return async () => {
-    if (mayBeRestored) [last, mayBeRestored] = [{ snapshot: null }, false];
     const [{ changes }] = await askSince(db, last.snapshot);
     const { origin, ids } = changes;
     const isWhole = origin === last.origin && ids.length < MAX_CHANGES;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
 import { MINUTE_MS } from '../../rules/time.js';
 import { updateMeetup } from '../meetupStore/changes.js';
 import { MANGWON } from '../testing/people.js';
@@ -76,7 +77,8 @@ test("a suspended host's meetup leaves the list and its watchers, and returns", 
   assert.equal(await listed(viewer, meetup), undefined);
   const withdrawal = await socket.hears('meetup:changed', ({ version }) => version === 2);
   assert.deepEqual(withdrawal, { id: meetup.id, version: 2, status: 'hidden' });
-  server.services.bus.publishLocally('resync');
+  // A rewritten table is read anew.
+  await sql`vacuum full meetups`.execute(server.db);
   assert.equal(await listed(viewer, meetup), undefined);
 
   await pause(false);

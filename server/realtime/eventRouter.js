@@ -27,11 +27,10 @@ export function createEventRouter({ authorize, admit, shares, clock, log }) {
 
   async function answer(socket, event, payload) {
     const route = events.get(event);
-    if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
     const { sub } = socket.data.claims;
-    await (route.share
-      ? shares.spend(route.share, sub)
-      : shares.spend('socketEvents', `${event} ${sub}`));
+    if (route?.share) await shares.spend(route.share, sub);
+    else await shares.spend('socketEvents', `${route ? event : 'unknown'} ${sub}`);
+    if (!route) throw new Refusal(404, 'not_found', 'There is no such event.');
     const task = () => handle(socket, route, payload);
     return NEVER_QUEUED.has(event) ? task() : whenAdmitted(admit, 'chat', task);
   }

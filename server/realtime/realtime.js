@@ -31,6 +31,8 @@ export function createRealtime(services, subscriber) {
   if (redis) shareThroughRedis(io, bus, services, subscriber);
 
   io.use(async (socket, next) => {
+    // It would never give its share back.
+    if (socket.conn.readyState === 'closed') return;
     try {
       socket.data.claims = tokens.read(socket.handshake.auth.token);
       // The share is the connection's, which a client can keep open after its socket has left.
