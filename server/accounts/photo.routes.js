@@ -36,7 +36,10 @@ export default async function photoRoutes(api) {
   api.delete(
     '/api/me/photo',
     { schema: { summary: 'Remove the profile photo', response: { 200: meSchema } } },
-    ({ viewer }) => changePhoto(viewer.id)
+    async ({ viewer }) => {
+      await services.shares.spend('profilePhotos', viewer.id);
+      return changePhoto(viewer.id);
+    }
   );
 
   // A browser sends no token for an image. The id is random, and only members are told it.

@@ -12,4 +12,4 @@ export const latestUnreadMessage = (functions) => sql`(
   lateral (
     select * from ${sql.raw(functions.unread_messages)}(meetups.id, meetups.host_id,
       participations.user_id, participations.read_seq, blocked.ids, ${typesWith('notifies')})
-    order by seq desc limit 1) unread)`;
+    where sender_id is not null order by seq desc limit 1) unread)`;

@@ -16,12 +16,11 @@ export const insertPhoto = (db, photo) =>
 /** Replaces a locked user's photo, or with no `jpeg` removes it. The old address stops working. */
 export async function setPhoto(tx, userId, jpeg) {
   const { db } = tx;
-  const { numDeletedRows } = await db
+  await db
     .deleteFrom('photos')
     .where('userId', '=', userId)
     .where('reportId', 'is', null)
-    .executeTakeFirst();
-  if (!jpeg && !numDeletedRows) return;
+    .execute();
   const photo = jpeg && (await insertPhoto(db, { userId, jpeg }));
   await updateUser(db, userId, { photoId: photo?.id ?? null });
   await announceProfileChange(tx, userId);
