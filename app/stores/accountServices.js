@@ -1,6 +1,7 @@
 import { startAreaLists } from './nearby/areaLists';
 import { startLive } from './live/live';
 import { startBrowsing } from './nearby/browsing';
+import { startPhotoRecovery } from './chat/photoSending';
 import { startUnreadTitle } from './chat/unreadTitle';
 import { startLocation } from './nearby/location';
 import { startNotificationPermission } from './notifications/notificationPermission';
@@ -13,6 +14,7 @@ const services = [
   startAreaLists,
   startBrowsing,
   startLive,
+  startPhotoRecovery,
   startUnreadTitle,
   startNotificationPermission,
   startNotifications,

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { pickPhoto } from '../../stores/session/photo';
@@ -7,6 +8,7 @@ import Avatar from '../common/Avatar';
 import Button from '../common/Button';
 import Field from '../common/Field';
 import Icon from '../common/Icon';
+import { useSubmitLock } from '../common/submitting';
 import Tappable from '../common/Tappable';
 
 /**
@@ -15,8 +17,12 @@ import Tappable from '../common/Tappable';
  */
 export default function PhotoPicker({ value, onChange, nickname, error }) {
   const { t } = useTranslation();
+  // A save would otherwise leave without a photo that is still being scaled.
+  const [scaling, setScaling] = useState(false);
+  useSubmitLock(scaling);
   const picking = useMutation({
-    mutationFn: pickPhoto,
+    mutationFn: () => pickPhoto(() => setScaling(true)),
+    onSettled: () => setScaling(false),
     onSuccess: (photo) => photo && onChange(photo),
   });
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Checkbox from '../../common/Checkbox';
-import Field from '../../common/Field';
 
 /** One box for being 18 or older, and one for the policy, beside the link to it. */
 export default function Consent({ control }) {
@@ -13,23 +12,24 @@ export default function Consent({ control }) {
   const navigation = useNavigation();
   const age = useController({ control, name: 'adultConfirmed' });
   const policy = useController({ control, name: 'policyAccepted' });
+  const ageError = age.fieldState.error && errorText(age.fieldState.error.message);
   // One line at a time, since this rides on the keyboard.
-  const error = age.fieldState.error
-    ? errorText(age.fieldState.error.message)
-    : policy.fieldState.error && t('auth.profile.consentRequired');
+  const policyError = !ageError && policy.fieldState.error && t('auth.profile.consentRequired');
 
   return (
-    <Field error={error} style={styles.boxes}>
+    <View>
       <Checkbox
         label={t('auth.profile.adult')}
         checked={age.field.value}
         onChange={age.field.onChange}
+        error={ageError}
       />
       <View style={styles.row}>
         <Checkbox
           label={t('auth.profile.consent')}
           checked={policy.field.value}
           onChange={policy.field.onChange}
+          error={policyError}
           style={styles.box}
         />
         <Button
@@ -39,12 +39,11 @@ export default function Consent({ control }) {
           onPress={() => navigation.navigate('Policy')}
         />
       </View>
-    </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  boxes: { gap: 0 },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   box: { flex: 1 },
 });

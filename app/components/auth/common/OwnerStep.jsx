@@ -19,7 +19,7 @@ export default function OwnerStep({ code, triesLeft, entering, onEdit, onBack })
   const [unreadable, setUnreadable] = useState(false);
   const [asking, setAsking] = useState(false);
   const refusal = entering.error?.code === 'birth_date_required' ? null : entering.error;
-  const error = unreadable || refusal?.fields ? 'invalid_birth_date' : refusal;
+  const error = !asking && (unreadable || refusal?.fields ? 'invalid_birth_date' : refusal);
 
   function submit() {
     const birthDate = parseBirthDate(typed, inSeoul(serverNow()).year());
@@ -27,8 +27,11 @@ export default function OwnerStep({ code, triesLeft, entering, onEdit, onBack })
     if (birthDate && !entering.isPending) entering.mutate({ code, birthDate });
   }
 
-  const startAfresh = () =>
-    entering.mutate({ code, startAfresh: true }, { onError: () => setAsking(false) });
+  function ask() {
+    onEdit();
+    setAsking(true);
+  }
+  const startAfresh = () => entering.mutate({ code, startAfresh: true });
 
   return (
     <FormScreen
@@ -65,7 +68,7 @@ export default function OwnerStep({ code, triesLeft, entering, onEdit, onBack })
         tone={triesLeft > 2 ? 'neutral' : 'warning'}
         text={t(triesLeft > 0 ? 'auth.owner.tries' : 'auth.owner.noTries', { count: triesLeft })}
       />
-      <Button variant="outline" label={t('auth.owner.notMe')} onPress={() => setAsking(true)} />
+      <Button variant="outline" label={t('auth.owner.notMe')} onPress={ask} />
       <ConfirmDialog
         danger
         visible={asking}
@@ -74,8 +77,9 @@ export default function OwnerStep({ code, triesLeft, entering, onEdit, onBack })
         confirmLabel={t('auth.owner.afresh.confirm')}
         loading={entering.isPending}
         onConfirm={startAfresh}
-        onClose={() => setAsking(false)}
-      />
+        onClose={() => setAsking(false)}>
+        {refusal && <Notice role="alert" tone="danger" text={errorText(refusal)} />}
+      </ConfirmDialog>
     </FormScreen>
   );
 }
