@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { canReact, canTakeBack, REACTIONS } from '../../rules/chat.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+import { findMessage } from '../../server/messageStore/messages.js';
 import { setMessageHidden } from '../../server/messageStore/withholding.js';
 import { samplePicture } from '../../server/testing/chatRoom.js';
 import { auditPhones } from './audit.js';
@@ -44,14 +45,19 @@ function mishaps(server, random, meetups) {
 
   async function hideOrRestore(phone, meetupId) {
     const { id, senderId, hidden } = anyMessage(phone, meetupId) ?? {};
-    if (senderId) await server.services.inTransaction((tx) => setMessageHidden(tx, id, !hidden));
+    // A restore may just have lost it.
+    if (!senderId || !(await findMessage(server.db, id))) return;
+    await server.services.inTransaction((tx) => setMessageHidden(tx, id, !hidden));
   }
 
   async function leaveOrReturn({ person }, meetupId) {
     if (meetups.some(({ hostId }) => hostId === person.id)) return;
     const { items } = await person.get('/api/chats');
     const isIn = items.some((chat) => chat.meetupId === meetupId);
-    await person.post(`/api/meetups/${meetupId}/${isIn ? 'leave' : 'join'}`, isIn ? undefined : { anyway: true });
+    await person.post(
+      `/api/meetups/${meetupId}/${isIn ? 'leave' : 'join'}`,
+      isIn ? undefined : { anyway: true }
+    );
   }
 
   function answerProposal(phone, meetupId) {

@@ -113,6 +113,7 @@ export function startViewer(server, person, { areas, weather }) {
     stop: () => phone.stop(),
     dropConnection: () => phone.socket.io.engine?.close(),
     resume: () => phone.live.resume(),
+    reopenUpdates: () => phone.refresher.refresh(['notifications']),
     leave: () => phone.socket.disconnect(),
     comeBack: () => phone.socket.connect(),
 
