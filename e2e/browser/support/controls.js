@@ -11,6 +11,9 @@ export const confirm = (page, name) => button(page.getByRole('alertdialog'), nam
 
 export const tap = (page, name) => button(page, name).click();
 
+/** Taps the first button whose name holds `name`. */
+export const tapFirst = (page, name) => page.getByRole('button', { name }).first().click();
+
 /** A toast or a notification's banner. */
 export const banner = (page, text) => page.getByRole('alert').filter({ hasText: text });
 

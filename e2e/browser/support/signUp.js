@@ -6,11 +6,15 @@ export async function signInByCode(page, phone, code = '000000') {
   await page.getByLabel('Code', { exact: true }).fill(code);
 }
 
-export async function submitProfile(page, { nickname, birthDate = '19950302' }) {
+export async function fillProfile(page, { nickname, birthDate = '19950302' }) {
   await page.getByLabel('Nickname').fill(nickname);
   await page.getByLabel('Birth date').fill(birthDate);
   await page.getByRole('checkbox', { name: /18 or older/ }).check();
   await page.getByRole('checkbox', { name: /I accept/ }).check();
+}
+
+export async function submitProfile(page, profile) {
+  await fillProfile(page, profile);
   await page.getByRole('button', { name: 'Continue' }).click();
 }
 
