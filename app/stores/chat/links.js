@@ -17,6 +17,8 @@ const HOST = new RegExp(
 const PLAIN_HOST = /^[a-zA-Z0-9가-힣.-]+$/;
 // The rest of a host that mixes Hangul and Latin letters in one label.
 const MIXED_HOST = /\.?[가-힣][가-힣a-z0-9-]{0,62}(?:\.[a-z0-9-]+|\.한국)+/iy;
+// In "https://naver.com:80@other.net", the host is what follows.
+const REST_OF_LOGIN = /(?::[^\s/?#@]{0,64})?@/y;
 const PORT = /:\d{1,5}/y;
 // Without a scheme or "www.", only these endings tell an address from "photo.jpg" or "ok.see".
 const COMMON_ENDING =
@@ -50,7 +52,7 @@ function addressAt(text, { 0: word, index }) {
   const end = endOfAddress(text, hostEnd);
   const isWhole =
     !rest &&
-    text[hostEnd] !== '@' &&
+    !matchAt(REST_OF_LOGIN, text, hostEnd) &&
     !ONLY_AN_ENDING.test(host) &&
     (scheme || !INSIDE_ANOTHER_NAME.test(text[start - 1] ?? ''));
   if (!isWhole || !host.includes('.') || !PLAIN_HOST.test(host)) return { start, end };

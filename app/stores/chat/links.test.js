@@ -82,6 +82,7 @@ test('no piece of a host becomes a link, and a look-alike is plain text', () => 
     'evil.\u200bnaver.com',
     'my.own_site.com',
     'example.com@other.net',
+    'example.com:80@other.net',
   ]) {
     for (const text of [host, `https://${host}/a?next=naver.com`, `여기${host}/a에서`]) {
       assert.deepEqual(linksIn(text), [], text);
