@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { accountStorage } from '../../caching/storage';
 import { choosePhoto, openCameraSettings, recoverPhoto } from '../../device/chatPhotos';
+import { openRoute } from '../navigation';
 import { useSession } from '../session/session';
 import { showError } from '../toast';
 import { useChats, useChatSync } from './chat';
@@ -15,7 +16,7 @@ function queuePhoto(sync, photo, { meetupId, replyToId }) {
   return !refusal;
 }
 
-/** Sends the photo that an earlier run of the app was waiting for. Start it after the chat. */
+/** Sends the photo that an earlier run was waiting for, and opens its room. It needs the chat started. */
 export function startPhotoRecovery(accountId) {
   const storage = accountStorage(accountId);
   const { sync } = useChats.getState();
@@ -26,7 +27,8 @@ export function startPhotoRecovery(accountId) {
     if (!destination) return;
     await storage.remove(DESTINATION_KEY);
     const photo = await recoverPhoto();
-    if (photo && !stopped) queuePhoto(sync, photo, destination);
+    if (!photo || stopped || !queuePhoto(sync, photo, destination)) return;
+    openRoute({ name: 'MeetupChat', params: { meetupId: destination.meetupId } });
   }
 
   recover().catch(() => showError('not_an_image'));
