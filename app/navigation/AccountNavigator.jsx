@@ -7,6 +7,7 @@ import { useSeatExpiry } from '../stores/meetups/seatExpiry';
 import { useSession } from '../stores/session/session';
 import { finishSignUp } from '../stores/session/signUp';
 import { linking } from './linking';
+import { preloadScreens } from './preloadScreens';
 import { stackScreens } from './screens';
 import StackRoot from './StackRoot';
 import TabNavigator from './TabNavigator';
@@ -24,14 +25,6 @@ async function verifyAfterSignUp() {
   setTimeout(() => navigationRef.navigate('VerifyNeighborhood', { onboarding: true }));
 }
 
-const HOME_SETTLED_MS = 800;
-
-// The form's code, zod above all, takes long enough to run that the first tap on Create would lag.
-function prepareMeetupForm() {
-  const timer = setTimeout(stackScreens.MeetupForm, HOME_SETTLED_MS);
-  return () => clearTimeout(timer);
-}
-
 const withReportGuard = ({ children }) => (
   <>
     {children}
@@ -41,7 +34,7 @@ const withReportGuard = ({ children }) => (
 
 function MemberNavigator({ accountId }) {
   useLayoutEffect(() => startAccountServices(accountId), [accountId]);
-  useEffect(() => prepareMeetupForm(), []);
+  useEffect(() => preloadScreens(), []);
   useSeatExpiry();
   return (
     <StackRoot

@@ -99,8 +99,8 @@ test('he cannot follow her, and if he joins anyway she is told at once', async (
   await expect(shown(hers, /you blocked/i).first()).toBeVisible();
   await his.goto(chatPath(walk));
   await expect(composerOf(his)).toBeVisible();
-  await expect(shown(hers, /1 on the way/)).toBeVisible();
-  await expect(shown(his, /1 on the way/)).toHaveCount(0);
+  await expect(shown(hers, '하늘 on the way')).toBeVisible();
+  await expect(shown(his, '하늘 on the way')).toHaveCount(0);
 
   const hosting = await openApp({ as: host, path: '/updates' });
   await button(hers, 'Ask the host to remove them').first().click();

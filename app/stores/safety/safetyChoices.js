@@ -13,7 +13,9 @@ export function subjectsOf({ meetupId, person, messageId, host, aboutMeetup }, c
   if (person) return [asSubject(person)];
   if (aboutMeetup) return [{ ...meetup, person: host }];
 
-  const people = chat ? Object.keys(chat.people).map((id) => personIn(chat.people, id)) : [host];
+  // The members in their order, then those who have left.
+  const ids = chat && new Set([...chat.members.map(({ id }) => id), ...Object.keys(chat.people)]);
+  const people = chat ? [...ids].map((id) => personIn(chat.people, id)) : [host];
   const others = people.filter((one) => one && one.id !== myId).map(asSubject);
   return (chat?.meetup.hostId ?? host?.id) === myId ? others : [...others, meetup];
 }

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Two to a line, until large text needs a line for each.
   cell: { minWidth: '50%', maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -24,32 +24,20 @@ import TextField from '../../common/TextField';
 import Reasons from './Reasons';
 import Subjects from './Subjects';
 
-function Consequences({ person, endedSeat, exit, now }) {
+function SmallPrint({ person, exit, now }) {
   const { t } = useTranslation();
   const titles = exit?.meetups.map((meetup) => `“${titleOf(meetup)}”`).join(', ');
-  const hasStarted = exit?.kind === 'leave' && exit.meetups.some((one) => !isUpcoming(one, now));
+  const isFinal = exit?.kind === 'leave' && exit.meetups.some((one) => !isUpcoming(one, now));
   const paragraphs = [
-    isPresent(person) && [
-      t('safety.sheet.ifBlocked'),
-      endedSeat && t(`safety.sheet.seat.${endedSeat}`),
-    ],
-    exit && [
-      t(`safety.sheet.if.${exit.kind}`, { titles }),
-      hasStarted && t('safety.sheet.noReturn'),
-    ],
+    exit && t(`safety.sheet.if.${exit.kind}`, { titles }),
+    isFinal && t('safety.sheet.noReturn'),
+    isPresent(person) && t('safety.sheet.ifBlocked'),
   ];
-  return (
-    <>
-      {isPresent(person) && (
-        <Notice tone="neutral" icon="eye-outline" text={t('safety.sheet.stillSees')} />
-      )}
-      {paragraphs.filter(Boolean).map((sentences) => (
-        <Text key={sentences[0]} variant="caption" color="muted">
-          {sentences.filter(Boolean).join(' ')}
-        </Text>
-      ))}
-    </>
-  );
+  return paragraphs.filter(Boolean).map((text) => (
+    <Text key={text} variant="caption" color="muted">
+      {text}
+    </Text>
+  ));
 }
 
 /** As things stood when the sheet opened, so that nothing in it moves when a seat is lost. */
@@ -80,6 +68,7 @@ export default function SafetyForm({ opened, onClose }) {
   const { targetType, targetId, person } = choice.subject ?? {};
   const { block } = choice;
   const exit = exitOf({ meetupId, person }, chats, myId, now);
+  const endedSeat = block && seatEndedByBlock(person, chats, myId, now);
   const report = reason && { targetType, targetId, meetupId, reason, note };
   const noteFault = reason && textFault(cleanText(note), TEXT_LENGTH.reportNote);
   const unsaved = Boolean(reason && note.trim());
@@ -127,6 +116,7 @@ export default function SafetyForm({ opened, onClose }) {
         onClose={unsaved ? () => setClosing(true) : onClose}>
         <ListRow
           danger
+          alwaysLive
           icon="phone-alert-outline"
           title={t('safety.sheet.call')}
           subtitle={t('safety.sheet.callHint')}
@@ -140,6 +130,8 @@ export default function SafetyForm({ opened, onClose }) {
             onChange={(next) => setReason(next === reason ? undefined : next)}
           />
         )}
+        {endedSeat && <Notice tone="warning" text={t(`safety.sheet.seat.${endedSeat}`)} />}
+        {isPresent(person) && <Notice tone="neutral" text={t('safety.sheet.stillSees')} />}
         {reason && (
           <TextField
             multiline
@@ -151,10 +143,7 @@ export default function SafetyForm({ opened, onClose }) {
             error={noteFault && errorText(noteFault, TEXT_LENGTH.reportNote)}
           />
         )}
-        <Consequences
-          {...{ person, exit, now }}
-          endedSeat={person && seatEndedByBlock(person, chats, myId, now)}
-        />
+        <SmallPrint {...{ person, exit, now }} />
         {isModerator && answerable && !unsaved && (
           <ListRow
             icon="shield-account-outline"

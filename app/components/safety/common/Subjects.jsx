@@ -78,5 +78,5 @@ export default function Subjects({ subjects, blockedIds, value, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   who: { flex: 1, minWidth: '60%' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
