@@ -1,18 +1,23 @@
+import { sql } from 'kysely';
 import { lockRows } from '../db/transactions.js';
+import { writeBatch } from '../db/writeBatch.js';
 import { withdrawEverywhere } from '../meetups/departures.js';
 import { anonymiseMessages, FIRST_ROOM } from '../messageStore/anonymising.js';
 import { forgetDevices } from '../notifications/devices.js';
 import { setPhoto } from '../photos/photos.js';
 import { updateUser } from '../users/users.js';
 
-/**
- * Gives up one batch of a deleted account's seats, or anonymises one batch of its messages.
- * Returns whether more is left.
- */
+/** Does one batch, and returns whether more may be left. Blocks against them stay until the purge. */
+async function giveUpSeatsAndBlocks(tx, userId) {
+  const seatCount = await withdrawEverywhere(tx, userId, { cancelUntil: 'startAt' });
+  return (await writeBatch(tx.db, 'blocks', sql`blocker_id = ${userId}`)) || seatCount > 0;
+}
+
+/** Does the next batch of a deletion, and returns whether more may be left. */
 export async function continueDeletion(tx, userId) {
   const [{ deletionCursor }] = await lockRows(tx.db, 'users', [userId]);
   if (!deletionCursor) return false;
-  if (await withdrawEverywhere(tx, userId, { cancelUntil: 'startAt' })) return true;
+  if (await giveUpSeatsAndBlocks(tx, userId)) return true;
   const next = await anonymiseMessages(tx, userId, deletionCursor);
   await updateUser(tx.db, userId, { deletionCursor: next });
   return next !== null;
@@ -28,10 +33,8 @@ export async function deleteAccount(tx, userId) {
     deletionCursor: FIRST_ROOM,
   });
   tx.afterCommit(() => tx.realtime.endSessions(userId, 'account_deleted'));
-  await withdrawEverywhere(tx, userId, { cancelUntil: 'startAt' });
+  await giveUpSeatsAndBlocks(tx, userId);
   await continueDeletion(tx, userId);
   await setPhoto(tx, userId);
   await forgetDevices(db, userId);
-  // Blocks against them stay until the purge.
-  await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/time.js';
 import { erasePhotosOf } from '../chat/erasure.js';
-import { isInBatch } from '../db/batches.js';
+import { writeBatch } from '../db/writeBatch.js';
 import { FIRST_ROOM } from '../messageStore/anonymising.js';
 import { isInForce } from '../users/sanctions.js';
 import { announceAccountChange, updateUser } from '../users/users.js';
@@ -52,28 +52,23 @@ export const selectDueForPurge = (db, now) =>
     .where('deletedAt', '<=', new Date(now - PURGE_DELAY_MS))
     .where(sql`(deleted_at <= ${new Date(now - LONGEST_WAIT_FOR_CASE_MS)} or not ${hasOpenCase})`);
 
-const wroteAny = async (db, statement) => (await statement.execute(db)).numAffectedRows > 0;
-
 async function blankProfile({ db }, userId) {
   await updateUser(db, userId, BLANK_PROFILE);
 }
 
 const deleteOwnRows =
   ([table, column]) =>
-  ({ db }, userId) => {
-    const isTheirs = isInBatch(table, sql`${sql.ref(column)} = ${userId}`);
-    return wroteAny(db, sql`delete from ${sql.table(table)} where ${isTheirs}`);
-  };
+  ({ db }, userId) =>
+    writeBatch(db, table, sql`${sql.ref(column)} = ${userId}`);
 
 async function endBlocks(tx, userId) {
   const blocks = await tx.db
     .deleteFrom('blocks')
-    .where(isInBatch('blocks', sql`blocked_id = ${userId}`))
+    .where('blockedId', '=', userId)
     .returning('blockerId')
     .execute();
   const blockerIds = blocks.map(({ blockerId }) => blockerId);
   announceAccountChange(tx, blockerIds, { changed: 'blocks' });
-  return blocks.length > 0;
 }
 
 /** Those blocks kept the author on some messages, so the rooms are gone through once more. */
@@ -83,19 +78,14 @@ async function reopenDeletion({ db }, userId) {
 }
 
 /** Until now, reports had to find the person behind their messages. */
-function unlinkMessages({ db }, userId) {
-  const isTheirs = isInBatch('messages', sql`former_sender_id = ${userId}`);
-  return wroteAny(db, sql`update messages set former_sender_id = null where ${isTheirs}`);
-}
+const unlinkMessages = ({ db }, userId) =>
+  writeBatch(db, 'messages', sql`former_sender_id = ${userId}`, sql`former_sender_id = null`);
 
 /** A reporter's note often names the person. */
 function blankReports({ db }, userId) {
   const namesThem = sql`subject_id = ${userId} and (note <> '' or snapshot ?| ${SNAPSHOT_FIELDS})`;
-  return wroteAny(
-    db,
-    sql`update reports set note = '', snapshot = snapshot - ${SNAPSHOT_FIELDS}::text[]
-      where ${isInBatch('reports', namesThem)}`
-  );
+  const blanks = sql`note = '', snapshot = snapshot - ${SNAPSHOT_FIELDS}::text[]`;
+  return writeBatch(db, 'reports', namesThem, blanks);
 }
 
 async function markPurged({ db, now }, userId) {

@@ -1,3 +1,4 @@
+import { dropUnusedFunctions, versionOf } from '../db/functions.js';
 import { claimDatabase, serviceAfter } from '../db/identity.js';
 import { openServingPools } from '../db/servingPools.js';
 import { createHttpServer } from './httpServer.js';
@@ -57,6 +58,7 @@ export async function startServer({ settings, db, log, clock = clockFor(settings
     });
     closers.push(disconnect, closeStaleSockets(services));
     if (serving) closers.push(await holdNodeLock(services));
+    else await dropUnusedFunctions(db, () => [versionOf(services.functions)]);
     if (clock.compare) await compareClocks(services);
     followEpoch(services);
     const http = await createHttpServer(services);

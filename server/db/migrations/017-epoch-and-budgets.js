@@ -13,7 +13,7 @@ export default [
   // The attempt that used the code. Only that one may use it again.
   `alter table sign_in_codes add column redeemed_by text`,
 
-  // Set while a deleted account's chats are still being anonymised.
+  // Set while a deletion has batches left to do.
   `alter table users add column deletion_cursor jsonb`,
   `create index users_being_deleted on users (deleted_at) where deletion_cursor is not null`,
 
