@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { REMINDER_LEAD_MS } from '../../rules/limits.js';
 import { eventually } from '../../server/testing/caller.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { freePort, launchBeongae, runBeongae } from '../../server/testing/processes.js';
@@ -98,7 +99,9 @@ test('a clock that steps 9 hours forward and back loses nothing and stops nothin
   const { body } = await host.request('POST', '/api/auth/code', { phone: host.phone });
   assert.ok((body.error?.retryAfterS ?? 0) <= 30);
   assert.equal((await host.get(`/api/meetups/${asked.id}/requests`)).items.length, 1);
-  const soon = await host.host({ startAt: new Date(Date.now() + 25 * 60_000).toISOString() });
+  const soon = await host.host({
+    startAt: new Date(Date.now() + REMINDER_LEAD_MS + 10_000).toISOString(),
+  });
   const hears = (person, wanted) =>
     eventually(async () => {
       const news = await db

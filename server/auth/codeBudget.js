@@ -50,7 +50,7 @@ export function createCodeBudget({ db, clock, settings, log }) {
     async spendOn({ isMember }, send) {
       const { id } = await reserve(isMember);
       try {
-        await send();
+        return await send();
       } catch (error) {
         await db.deleteFrom('codeSms').where('id', '=', id).execute();
         throw error;

@@ -24,6 +24,13 @@ async function start(t, more) {
   return { server, askFrom };
 }
 
+test('a hundred people behind one address get codes, and its limit spares others', async (t) => {
+  const { askFrom } = await start(t);
+  const statusFor = async (address) => (await askFrom(address)).statusCode;
+  for (let count = 0; count < 100; count++) assert.equal(await statusFor('192.0.2.1'), 200);
+  assert.deepEqual([await statusFor('192.0.2.1'), await statusFor('192.0.2.2')], [429, 200]);
+});
+
 test("the addresses of one /64 share one limit, and cannot spend the day's codes", async (t) => {
   const { askFrom } = await start(t);
   const machineNow = Date.now;
@@ -60,4 +67,13 @@ test('CODE_TEXTS_PER_DAY holds across a restart, and keeps a quarter for members
 
   server.clock.advance(DAY_MS);
   assert.equal((await askFrom('192.0.2.200')).statusCode, 200);
+});
+
+test('an SMS that the gateway was too slow to confirm is counted, since it may be billed', async (t) => {
+  const { server, askFrom } = await start(t);
+  const patience = new AbortController();
+  t.mock.method(AbortSignal, 'timeout', () => patience.signal);
+  gateway.answerNextWith(() => patience.abort(new DOMException('', 'TimeoutError')));
+  assert.equal((await askFrom('192.0.2.1')).json().error.code, 'sms_failed');
+  assert.equal((await server.services.budgets.code_sms()).spent, 1);
 });

@@ -11,14 +11,16 @@ export const codeMessage = (to, code) => ({
   code,
 });
 
+/** Throws if the SMS did not go. Resolves to false after a timeout, when it may have gone. */
 async function sendCodeSms({ settings, log }, phone, code) {
   const failure = await sendSms(settings, codeMessage(phone, code));
-  if (!failure) return;
+  if (!failure) return true;
   log.warn(failure, 'the SMS gateway did not take a sign-in code');
+  if (failure.err?.name === 'TimeoutError') return false;
   throw refuseSignIn('sms_failed');
 }
 
-/** Returns `deliver(phone, code, network)`, which spends no share or budget unless it succeeds. */
+/** Returns `deliver(phone, code, network)`, which counts every SMS that may be billed. */
 export function createCodeDelivery(services) {
   const { db, settings, secret, shares, budgets } = services;
   const budget = createCodeBudget(services);
@@ -33,10 +35,11 @@ export function createCodeDelivery(services) {
       ['codesPerAddress', network],
       ['codesPerNumberHourly', number],
     ];
-    await shares.spendOn(costs, async () => {
-      if (isReviewer(settings, phone)) return;
+    const isSent = await shares.spendOn(costs, async () => {
+      if (isReviewer(settings, phone)) return true;
       const isMember = Boolean(await findByPhone(db, phone));
-      await budget.spendOn({ isMember }, () => sendCodeSms(services, phone, code));
+      return budget.spendOn({ isMember }, () => sendCodeSms(services, phone, code));
     });
+    if (!isSent) throw refuseSignIn('sms_failed');
   };
 }

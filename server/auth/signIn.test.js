@@ -158,20 +158,6 @@ describe('codes', () => {
     assert.ok(code === 'rate_limited' && retryAfterS > 3000 && retryAfterS <= 3600);
   });
 
-  test('a hundred people behind one address get codes, and its limit spares others', async () => {
-    const askFrom = async (address) => {
-      const reply = await server.http.inject({
-        method: 'POST',
-        url: '/api/auth/code',
-        headers: { 'x-forwarded-for': address },
-        payload: { phone: newPhone() },
-      });
-      return reply.statusCode;
-    };
-    for (let count = 0; count < 100; count++) assert.equal(await askFrom('192.0.2.1'), 200);
-    assert.deepEqual([await askFrom('192.0.2.1'), await askFrom('192.0.2.2')], [429, 200]);
-  });
-
   for (const [fault, misbehave] of Object.entries({
     refuses: (response) => response.writeHead(500).end(),
     'hangs up': (response) => response.destroy(),
