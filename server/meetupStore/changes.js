@@ -23,13 +23,12 @@ export function announceTouched(tx, { id, memberIds, pendingIds = [] }, version)
 export const announceToMembers = (tx, { id, memberIds }) =>
   tx.afterCommit(() => tx.realtime.emitTo(memberIds, 'meetup:touched', { meetupId: id }));
 
-/** Those whose account lists the meetup: as joined, as requested, or as closed to them. */
+/** Those whose account or Updates may show the meetup. */
 async function readListersOf(db, meetupId) {
   const rows = await db
     .selectFrom('participations')
     .select('userId')
     .where('meetupId', '=', meetupId)
-    .where('state', '<>', 'left')
     .execute();
   return rows.map(({ userId }) => userId);
 }

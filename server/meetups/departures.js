@@ -24,8 +24,9 @@ async function lockMeetupsOf(tx, participations) {
 }
 
 /**
- * For a ban or a deletion: leaves every chat that is still open, and cancels each hosted meetup
- * whose `cancelUntil` (`startAt` or `endAt`) is still ahead. The caller locked the user.
+ * For a ban, a deletion or a suspension that clears: leaves every chat that is still open, and
+ * cancels each hosted meetup whose `cancelUntil` (`startAt` or `endAt`) is still ahead.
+ * The caller locked the user.
  * One call handles a batch, in which the live seats come first, and returns how many that was.
  */
 export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } = {}) {
@@ -43,6 +44,7 @@ export async function withdrawEverywhere(tx, userId, { cancelUntil = 'endAt' } =
       meetup.hostId === userId && !meetup.cancelledAt && meetup[cancelUntil] > tx.now;
     const current = mustCancel ? await cancelLockedMeetup(tx, meetup) : meetup;
     await endParticipation(tx, current, userId, 'left');
+    await tellOfLostSeat(tx, current, userId);
     await tellOfLeaving(tx, current, userId);
   }
   return meetups.length;
