@@ -5,7 +5,7 @@ import { MANGWON } from '../../server/testing/people.js';
 import { setClockToNoon } from '../../server/testing/plantMeetups.js';
 import { banner, button, confirm, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { chooseFromMenu, detailPath } from './support/meetups.js';
+import { advanceClocks, chooseFromMenu, detailPath } from './support/meetups.js';
 import { signInByCode } from './support/signUp.js';
 
 const FAR_DONG = sampleDongs()['대흥동'];
@@ -25,7 +25,7 @@ test('acceptance 6: Meetup fills up', async ({ server, openApp }) => {
   const second = await openApp({ as: await server.person(), path });
   const third = await openApp({ as: await server.person(), path });
   await expect(button(third, 'Join')).toBeEnabled();
-  await expect(shown(third, 'Manner 50')).toBeVisible();
+  await expect(shown(third, /^New/)).toBeVisible();
   await expectAccessible(third);
 
   await button(second, 'Join').click();
@@ -121,7 +121,7 @@ test('a visitor whose current dong qualifies verifies it right there, and joins'
   const { path } = await hosted(server);
   const visitor = await server.person({ neighborhoods: [FAR_DONG] });
   const atHome = await openApp({ as: visitor, fix: centerOf(FAR_DONG), path });
-  await expect(atHome.getByRole('status')).toContainText('within 3 km of the place');
+  await expect(atHome.getByRole('status')).toContainText("outside your neighborhood's range");
   await expect(button(atHome, 'Join')).toBeDisabled();
 
   const page = await openApp({ as: visitor, fix: centerOf(MANGWON), path });
@@ -141,7 +141,8 @@ test('a blocker is warned before joining, and a blocked host is unavailable', as
   await blocker.put(`/api/blocks/${blocked.id}`);
   const page = await openApp({ as: blocker, path });
 
-  await expect(shown(page, 'Someone you blocked is in this meetup.')).toBeVisible();
+  await expect(shown(page, '밤산책')).toBeVisible();
+  await expect(shown(page, 'Someone you blocked')).toHaveCount(0);
   await button(page, 'Join').click();
   await confirm(page, 'Not now');
   expect(await read()).toMatchObject({ participantCount: 2 });
@@ -211,11 +212,6 @@ test('the limit of three lifts when one of them ends', async ({ server, openApp 
   const page = await openApp({ as: me, path: detailPath(fourth) });
   await expect(button(page, 'See my meetups')).toBeVisible();
 
-  // Both clocks move, and no timer fires: a reconnect would refresh the screen by itself.
-  server.clock.advance(70_000);
-  await page.evaluate(() => {
-    const realNow = Date.now;
-    Date.now = () => realNow() + 70_000;
-  });
+  await advanceClocks(server, page, 70_000);
   await expect(button(page, 'Join')).toBeEnabled();
 });

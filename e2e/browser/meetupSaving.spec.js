@@ -16,15 +16,15 @@ import {
 
 test.use({ serverOptions: withPlaces });
 
-/** Taps `name`; the server takes that save, and the phone never hears so. */
+/** Taps `name`; the server takes that save, and the phone neither hears so nor can look. */
 async function saveUnanswered(page, name) {
-  const pattern = /\/api\/meetups(\/[\w-]+)?$/;
+  const pattern = /\/api\/(meetups(\/[\w-]+)?$|me\/meetups\?clientId)/;
   await page.route(pattern, async (route) => {
-    if (route.request().method() === 'GET') return route.fallback();
-    await route.fetch();
+    if (route.request().method() !== 'GET') await route.fetch();
     return route.abort();
   });
-  await Promise.all([page.waitForEvent('requestfailed'), tap(page, name)]);
+  await tap(page, name);
+  await banner(page, 'Cannot reach the server').waitFor();
   await page.unroute(pattern);
 }
 

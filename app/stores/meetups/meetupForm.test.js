@@ -10,6 +10,7 @@ import {
   minAgeAfterCategory,
   newMeetupValues,
   valuesOfMeetup,
+  valuesToRepeat,
 } from './meetupForm.js';
 import { nearestStart, startGrid, startPresets } from './startTimes.js';
 
@@ -27,6 +28,17 @@ describe('start times', () => {
     });
     assert.equal(startPresets(seoul('06T18:46')).tomorrowEvening, seoul('07T19:00'));
     assert.equal(startPresets(seoul('07T00:10')).evening, seoul('07T19:00'));
+  });
+
+  test('hosting again keeps the old time, or takes one within two minutes of the earliest', () => {
+    const offset = fc.integer({ min: -HOUR_MS + 1, max: 2 * HOUR_MS });
+    const property = fc.property(anyNow, offset, (now, ms) => {
+      const cancelled = { startAt: new Date(now + ms).toISOString(), durationMin: 60 };
+      const { startAt } = valuesToRepeat(cancelled, now);
+      assert.equal(startRefusal(startAt, now), null);
+      assert.ok(startAt === cancelled.startAt || startRefusal(startAt, now + 2 * MINUTE_MS));
+    });
+    fc.assert(property, SEEDED);
   });
 
   test('whatever the picker offers is allowed, and each row has one choice', () => {

@@ -44,3 +44,12 @@ export async function submitNewMeetup(page) {
   await button(page, 'Create meetup').click();
   await button(page, 'Open chat').waitFor();
 }
+
+/** Both clocks move, and no timer fires: a reconnect would refresh the screen by itself. */
+export async function advanceClocks(server, page, ms) {
+  server.clock.advance(ms);
+  await page.evaluate((aheadMs) => {
+    const realNow = Date.now;
+    Date.now = () => realNow() + aheadMs;
+  }, ms);
+}
