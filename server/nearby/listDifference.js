@@ -5,7 +5,7 @@ import { meetupItemSchema } from '../meetupStore/shapes.js';
 import { jsonWithList } from './jsonBytes.js';
 import { toPlace } from './sortedListings.js';
 
-// Past this, pages are the cheaper way, since most of them is compressed already.
+// Past this, pages are the cheaper way, since they are mostly compressed already.
 const MAX_SENT = 1000;
 
 export const heldListSchema = z.object({
