@@ -1,6 +1,4 @@
 import { sql } from 'kysely';
-import { ALERTS_PER_DAY } from '../../rules/limits.js';
-import { DAY_MS } from '../../rules/time.js';
 import { readEligibilities } from '../meetupStore/eligibility.js';
 import { notify } from '../notifications/notify.js';
 
@@ -25,12 +23,6 @@ export async function notifyThoseWho(tx, meetup, rows, test, event) {
     await notify(tx, audience, { ...event, meetupId });
   }
 }
-
-/** SQL: the user in `column` got less than a day's share of the notifications that `which` picks. */
-export const isUnderDailyLimit = (column, which, now) => sql`(
-  select count(*) from notifications
-  where notifications.user_id = ${sql.ref(column)} and ${which}
-    and notifications.created_at > ${new Date(now - DAY_MS)}) < ${ALERTS_PER_DAY}`;
 
 /** SQL: the user in `users` has room for another invitation from this host. */
 export const isOpenToInvitation = ({ shares, now }, hostId) => sql`(
