@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { eventually } from '../../server/testing/caller.js';
 import { startPostgres, startRedis } from '../../server/testing/realServices.js';
 import { startSmsGateway } from '../../server/testing/smsGateway.js';
-import { seeAll } from '../../server/testing/urgentTexts.js';
+import { seeAll } from '../../server/testing/smsServer.js';
 import { startNodes } from './traffic.js';
 
 // More than one node claims at a time.
@@ -17,7 +17,7 @@ const CHANGES = [
   ({ host, path, guest }) => host.delete(`${path}/participants/${guest.id}`),
 ];
 
-test('each urgent notice becomes one text, though the gateway refuses and hangs and nodes die', async (t) => {
+test('each urgent notice becomes one SMS, though the gateway refuses and hangs and nodes die', async (t) => {
   const [postgres, redis, gateway] = await Promise.all([
     startPostgres(),
     startRedis(),

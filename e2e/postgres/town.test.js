@@ -7,13 +7,13 @@ import { sendAs } from '../../server/testing/accounts.js';
 import { pathOf } from '../../server/testing/meetupScene.js';
 import { MANGWON } from '../../server/testing/people.js';
 import { startPostgres } from '../../server/testing/realServices.js';
-import { seeAll, startTextingServer, unseenBy } from '../../server/testing/urgentTexts.js';
+import { seeAll, startSmsServer, unseenBy } from '../../server/testing/smsServer.js';
 
 const NEIGHBORHOOD = `/api/me/neighborhoods/${MANGWON.code}`;
 
 test('one evening in a town of twenty, with every app closed between steps', async (t) => {
   const postgres = await startPostgres();
-  const service = await startTextingServer({
+  const service = await startSmsServer({
     DATABASE_URL: await postgres.createDatabase(),
     RATE_LIMIT_SCALE: '1',
   });

@@ -3,15 +3,15 @@ import { after, describe, test } from 'node:test';
 import { MINUTE_MS } from '../../rules/time.js';
 import { sendAs } from '../testing/accounts.js';
 import { pathOf } from '../testing/meetupScene.js';
-import { seeAll, startTextingServer } from '../testing/urgentTexts.js';
+import { seeAll, startSmsServer } from '../testing/smsServer.js';
 
-const { server, gateway, pass, textsTo, close } = await startTextingServer();
+const { server, gateway, pass, smsTo, close } = await startSmsServer();
 after(close);
 
 const UNSEEN_MS = MINUTE_MS + 1000;
 const person = () => server.person({ language: 'en' });
 const gistsTo = (one) =>
-  textsTo(one).map((text) => text.match(/asks|first guest|unread|cancelled|new place/)[0]);
+  smsTo(one).map((text) => text.match(/asks|first guest|unread|cancelled|new place/)[0]);
 
 async function meetupOf(guestCount, fields) {
   const [host, ...guests] = await Promise.all(Array.from({ length: guestCount + 1 }, person));

@@ -4,18 +4,18 @@ import { DAY_MS, MINUTE_MS } from '../../rules/time.js';
 import { sendAs } from '../testing/accounts.js';
 import { pathOf } from '../testing/meetupScene.js';
 import { MANGWON } from '../testing/people.js';
-import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
+import { seeAll, startSmsServer, unseenBy } from '../testing/smsServer.js';
 
 // Every test here runs at the default limits.
-const service = await startTextingServer({ RATE_LIMIT_SCALE: '1' });
-const { server, pass, textsTo } = service;
+const service = await startSmsServer({ RATE_LIMIT_SCALE: '1' });
+const { server, pass, smsTo } = service;
 after(service.close);
 beforeEach(() => pass(DAY_MS));
 
 const UNSEEN_MS = MINUTE_MS + 1000;
 const people = (count, on = service) =>
   Promise.all(Array.from({ length: count }, () => on.server.person()));
-const countsOf = (persons, on = service) => persons.map((one) => on.textsTo(one).length);
+const countsOf = (persons, on = service) => persons.map((one) => on.smsTo(one).length);
 
 async function hostAndCancel([host, ...guests], on = service) {
   const meetup = await host.host({ maxParticipants: 10 });
@@ -48,13 +48,13 @@ test('one host causes 60 cancellations by SMS a day, and four for one guest', as
   for (let from = 0; from < others.length; from += 8) {
     await hostAndCancel([host, regular, ...others.slice(from, from + 8)]);
   }
-  assert.deepEqual([textsTo(regular).length, others.flatMap(textsTo).length], [4, 56]);
+  assert.deepEqual([smsTo(regular).length, others.flatMap(smsTo).length], [4, 56]);
   await hostAndCancel([...(await people(1)), regular]);
-  assert.equal(textsTo(regular).length, 5);
+  assert.equal(smsTo(regular).length, 5);
 });
 
 test("the last quarter of the day's budget is kept for people's first SMS", async (t) => {
-  const small = await startTextingServer({ RATE_LIMIT_SCALE: '1', NOTICE_TEXTS_PER_DAY: '20' });
+  const small = await startSmsServer({ RATE_LIMIT_SCALE: '1', NOTICE_TEXTS_PER_DAY: '20' });
   t.after(small.close);
   await takeTurns(await people(10, small), 4, small);
   assert.equal(small.gateway.texts.length, 15);
@@ -63,7 +63,7 @@ test("the last quarter of the day's budget is kept for people's first SMS", asyn
   const [host, guest] = await people(2, small);
   await guest.join(await host.host());
   await small.pass(UNSEEN_MS);
-  assert.deepEqual(small.textsTo(host), [], 'a nudge yields');
+  assert.deepEqual(small.smsTo(host), [], 'a nudge yields');
   await assertBystanderIsServed(small);
   assert.deepEqual(await small.server.services.budgets.notice_sms(), { spent: 16, size: 20 });
 });
@@ -119,7 +119,7 @@ test('one reporter causes four SMS to a moderator, who gets six a day, and none 
       await reporter.post('/api/reports', { targetType: 'user', targetId: target.id, reason });
     }
     await pass(UNSEEN_MS);
-    return textsTo(moderator).length;
+    return smsTo(moderator).length;
   }
   const counts = [await smsAfter(offender, 'spam')];
   for (let round = 0; round < 5; round++) counts.push(await smsAfter(offender, 'underage'));

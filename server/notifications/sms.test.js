@@ -6,10 +6,10 @@ import { reportOn, ruleOn } from '../testing/accounts.js';
 import { eventually } from '../testing/caller.js';
 import { addModerator } from '../testing/moderation.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
+import { seeAll, startSmsServer, unseenBy } from '../testing/smsServer.js';
 
-const service = await startTextingServer();
-const { server, gateway, pass, textsTo } = service;
+const service = await startSmsServer();
+const { server, gateway, pass, smsTo } = service;
 after(service.close);
 
 const UNSEEN_MS = MINUTE_MS + 1000;
@@ -39,11 +39,11 @@ async function seatGuest(fields, { on = server, guest } = {}) {
   };
 }
 
-test('a text goes after a minute unseen, once, with no code and no typed word', async () => {
+test('an SMS goes after a minute unseen, once, with no code and no typed word', async () => {
   const { guest, cancel } = await seatGuest();
   await cancel({ reason: '비가 와요' });
   await pass(30_000);
-  assert.deepEqual(textsTo(guest), []);
+  assert.deepEqual(smsTo(guest), []);
   await pass(31_000);
   await pass(10 * MINUTE_MS);
   const sent = gateway.texts.filter(({ to }) => to === guest.phone);
@@ -60,8 +60,8 @@ test("it is in the account's language, and can be turned off", async () => {
   await cancel();
   await unwilling.patch('/api/me', { notificationSettings: { texts: false } });
   await pass(UNSEEN_MS);
-  assert.deepEqual(textsTo(guest), ['[Beongae] Your meetup (today 19:15) was cancelled']);
-  assert.deepEqual(textsTo(unwilling), []);
+  assert.deepEqual(smsTo(guest), ['[Beongae] Your meetup (today 19:15) was cancelled']);
+  assert.deepEqual(smsTo(unwilling), []);
 });
 
 test('news of a later meetup waits until 3 hours before, unless it is seen by then', async () => {
@@ -71,10 +71,10 @@ test('news of a later meetup waits until 3 hours before, unless it is seen by th
   ];
   await Promise.all([missed.cancel(), seen.cancel()]);
   await pass(2 * HOUR_MS - MINUTE_MS);
-  assert.deepEqual(textsTo(missed.guest), []);
+  assert.deepEqual(smsTo(missed.guest), []);
   await seeAll(seen.guest);
   await pass(MINUTE_MS);
-  assert.deepEqual([textsTo(missed.guest).length, textsTo(seen.guest).length], [1, 0]);
+  assert.deepEqual([smsTo(missed.guest).length, smsTo(seen.guest).length], [1, 0]);
 });
 
 test('only the latest state is sent, under the start that the guest last knew', async () => {
@@ -100,7 +100,7 @@ test('only the latest state is sent, under the start that the guest last knew', 
   await pass(23 * HOUR_MS);
   assert.deepEqual(
     [moved, movedCloser, movedAndCancelled, movedBack, removed, left].map(({ guest }) =>
-      textsTo(guest)
+      smsTo(guest)
     ),
     [
       ['[번개] 오늘 19:15 모임 시간이 바뀌었어요: 내일 19:00'],
@@ -130,7 +130,7 @@ test('a lost seat is told under the start that it had, whatever the meetup does 
   await pass(2 * HOUR_MS);
   for (const [index, { guest }] of scenes.entries()) {
     assert.deepEqual(
-      [(await unseenBy(guest)).map(({ kind, startAt }) => [kind, startAt]), textsTo(guest)],
+      [(await unseenBy(guest)).map(({ kind, startAt }) => [kind, startAt]), smsTo(guest)],
       [[['seat_lost', at(23)]], ['[번개] 오늘 23:00 모임에 더 이상 참여할 수 없어요']],
       `scene ${index}`
     );
@@ -143,7 +143,7 @@ test('the next shop at the same point is a new place, also when the time changes
   await movedAndPutOff.edit({ placeName: '옆 가게', startAt: at(20) });
   await pass(UNSEEN_MS);
   assert.deepEqual(
-    [moved, movedAndPutOff].flatMap(({ guest }) => textsTo(guest)),
+    [moved, movedAndPutOff].flatMap(({ guest }) => smsTo(guest)),
     [
       '[번개] 오늘 19:15 모임 장소가 바뀌었어요. 앱에서 확인하세요',
       '[번개] 오늘 19:15 모임 시간과 장소가 바뀌었어요: 오늘 20:00, 장소는 앱에서 확인',
@@ -166,7 +166,7 @@ test('an undone hide is sent to those who heard of the hide, and to nobody else'
     await moderator.undo(report);
     await pass(45_000);
     await pass(UNSEEN_MS);
-    assert.deepEqual(textsTo(guest), expected);
+    assert.deepEqual(smsTo(guest), expected);
   }
 });
 
@@ -178,15 +178,15 @@ test('3 a meetup and 6 a day, and a cancellation gets through both', async () =>
   for (const editing of [[first], [first], [first], [first], all, all]) {
     for (const { edit } of editing) await edit({ placeName: `가게 ${counts.length}` });
     await pass(UNSEEN_MS);
-    counts.push(textsTo(guest).length);
+    counts.push(smsTo(guest).length);
   }
   assert.deepEqual(counts, [1, 2, 3, 3, 5, 6]);
   await first.cancel();
   await pass(UNSEEN_MS);
-  assert.match(textsTo(guest)[6], /취소/);
+  assert.match(smsTo(guest)[6], /취소/);
 });
 
-test('a refused text is tried again, but not after the meetup', async () => {
+test('a refused SMS is tried again, but not after the meetup', async () => {
   const refuseNext = () => gateway.answerNextWith((response) => response.writeHead(503).end());
   for (const [waitMs, tries] of [
     [MINUTE_MS, 2],
@@ -198,7 +198,7 @@ test('a refused text is tried again, but not after the meetup', async () => {
     await pass(UNSEEN_MS);
     await pass(waitMs);
     await pass(MINUTE_MS);
-    assert.equal(textsTo(guest).length, tries);
+    assert.equal(smsTo(guest).length, tries);
   }
 });
 
@@ -211,14 +211,14 @@ test('a gateway that hangs delays no reminder', async () => {
   await soon.edit({ startAt: at(18.4) });
   await server.runJobs();
   assert.equal((await unseenBy(soon.guest))[0].kind, 'meetup_reminder');
-  assert.equal(textsTo(cancelled.guest).length, 1);
+  assert.equal(smsTo(cancelled.guest).length, 1);
   assert.equal(response.destroyed, false);
   response.end();
   await sending;
 });
 
 test('NOTICE_TEXTS_PER_DAY caps the news of a day, and no sign-in code', async (t) => {
-  const capped = await startTextingServer({ NOTICE_TEXTS_PER_DAY: '2' });
+  const capped = await startSmsServer({ NOTICE_TEXTS_PER_DAY: '2' });
   t.after(capped.close);
   async function cancelThree() {
     const startAt = new Date(capped.server.clock.now() + HOUR_MS).toISOString();
@@ -247,5 +247,5 @@ test('the demo sends none, and logs the text without the number', async (t) => {
   await demo.runJobs();
   await eventually(() => demo.logLines.join().includes('오늘 19:15 모임이 취소됐어요'));
   assert.ok(!demo.logLines.join().includes(guest.phone));
-  assert.deepEqual(textsTo(guest), []);
+  assert.deepEqual(smsTo(guest), []);
 });

@@ -5,10 +5,10 @@ import { createSteadyClock } from '../runtime/clock.js';
 import { eventually } from '../testing/caller.js';
 import { pathOf } from '../testing/meetupScene.js';
 import { MANGWON } from '../testing/people.js';
-import { startTextingServer, unseenBy } from '../testing/urgentTexts.js';
+import { startSmsServer, unseenBy } from '../testing/smsServer.js';
 
 test('a clock that steps 9 hours forward and back loses no SMS, reminder or alert', async (t) => {
-  const { server, textsTo, close } = await startTextingServer();
+  const { server, smsTo, close } = await startSmsServer();
   t.after(close);
   const [wallNow, monotonicNow] = [Date.now, performance.now.bind(performance)];
   let [steppedMs, passedMs] = [0, 0];
@@ -35,6 +35,6 @@ test('a clock that steps 9 hours forward and back loses no SMS, reminder or aler
   const kindsOf = async (person) => (await unseenBy(person)).map(({ kind }) => kind);
   await eventually(async () => (await kindsOf(guest)).includes('meetup_reminder'), 'the reminder');
   await eventually(async () => (await kindsOf(neighbor)).includes('meetup_nearby'), 'the alert');
-  await eventually(() => textsTo(guest).length > 0, 'the SMS');
-  assert.match(textsTo(guest).join(), /취소/);
+  await eventually(() => smsTo(guest).length > 0, 'the SMS');
+  assert.match(smsTo(guest).join(), /취소/);
 });

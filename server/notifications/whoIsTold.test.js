@@ -6,9 +6,9 @@ import { NOTIFICATION_SETTINGS } from '../../rules/notifications.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/time.js';
 import { reportOn, ruleOn, sendAs } from '../testing/accounts.js';
 import { MANGWON } from '../testing/people.js';
-import { seeAll, startTextingServer, unseenBy } from '../testing/urgentTexts.js';
+import { seeAll, startSmsServer, unseenBy } from '../testing/smsServer.js';
 
-const { server, pass, textsTo, close } = await startTextingServer();
+const { server, pass, smsTo, close } = await startSmsServer();
 after(close);
 
 const ROLES = ['host', 'guest', 'other', 'requester', 'outsider'];
@@ -238,7 +238,7 @@ const kindsOf = (notifications) => notifications.map(({ kind }) => kind);
 for (const [name, row] of Object.entries(TABLE)) {
   const [, told, { passing } = {}] = row;
 
-  test(`${name}: an open app hears it, a closed one finds it and is texted if it is urgent`, async (t) => {
+  test(`${name}: an open app hears it, a closed one finds it and gets an SMS if it matters`, async (t) => {
     const people = await play(row, async (person) => {
       person.socket = await person.connect();
       t.after(() => person.socket.close());
@@ -253,16 +253,16 @@ for (const [name, row] of Object.entries(TABLE)) {
       });
       assert.deepEqual(heard, listOf(told[role]), role);
       assert.deepEqual(kindsOf(await unseenBy(person)), heard, role);
-      assert.equal(textsTo(person).length, isSentBySms([role, told[role]]) ? 1 : 0, role);
+      assert.equal(smsTo(person).length, isSentBySms([role, told[role]]) ? 1 : 0, role);
     }
   });
 
   if (!Object.entries(told).some(isSentBySms)) continue;
-  test(`${name}: whoever saw it in an open app gets no text`, async () => {
+  test(`${name}: whoever saw it in an open app gets no SMS`, async () => {
     const people = (await play(row)).map(([, person]) => person);
     await Promise.all(people.map(seeAll));
     await pass(MINUTE_MS + 1000);
-    assert.deepEqual(people.flatMap(textsTo), []);
+    assert.deepEqual(people.flatMap(smsTo), []);
   });
 }
 

@@ -18,6 +18,8 @@ import ScreenHeader from '../common/ScreenHeader';
 import Update from './common/Update';
 import UpdateCard from './common/UpdateCard';
 
+const CARDS_ON_SCREEN = 7;
+
 /** Reads what is listed. Returns the ids that were unread, which stay marked until the screen closes. */
 function useReadOnSight(items) {
   const inView = useIsInView();
@@ -64,6 +66,7 @@ export default function UpdatesScreen({ navigation }) {
       <QueryList
         query={{ ...query, data: agenda || rows.length > 0 ? rows : undefined }}
         renderItem={renderRow}
+        initialNumToRender={CARDS_ON_SCREEN}
         empty={{ icon: 'bell-outline', title: t('news.empty'), message: t('news.emptyHint') }}
       />
     </Screen>
