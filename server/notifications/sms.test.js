@@ -170,6 +170,17 @@ test('an undone hide is sent to those who heard of the hide, and to nobody else'
   }
 });
 
+test('a blocked person who joins is sent at once, however far off the meetup is', async () => {
+  const { guest, meetup } = await seatGuest({ startAt: at(24 + 19) });
+  const blocked = await server.person();
+  await guest.put(`/api/blocks/${blocked.id}`);
+  await blocked.join(meetup);
+  await pass(UNSEEN_MS);
+  assert.deepEqual(smsTo(guest), [
+    '[번개] 차단한 사람이 내일 19:00 모임에 참여했어요. 앱에서 확인하세요',
+  ]);
+});
+
 test('3 a meetup and 6 a day, and a cancellation gets through both', async () => {
   const first = await seatGuest();
   const { guest } = first;

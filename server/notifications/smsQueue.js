@@ -8,8 +8,8 @@ export const UNSEEN_FOR_MS = MINUTE_MS;
 const START_WITHIN_MS = 3 * HOUR_MS;
 const RETRY_MS = { step: 10_000, max: 2 * MINUTE_MS };
 
-function dueAt({ startAt, data }, now) {
-  const starts = [startAt ?? now, data?.change?.from.startAt].filter(Boolean).map(toMs);
+function dueAt({ startAt, data }, { isPrompt }, now) {
+  const starts = [isPrompt ? now : startAt, data?.change?.from.startAt].filter(Boolean).map(toMs);
   return new Date(Math.max(now + UNSEEN_FOR_MS, Math.min(...starts) - START_WITHIN_MS));
 }
 
@@ -32,7 +32,7 @@ export async function queueSms({ db, now, settings }, notifications, causeId) {
         topic: SMS_CLASSES[sms].topic ?? topic,
         class: sms,
         causeId: causeId ?? one.actorId ?? one.hostId,
-        dueAt: dueAt(one, now),
+        dueAt: dueAt(one, SMS_CLASSES[sms], now),
       };
     });
   if (rows.length === 0 || settings.noticeTextsPerDay === 0) return;

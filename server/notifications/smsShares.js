@@ -13,12 +13,13 @@ const OF_CAUSE = { smsCaused: ['causeId'], smsCausedPerRecipient: ['causeId', 'u
  * The classes of SMS, the most important first. `shares` are rows of the table of shares, each with
  * the fields by which it is counted. A class counts its own SMS and those that it `yieldsTo`, so
  * lesser news never takes the place of greater. Classes with one `topic` are merged into one SMS.
+ * One that `isPrompt` does not wait until its meetup is near.
  */
 export const SMS_CLASSES = {
   cancellation: { topic: 'plan', shares: { cancellationSmsPerRecipient: ['userId'] } },
-  safety: { shares: { safetySmsPerRecipient: ['userId'] } },
+  safety: { isPrompt: true, shares: { safetySmsPerRecipient: ['userId'] } },
   urgent: { topic: 'plan', shares: OF_RECIPIENT, yieldsTo: ['cancellation'] },
-  report: { shares: { reportSmsPerModerator: ['userId'] } },
+  report: { isPrompt: true, shares: { reportSmsPerModerator: ['userId'] } },
   nudge: { shares: OF_RECIPIENT, yieldsTo: ['cancellation', 'urgent'] },
 };
 

@@ -122,12 +122,12 @@ test('a running app follows the plan, uses the tray while away, and leaves nothi
     reason: 'spam',
   });
   await moderator.post(`/api/moderation/reports/${report.id}/actions`, { type: 'hide' });
-  await until(trayTexts, []);
+  await until(trayTexts, [expect.stringContaining('reviewed your report')]);
 
   await host.patch(path, { startAt: later(HOUR_MS) });
   await until(reminders, [30]);
   await until(unseen, []);
-  expect(trayTexts()).toHaveLength(1);
+  expect(trayTexts()).toHaveLength(2);
   phone.tray.shown.clear();
   await phone.runBackgroundTasks();
   expect(trayTexts()).toEqual([]);
