@@ -2,16 +2,7 @@ import sharp from 'sharp';
 import { alerts, button, confirm, field, shown } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { loseNextAnswer } from './support/lostAnswer.js';
-import { signInByCode, submitProfile } from './support/signUp.js';
-
-async function chooseTransparentPhoto(page) {
-  const create = { width: 64, height: 64, channels: 4, background: '#0000' };
-  const buffer = await sharp({ create }).png().toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a photo').click();
-  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
-  await expect(button(page, 'Remove photo')).toBeVisible();
-}
+import { chooseTransparentPhoto, signInByCode, submitProfile } from './support/signUp.js';
 
 test('a sign-up whose answer is lost carries on, with its photo on white', async ({
   server,

@@ -36,8 +36,8 @@ async function expectLocked(page) {
   const form = dialogCount > 0 ? dialogsOf(page).last() : page;
   await expect(form.locator(LIVE).filter({ visible: true, hasNotText: 'Call 112' })).toHaveText([]);
   await page.keyboard.press('Escape');
-  // The backdrop of a dialog, or a screen's Back.
-  await page.mouse.click(24, 24);
+  // The backdrop of a dialog, or a screen's Back, beside any banner.
+  await page.mouse.click(8, 24);
   expect(await dialogsOf(page).count()).toBe(dialogCount);
   await expect(form.locator('[aria-busy=true]').last()).toBeVisible();
 }
@@ -89,8 +89,7 @@ test('a line that dies silently shows as offline within 20 s', async ({ server, 
       if (line.isDead) return;
       socket.connectToServer().onMessage((frame) => line.isDead || socket.send(frame));
     });
-    // Registering the device ends the catch-up.
-    phone.on('response', (response) => (line.isUp ||= response.url().includes('devices')));
+    phone.on('response', (response) => (line.isUp ||= response.url().includes('catch-up')));
   }
   const page = await openApp({ as: await server.person(), beforeLoad });
   await expect.poll(() => line.isUp).toBe(true);

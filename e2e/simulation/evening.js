@@ -101,7 +101,7 @@ function mishaps(server, random, meetups) {
   }
 
   return [
-    [0.05, ({ sync }, meetupId) => sync.markRead(meetupId)],
+    [0.05, ({ sync }, meetupId) => sync.markRead(meetupId, Infinity)],
     [0.01, ({ sync }, meetupId) => void sync.openRoom(meetupId)],
     [0.01, ({ sync }, meetupId) => sync.closeRoom(meetupId)],
     [0.01, ({ sync }, meetupId) => void sync.loadOlder(meetupId)],

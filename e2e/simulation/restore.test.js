@@ -17,22 +17,33 @@ for (const isClosed of [true, false]) {
     const { id } = meetup;
     await guest.join(meetup);
     const disk = { storage: memoryStorage(), cache: memoryStorage() };
-    const launch = () => startLivePhone(server.url, guest.token, { ...disk, areas: [MANGWON.code] });
+    const launch = () =>
+      startLivePhone(server.url, guest.token, { ...disk, areas: [MANGWON.code] });
     let phone = launch();
     t.after(() => phone.stop());
     const chat = () => phone.chat.store.getState();
     const shown = () => ({
-      texts: chat().histories[id]?.messages.flatMap(({ kind, text }) => (kind === 'text' ? text : [])),
-      titles: [chat().chats[id]?.meetup.title, phone.copies.store.getState().records.get(id)?.meetup.title],
+      texts: chat().histories[id]?.messages.flatMap(({ kind, text }) =>
+        kind === 'text' ? text : []
+      ),
+      titles: [
+        chat().chats[id]?.meetup.title,
+        phone.copies.store.getState().records.get(id)?.meetup.title,
+      ],
     });
     const untilShown = (expected) =>
-      eventually(() => JSON.stringify(shown()) === JSON.stringify(expected)).catch(() => assert.deepEqual(shown(), expected));
+      eventually(() => JSON.stringify(shown()) === JSON.stringify(expected)).catch(() =>
+        assert.deepEqual(shown(), expected)
+      );
 
     const backup = await server.backUp();
     await host.patch(`/api/meetups/${id}`, { title: 'Lost title' });
     await say(host, meetup, 'lost 1', 'lost 2', 'lost 3');
-    await untilShown({ texts: ['lost 1', 'lost 2', 'lost 3'], titles: ['Lost title', 'Lost title'] });
-    phone.chat.markRead(id);
+    await untilShown({
+      texts: ['lost 1', 'lost 2', 'lost 3'],
+      titles: ['Lost title', 'Lost title'],
+    });
+    phone.chat.markRead(id, Infinity);
     phone.socket.disconnect();
     phone.chat.send(id, 'unsent');
     phone.chat.setDraft(id, 'draft');

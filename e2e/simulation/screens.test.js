@@ -132,10 +132,11 @@ for (let seed = Number(FIRST_SEED); seed < Number(FIRST_SEED) + Number(SEEDS); s
     for (let round = 0; round < ROUNDS; round += 1) {
       isStormy = round % 2 === 1;
       const backup = round === restoredRound && (await server.backUp());
+      const backedUpCount = meetups.length;
       for (let step = 0; step < STEPS_PER_ROUND; step += 1) {
         await random.pick(isStormy ? stormy : calm)();
       }
-      if (backup) await server.restore(backup);
+      if (backup) await server.restore(backup).then(() => meetups.splice(backedUpCount));
       if (round === ROUNDS - 3) await server.restart();
       isStormy = false;
       viewers.forEach((viewer) => viewer.comeBack());

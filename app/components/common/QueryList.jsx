@@ -8,9 +8,9 @@ import { pageContent } from './ScrollPage';
 
 /**
  * The items of `query`, paged or not, fetched again whenever the screen comes back into view.
- * `empty` holds an EmptyState's props.
+ * `empty` holds an EmptyState's props, and any others go to the FlatList.
  */
-export default function QueryList({ query, empty, renderItem }) {
+export default function QueryList({ query, empty, renderItem, ...list }) {
   const { data, error, refetch, hasNextPage, isFetching, isFetchNextPageError } = query;
   const [pulled, setPulled] = useState(false);
   useFocusEffect(
@@ -39,6 +39,7 @@ export default function QueryList({ query, empty, renderItem }) {
         setPulled(true);
         refetch().finally(() => setPulled(false));
       }}
+      {...list}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { recoverLostAnswer } from '../../api/lostAnswer.js';
 import { uploadPhoto } from '../../api/profile';
 import { createProfile, fetchMe } from '../../api/session';
 import { accountStorage } from '../../caching/storage';
@@ -13,6 +14,11 @@ const noteSignUp = (signUp) =>
     .set(KEY, signUp)
     .catch(() => {});
 
+async function addPhoto(photo) {
+  await recoverLostAnswer(uploadPhoto(photo), async () => (await fetchMe()).photoUrl);
+  await noteSignUp({});
+}
+
 /** The form stays until the photo is stored too, so that no later photo can be overtaken by it. */
 export async function completeProfile(profile, photo) {
   await noteSignUp({ hasPhoto: Boolean(photo) });
@@ -21,11 +27,7 @@ export async function completeProfile(profile, photo) {
     fetchMe().catch(() => Promise.reject(error))
   );
   // If this fails, `finishSignUp` says so. Otherwise the first catch-up brings the photo's address.
-  if (photo)
-    await uploadPhoto(photo).then(
-      () => noteSignUp({}),
-      () => {}
-    );
+  if (photo) await addPhoto(photo).catch(() => {});
   if (useSession.getState().accountId === me.id) adoptMe(me);
 }
 

@@ -1,7 +1,7 @@
 import { centerOf } from '../../../rules/distance.js';
 import { MANGWON } from '../../../server/testing/people.js';
 import { field, tap, tapFirst } from './controls.js';
-import { fillProfile, signInByCode } from './signUp.js';
+import { chooseTransparentPhoto, fillProfile, signInByCode } from './signUp.js';
 
 const NUMBER = '010-2345-6789';
 
@@ -55,6 +55,17 @@ export const ACCOUNT_FORMS = {
     path: /me\/profile$/,
     done: /Verify/,
   },
+  "Profile setup's photo": {
+    file: 'ProfileSetupScreen',
+    async fill(page) {
+      await signInByCode(page, NUMBER);
+      await chooseTransparentPhoto(page);
+      await fillProfile(page, { nickname: '바다' });
+    },
+    submit: 'Continue',
+    path: /me\/photo$/,
+    done: /Verify/,
+  },
   'Edit profile': {
     file: 'ProfileFormScreen',
     at: myPage,
@@ -63,7 +74,7 @@ export const ACCOUNT_FORMS = {
     path: /api\/me$/,
     done: 'Profile saved',
   },
-  // Sign out cannot be held: it goes ahead after 2 s without an answer.
+  // Sign out is not here: in a browser it waits for no request.
   'Sign out other devices': {
     file: 'ExitRows',
     at: myPage,

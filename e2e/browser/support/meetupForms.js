@@ -131,7 +131,7 @@ export const MEETUP_FORMS = {
     fill: (page) => tap(page, 'Warn'),
     submit: 'Warn',
     path: /actions$/,
-    done: 'No open reports',
+    done: 'Warned',
   },
   'Open a case': {
     file: 'OpenCaseButton',

@@ -1,3 +1,7 @@
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { button } from './controls.js';
+
 // Each takes a page of the English app, and does what a person does on those screens.
 
 export async function signInByCode(page, phone, code = '000000') {
@@ -22,4 +26,13 @@ export async function submitProfile(page, profile) {
 export async function signUp(page, { phone, ...profile }) {
   await signInByCode(page, phone);
   await submitProfile(page, profile);
+}
+
+export async function chooseTransparentPhoto(page) {
+  const create = { width: 64, height: 64, channels: 4, background: '#0000' };
+  const buffer = await sharp({ create }).png().toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Remove photo')).toBeVisible();
 }

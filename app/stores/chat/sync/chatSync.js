@@ -233,8 +233,7 @@ export function createChatSync({
       return null;
     },
 
-    /** Reads up to `seenSeq`, or else all that the phone has. */
-    markRead(meetupId, seenSeq = Infinity) {
+    markRead(meetupId, seenSeq) {
       const { messages = [], syncedSeq } = shown.get(meetupId) ?? {};
       // What lies in a gap has not been seen.
       const seq = Math.min(seenSeq, messages.findLast((message) => message.seq <= syncedSeq)?.seq);

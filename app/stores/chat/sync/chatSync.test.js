@@ -136,7 +136,7 @@ test('a passing refusal loses no text, and a lasting one fails with its reason',
 test('five missed messages and a live sixth come out in order', async () => {
   server.unheard(() => [...'12345'].forEach(boSays));
   boSays('6');
-  sync.markRead(room);
+  sync.markRead(room, Infinity);
   await settle();
   assert.deepEqual([texts().join(''), totalUnread(state().chats)], ['123456', 6]);
 });
@@ -190,7 +190,7 @@ test('events that are lost, doubled and reordered end as a fresh fetch would', a
 test('a room read offline stays read, and the server hears of it later', async () => {
   boSays('hi');
   server.setConnected(false);
-  sync.markRead(room);
+  sync.markRead(room, Infinity);
   await launch();
   assert.deepEqual([texts(), totalUnread(state().chats)], [['hi'], 0]);
   server.setConnected(true);

@@ -243,7 +243,7 @@ export function createChats(context, { onFetched, onGone }) {
       const updated = withRead(chat, read, userId);
       chats.set(read.meetupId, updated);
       const isPartlyRead = read.userId === userId && updated.unreadCount > 0;
-      if (isPartlyRead && read.seq === updated.readSeq) refreshOne(read.meetupId);
+      if (isPartlyRead && read.seq === updated.readSeq) hearTouch(read);
     }),
 
     hearLeft: replayable(({ meetupId }) => {

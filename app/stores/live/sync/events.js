@@ -35,7 +35,7 @@ const eventTable = ({
 
   'account:changed': (change) => stale((cache) => afterAccountChange(change, cache)),
   'user:changed': ({ userId }) => stale(() => [['user', userId], INBOX]),
-  'moderation:changed': () => stale(() => [['moderation']]),
+  'moderation:changed': () => stale(() => [['moderation'], INBOX]),
   notification(notification) {
     inbox.hear(notification);
     // Urgent news can also make earlier news false.
