@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { START_LEAD_MS } from '../../../rules/limits.js';
 import { fetchCreatedWith } from '../../api/meetups';
 import { accountStorage } from '../../caching/storage';
@@ -49,10 +49,9 @@ export function useDraft(name) {
   useEffect(() => {
     const drafts = draftsOf(id);
     const actions = { write: (draft) => drafts.write(name, draft), drop: () => drafts.drop(name) };
-    openDraft(drafts, name).then(
-      (found) => setOpened({ ...found, ...actions }),
-      () => setOpened(actions)
-    );
+    // As a transition, building the form does not hold up the screen's first frame.
+    const open = (found) => startTransition(() => setOpened({ ...found, ...actions }));
+    openDraft(drafts, name).then(open, () => open());
   }, [id, name]);
   return opened;
 }

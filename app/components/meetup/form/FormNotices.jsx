@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { venueOf } from '../../../../rules/distance.js';
 import { remedyFor } from '../../../stores/meetups/meetupViewer';
 import { errorText } from '../../../utils/errors';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 import RepeatNotice from '../common/RepeatNotice';
+import WaitingNearVenue from '../common/WaitingNearVenue';
 
 const action = (label, onPress) => <Button small variant="text" {...{ label, onPress }} />;
 
@@ -34,6 +37,12 @@ export function FormOrigin({ past, draft, drafts: { published }, onStartOver }) 
       {past && <Notice icon="email-outline" text={t('meetup.form.invites')} />}
     </>
   );
+}
+
+/** For the footer: the count comes late, and there it moves no field under a finger. */
+export function FormDemand({ control }) {
+  const [category, venue] = useWatch({ control, name: ['category', 'venue'] });
+  return <WaitingNearVenue venue={venue && venueOf(venue)} category={category} />;
 }
 
 /** A refusal that belongs to no field, with the way out if there is one. */

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import Notice from '../../common/Notice';
 import OfflineBanner from '../../common/OfflineBanner';
 import Screen from '../../common/Screen';
 import ConditionFields from './ConditionFields';
-import { FormOrigin, FormRefusal } from './FormNotices';
+import { FormDemand, FormOrigin, FormRefusal } from './FormNotices';
 import { StartField, VenueField } from './PlanFields';
 import SizeFields, { DurationField } from './SizeFields';
 import TopicFields from './TopicFields';
@@ -42,6 +42,8 @@ function Fields({ meetup, clashIds }) {
   const { t } = useTranslation();
   // Decided once: fields that hold typing must not vanish when the meetup starts.
   const [started] = useState(() => Boolean(meetup) && !isUpcoming(meetup, serverNow()));
+  // The fields that a phone shows first are painted before the rest are built.
+  const isWhole = useDeferredValue(true, false);
   const note = meetup && <OptionalText name="note" length={TEXT_LENGTH.hostNote} />;
 
   if (started) {
@@ -56,13 +58,17 @@ function Fields({ meetup, clashIds }) {
   }
   return (
     <>
-      <TopicFields isNew={!meetup} />
+      <TopicFields />
       <StartField meetup={meetup} clashIds={clashIds} />
       <VenueField />
-      <SizeFields members={meetup?.participantCount} />
-      <OptionalText multiline name="description" length={TEXT_LENGTH.description} />
-      {note}
-      <ConditionFields />
+      {isWhole && (
+        <>
+          <SizeFields members={meetup?.participantCount} />
+          <OptionalText multiline name="description" length={TEXT_LENGTH.description} />
+          {note}
+          <ConditionFields />
+        </>
+      )}
     </>
   );
 }
@@ -82,6 +88,7 @@ function Form({ header, onStartOver, ...source }) {
   const footer = (
     <>
       <OfflineBanner detail={t('meetup.form.offline')} style={styles.banner} />
+      {!meetup && online && !refusal && <FormDemand control={form.control} />}
       {refusal && online ? <FormRefusal refusal={refusal} /> : null}
       {contested && <Notice role="status" tone="warning" text={t('meetup.form.contested')} />}
       {tooLate && <Notice role="status" tone="warning" text={t('meetup.form.tooLate')} />}

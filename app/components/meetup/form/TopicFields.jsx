@@ -1,17 +1,15 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { venueOf } from '../../../../rules/distance.js';
 import { TEXT_LENGTH } from '../../../../rules/limits.js';
 import { minAgeAfterCategory } from '../../../stores/meetups/meetupForm';
 import Field from '../../common/Field';
 import FormTextField from '../../common/FormTextField';
-import WaitingNearVenue from '../common/WaitingNearVenue';
 import CategoryGrid from './CategoryGrid';
 
-export default function TopicFields({ isNew }) {
+export default function TopicFields() {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
-  const [category, minAge, venue] = useWatch({ name: ['category', 'minAge', 'venue'] });
+  const [category, minAge] = useWatch({ name: ['category', 'minAge'] });
 
   function choose(next) {
     const age = minAgeAfterCategory(category, next, minAge);
@@ -27,7 +25,6 @@ export default function TopicFields({ isNew }) {
       <Field label={t('meetup.form.category')} hint={ageHint}>
         <CategoryGrid label={t('meetup.form.category')} value={category} onChange={choose} />
       </Field>
-      {isNew && <WaitingNearVenue venue={venue && venueOf(venue)} category={category} />}
       <FormTextField
         name="title"
         label={t('meetup.form.title')}
