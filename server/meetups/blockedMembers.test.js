@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
+import migration from '../db/migrations/012-departures.js';
 import { insertPhoto } from '../photos/photos.js';
 import { meetupScene, pathOf } from '../testing/meetupScene.js';
 import { updateUser } from '../users/users.js';
@@ -138,6 +140,12 @@ test('someone who is out keeps the members as they last saw them, for 7 days', a
   const kept = async () =>
     (await leaver.get(pathOf(meetup))).viewer.formerMembers.map(({ id }) => id);
   assert.deepEqual(await kept(), [host.id, earlier.id]);
+
+  // An upgraded database gets the same from the chat's lines.
+  await server.db.deleteFrom('departures').execute();
+  await sql.raw(migration.find((step) => step.includes('insert into'))).execute(server.db);
+  assert.deepEqual(await kept(), [host.id, earlier.id]);
+
   server.clock.advance(7 * DAY_MS);
   assert.deepEqual(await kept(), []);
   await server.runJobs();

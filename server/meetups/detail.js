@@ -67,6 +67,7 @@ async function readRepeat(db, past, viewer, now) {
     .where('repeatOf', '=', past.id)
     .where('cancelledAt', 'is', null)
     .where('hiddenAt', 'is', null)
+    .where('requestsPaused', '=', false)
     .where('startAt', '>', new Date(now))
     .orderBy('startAt')
     .execute();
