@@ -47,6 +47,12 @@ test('read marks that arrive together keep the furthest, and a refused one spoil
   assert.equal(answers[1].error.code, 'not_member');
   const { members } = await host.chat();
   assert.deepEqual([members[0].readSeq, members[1].readSeq], [head, third]);
+
+  await host.ask('join_room');
+  host.socket.heard.length = 0;
+  await guest.ask('room:read', { seq: third });
+  await host.ask('join_room');
+  assert.deepEqual(host.socket.heard, []);
 });
 
 test("the database counts as unread what the phone's rule does, for every kind", async () => {

@@ -13,12 +13,13 @@ export function createReadMarker({ db, functions, authorize, inTransaction, real
     (_, batch) => sql`select ${sql.raw(functions.store_read_marks)}(${batch}::text::json) as stored`
   );
 
-  /** Resolves to `{ readSeq, memberIds }` for each mark, or null where it stored nothing. */
+  /** Resolves to `{ readSeq, recipients }` for each mark, or null where it stored nothing. */
   async function storeMarks(connection, marks) {
     const batch = marks.map((mark, position) => ({ position, ...mark }));
     const [{ stored }] = await call(connection, JSON.stringify(batch));
     const results = marks.map(() => null);
-    for (const [position, readSeq, memberIds] of stored) results[position] = { readSeq, memberIds };
+    for (const [position, readSeq, recipients] of stored)
+      results[position] = { readSeq, recipients };
     return results;
   }
 
@@ -39,8 +40,8 @@ export function createReadMarker({ db, functions, authorize, inTransaction, real
 
   return async (claims, { meetupId, seq }) => {
     const mark = { meetupId, userId: claims.sub, sessionId: claims.sid, seq };
-    const { readSeq, memberIds } = (await store(mark)) ?? (await storeAlone(claims, mark));
-    realtime.emitTo(memberIds, 'room:read', { meetupId, userId: claims.sub, seq: readSeq });
+    const { readSeq, recipients } = (await store(mark)) ?? (await storeAlone(claims, mark));
+    realtime.emitTo(recipients, 'room:read', { meetupId, userId: claims.sub, seq: readSeq });
     return { readSeq };
   };
 }

@@ -17,11 +17,12 @@ export const sourceOf = (row) => row.sourceId ?? row.id;
 /** The pin stays, so people still find each other, and the dong's name stands in for the place's. */
 const unnamedPlace = ({ neighborhoodName }) => ({ placeName: neighborhoodName, placeAddress: '' });
 
-/** The note and the place for a member. What a blocked host says in the chat is left out. */
+/** The note and the place for a member. What a blocked host can still write is left out. */
 export function planWordsFor(meetup, blocksHost) {
   const { note, placeName, placeAddress, placeMessageId } = meetup;
   if (!blocksHost) return { note, placeName, placeAddress };
-  return { note: '', placeName, placeAddress, ...(placeMessageId && unnamedPlace(meetup)) };
+  // The address can be edited alone, which makes no line.
+  return { note: '', placeName, placeAddress: '', ...(placeMessageId && unnamedPlace(meetup)) };
 }
 
 // A hidden meetup withholds its row as a whole, and gets it back as it was.

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
+import { HOUR_MS } from '../../rules/time.js';
 import upgrade from '../db/migrations/013-copied-words.js';
 import { setMeetupHidden } from '../meetups/hiding.js';
 import { openChatRoom } from '../testing/chatRoom.js';
@@ -81,6 +82,16 @@ test('a guest cannot take the place away by taking back a confirmed proposal', a
   assert.deepEqual(placeOf(await room.host.get(room.path)), CAFE);
 });
 
+test("a guest who blocks the host keeps the first place's name, and gets no new address", async () => {
+  const { host, guests, path } = await openChatRoom(server, 1, CAFE);
+  server.clock.advance(HOUR_MS);
+  await guests[0].put(`/api/blocks/${host.id}`);
+  await host.patch(path, { placeAddress: '차단 풀어 주세요' });
+  for (const meetup of [await guests[0].get(path), (await guests[0].chat()).meetup]) {
+    assert.deepEqual(placeOf(meetup), { ...CAFE, placeAddress: '' });
+  }
+});
+
 test('a shortened note goes with its message, and a message outlives its note', async () => {
   const { host, path } = await openChatRoom(server, 0);
   const pin = ({ id }, note) => host.request('PUT', `${path}/messages/${id}/note`, { note });
@@ -124,7 +135,7 @@ test('an upgrade finds the sources of what 0.2 copied, and withholds what it lef
 
   await sql`update messages set source_id = null, former_source_id = null,
     data = data - 'memberIds' - 'closedSeq' - 'placeAddress', hidden = (id = ${proposal.id}),
-    taken_back_at = case when id = ${message.id} then now() + interval '1 minute' end
+    taken_back_at = case when id = ${message.id} then sent_at + interval '1 minute' end
     where meetup_id = ${room.meetup.id}`.execute(db);
   await sql`update meetups set place_message_id = null`.execute(db);
   for (const statement of upgrade.filter((one) => !/^(alter|create)/.test(one))) {
