@@ -267,18 +267,6 @@ describe('tokens', () => {
     }
   });
 
-  test('one account cannot open sockets without limit', async () => {
-    const person = await server.person();
-    const open = () =>
-      person.connect().then(
-        (socket) => void socket.close(),
-        ({ data }) => data.code
-      );
-    const refusals = [];
-    while (refusals.length < 121) refusals.push(await open());
-    assert.deepEqual(refusals.filter(Boolean), ['rate_limited']);
-  });
-
   test('the role in a token grants nothing', async () => {
     const { id } = await server.person();
     const former = server.caller(server.services.tokens.sign({ sub: id, role: 'moderator' }));

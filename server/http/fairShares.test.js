@@ -71,6 +71,18 @@ test('with every other allowance spent, one can still get out', async () => {
   await other.get('/api/me');
 });
 
+test('one account cannot open sockets without limit', async () => {
+  const person = await server.person();
+  const open = () =>
+    person.connect().then(
+      (socket) => void socket.close(),
+      ({ data }) => data.code
+    );
+  const refusals = [];
+  while (refusals.length < 121) refusals.push(await open());
+  assert.deepEqual(refusals.filter(Boolean), ['rate_limited']);
+});
+
 test('every way out is a route', () => {
   assert.deepEqual(
     [...EXITS].filter((route) => !server.http.apiRoutes.includes(route)),

@@ -61,6 +61,7 @@ export function createJobs({ clock, log }) {
       isStopping = true;
       clearInterval(timer);
       await allIdle();
+      // `runAll` still works once the timer has stopped.
       isStopping = false;
     },
   };
