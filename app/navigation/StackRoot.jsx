@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBeneathOverlays } from '../components/common/overlayStack';
-import { pageTitle } from '../device/pageTitle';
+import { pageTitle } from '../stores/pageTitle';
 import { navigationTheme } from '../theme';
 
 const Stack = createNativeStackNavigator();

@@ -1,0 +1,1 @@
+export { pageTitle } from '../device/pageTitle';
