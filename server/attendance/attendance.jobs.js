@@ -1,4 +1,5 @@
 import { CHAT_OPEN_AFTER_END_MS } from '../../rules/limits.js';
+import { inTurns } from '../runtime/inTurns.js';
 import { settleMeetup } from './settlement.js';
 
 const EVERY_MS = 20_000;
@@ -16,11 +17,7 @@ const readDue = (db, now) =>
 export default async function attendanceJobs(api) {
   const { db, clock, jobs, inTransaction } = api.services;
   jobs.add('settle attendance', EVERY_MS, async () => {
-    // One meetup that fails holds up no other.
-    const failures = [];
-    for (const { id } of await readDue(db, clock.now())) {
-      await inTransaction((tx) => settleMeetup(tx, id)).catch((error) => failures.push(error));
-    }
-    if (failures.length > 0) throw failures[0];
+    const due = await readDue(db, clock.now());
+    await inTurns(jobs, due, ({ id }) => inTransaction((tx) => settleMeetup(tx, id)));
   });
 }

@@ -48,7 +48,9 @@ export const caseSchema = filedReportSchema.extend({
     )
     .describe('The first 20, with underage reports ahead'),
   meetup: meetupSchema.nullable().describe('The one that the case is about'),
-  sharedMeetups: z.array(meetupSchema).describe('Of the reporters and a reported person, latest first'),
+  sharedMeetups: z
+    .array(meetupSchema)
+    .describe('Of the reporters and a reported person, latest first'),
   profileChanged: z.boolean().describe('The profile now shows something that no snapshot has'),
   lines: z.array(lineSchema).describe('What the reporters could read around it, oldest first'),
   earlierSanctions: z.array(sanctionSchema).describe("The person's last 10 from other cases"),

@@ -10,7 +10,11 @@ const REPORTS_SHOWN = 20;
 const SANCTIONS_SHOWN = 10;
 
 const readByIds = (db, table, ids) =>
-  db.selectFrom(table).selectAll().where(isAnyOf('id', [...new Set(ids)])).execute();
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where(isAnyOf('id', [...new Set(ids)]))
+    .execute();
 
 export const readActions = (db, caseIds) =>
   db
@@ -28,7 +32,8 @@ export const actionsOpenOn = ({ status, subjectId }, actions) =>
   });
 
 /** Moderators still know someone by the nickname that a hide or a ban took. */
-export const toSubject = (user) => toPerson({ ...user, nickname: user.hiddenNickname ?? user.nickname });
+export const toSubject = (user) =>
+  toPerson({ ...user, nickname: user.hiddenNickname ?? user.nickname });
 
 /** Those that a moderator is shown. */
 export async function readReports(db, caseIds) {
@@ -108,7 +113,11 @@ export async function toCases(db, firstReports) {
     const reports = allReports.filter(isOwn).map((report) => ({
       ...report,
       reporter: personOf(report.reporterId),
-      snapshot: { ...report.snapshot, text: textOf.get(report.targetId), photoUrl: photoUrlOf(report.photoId) },
+      snapshot: {
+        ...report.snapshot,
+        text: textOf.get(report.targetId),
+        photoUrl: photoUrlOf(report.photoId),
+      },
     }));
     const lineIds = new Set(lineIdsOf(reports));
     const sharedIds = new Set(sharedIdsOf(reports));

@@ -13,13 +13,22 @@ import { hideProfile, PROFILE_PARTS, restoreProfile } from './hiddenProfile.js';
 
 const keepsOut = ({ type }) => type === 'suspend' || type === 'ban';
 
+// Seats come first, so anything that is left over is only a request, which nobody can approve.
+const MAX_WITHDRAWAL_BATCHES = 10;
+
+async function withdraw(tx, userId) {
+  for (let batch = 0; batch < MAX_WITHDRAWAL_BATCHES; batch++) {
+    if ((await withdrawEverywhere(tx, userId)) === 0) return;
+  }
+}
+
 async function applySanctions(tx, account, { clear = false } = {}) {
   const standing = await sanctionedStanding(tx.db, account, tx.now);
   const isBanned = standing.status === 'banned';
   await updateUser(tx.db, account.id, standing);
   // First, so that the news of their leaving does not carry the nickname.
   if (isBanned) await hideProfile(tx, account, PROFILE_PARTS);
-  if (isBanned || clear) await withdrawEverywhere(tx, account.id);
+  if (isBanned || clear) await withdraw(tx, account.id);
   if (!isBanned) {
     await setHostSuspended(tx, account.id, standing.status === 'suspended');
     return;

@@ -19,7 +19,12 @@ export async function applyHides(tx, { targetType, targetId, subjectId }, reason
   const { rows } = await sql`
     select ${hasStandingHide(targetId)} or ${hasPostsHidden(subjectId)} as hidden`.execute(tx.db);
   const [{ hidden }] = rows;
-  await (targetType === 'meetup' ? setMeetupHidden : setMessageHidden)(tx, targetId, hidden, reason);
+  await (targetType === 'meetup' ? setMeetupHidden : setMessageHidden)(
+    tx,
+    targetId,
+    hidden,
+    reason
+  );
   return hidden;
 }
 

@@ -10,7 +10,11 @@ export const PROFILE_PARTS = ['nickname', 'bio', 'photo'];
 
 // Setting or removing a photo deletes this row, so it is the hidden one or else the present one.
 const ownPhotoId = (db, userId) =>
-  db.selectFrom('photos').select('photos.id').where('userId', '=', userId).where('reportId', 'is', null);
+  db
+    .selectFrom('photos')
+    .select('photos.id')
+    .where('userId', '=', userId)
+    .where('reportId', 'is', null);
 
 /** The parts, on show or already aside, that are still as one of `snapshots` has them. */
 export async function partsMatching(db, account, snapshots) {

@@ -62,7 +62,8 @@ export default async function lookupRoutes(api) {
     {
       config,
       schema: {
-        summary: "A person's last 20 meetups, cases, reports and sanctions. The look-up is recorded",
+        summary:
+          "A person's last 20 meetups, cases, reports and sanctions. The look-up is recorded",
         params: idParams,
         response: { 200: recordSchema },
       },

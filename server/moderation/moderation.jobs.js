@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { deleteOlder } from '../db/deleteOlder.js';
+import { inTurns } from '../runtime/inTurns.js';
 import { syncHiddenPosts } from './hiddenPosts.js';
 
 const LOOKUPS_KEPT_MS = 365 * DAY_MS;
@@ -13,7 +14,7 @@ export default async function moderationJobs(api) {
       .select(['userId', 'reason'])
       .where((eb) => eb.ref('postsPending'))
       .execute();
-    for (const ban of bans) while (await inTransaction((tx) => syncHiddenPosts(tx, ban)));
+    await inTurns(jobs, bans, (ban) => inTransaction((tx) => syncHiddenPosts(tx, ban)));
   });
 
   jobs.add("forget moderators' old look-ups", HOUR_MS, () =>

@@ -12,8 +12,14 @@ const config = { access: 'moderator' };
 
 const rulingSchema = z.object({
   type: z.enum(MODERATION_ACTIONS),
-  reason: z.enum(REPORT_REASONS).optional().describe("What the person is told. Absent: the gravest of the reports' reasons"),
-  clear: z.boolean().optional().describe('With suspend: also free their seats and cancel their meetups'),
+  reason: z
+    .enum(REPORT_REASONS)
+    .optional()
+    .describe("What the person is told. Absent: the gravest of the reports' reasons"),
+  clear: z
+    .boolean()
+    .optional()
+    .describe('With suspend: also free their seats and cancel their meetups'),
   hideAll: z.boolean().optional().describe('With ban: also hide all their messages and meetups'),
 });
 
@@ -35,7 +41,13 @@ export default async function moderationRoutes(api) {
 
   api.get(
     '/api/moderation/summary',
-    { config, schema: { summary: 'How many cases are open', response: { 200: z.object({ openCount: z.int() }) } } },
+    {
+      config,
+      schema: {
+        summary: 'How many cases are open',
+        response: { 200: z.object({ openCount: z.int() }) },
+      },
+    },
     ({ viewer }) => countOpenCases(db, viewer.id)
   );
 
@@ -49,7 +61,8 @@ export default async function moderationRoutes(api) {
         response: { 200: caseSchema },
       },
     },
-    async ({ viewer, body }) => readCase(db, await inTransaction((tx) => openCase(tx, viewer.id, body)))
+    async ({ viewer, body }) =>
+      readCase(db, await inTransaction((tx) => openCase(tx, viewer.id, body)))
   );
 
   api.post(

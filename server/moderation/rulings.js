@@ -110,7 +110,11 @@ export async function takeAction(tx, moderatorId, reportId, { type, reason, ...o
   const standing = actions.find((action) => action.type === type);
   if (standing) {
     if (hidesPosts) {
-      await db.updateTable('moderationActions').set({ hidesPosts }).where('id', '=', standing.id).execute();
+      await db
+        .updateTable('moderationActions')
+        .set({ hidesPosts })
+        .where('id', '=', standing.id)
+        .execute();
     }
     const addsMore = hidesPosts || (clear && standing.until > now);
     if (addsMore) await applyAction(tx, locked, { ...standing, hidesPosts }, { clear });

@@ -49,16 +49,21 @@ describe('a report of a person', () => {
     const report = await reportOn(guests[0], 'user', host);
     assert.deepEqual(idsOf((await moderator.caseOf(report)).lines), idsOf(said.slice(3)));
     said.push(await host.say('신고했지'));
+    await guests[0].put(`/api/blocks/${host.id}`);
     assert.equal((await reportOn(guests[0], 'user', host)).id, report.id);
     assert.deepEqual(idsOf((await moderator.caseOf(report)).lines), idsOf(said.slice(3)));
   });
 });
 
-test("a meetup's report holds its cancellation reason", async () => {
+test("a meetup's report holds its cancellation reason, also after an earlier report", async () => {
   const { host, guests, meetup, path } = await openChatRoom(server, 1);
+  await reportOn(guests[0], 'meetup', meetup);
   await host.post(`${path}/cancel`, { reason: '당신 때문이에요' });
-  const { snapshot } = await moderator.caseOf(await reportOn(guests[0], 'meetup', meetup));
-  assert.equal(snapshot.cancelReason, '당신 때문이에요');
+  const { reports } = await moderator.caseOf(await reportOn(guests[0], 'meetup', meetup));
+  assert.deepEqual(
+    reports.map(({ snapshot }) => snapshot.cancelReason),
+    [undefined, '당신 때문이에요']
+  );
 });
 
 test('30 underage reports of one person take one place, and swallow no other case', async () => {

@@ -10,9 +10,11 @@ import { linesOfStays, readStays, stayShowing } from './readable.js';
 // What someone keeps of a meetup while they can still report it. All of it is as they last saw it,
 // less what has since been hidden or taken back.
 
-/** The seats that someone gave up or lost, latest first: all of them, or that in `meetupId`. */
+const MAX_LISTED = 100;
+
+/** The seats that someone gave up or lost: the latest ones, or that in `meetupId`. */
 export async function readLeftMeetups({ db, now }, userId, meetupId) {
-  const rows = await db
+  const lastDepartures = db
     .selectFrom('departures')
     .innerJoin('meetups', 'meetups.id', 'meetupId')
     .distinctOn('meetupId')
@@ -23,20 +25,23 @@ export async function readLeftMeetups({ db, now }, userId, meetupId) {
     .where('leftAt', '>', new Date(now - REPORTABLE_FOR_MS))
     .$if(Boolean(meetupId), (all) => all.where('meetupId', '=', meetupId))
     .orderBy('meetupId')
+    .orderBy('leftAt', 'desc');
+  const rows = await db
+    .selectFrom(lastDepartures.as('departure'))
+    .selectAll()
     .orderBy('leftAt', 'desc')
+    .limit(MAX_LISTED)
     .execute();
   const personOf = await readPeople(
     db,
     rows.flatMap(({ memberIds }) => memberIds)
   );
-  return rows
-    .sort((one, other) => other.leftAt - one.leftAt)
-    .map((row) => ({
-      ...row,
-      title: row.hiddenAt ? '' : row.title,
-      members: row.memberIds.map(personOf),
-      reportableUntil: new Date(row.leftAt.getTime() + REPORTABLE_FOR_MS),
-    }));
+  return rows.map((row) => ({
+    ...row,
+    title: row.hiddenAt ? '' : row.title,
+    members: row.memberIds.map(personOf),
+    reportableUntil: new Date(row.leftAt.getTime() + REPORTABLE_FOR_MS),
+  }));
 }
 
 export async function requireLeftMeetup(reader, userId, meetupId) {

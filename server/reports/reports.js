@@ -27,7 +27,10 @@ async function findOpenCase(db, values, { asModerator }) {
   const urgent = db.selectFrom('reports').where((eb) => eb.and({ subjectId, isUrgent: true }));
   // A moderator opens a case to rule on that very thing.
   const isAboutAge = reason === 'underage' && subjectId && !asModerator;
-  return (isAboutAge && (await firstOpenCase(urgent))) || firstOpenCase(reportsOfSameThing(db, values));
+  if (isAboutAge) await lockTarget(db, subjectId);
+  return (
+    (isAboutAge && (await firstOpenCase(urgent))) || firstOpenCase(reportsOfSameThing(db, values))
+  );
 }
 
 /** Stores a report in the case `open`, or as the first of a new one. */
@@ -43,6 +46,15 @@ async function addToCase(db, values, open) {
     await db.updateTable('reports').set({ isUrgent: true }).where('id', '=', caseId).execute();
   }
   return report;
+}
+
+/** Words that are new make a new report, and so does another meetup that is named or was missed. */
+function isRepeatOf(earlier, evidence, { meetupId, reason }) {
+  const hasSameWords = Object.entries(evidence.snapshot).every(
+    ([field, value]) => earlier.snapshot[field] === value
+  );
+  const isAboutMeetup = meetupId || reason === 'no-show';
+  return hasSameWords && (!isAboutMeetup || earlier.meetupId === (evidence.meetupId ?? null));
 }
 
 /** The person may have written more since, so a repeat brings their latest lines along. */
@@ -70,13 +82,12 @@ export async function fileReport(tx, reporterId, input) {
   await lockTarget(db, targetId);
   const filed = { reporterId, targetType, targetId, reason, note, status: 'open' };
   const evidence = await gatherEvidence(tx, { ...input, reporterId });
-  const candidates = evidence
-    ? reportsOfSameThing(db, { ...filed, ...evidence })
-    : db.selectFrom('reports');
-  const earlier = await candidates
+  const alike = await db
+    .selectFrom('reports')
     .selectAll()
     .where((eb) => eb.and(filed))
-    .executeTakeFirst();
+    .execute();
+  const earlier = alike.find((one) => !evidence || isRepeatOf(one, evidence, input));
   if (earlier && evidence && targetType === 'user') await renewEvidence(tx, earlier, evidence);
   if (earlier) return earlier;
   if (!evidence) throw refuseReport('report_target_unavailable');

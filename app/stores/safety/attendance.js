@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { isAttendanceOpen } from '../../../rules/attendance.js';
+import { recoverLostAnswer } from '../../api/lostAnswer';
 import { answerAttendance, fetchAttendanceQuestions } from '../../api/safety';
 import { useChats } from '../chat/chat';
 import { useClock } from '../clock';
@@ -30,10 +31,16 @@ export function useAttendanceQuestions({ always = false }) {
   return data ?? [];
 }
 
+async function isStored(meetupId, absentIds) {
+  const question = (await fetchAttendanceQuestions()).find((one) => one.meetupId === meetupId);
+  return question?.absentIds?.join() === absentIds.join();
+}
+
 /** A mutation that takes the ids of those who did not come. */
 export const useAnswerAttendance = (meetupId) =>
   useMutation({
-    mutationFn: (absentIds) => answerAttendance(meetupId, absentIds),
+    mutationFn: (absentIds) =>
+      recoverLostAnswer(answerAttendance(meetupId, absentIds), () => isStored(meetupId, absentIds)),
     onSuccess: (reply, absentIds) =>
       queryClient.setQueriesData({ queryKey: QUESTIONS }, (questions) =>
         questions?.map((one) => (one.meetupId === meetupId ? { ...one, absentIds } : one))

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { recoverLostAnswer } from '../../api/lostAnswer';
 import * as moderationApi from '../../api/moderation';
 import { usePagedQuery } from '../pagedQuery';
 import { refresh } from '../queryClient';
@@ -52,16 +53,24 @@ export const usePersonRecord = (userId) =>
 export const useOpenCase = () =>
   useMutation({ mutationFn: moderationApi.openCase, onSuccess: refreshAll, onError: showError });
 
+function rule({ id, actions }, ruling) {
+  const isUndo = ruling.type === 'undo';
+  const hasIt = (found) =>
+    isUndo || found.actions.slice(actions.length).some(({ type }) => type === ruling.type);
+  const request = isUndo ? moderationApi.undoReport(id) : moderationApi.actOnReport(id, ruling);
+  return recoverLostAnswer(request, async () => {
+    const { items } = await moderationApi.fetchReports(isUndo ? 'open' : 'decided');
+    return items.find((found) => found.id === id && hasIt(found));
+  });
+}
+
 /**
  * A mutation that takes `{ type, … }`, where `type` is one of the case's `availableActions` or
  * `undo`. `keep` gets the case before and after.
  */
 export const useRuling = (report, keep) =>
   useMutation({
-    mutationFn: (ruling) =>
-      ruling.type === 'undo'
-        ? moderationApi.undoReport(report.id)
-        : moderationApi.actOnReport(report.id, ruling),
+    mutationFn: (ruling) => rule(report, ruling),
     onMutate: () => keep?.(report),
     onSuccess(ruled) {
       keep?.(ruled);
