@@ -97,15 +97,14 @@ test('he cannot follow her, and if he joins anyway she is told at once', async (
   await named(his, walk.title).click();
   await tap(his, 'Join');
   await expect(shown(hers, /you blocked/i).first()).toBeVisible();
-  await his.goto(chatPath(walk));
+  await tap(his, 'Open chat');
   await expect(composerOf(his)).toBeVisible();
   await expect(shown(hers, '하늘 on the way')).toBeVisible();
   await expect(shown(his, '하늘 on the way')).toHaveCount(0);
 
-  const hosting = await openApp({ as: host, path: '/updates' });
+  const hosting = await openApp({ as: host, path: detailPath(walk) });
   await button(hers, 'Ask the host to remove them').first().click();
   await expect(shown(hosting, 'A guest asks you to remove 그림자').first()).toBeVisible();
-  await hosting.goto(chatPath(walk));
   await tap(hosting, SHIELD);
   await radio(hosting, '그림자').click();
   await tap(hosting, 'Remove from meetup');
