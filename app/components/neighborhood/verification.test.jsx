@@ -172,6 +172,7 @@ test('a new edition replaces a cached tile, and its nearest part is the one veri
   await act(async () => (stop = startLocation('me')));
   await screen.findByText('You are in 마포구');
   press('Renew');
+  press('Move and renew');
   await screen.findByText('This part of 망원1동');
   expect(screen.getByText(/its center moves to this part/)).toBeOnTheScreen();
 
