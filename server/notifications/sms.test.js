@@ -155,14 +155,17 @@ test('an undone hide is sent to those who heard of the hide, and to nobody else'
   const moderator = await addModerator(server);
   const HIDDEN = '[번개] 오늘 19:15 모임이 운영 정책에 따라 중단됐어요';
   const BACK_ON = '[번개] 중단됐던 오늘 19:15 모임이 다시 열려요. 앱에서 확인하세요';
+  const hideAgain = (_, report) =>
+    moderator.undo(report).then(() => ruleOn(moderator, report, 'hide'));
   for (const [meanwhile, expected] of [
     [() => pass(UNSEEN_MS), [HIDDEN, BACK_ON]],
+    [(...scene) => pass(UNSEEN_MS).then(() => hideAgain(...scene)), [HIDDEN, BACK_ON]],
     [seeAll, [BACK_ON]],
     [() => pass(20_000), []],
   ]) {
     const { guest, meetup } = await seatGuest();
     const report = await ruleOn(moderator, await reportOn(guest, 'meetup', meetup), 'hide');
-    await meanwhile(guest);
+    await meanwhile(guest, report);
     await moderator.undo(report);
     await pass(45_000);
     await pass(UNSEEN_MS);

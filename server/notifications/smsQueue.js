@@ -39,12 +39,15 @@ export async function queueSms({ db, now, settings }, notifications, causeId) {
   await db.insertInto('noticeTexts').values(rows).execute();
 }
 
-/** Takes the unseen and unsent news of `kind` off the queue, and returns who never heard it. */
+/** Takes the unseen and unsent news of `kind` off the queue, and returns who never heard of any. */
 export async function withdrawSms(db, kind, meetupIds) {
   const { rows } = await sql`
     delete from notice_texts as queued using notifications
     where notifications.id = queued.id and notifications.meetup_id = any(${meetupIds})
       and kind = ${kind} and not seen and tries = 0
+      and not exists (select from notice_texts
+        where (user_id, meetup_id, class) = (queued.user_id, queued.meetup_id, queued.class)
+          and sent_at is not null)
     returning queued.user_id`.execute(db);
   return rows.map(({ userId }) => userId);
 }

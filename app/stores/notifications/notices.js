@@ -51,7 +51,7 @@ function linesOf(notification, now) {
 /** Words a notification for a banner, the tray or Updates. */
 export function toNotice(notification, now) {
   const { id, kind, meetupId, meetupTitle, urgent } = notification;
-  const { icon, tone = 'primary' } = NOTIFICATION_KINDS[kind];
+  const { icon, tone } = NOTIFICATION_KINDS[kind];
   return {
     id,
     kind,
