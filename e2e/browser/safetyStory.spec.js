@@ -70,28 +70,41 @@ test('she gets out in four taps, is heard, and he loses his seat', async ({ serv
   await expect(report).toHaveText([/Suspended until/, /Reported집이 어딘지 알아요/]);
 });
 
-test('he cannot follow her, and if he joins anyway she is told at once', async ({
-  server,
-  openApp,
-}) => {
+/** She has blocked him and left, and is now a guest at a walk. */
+async function moveOn(server) {
   const { host, she, he, meetup } = await gather(server);
   await she.put(`/api/blocks/${he.id}`);
   await she.post(`/api/meetups/${meetup.id}/leave`);
-  await he.put(`/api/blocks/${she.id}`);
   const startAt = new Date(server.clock.now() + 50 * MINUTE_MS).toISOString();
   const walk = await host.host({ title: '강변 점심 산책', startAt });
+  await she.join(walk);
+  return { host, she, he, walk };
+}
+
+test('he cannot see where she goes next, even if he blocks her back', async ({
+  server,
+  openApp,
+}) => {
+  const { host, she, he, walk } = await moveOn(server);
+  await he.put(`/api/blocks/${she.id}`);
   const womenOnly = await host.host({ title: '여자끼리 달리기', genderLimit: 'f' });
+  await she.join(womenOnly);
   const his = await openApp({ as: he });
   for (const next of [walk, womenOnly]) {
-    await she.join(next);
     await named(his, next.title).click();
     await expect(shown(his, "Only members see the guests' names.")).toBeVisible();
     expect(await his.content()).not.toMatch(RegExp(`하늘|${she.id}`));
     await expect(shown(his, /blocked/i)).toHaveCount(0);
     await tap(his, 'Back');
   }
+});
 
-  await he.delete(`/api/blocks/${she.id}`);
+test('if he joins her by chance she is told at once, and the host removes him', async ({
+  server,
+  openApp,
+}) => {
+  const { host, she, he, walk } = await moveOn(server);
+  const his = await openApp({ as: he });
   const hers = await openApp({ as: she, path: chatPath(walk) });
   await tap(hers, 'On my way');
   await named(his, walk.title).click();
