@@ -66,6 +66,7 @@ export function createPageCompressor(itemJson) {
       ) {
         const items = await itemsOf(run, listings, now);
         if (items.length === 0) continue;
+        // Every run but the first begins with a comma.
         const bytes = joinWithCommas(itemBefore ? [NOTHING, ...items] : items);
         const piece = compressedPiece(bytes, itemBefore);
         entry = { run, ongoingCount, itemBefore, lastItem: items.at(-1), piece };

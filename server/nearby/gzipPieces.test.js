@@ -4,19 +4,19 @@ import { gunzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { compressedPiece, joinAsGzip, storedPiece } from './gzipPieces.js';
 
-const text = fc.string({ unit: 'grapheme' });
+const short = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constant('{"title":"번개"}'));
+const long = fc.tuple(short, fc.nat(5000)).map(([unit, times]) => unit.repeat(times));
+const alone = (text) => compressedPiece(Buffer.from(text));
+const following = (text, before = '') => compressedPiece(Buffer.from(text), Buffer.from(before));
 const part = fc.oneof(
-  text.map((plain) => [plain, storedPiece(plain)]),
-  fc
-    .tuple(text, fc.nat(5000))
-    .map(([unit, times]) => unit.repeat(times))
-    .map((plain) => [plain, compressedPiece(Buffer.from(plain))])
+  fc.record({ text: short, toPiece: fc.constant(storedPiece) }),
+  fc.record({ text: long, toPiece: fc.constantFrom(alone, following) })
 );
 
 test('any pieces join into one gzip stream whose length and checksum zlib accepts', () => {
   const joins = fc.property(fc.array(part), (parts) => {
-    const joined = joinAsGzip(parts.map(([, piece]) => piece));
-    assert.equal(gunzipSync(joined).toString(), parts.map(([plain]) => plain).join(''));
+    const pieces = parts.map(({ text, toPiece }, at) => toPiece(text, parts[at - 1]?.text));
+    assert.equal(gunzipSync(joinAsGzip(pieces)).toString(), parts.map(({ text }) => text).join(''));
   });
   fc.assert(joins, { seed: 1, numRuns: 200 });
 });

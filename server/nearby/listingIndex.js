@@ -80,8 +80,8 @@ export function createListingIndex(services, onItem) {
   const freshList = batchLoader((boxes) => refreshInTurn().then(() => boxes.map(listOf)));
 
   /**
-   * The listings in a dong's `box`, in order, with every change that was committed before the call. `after`,
-   * `upTo` and `limit` are as in boxList.js. Concurrent calls share one query.
+   * The listings in a dong's `box`, in order, with every change that was committed before the call.
+   * `after`, `upTo` and `limit` are as in boxList.js. Concurrent calls share one query.
    */
   async function findListings({ box, category, hiddenHostIds, after, upTo, limit }) {
     const list = await freshList(box);
