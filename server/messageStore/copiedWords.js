@@ -93,4 +93,6 @@ export async function followLines(tx, meetup) {
   if (note) await followNote(tx, meetup, note);
   const place = await findLine(tx.db, meetup.placeMessageId);
   if (place) await followPlace(tx, meetup, place);
+  // The detail reads the reason for cancelling from its line, which may be the one that changed.
+  if (meetup.cancelledAt) announceTouched(tx, meetup);
 }

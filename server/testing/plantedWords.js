@@ -160,9 +160,11 @@ export const WITHDRAWALS = {
   'the reason for cancelling is hidden': {
     isLast: true,
     gone: /^cancelReason/,
-    prepare: ({ host, path, plant }) =>
-      host.post(`${path}/cancel`, { reason: plant('cancelReason hidden') }),
-    act: async ({ hide, lastLine }) => hide(await lastLine()),
+    async prepare({ host, path, plant, messages, lastLine }) {
+      await host.post(`${path}/cancel`, { reason: plant('cancelReason hidden') });
+      messages.cancelLine = await lastLine();
+    },
+    act: ({ hide, messages }) => hide(messages.cancelLine),
   },
   'the meetup is hidden': {
     isLast: true,
