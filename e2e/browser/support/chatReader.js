@@ -34,6 +34,24 @@ async function lookAtRoom() {
   }
 }
 
+/** Follows what has reached the page, so that no step overtakes the messages of the one before. */
+function watchLine(page, line) {
+  function hear(text) {
+    for (const [, number] of text.matchAll(/"line (\d+)/g))
+      line.heard = Math.max(line.heard, number);
+  }
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => {
+      if (payload.includes('"message:new"')) hear(payload);
+      // Socket.IO's packet for an accepted connection.
+      if (payload.startsWith('40')) line.isConnected = true;
+    })
+  );
+  page.on('response', (response) => {
+    if (response.url().includes('/messages?')) response.text().then(hear, () => {});
+  });
+}
+
 /** A guest at the Chats tab, as a `device` of `app/testing/seededReader.js`. */
 export async function openReader({ server, openApp }, room) {
   const { host, guest, meetup } = await seatTwo(server);
@@ -41,13 +59,29 @@ export async function openReader({ server, openApp }, room) {
   const { headSeq: seqBeforeLines } = await chatOf(guest);
   await fillHistory(server, meetup, host, room);
   const socket = await host.connect();
-  const page = await openApp({ as: guest, path: '/chats' });
+  const line = { sent: room.count, heard: 0, isConnected: false, isCut: false };
+  const beforeLoad = (opening) => watchLine(opening, line);
+  const page = await openApp({ as: guest, path: '/chats', beforeLoad });
+  const delivered = () =>
+    line.isCut ||
+    expect
+      .poll(() => line, { intervals: [20] })
+      .toMatchObject({ isConnected: true, heard: line.sent });
+  await page.getByRole('button', { name: meetup.title }).waitFor();
+  await delivered();
   const press = (name) => page.getByRole('button', { name }).click();
 
   return {
     page,
-    arrive: (text) =>
-      socket.emitWithAck('message:send', { meetupId: meetup.id, text, clientId: randomUUID() }),
+    async arrive(text) {
+      line.sent += 1;
+      await socket.emitWithAck('message:send', {
+        meetupId: meetup.id,
+        text,
+        clientId: randomUUID(),
+      });
+      await delivered();
+    },
     async scroll(px) {
       await page.getByTestId('timeline').hover();
       await page.mouse.wheel(0, px);
@@ -58,15 +92,25 @@ export async function openReader({ server, openApp }, room) {
       await press('Back');
       await page.getByRole('tab', { name: 'Chats' }).click();
     },
-    reload: () => page.reload(),
+    async reload() {
+      line.isConnected = false;
+      await page.reload();
+      await delivered();
+    },
     async setCovered(isCovered) {
       await (isCovered ? press('Members and settings') : page.keyboard.press('Escape'));
       await expect(page.getByRole('dialog')).toHaveCount(isCovered ? 1 : 0);
     },
-    setHidden: (isHidden) => setVisibility(page, isHidden ? 'hidden' : 'visible'),
+    async setHidden(isHidden) {
+      await setVisibility(page, isHidden ? 'hidden' : 'visible');
+      // A reload hides the page too, and the app saves its state on that.
+      if (!isHidden) await page.evaluate(() => delete document.visibilityState);
+    },
     async setCut(isCut) {
+      Object.assign(line, { isCut, isConnected: false });
       await page.context().setOffline(isCut);
       await expect(page.getByText(/^Offline/).first()).toBeAttached({ attached: isCut });
+      await delivered();
     },
     look: () => page.evaluate(lookAtRoom),
     serverRead: async () => (await chatOf(guest)).readSeq - seqBeforeLines,
