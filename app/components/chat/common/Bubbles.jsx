@@ -11,7 +11,7 @@ import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import UserText from '../../common/UserText';
 import ChatPhoto from './ChatPhoto';
-import MenuTarget, { useMenuAction } from './MenuTarget';
+import MenuTarget, { menuActionOf } from './MenuTarget';
 import Quote from './Quote';
 import { useRoomActions } from './roomActions';
 
@@ -24,7 +24,6 @@ const LINES_SHOWN = 14;
 const PHOTO_BOX = { side: 220, least: 110 };
 
 export function TextBubble({ message, mine, onMenu }) {
-  const menuAction = useMenuAction(onMenu);
   const withLinks = (text) =>
     splitLinks(text).map((part, index) =>
       part.url ? (
@@ -43,7 +42,12 @@ export function TextBubble({ message, mine, onMenu }) {
       {message.replyToId ? (
         <Quote reply={message} onLongPress={onMenu} style={styles.quote} />
       ) : null}
-      <UserText text={message.text} foldAfter={LINES_SHOWN} render={withLinks} {...menuAction} />
+      <UserText
+        text={message.text}
+        foldAfter={LINES_SHOWN}
+        render={withLinks}
+        {...menuActionOf(onMenu)}
+      />
     </MenuTarget>
   );
 }

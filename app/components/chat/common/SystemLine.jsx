@@ -12,7 +12,7 @@ import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 import UserText from '../../common/UserText';
 import BlockedPersonActions from '../../meetup/BlockedPersonActions';
-import MenuTarget, { useMenuAction } from './MenuTarget';
+import MenuTarget, { menuActionOf } from './MenuTarget';
 import { useRoomActions } from './roomActions';
 
 export const QuietLine = ({ children }) => (
@@ -22,13 +22,16 @@ export const QuietLine = ({ children }) => (
 );
 
 function NewsCard({ tone, icon, title, at, onMenu, testID = 'plan-news', children }) {
-  const menuAction = useMenuAction(onMenu);
   const { color, tint } = tones[tone];
   return (
     <View testID={testID} style={[styles.card, { borderColor: color, backgroundColor: tint }]}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} color={color} />
-        <Text variant="label" color={color} style={styles.title} {...(onMenu && menuAction)}>
+        <Text
+          variant="label"
+          color={color}
+          style={styles.title}
+          {...(onMenu && menuActionOf(onMenu))}>
           {title}
         </Text>
         <Text variant="tiny" color="textSoft" maxFontSizeMultiplier={1.3}>
