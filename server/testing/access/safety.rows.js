@@ -5,6 +5,7 @@ export default function rows({ bystanderId, reportId }) {
   const report = { params: { id: reportId } };
   const aboutBystander = { body: { targetType: 'user', targetId: bystanderId, reason: 'other' } };
   const leavers = { ...accounts, others: 'meetup_unavailable' };
+  const asLastSeen = { leftAfterHer: 'name' };
   const notYet = 'attendance_closed';
   return {
     'GET /api/users/:id': [accounts, bystander],
@@ -17,8 +18,8 @@ aboutBystander
       { ...seated, member: notYet, host: notYet, suspended: notYet },
       { body: { absentIds: [] } },
     ],
-    'GET /api/me/left-meetups': [accounts],
-    'GET /api/me/left-meetups/:id': [leavers],
+    'GET /api/me/left-meetups': [accounts, {}, asLastSeen],
+    'GET /api/me/left-meetups/:id': [leavers, {}, asLastSeen],
     'GET /api/me/left-meetups/:id/messages': [leavers],
     'GET /api/moderation/summary': [moderators],
     'GET /api/moderation/users': [moderators, { query: { q: '아무개' } }],
