@@ -108,16 +108,16 @@ test('after all that, and failures, the log holds no phone, token, text or area'
   for (const name of ['users', 'messages']) {
     await sql`alter table ${sql.table(name)} add check (false) not valid`.execute(db);
   }
-  await sql`alter table meetups rename column place_lat to lost`.execute(db);
   t.mock.method(process.stderr, 'write', () => true);
   const socket = await member.connect();
   const message = { meetupId: meetup.id, text: scene.text, clientId: 'c' };
   const failures = [
     await cast.noProfile.refusalOf('PUT', '/api/me/profile', ADULT),
     await member.refusalOf('PATCH', '/api/me', { bio: scene.text }),
-    await member.refusalOf('GET', `/api/meetups?area=${MANGWON.code}&category=walk`),
     (await socket.emitWithAck('message:send', message)).error.code,
   ];
+  await sql`alter table meetups rename to lost`.execute(db);
+  failures.push(await member.refusalOf('GET', `/api/meetups?area=${MANGWON.code}&category=walk`));
   assert.deepEqual(failures, Array(4).fill('server_error'));
 
   const log = server.logLines.join('');
