@@ -6,9 +6,7 @@ export default async function erasureJobs(api) {
 
   jobs.add('erase what no report can need', HOUR_MS, async () => {
     for (const eraseSome of [eraseTakenBack, erasePhotosOfClosedChats]) {
-      let erased;
-      do erased = await inTransaction(eraseSome);
-      while (erased > 0);
+      while (jobs.mayGoOn() && (await inTransaction(eraseSome)) > 0);
     }
   });
 }

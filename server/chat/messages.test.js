@@ -7,7 +7,7 @@ import { withdrawEverywhere } from '../meetups/departures.js';
 import { reportOn } from '../testing/accounts.js';
 import { inChat, openChatRoom } from '../testing/chatRoom.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { anonymiseMessages } from '../messageStore/anonymising.js';
+import { anonymiseMessages, FIRST_ROOM } from '../messageStore/anonymising.js';
 import { setMessageHidden } from '../messageStore/withholding.js';
 
 let server;
@@ -252,7 +252,7 @@ describe('the chat list', () => {
     const { host, guests } = await openChatRoom(server, 1);
     const sent = await guests[0].say('goodbye');
     await setUser(guests[0], { status: 'deleted' });
-    await server.services.inTransaction((tx) => anonymiseMessages(tx, [guests[0].id]));
+    await server.services.inTransaction((tx) => anonymiseMessages(tx, guests[0].id, FIRST_ROOM));
     const [repaired] = (await host.history(`since=${sent.seq}`)).items;
     assert.deepEqual(repaired, {
       ...sent,
