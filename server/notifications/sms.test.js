@@ -115,8 +115,8 @@ test('only the latest state is sent, under the start that the guest last knew', 
 
 test('a lost seat is told under the start that it had, whatever the meetup does next', async () => {
   const moderator = await addModerator(server);
-  const hide = async ({ guest, meetup }) =>
-    ruleOn(moderator, await reportOn(guest, 'meetup', meetup), 'hide');
+  const hide = async ({ meetup }) =>
+    ruleOn(moderator, await reportOn(await server.person(), 'meetup', meetup), 'hide');
   const scenes = await Promise.all([1, 2, 3, 4].map(() => seatGuest({ startAt: at(23) })));
   const [hidden, putOff, broughtForward, blockedWhileHidden] = scenes;
   for (const { remove } of [hidden, putOff, broughtForward]) await remove();
