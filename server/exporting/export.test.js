@@ -24,7 +24,7 @@ test('every table and column about a person is exported, or left out by name', a
       .flatMap(({ owner = 'userId', key = 'id', exported, omitted = [] }) => [
         owner,
         key,
-        ...exported,
+        ...exported.map((column) => column.split(' as ')[0]),
         ...omitted,
       ]);
     undecided.push(

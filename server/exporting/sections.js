@@ -63,7 +63,7 @@ export const SECTIONS = {
     table: 'blocks',
     owner: 'blockerId',
     key: 'blockedId',
-    exported: columns('blockedId createdAt'),
+    exported: ['blockedId', 'createdAt as blockedAt'],
   },
   reportsMade: {
     table: 'reports',
