@@ -9,10 +9,7 @@ export default function rows({ bystanderId, reportId }) {
   const notYet = 'attendance_closed';
   return {
     'GET /api/users/:id': [accounts, bystander],
-    'POST /api/reports': [
-      accounts,
-aboutBystander
-    ],
+    'POST /api/reports': [accounts, aboutBystander],
     'GET /api/me/attendance': [accounts],
     'PUT /api/meetups/:id/attendance': [
       { ...seated, member: notYet, host: notYet, suspended: notYet },
