@@ -48,7 +48,7 @@ const purposes = englishTexts.ios;
 export default {
   name: 'Beongae',
   slug: 'beongae',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'beongae',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
