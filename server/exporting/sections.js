@@ -37,8 +37,10 @@ export const SECTIONS = {
   },
   participations: {
     table: 'participations',
-    exported: columns('meetupId state requestNote arrival attendance muted readSeq updatedAt'),
-    omitted: columns('joinedSeq notifiedSeq'),
+    exported: columns('meetupId state requestNote arrival muted readSeq updatedAt'),
+    // In a meetup of two, "unknown" would tell what the other answered.
+    computed: [sql`nullif(attendance, 'unknown')`.as('attendance')],
+    omitted: columns('attendance joinedSeq notifiedSeq'),
   },
   departures: {
     table: 'departures',

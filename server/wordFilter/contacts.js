@@ -38,7 +38,7 @@ const MESSENGER = anyOf(
 // And these are also ordinary words, or their beginnings.
 const SHORT_NAME = `(?<![${LETTERS}])${anyOf('라인 텔레 톡 디코 kakao line dm')}`;
 const ID = '(?:아이디(?!어)|아디|id(?![a-z]))';
-const REQUEST = `(?:(?:으?로|은|는) ?)?(?:${ID}|주세요|줘|연락|문의|친추|친구 ?추가|추가|초대|오세요|me(?![a-z]))`;
+const REQUEST = `(?:(?:으?로|은|는) ?)?(?:${ID}|주세요|줘|연락|문의|친추|친구 ?추가|초대|me(?![a-z]))`;
 const HANDLE = '[a-z][a-z0-9_.]{3,}';
 const BETWEEN = `[^${LETTERS}\\d]{0,4}`;
 // "오픈채팅은 안 해요" says the opposite.
@@ -49,7 +49,7 @@ export const CONTACT_PATTERNS = [
   LANDLINE,
   OPEN_ROOM + NOT_DENIED,
   LINK,
-  `${MESSENGER}${BETWEEN}(?:${REQUEST}${NOT_DENIED}|${HANDLE})`,
+  `${MESSENGER}${BETWEEN}(?:${REQUEST}${NOT_DENIED}|(?:으?로 ?)?(?:추가|오세요)|${HANDLE})`,
   `${SHORT_NAME}(?:${BETWEEN}${REQUEST}${NOT_DENIED}| ?[:@] ?@?${HANDLE}| [a-z]+[_\\d][a-z_\\d]+)`,
   `(?:add|text|message|contact|find|dm) me (?:on|at|via) (?:${MESSENGER}|${SHORT_NAME})`,
 ].map(pattern);

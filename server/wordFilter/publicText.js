@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { venueOf } from '../../rules/distance.js';
 import { searchPlaces } from '../places/search.js';
 import { invalidInput, Refusal } from '../runtime/Refusal.js';
@@ -12,12 +13,12 @@ const MEETUP = ['title', 'description', ...VENUE];
 const ownProfile = (db, { claims }) =>
   db.selectFrom('users').select(PROFILE).where('id', '=', claims.sub);
 
-const ownMeetup = (db, { claims, params }) =>
+const seatedMeetup = (db, { claims, params }) =>
   db
     .selectFrom('meetups')
     .select([...MEETUP, 'placeLat', 'placeLng'])
     .where('id', '=', params.id)
-    .where('hostId', '=', claims.sub);
+    .where(sql`${claims.sub} = any(member_ids) and hidden_at is null`);
 
 const ownRequest = (db, { claims, params }) =>
   db
@@ -31,8 +32,8 @@ const PUBLIC_TEXT = {
   'PUT /api/me/profile': [PROFILE, ownProfile],
   'PATCH /api/me': [PROFILE, ownProfile],
   'POST /api/meetups': [MEETUP],
-  'PATCH /api/meetups/:id': [MEETUP, ownMeetup],
-  'POST /api/meetups/:id/proposals': [VENUE],
+  'PATCH /api/meetups/:id': [MEETUP, seatedMeetup],
+  'POST /api/meetups/:id/proposals': [VENUE, seatedMeetup],
   'POST /api/meetups/:id/join': [['note'], ownRequest],
   'POST /api/meetups/:id/cancel': [['reason']],
 };

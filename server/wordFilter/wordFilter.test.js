@@ -24,7 +24,8 @@ const ORDINARY = `
   Essex pub | sextet jazz night | Scunthorpe fans | class assignment | 카톡 없이 앱에서 얘기해요
   오픈채팅은 안 해요 | 카톡 연락 금지 | 카카오프렌즈 앞 | 인라인 추가 모집 | 온라인 아이디어 회의 | 텔레비전 보기
   https://map.kakao.com/?q=1 | 2027.01.06 19:00~21:00 | 01/07 10:00-12:00 | 회비 10,000~15,000원
-  월드컵로 101-1234 | 1500-2000원 | line dance | 조건 없이 만남 | 섹스폰 연습`;
+  월드컵로 101-1234 | 1500-2000원 | line dance | 조건 없이 만남 | 섹스폰 연습
+  시험이 닥쳐서 공부해요 | 책 스와핑 | 원나잇 캠핑 | 3번 라인으로 오세요`;
 
 const entriesOf = (list) => list.trim().split(/ \| |\n +/);
 
