@@ -152,7 +152,7 @@ test('a second tap on any action acts on nothing', async ({ server, openApp }) =
     await expect(button(page, 'Block')).toBeVisible();
 
     await page.goto('/moderation');
-    await twice(page, 'Warn');
+    await twice(page, 'Warn', 'Warn');
     await doubleTap(page.getByRole('radio', { name: 'Decided' }));
     await twice(page, 'Undo', 'Dismiss');
     await expect(page.getByRole('article')).toContainText(/undone by.*Dismissed(?!.*undone)/);

@@ -27,5 +27,5 @@ export default function Checkbox({ label, checked, onChange, error, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });
