@@ -20,6 +20,7 @@ test("the browser's Back asks before it drops a report", async ({ server, openAp
   const page = await openApp({ as: guest, path: '/me/meetups' });
   await page.getByRole('button', { name: meetup.title }).click();
   await chooseFromMenu(page, 'Report');
+  await page.getByRole('dialog').getByText('Spam').click();
   await field(page, 'Note').fill('쓰는 중');
 
   await page.goBack();
