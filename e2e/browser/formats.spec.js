@@ -78,7 +78,10 @@ test('a photo that format 2 left unsent can still be sent', async ({ server, ope
   server.clock.advance(60_000);
   const page = await openApp({ ...storedPhone(FORMAT_2, {}), path: `/m/${meetups.live}/chat` });
   await expect(button(page, 'Retry')).toHaveCount(2);
-  await button(page, 'Retry').first().click();
+  await button(
+    page.getByTestId('message').filter({ hasNotText: '보내지 못한 말' }),
+    'Retry'
+  ).click();
   const host = server.caller(people.host.token);
   await expect
     .poll(async () => (await host.get(`/api/meetups/${meetups.live}/messages`)).items.at(-1))
