@@ -84,9 +84,9 @@ test('a suspension closes the requests, and the meetup takes no more', async ({
   await expect(button(page, 'Request to join')).toBeEnabled();
   const moderator = await server.person({ role: 'moderator' });
   await ruleOn(moderator, await reportOn(asker, 'user', host), 'suspend');
-  await expect(shown(page, 'not taking requests')).toBeVisible();
+  await expect(shown(page, 'not taking anyone')).toBeVisible();
 
   const hosting = await openApp({ as: host, path: `${detailPath(meetup)}/requests` });
   await button(hosting.getByRole('alertdialog'), 'Close').click();
-  await expect(button(hosting, 'Approve')).toHaveCount(0);
+  await expect(shown(hosting, 'No requests waiting')).toBeVisible();
 });
