@@ -23,9 +23,9 @@ function recordDrawing() {
 
 /**
  * Withdraws words in the ways that `names` say, while the screens in `open` show them.
- * `arrival(pages, scene)` waits for a change whose words should never be drawn at all.
+ * `waits` hold the story until the pages show that it is `prepared`, and that its acts have `arrived`.
  */
-async function expectWithdrawn({ server, openApp }, open, names, arrival) {
+async function expectWithdrawn({ server, openApp }, open, names, waits = {}) {
   const scene = await plantWords(server);
   const steps = names.map((name) => WITHDRAWALS[name]);
   const pages = {};
@@ -40,9 +40,10 @@ async function expectWithdrawn({ server, openApp }, open, names, arrival) {
   }
 
   for (const { prepare } of steps) await prepare?.(scene);
+  await waits.prepared?.(pages);
   const plantedBefore = Object.keys(scene.words);
   for (const { act } of steps) await act(scene);
-  await arrival?.(pages, scene);
+  await waits.arrived?.(pages, scene);
 
   for (const [screen, page] of Object.entries(pages)) {
     const [role, path] = screensOf(scene)[screen];
@@ -100,9 +101,13 @@ test('a guest who blocks the host learns of a move, without his words', ({ serve
     { server, openApp },
     ['home', 'detail', 'room'],
     ['a guest blocks the host of a running meetup, who writes on'],
-    async ({ room }) => {
-      await expect(room.getByTestId('plan-news')).toHaveCount(2);
-      await expect(room.getByTestId('plan')).toContainText(/망원\d동/);
+    {
+      // The block comes from another of her devices, so this one must first hear of it.
+      prepared: ({ room }) => room.getByText('Blocked message').first().waitFor(),
+      async arrived({ room }) {
+        await expect(room.getByTestId('plan-news')).toHaveCount(2);
+        await expect(room.getByTestId('plan')).toContainText(/망원\d동/);
+      },
     }
   ));
 
@@ -111,8 +116,10 @@ test('a guest whom the host blocked reads no later edit', ({ server, openApp }) 
     { server, openApp },
     ['updates', 'detail'],
     ['the host blocks a guest and a requester, then edits'],
-    async ({ updates }, { words }) => {
-      await updates.reload({ waitUntil: 'networkidle' });
-      await expect(updates.locator('body')).toContainText(words['title first']);
+    {
+      async arrived({ updates }, { words }) {
+        await updates.reload({ waitUntil: 'networkidle' });
+        await expect(updates.locator('body')).toContainText(words['title first']);
+      },
     }
   ));

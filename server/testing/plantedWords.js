@@ -82,6 +82,11 @@ const CONFIRMED = /^place\w+ confirmed/;
 const takeBack = (role, which) => (scene) =>
   scene[role].delete(`${scene.path}/messages/${scene.messages[which].id}`);
 
+function blockHostAfterStart({ start, reader, host }) {
+  start();
+  return reader.put(`/api/blocks/${host.id}`);
+}
+
 /**
  * Each way in which words are withdrawn. After `act(scene)`, the words whose names match `gone`
  * must not reach the roles in `from`, or with none, anyone. `prepare` may still show them.
@@ -128,21 +133,17 @@ export const WITHDRAWALS = {
     isLast: true,
     gone: /blocked$/,
     from: ['reader'],
-    async act({ start, reader, host, path, plant, place }) {
-      start();
-      await reader.put(`/api/blocks/${host.id}`);
-      await host.patch(path, { note: plant('hostNote blocked'), ...place('blocked', 37.554) });
-    },
+    prepare: blockHostAfterStart,
+    act: ({ host, path, plant, place }) =>
+      host.patch(path, { note: plant('hostNote blocked'), ...place('blocked', 37.554) }),
   },
   'a guest blocks the host of a running meetup, who cancels': {
     isLast: true,
     gone: /blocked$/,
     from: ['reader'],
-    async act({ start, reader, host, path, plant }) {
-      start();
-      await reader.put(`/api/blocks/${host.id}`);
-      await host.post(`${path}/cancel`, { reason: plant('cancelReason blocked') });
-    },
+    prepare: blockHostAfterStart,
+    act: ({ host, path, plant }) =>
+      host.post(`${path}/cancel`, { reason: plant('cancelReason blocked') }),
   },
   'the host blocks a guest and a requester, then edits': {
     isLast: true,
