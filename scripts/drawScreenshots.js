@@ -74,7 +74,7 @@ try {
     { as: newcomer, path: '/verify', shows: 'Valid for 30 days' },
     { as: neighbor, path: '/', shows: meetup.title },
     { as: neighbor, path: '/map', shows: 'Sample map', tap: 'Zoom in' },
-    { as: neighbor, path: `/m/${meetup.id}`, shows: 'Manner' },
+    { as: neighbor, path: `/m/${meetup.id}`, shows: 'Host ·' },
     { as: emma, path: `/m/${meetup.id}/chat`, shows: 'Works for me!' },
   ]) {
     pictures.push(await photograph(browser, server.url, screen));
