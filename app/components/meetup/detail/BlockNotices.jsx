@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removalRefusal } from '../../../../rules/participation.js';
 import { useOnline } from '../../../stores/live/connection';
-import { useRemoveMember } from '../../../stores/meetups/meetupActions';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 import BlockedPersonActions from '../BlockedPersonActions';
-import ConfirmAction from '../ConfirmAction';
+import RemoveGuestDialog from './RemoveGuestDialog';
 
 /** For a member who shares the meetup with someone they blocked. */
 export function BlockedMemberNotice({ meetup: { id, hostId, viewer } }) {
@@ -28,7 +27,6 @@ export function BlockedMemberNotice({ meetup: { id, hostId, viewer } }) {
 export function RemovalRequests({ meetup, now }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const remove = useRemoveMember(meetup.id);
   const [unwanted, setUnwanted] = useState(null);
   if (!meetup.viewer || removalRefusal(meetup, now)) return null;
 
@@ -53,11 +51,9 @@ export function RemovalRequests({ meetup, now }) {
         />
       ))}
       {unwanted && (
-        <ConfirmAction
-          kind="remove"
-          name={unwanted.nickname}
-          mutation={remove}
-          argument={unwanted.id}
+        <RemoveGuestDialog
+          meetupId={meetup.id}
+          guest={unwanted}
           onClose={() => setUnwanted(null)}
         />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../../rules/meetupStatus.js';
 import { participationIn, removalRefusal } from '../../../../rules/participation.js';
 import { useOnline } from '../../../stores/live/connection';
-import { useLeave, useRemoveMember } from '../../../stores/meetups/meetupActions';
+import { useLeave } from '../../../stores/meetups/meetupActions';
 import { shareMeetup, tellFriend } from '../../../stores/meetups/meetupSharing';
 import { openSafety } from '../../../stores/safety/safetySheet';
 import { useMe } from '../../../stores/session/session';
@@ -14,6 +14,7 @@ import IconButton from '../../common/IconButton';
 import ConfirmAction from '../ConfirmAction';
 import CancelSheet from './CancelSheet';
 import GuestsSheet from './GuestsSheet';
+import RemoveGuestDialog from './RemoveGuestDialog';
 
 /** The overflow button, its menu, and whatever the menu opens. */
 export default function MeetupMenu({ meetup, now }) {
@@ -24,7 +25,6 @@ export default function MeetupMenu({ meetup, now }) {
   const [shown, setShown] = useState(null);
   const [unwanted, setUnwanted] = useState(null);
   const leave = useLeave(meetup.id);
-  const remove = useRemoveMember(meetup.id);
   const close = () => setShown(null);
 
   const hosting = meetup.hostId === me.id;
@@ -104,11 +104,9 @@ export default function MeetupMenu({ meetup, now }) {
         />
       )}
       {unwanted && canRemove && (
-        <ConfirmAction
-          kind="remove"
-          name={unwanted.nickname}
-          mutation={remove}
-          argument={unwanted.id}
+        <RemoveGuestDialog
+          meetupId={meetup.id}
+          guest={unwanted}
           onClose={() => setUnwanted(null)}
         />
       )}
