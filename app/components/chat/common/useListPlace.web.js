@@ -4,11 +4,14 @@ import { AT_END_PX, offsetAt, placeOf } from './listPlace';
 
 // A browser's own scroll anchoring is off at the list's very end, just where newer pages arrive.
 const OWN_ANCHORING = { overflowAnchor: 'none' };
+// Drawing the rows beyond the screen would hold up the room's opening, so they wait this long.
+const OPENING_MS = 200;
 
 /** As on a phone, but from the page's own layout, so that each move is made before it is painted. */
 export function useListPlace({ rows, target, following, isWatching, onMove }) {
   const list = useRef(null);
   const last = useRef({});
+  const isOpening = useRef(true);
 
   const settle = useSteadyHandler(() => {
     const scroller = list.current?.getScrollableNode();
@@ -33,8 +36,8 @@ export function useListPlace({ rows, target, following, isWatching, onMove }) {
     const lowest = boxes.findIndex(({ y, height }) => y + height > offset);
     last.current = { landedOn: target, anchor: cells[lowest], anchorY: boxes[lowest]?.y, offset };
     const place = placeOf({ offset, ...sizes }, rows, boxes);
-    // Rows beyond the screen would delay the first paint. The observer's first call asks for them.
-    onMove(landedOn ? place : { ...place, nearEnds: [] });
+    const canWait = isOpening.current && sizes.content > sizes.frame;
+    onMove(canWait ? { ...place, nearEnds: [] } : place);
   });
 
   useLayoutEffect(() => settle(), [settle, rows, target, isWatching]);
@@ -44,7 +47,12 @@ export function useListPlace({ rows, target, following, isWatching, onMove }) {
     const resizing = new ResizeObserver(settle);
     [scroller, scroller.firstElementChild].forEach((node) => resizing.observe(node));
     scroller.addEventListener('scroll', settle, { passive: true });
+    const opened = setTimeout(() => {
+      isOpening.current = false;
+      settle();
+    }, OPENING_MS);
     return () => {
+      clearTimeout(opened);
       resizing.disconnect();
       scroller.removeEventListener('scroll', settle);
     };
