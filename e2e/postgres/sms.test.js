@@ -39,6 +39,8 @@ test('each urgent notice becomes one SMS, though the gateway refuses and hangs a
     const [host, guest] = [await cluster.person(index % 2), await cluster.person(1 - (index % 2))];
     const meetup = await host.host();
     await guest.join(meetup);
+    // Or the host would get an SMS too, about their first guest.
+    await seeAll(host);
     await CHANGES[index % CHANGES.length]({ host, guest, path: `/api/meetups/${meetup.id}` });
     return guest;
   }

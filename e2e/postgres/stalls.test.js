@@ -119,7 +119,7 @@ test('chat outlives the stop of the backends that store it, and health answers m
   assert.deepEqual(await textsIn(first), ['하나', '둘']);
 });
 
-test("another node's migration fails no request, though it outdates the kept plans", async () => {
+test("another node's migration fails no request, though it outdates the prepared statements", async () => {
   const person = await cluster.person();
   const calls = [() => person.get('/api/me'), () => person.patch('/api/me', { bio: '안녕' })];
   for (const [at, call] of calls.entries()) {
