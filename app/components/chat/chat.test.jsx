@@ -226,7 +226,7 @@ describe('the chat list', () => {
 
     server.rooms.get('room').meetup.status = 'cancelled';
     await happen(() => server.emit('meetup:touched', { meetupId: 'room' }));
-    await happen(() => useChats.getState().sync.markRead('room'));
+    await happen(() => useChats.getState().sync.markRead('room', Infinity));
     await screen.findByRole('button', { name: /^Coffee after work, 라떼: 네/ });
   });
 

@@ -6,6 +6,7 @@ import { openSettings } from 'expo-linking';
 import { eraseAccountStorage } from '../../caching/storage';
 import { openPhotoFiles } from '../../device/photoFiles';
 import { startPhotoRecovery } from '../../stores/chat/photoSending';
+import { isShowing } from '../../stores/navigation';
 import { addRoom, happen, openRoom, post, server } from '../../testing/chatScreen';
 import { press } from '../../testing/press';
 
@@ -112,7 +113,8 @@ test('a photo taken while Android had ended the app goes to its room, once', asy
 
   ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [PICKED] });
   await happen(() => startPhotoRecovery('me'));
-  await screen.findByLabelText('1 yet to read');
+  await waitFor(() => expect(photosStored()).toHaveLength(1));
+  expect(isShowing({ name: 'MeetupChat', params: { meetupId: 'room' } })).toBe(true);
   await happen(() => startPhotoRecovery('me'));
   expect(ImagePicker.getPendingResultAsync).toHaveBeenCalledTimes(1);
   expect(photosStored()).toHaveLength(1);
