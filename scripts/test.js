@@ -49,4 +49,5 @@ async function checkRulesAndServer() {
 say('Running lint and tests…');
 await Promise.all([checkLint(), checkScreens(), checkRulesAndServer()]);
 say(failures.length > 0 ? `\nFailed: ${failures.join('; ')}` : '\nAll checks passed.');
-process.exit(failures.length > 0 ? 1 : 0);
+// Not process.exit(), which would cut off what is still on its way into a pipe.
+process.exitCode = failures.length > 0 ? 1 : 0;
