@@ -1,4 +1,8 @@
-const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+const {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withMainActivity,
+} = require('expo/config-plugins');
 
 function requireApiUrl({ extra }) {
   if (!extra.apiUrl?.startsWith('https://')) {
@@ -15,9 +19,23 @@ function limitStoragePermission({ manifest }) {
   permission['tools:replace'] = 'android:maxSdkVersion';
 }
 
+// Android hands the first intent again to an activity that it recreates or reopens from Recents,
+// and expo-linking would take its link for a new one. A link that is new comes by onNewIntent.
+const DROP_OLD_LINK = `val fromRecents = intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY
+    if (savedInstanceState != null || fromRecents != 0) intent.setData(null)
+    `;
+
+function dropOldLink(activity) {
+  const { modResults: source } = activity;
+  source.contents = source.contents
+    .replace(DROP_OLD_LINK, '')
+    .replace('super.onCreate(', (call) => DROP_OLD_LINK + call);
+  return activity;
+}
+
 // Runs only in `expo prebuild`: Expo Go and the web build find the server by themselves.
 module.exports = function prebuildPlugin(config) {
-  const checked = withAndroidManifest(config, (android) => {
+  const checked = withAndroidManifest(withMainActivity(config, dropOldLink), (android) => {
     requireApiUrl(android);
     limitStoragePermission(android.modResults);
     return android;

@@ -143,3 +143,9 @@ test('BUILD_NUMBER numbers both builds, and must be a whole number', () => {
   assert.match(infoPlist(), /CFBundleVersion<\/key>\s*<string>42</);
   assert.match(prebuild({ ...SETTINGS, BUILD_NUMBER: '1.2' }).stderr, /BUILD_NUMBER must be/);
 });
+
+test('a recreated activity drops its old link before Expo reads it', () => {
+  const activity = read('android/app/src/main/java/org/example/neighbors/MainActivity.kt');
+  assert.match(activity, /savedInstanceState != null.*intent\.setData\(null\)[^}]*super\.onCreate/);
+  assert.equal(activity.match(/val fromRecents/g).length, 1);
+});
